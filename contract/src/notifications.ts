@@ -1,0 +1,15 @@
+export const NOTIFICATION_CATEGORIES = [
+  'messages',
+  'invitations',
+  'requests',
+  'attendance',
+] as const;
+export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];
+
+export interface PushPayload {
+  category: NotificationCategory;
+  title: string;
+  body: string;
+  /** The screen that a tap opens, from screen-paths.ts. */
+  path: string;
+}

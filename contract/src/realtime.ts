@@ -1,0 +1,12 @@
+/** A browser cannot set headers on a socket, so clients offer this and then their access token. */
+export const SOCKET_PROTOCOL = 'ripieno';
+
+/** The close code for a sign-in that has ended. */
+export const SOCKET_SIGNED_OUT = 4401;
+
+/** What /ws delivers. Ids only: the client refetches through routes that check access. */
+export type LiveEvent =
+  | { type: 'rsvp.changed'; ensembleId: string; eventId: string }
+  | { type: 'event.cancelled'; ensembleId: string; eventId: string }
+  | { type: 'schedule.changed'; ensembleId: string }
+  | { type: 'members.changed'; ensembleId: string };

@@ -1,0 +1,46 @@
+import * as z from 'zod';
+import { id, instant, text } from '../values.ts';
+import { ANSWER_STATES, ANSWERS } from './terms.ts';
+
+export const rsvpInput = z.object({
+  answer: z.enum(ANSWERS),
+  /** Left out, the earlier note stays. */
+  note: text.optional(),
+  /** When it was tapped, for an answer that waited offline: it never replaces a newer one. */
+  answeredAt: instant.optional(),
+});
+export type RsvpInput = z.infer<typeof rsvpInput>;
+
+export const rsvpSchema = z.object({
+  eventId: id,
+  userId: id,
+  answer: z.enum(ANSWER_STATES),
+  note: z.string(),
+  answeredAt: instant.nullable(),
+  via: z.enum(['app', 'email']).nullable(),
+});
+export type Rsvp = z.infer<typeof rsvpSchema>;
+
+export const answerCountsSchema = z.object({
+  yes: z.int(),
+  late: z.int(),
+  no: z.int(),
+  pending: z.int(),
+});
+export type AnswerCounts = z.infer<typeof answerCountsSchema>;
+
+const attendeeSchema = rsvpSchema.omit({ eventId: true }).extend({
+  membershipId: id,
+  name: z.string(),
+  roleId: id.nullable(),
+});
+export type Attendee = z.infer<typeof attendeeSchema>;
+
+export const attendanceSchema = z.object({
+  counts: answerCountsSchema,
+  attendees: z.array(attendeeSchema),
+});
+export type Attendance = z.infer<typeof attendanceSchema>;
+
+export const askedSchema = z.object({ asked: z.int() });
+export type Asked = z.infer<typeof askedSchema>;

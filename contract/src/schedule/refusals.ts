@@ -1,0 +1,8 @@
+export const SCHEDULE_REFUSALS = {
+  event_cancelled: 409,
+  event_started: 409,
+  not_involved: 403,
+  outside_project: 400,
+  no_dates: 400,
+  project_has_events: 409,
+} as const;

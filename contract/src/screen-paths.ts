@@ -1,0 +1,9 @@
+/** Where the server serves the web client. */
+export const APP_BASE = '/app';
+
+/** The screens that mail and notifications lead to, below `APP_BASE`. */
+export const screenPath = {
+  home: (): string => '/home',
+  event: (eventId: string): string => `/events/${eventId}`,
+  invitation: (token: string): string => `/invitation/${token}`,
+};
