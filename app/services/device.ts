@@ -1,0 +1,70 @@
+import type { PushPayload } from '@ripieno/contract/notifications';
+import type { ComponentType } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import type { PushGateway } from './push-gateway.ts';
+
+export interface Tokens {
+  accessToken: string;
+  /** Absent in a browser, whose scripts never see it. */
+  refreshToken?: string;
+}
+
+/** Where tokens rest: the keychain on a phone, memory in a browser. */
+export interface SessionVault {
+  /** The server keeps the refresh token in an HttpOnly cookie instead of handing it over. */
+  usesCookie: boolean;
+  read(): Promise<Tokens | null>;
+  write(tokens: Tokens): Promise<void>;
+  clear(): Promise<void>;
+}
+
+/** A date is `YYYY-MM-DD` and a time `HH:mm`, both without a zone; `''` is no value yet. */
+export interface MomentInputProps {
+  value: string;
+  onChange(value: string): void;
+  onBlur?(): void;
+  /** For screen readers and the picker's title. The field draws the visible label. */
+  label: string;
+  invalid?: boolean;
+}
+
+export interface GradientProps {
+  colors: string[];
+  locations?: number[];
+  start?: { x: number; y: number };
+  end?: { x: number; y: number };
+  style?: StyleProp<ViewStyle>;
+}
+
+export interface NativeViews {
+  DateInput: ComponentType<MomentInputProps>;
+  TimeInput: ComponentType<MomentInputProps>;
+  Gradient: ComponentType<GradientProps>;
+}
+
+export interface Notifier {
+  /** Asks the user the first time, and says whether notifications may be shown. */
+  requestPermission(): Promise<boolean>;
+  /** Does nothing without permission. */
+  show(payload: PushPayload): Promise<void>;
+  /** Reports the `path` of a tapped notification. Returns the function that stops it. */
+  onOpen(handler: (path: string) => void): () => void;
+}
+
+/** All that differs between a phone and a browser. Each entry point hands one to `App`. */
+export interface Device {
+  /** Such as `https://band.example.org`, without a closing slash. */
+  serverUrl: string;
+  vault: SessionVault;
+  copyText(text: string): Promise<void>;
+  haptic(kind: 'selection' | 'success' | 'warning'): void;
+  openUrl(url: string): Promise<void>;
+  /** Tags such as `fr-BE`, the most wanted first. */
+  languages(): readonly string[];
+  /** An IANA name such as `Europe/Paris`. */
+  timeZone(): string;
+  hideSplash(): void;
+  notifier: Notifier;
+  views: NativeViews;
+  push?: { gateway: PushGateway; deviceToken(): Promise<string> };
+}
