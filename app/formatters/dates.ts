@@ -1,0 +1,108 @@
+import { DAY } from '@ripieno/contract/durations';
+import { differsFromDevice, readAsUtc, toWallClock } from './zones.ts';
+
+const STYLES = {
+  time: { timeStyle: 'short' },
+  weekday: { weekday: 'short' },
+  month: { month: 'long' },
+  date: { day: 'numeric', month: 'long' },
+  shortDay: { weekday: 'short', day: 'numeric', month: 'short' },
+  longDay: { weekday: 'long', day: 'numeric', month: 'long' },
+} as const satisfies Record<string, Intl.DateTimeFormatOptions>;
+type Style = keyof typeof STYLES;
+
+interface Span {
+  startsAt: string;
+  endsAt: string;
+}
+
+const yearOf = (date: string): number => Number(date.slice(0, 4));
+const isAnotherYear = (date: string): boolean => yearOf(date) !== new Date().getFullYear();
+
+/** Words for plain dates (YYYY-MM-DD) and instants. The year shows when it is not this year. */
+export class DateWords {
+  // Building a format costs a hundred times more than using it.
+  private readonly formats = new Map<string, Intl.DateTimeFormat>();
+
+  constructor(private readonly locale: string) {}
+
+  weekday(date: string): string {
+    return this.plain('weekday', date, false);
+  }
+
+  month(date: string): string {
+    return this.plain('month', date);
+  }
+
+  date(date: string): string {
+    return this.plain('date', date);
+  }
+
+  shortDay(date: string): string {
+    return this.plain('shortDay', date);
+  }
+
+  longDay(date: string): string {
+    return this.plain('longDay', date);
+  }
+
+  dateRange(from: string, to: string): string {
+    if (from === to) return this.date(from);
+    const spansYears = yearOf(from) !== yearOf(to);
+    const end = this.plain('date', to, spansYears || isAnotherYear(to));
+    return `${this.plain('date', from, spansYears)} – ${end}`;
+  }
+
+  time(instant: string, zone: string): string {
+    return this.clock(instant, zone) + this.zoneSuffix(instant, zone);
+  }
+
+  /** The end's day is named only when the event lasts a day or more. */
+  timeRange({ startsAt, endsAt }: Span, zone: string): string {
+    const isLong = Date.parse(endsAt) - Date.parse(startsAt) >= DAY;
+    const until = isLong ? ` – ${this.shortDay(toWallClock(endsAt, zone).date)} ` : '–';
+    const range = this.clock(startsAt, zone) + until + this.clock(endsAt, zone);
+    return range + this.zoneSuffix(startsAt, zone);
+  }
+
+  private clock(instant: string, zone: string): string {
+    return this.format('time', false).format(readAsUtc(toWallClock(instant, zone)));
+  }
+
+  private zoneSuffix(instant: string, zone: string): string {
+    if (!differsFromDevice(instant, zone)) return '';
+    return ` (${zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ')})`;
+  }
+
+  private plain(style: Style, date: string, withYear = isAnotherYear(date)): string {
+    return this.format(style, withYear).format(Date.parse(date));
+  }
+
+  private format(style: Style, withYear: boolean): Intl.DateTimeFormat {
+    const key = `${style} ${withYear}`;
+    const format =
+      this.formats.get(key) ??
+      new Intl.DateTimeFormat(this.locale, {
+        ...STYLES[style],
+        ...(withYear && { year: 'numeric' }),
+        timeZone: 'UTC',
+      });
+    this.formats.set(key, format);
+    return format;
+  }
+}
+
+/** The device's region decides between 19:30 and 7:30 PM, as long as it speaks this language. */
+function localeFor(language: string): string {
+  const deviceLocale = new Intl.DateTimeFormat().resolvedOptions().locale;
+  if (deviceLocale.split('-')[0] === language) return deviceLocale;
+  return language === 'en' ? 'en-GB' : language;
+}
+
+const byLanguage = new Map<string, DateWords>();
+
+export function dateWords(language: string): DateWords {
+  const words = byLanguage.get(language) ?? new DateWords(localeFor(language));
+  byLanguage.set(language, words);
+  return words;
+}
