@@ -23,7 +23,7 @@ export interface MomentInputProps {
   value: string;
   onChange(value: string): void;
   onBlur?(): void;
-  /** For screen readers and the picker's title. The field draws the visible label. */
+  /** For screen readers and the picker's title. The field draws the label and the frame. */
   label: string;
   invalid?: boolean;
 }
@@ -64,6 +64,8 @@ export interface Device {
   /** An IANA name such as `Europe/Paris`. */
   timeZone(): string;
   hideSplash(): void;
+  /** Has a browser ask before its tab closes, until the returned function is called. */
+  warnBeforeClose?(): () => void;
   notifier: Notifier;
   views: NativeViews;
   push?: { gateway: PushGateway; deviceToken(): Promise<string> };

@@ -1,0 +1,56 @@
+import { type QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { type ReactNode, useEffect, useState } from 'react';
+import { getI18n } from 'react-i18next';
+import { createHttp } from '../services/http.ts';
+import { createQueryClient } from '../services/query-client.ts';
+import { SessionKeeper } from '../services/session-keeper.ts';
+import { useDevice } from './device.tsx';
+import { EnsembleChoiceProvider } from './ensemble-choice.tsx';
+import { ServerLink } from './ServerLink.tsx';
+import { SessionProvider } from './session.tsx';
+
+/** Nothing fetched for one user may be shown to the next. */
+function emptyCacheBetweenUsers(keeper: SessionKeeper, client: QueryClient): () => void {
+  let ownerId = keeper.snapshot().user?.id;
+  return keeper.subscribe(() => {
+    const userId = keeper.snapshot().user?.id;
+    if (ownerId && !userId) client.clear();
+    else if (ownerId && userId !== ownerId) void client.resetQueries();
+    ownerId = userId;
+  });
+}
+
+interface Props {
+  /** Shows why a request failed. */
+  onFailure(message: string): void;
+  children: ReactNode;
+}
+
+export function DataProviders({ onFailure, children }: Props): ReactNode {
+  const { serverUrl, vault } = useDevice();
+  const [client] = useState(() => createQueryClient(onFailure));
+  const [keeper] = useState(() => {
+    const http = createHttp({
+      serverUrl,
+      usesCookie: vault.usesCookie,
+      language: () => getI18n().language,
+      unreachableMessage: () => getI18n().t('unreachable', { ns: 'accounts' }),
+    });
+    return new SessionKeeper(http, vault);
+  });
+
+  useEffect(() => {
+    const stopWatching = emptyCacheBetweenUsers(keeper, client);
+    void keeper.restore();
+    return stopWatching;
+  }, [client, keeper]);
+
+  return (
+    <QueryClientProvider client={client}>
+      <SessionProvider keeper={keeper}>
+        <ServerLink keeper={keeper} />
+        <EnsembleChoiceProvider>{children}</EnsembleChoiceProvider>
+      </SessionProvider>
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,82 @@
+import type {
+  AcceptInvitationInput,
+  EnsembleSummary,
+  InvitationLink,
+  InviteInput,
+  ReceivedInvitation,
+  SentInvitation,
+  SentInvitationList,
+} from '@ripieno/contract/ensembles/schemas';
+import { permits } from '@ripieno/contract/ensembles/terms';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEnsembleChoice } from '../contexts/ensemble-choice.tsx';
+import { useApi, useSession } from '../contexts/session.tsx';
+import { refetchTopics } from '../services/live-topics.ts';
+
+/** Has data for the ensemble's admins only. */
+export function useSentInvitations(ensemble: EnsembleSummary): UseQueryResult<SentInvitationList> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['members', ensemble.id, 'invitations', ensemble.permission],
+    queryFn: () => api.get<SentInvitationList>(`/ensembles/${ensemble.id}/invitations`),
+    enabled: permits(ensemble.permission, 'admin'),
+  });
+}
+
+export function useInvite(
+  ensembleId: string,
+): UseMutationResult<SentInvitation, Error, InviteInput> {
+  const api = useApi();
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: (input: InviteInput) =>
+      api.post<SentInvitation>(`/ensembles/${ensembleId}/invitations`, input),
+    onSuccess: () => void refetchTopics(client, ['members', 'home']),
+  });
+}
+
+export function useInvitationLink(token: string): UseQueryResult<InvitationLink> {
+  const { openApi } = useSession();
+  return useQuery({
+    queryKey: ['invitation-link', token],
+    queryFn: () => openApi.get<InvitationLink>(`/invitation-links/${encodeURIComponent(token)}`),
+    // Answering spends the link, so a refetch would report it gone to the one who just used it.
+    staleTime: 'static',
+    gcTime: 0,
+  });
+}
+
+export function useAcceptInvitation(
+  invitation: ReceivedInvitation,
+): UseMutationResult<void, Error, AcceptInvitationInput> {
+  const { api, user, setUser } = useSession();
+  const client = useQueryClient();
+  const { chosen, choose } = useEnsembleChoice();
+  return useMutation({
+    mutationFn: (input: AcceptInvitationInput) =>
+      api.post(`/invitations/${invitation.id}/accept`, input),
+    onSuccess(_reply, { becomeMusician }) {
+      if (becomeMusician && user) setUser({ ...user, kind: 'musician' });
+      // With another ensemble chosen, nothing of the new one would show.
+      if (chosen) choose(invitation.ensembleId);
+    },
+    onSettled: () => refetchTopics(client, ['ensembles', 'home']),
+  });
+}
+
+export function useDeclineInvitation(
+  invitation: ReceivedInvitation,
+): UseMutationResult<void, Error, void> {
+  const api = useApi();
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: () => api.post(`/invitations/${invitation.id}/decline`),
+    onSettled: () => refetchTopics(client, ['home']),
+  });
+}

@@ -1,0 +1,25 @@
+import type { RefusalBody, RefusalCode } from '@ripieno/contract/refusals';
+
+// The message of either error is in the user's language, fit to show as it is.
+
+/** The server understood the request and said no. Asking again changes nothing. */
+export class Refusal extends Error {
+  override readonly name = 'Refusal';
+  readonly code: RefusalCode;
+  readonly fields: Record<string, string>;
+
+  constructor(body: RefusalBody) {
+    super(body.message);
+    this.code = body.code;
+    this.fields = body.fields ?? {};
+  }
+}
+
+/** No usable answer came: no connection, a time-out or a fault on the server's side. */
+export class Unreachable extends Error {
+  override readonly name = 'Unreachable';
+}
+
+export function isRefusal(error: unknown, ...codes: RefusalCode[]): boolean {
+  return error instanceof Refusal && (codes.length === 0 || codes.includes(error.code));
+}

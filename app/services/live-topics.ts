@@ -1,0 +1,55 @@
+import type { LiveEvent } from '@ripieno/contract/realtime';
+import type { QueryClient } from '@tanstack/react-query';
+
+/** The first element of a query key. */
+export type Topic = 'home' | 'ensembles' | 'members' | 'projects' | 'events';
+
+const SCHEDULE: readonly Topic[] = ['home', 'projects', 'events'];
+
+const STALE_AFTER: Record<LiveEvent['type'], readonly Topic[]> = {
+  'rsvp.changed': SCHEDULE,
+  'event.cancelled': SCHEDULE,
+  'schedule.changed': SCHEDULE,
+  'members.changed': ['ensembles', 'members', ...SCHEDULE],
+};
+
+const BURST_MS = 300;
+
+export function refetchTopics(client: QueryClient, topics: Iterable<Topic>): Promise<void> {
+  const stale = new Set<unknown>(topics);
+  return client.invalidateQueries({ predicate: query => stale.has(query.queryKey[0]) });
+}
+
+interface LiveRefetcher {
+  notice(event: LiveEvent): void;
+  stop(): void;
+}
+
+/** Refetches at once for a lone event, and once per short while when a whole band is answering. */
+export function createLiveRefetcher(client: QueryClient): LiveRefetcher {
+  const stale = new Set<Topic>();
+  let busy = false;
+
+  async function drain(): Promise<void> {
+    busy = true;
+    while (stale.size > 0) {
+      // A reply fetched during a save would undo on screen what the user just did.
+      if (client.isMutating() === 0) {
+        const refetching = refetchTopics(client, stale);
+        stale.clear();
+        await refetching;
+      }
+      await new Promise(resume => setTimeout(resume, BURST_MS));
+    }
+    busy = false;
+  }
+
+  return {
+    notice(event) {
+      // A newer server may send types that this app does not know.
+      STALE_AFTER[event.type]?.forEach(topic => stale.add(topic));
+      if (!busy) void drain();
+    },
+    stop: () => stale.clear(),
+  };
+}

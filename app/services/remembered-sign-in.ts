@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { User } from '@ripieno/contract/accounts/schemas';
+
+const KEY = 'sign-in';
+
+/** What the next start must know before the server answers. It holds no secret. */
+interface RememberedSignIn {
+  user?: User;
+  /** The user signed out, but the server has not heard, so a browser still holds its cookie. */
+  signOutPending?: boolean;
+}
+
+export async function recallSignIn(): Promise<RememberedSignIn> {
+  try {
+    return JSON.parse((await AsyncStorage.getItem(KEY)) ?? '{}') as RememberedSignIn;
+  } catch {
+    return {};
+  }
+}
+
+export async function rememberSignIn(signIn: RememberedSignIn): Promise<void> {
+  // Storage that is full or switched off must not keep anyone from signing in or out.
+  await AsyncStorage.setItem(KEY, JSON.stringify(signIn)).catch(console.warn);
+}

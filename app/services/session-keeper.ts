@@ -1,0 +1,173 @@
+import type { Session, User } from '@ripieno/contract/accounts/schemas';
+import type { SessionVault, Tokens } from './device.ts';
+import { isRefusal, Refusal } from './failures.ts';
+import type { Call, Send } from './http.ts';
+import { recallSignIn, rememberSignIn } from './remembered-sign-in.ts';
+
+export type SessionState =
+  | { state: 'loading' | 'signedOut'; user: null }
+  | { state: 'signedIn'; user: User }
+  | { state: 'barred'; user: null; reason: 'account_suspended' | 'account_deleted' };
+
+const SIGNED_OUT: SessionState = { state: 'signedOut', user: null };
+
+/** The sign-in that a call belonged to ended, or passed to another account, while it ran. */
+export class SignInChanged extends Error {
+  override readonly name = 'SignInChanged';
+}
+
+/** Knows who is signed in, holds their tokens and sends calls in their name. */
+export class SessionKeeper {
+  private current: SessionState = { state: 'loading', user: null };
+  private tokens: Tokens | null = null;
+  private refreshing: Promise<string> | null = null;
+  /** Counts sign-ins and sign-outs, so that a late reply never acts on a later sign-in. */
+  private turn = 0;
+  private readonly listeners = new Set<() => void>();
+
+  constructor(
+    private readonly http: Send,
+    private readonly vault: SessionVault,
+  ) {}
+
+  readonly snapshot = (): SessionState => this.current;
+
+  readonly subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Opens as the remembered user at once, and lets the server correct that when it answers. */
+  async restore(): Promise<void> {
+    const [remembered, tokens] = await Promise.all([
+      recallSignIn(),
+      this.vault.read().catch(() => null),
+    ]);
+    if (remembered.signOutPending) return this.signOut();
+    if (!tokens && !this.vault.usesCookie) return this.publish(SIGNED_OUT);
+    this.tokens = tokens;
+    if (remembered.user) this.publish({ state: 'signedIn', user: remembered.user });
+    try {
+      await (tokens ? this.reloadUser() : this.refresh());
+    } catch {
+      if (this.current.state === 'loading') this.publish(SIGNED_OUT);
+    }
+  }
+
+  /** For the routes that need no sign-in, where a 401 is an answer and not an expired token. */
+  readonly sendOpen: Send = async <Reply>(call: Call): Promise<Reply> => {
+    try {
+      return await this.http<Reply>(call);
+    } catch (error) {
+      await this.closeIfBarred(error);
+      throw error;
+    }
+  };
+
+  readonly send: Send = async <Reply>(call: Call): Promise<Reply> => {
+    const turn = this.turn;
+    const sendWith = (accessToken: string): Promise<Reply> => {
+      this.requireTurn(turn);
+      return this.http<Reply>({ ...call, accessToken });
+    };
+    try {
+      const used = await this.accessToken();
+      const reply = await sendWith(used).catch(async (error: unknown) => {
+        if (!isRefusal(error, 'not_signed_in') || turn !== this.turn) throw error;
+        const alreadyRenewed = this.tokens?.accessToken !== used;
+        return sendWith(await (alreadyRenewed ? this.accessToken() : this.refresh()));
+      });
+      this.requireTurn(turn);
+      return reply;
+    } catch (error) {
+      if (turn === this.turn) await this.closeIfBarred(error);
+      throw error;
+    }
+  };
+
+  async accessToken(): Promise<string> {
+    if (this.tokens) return this.tokens.accessToken;
+    return this.refresh();
+  }
+
+  /** Renews the tokens, once for all who ask meanwhile. Resolves to the new access token. */
+  refresh(): Promise<string> {
+    this.refreshing ??= this.exchangeRefreshToken().finally(() => (this.refreshing = null));
+    return this.refreshing;
+  }
+
+  readonly begin = (session: Session): Promise<void> => {
+    this.turn += 1;
+    return this.adopt(session);
+  };
+
+  readonly setUser = (user: User): void => {
+    this.publish({ state: 'signedIn', user });
+    void rememberSignIn({ user });
+  };
+
+  readonly reloadUser = async (): Promise<void> => {
+    this.setUser(await this.send<User>({ method: 'get', path: '/me' }));
+  };
+
+  /** Always signs out here. A server that cannot be told now is told at the next start. */
+  readonly signOut = async (): Promise<void> => {
+    const body = { refreshToken: this.tokens?.refreshToken };
+    await this.close(SIGNED_OUT, this.vault.usesCookie);
+    const turn = this.turn;
+    const told = await this.http({ method: 'post', path: '/auth/logout', body }).then(
+      () => true,
+      () => false,
+    );
+    if (told && turn === this.turn) await rememberSignIn({});
+  };
+
+  private async exchangeRefreshToken(): Promise<string> {
+    const { turn, current } = this;
+    if (current.state === 'signedOut' || current.state === 'barred') throw new SignInChanged();
+    const body = { refreshToken: this.tokens?.refreshToken };
+    try {
+      const session = await this.http<Session>({ method: 'post', path: '/auth/refresh', body });
+      this.requireTurn(turn);
+      // Tabs share the cookie, so another tab may have signed in as someone else.
+      if (current.user && current.user.id !== session.user.id) this.turn += 1;
+      await this.adopt(session);
+      return session.accessToken;
+    } catch (error) {
+      this.requireTurn(turn);
+      if (isRefusal(error, 'not_signed_in')) await this.close(SIGNED_OUT);
+      await this.closeIfBarred(error);
+      throw error;
+    }
+  }
+
+  private async adopt({ user, ...tokens }: Session): Promise<void> {
+    this.tokens = tokens;
+    this.setUser(user);
+    await this.vault.write(tokens).catch(console.warn);
+  }
+
+  private async closeIfBarred(error: unknown): Promise<void> {
+    if (!(error instanceof Refusal)) return;
+    if (error.code === 'account_suspended' || error.code === 'account_deleted') {
+      await this.close({ state: 'barred', user: null, reason: error.code });
+    }
+  }
+
+  private async close(next: SessionState, signOutPending = false): Promise<void> {
+    this.turn += 1;
+    this.tokens = null;
+    this.publish(next);
+    await Promise.all([this.vault.clear().catch(console.warn), rememberSignIn({ signOutPending })]);
+  }
+
+  private requireTurn(turn: number): void {
+    if (turn !== this.turn) throw new SignInChanged();
+  }
+
+  private publish(next: SessionState): void {
+    if (JSON.stringify(next) === JSON.stringify(this.current)) return;
+    this.current = next;
+    this.listeners.forEach(listener => listener());
+  }
+}
