@@ -1,3 +1,4 @@
+import type glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 import type { PushPayload } from '@ripieno/contract/notifications';
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
@@ -26,6 +27,8 @@ export interface MomentInputProps {
   /** For screen readers and the picker's title. The field draws the label and the frame. */
   label: string;
   invalid?: boolean;
+  /** Takes what can be focused when the value is wrong, where the device has such a thing. */
+  focusRef?(input: { focus(): void } | null): void;
 }
 
 export interface GradientProps {
@@ -36,7 +39,15 @@ export interface GradientProps {
   style?: StyleProp<ViewStyle>;
 }
 
+export interface GlyphProps {
+  name: keyof typeof glyphMap;
+  size: number;
+  color: string;
+}
+
 export interface NativeViews {
+  /** A Material Design icon. A phone has the whole font, a browser only the icons in use. */
+  Glyph: ComponentType<GlyphProps>;
   DateInput: ComponentType<MomentInputProps>;
   TimeInput: ComponentType<MomentInputProps>;
   Gradient: ComponentType<GradientProps>;

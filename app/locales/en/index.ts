@@ -1,0 +1,12 @@
+import problems from '@ripieno/contract/locales/en.json';
+import common from './common.json';
+import accounts from './accounts.json';
+import ensembles from './ensembles.json';
+
+/** One namespace for each area. English also gives the keys their types. */
+export const texts = {
+  common,
+  problems,
+  accounts,
+  ensembles,
+};

@@ -1,0 +1,113 @@
+import { css, styled } from 'styled-components/native';
+import { FONT, GUTTER, RADIUS, TOUCH_TARGET } from './measures.ts';
+import type { Tone } from './palettes.ts';
+
+interface TextLook {
+  $tone?: Tone;
+  $center?: boolean;
+  $struck?: boolean;
+  $strong?: boolean;
+}
+
+const lettering = (size: number, line: number, font: string, tone: Tone = 'ink') => css<TextLook>`
+  font-family: '${({ $strong }) => ($strong ? FONT.semibold : font)}';
+  font-size: ${size}px;
+  line-height: ${line}px;
+  flex-shrink: 1;
+  color: ${({ theme, $tone = tone }) => theme[$tone]};
+  ${({ $center }) => $center && 'text-align: center;'}
+  ${({ $struck }) => $struck && 'text-decoration-line: line-through;'}
+`;
+
+export const Title = styled.Text<TextLook>`
+  ${lettering(30, 36, FONT.regular)}
+`;
+
+export const RowTitle = styled.Text<TextLook>`
+  ${lettering(22, 28, FONT.semibold)}
+`;
+
+export const Body = styled.Text<TextLook>`
+  ${lettering(18, 24, FONT.regular)}
+`;
+
+export const Strong = styled.Text<TextLook>`
+  ${lettering(18, 24, FONT.semibold)}
+`;
+
+export const Detail = styled.Text<TextLook>`
+  ${lettering(15, 20, FONT.regular, 'muted')}
+`;
+
+export const Small = styled.Text<TextLook>`
+  ${lettering(13, 18, FONT.regular, 'muted')}
+`;
+
+export const Caption = styled.Text<TextLook>`
+  ${lettering(14, 18, FONT.semibold, 'muted')}
+  letter-spacing: 1px;
+  text-transform: uppercase;
+`;
+
+interface Spacing {
+  $gap?: 0 | 4 | 8 | 12 | 16 | 24;
+  $center?: boolean;
+}
+
+export const Stack = styled.View<Spacing>`
+  gap: ${({ $gap = 8 }) => $gap}px;
+  ${({ $center }) => $center && 'align-items: center;'}
+`;
+
+export const Inline = styled.View<Spacing & { $wrap?: boolean; $spread?: boolean; $top?: boolean }>`
+  flex-direction: row;
+  align-items: ${({ $top }) => ($top ? 'flex-start' : 'center')};
+  gap: ${({ $gap = 8 }) => $gap}px;
+  ${({ $wrap }) => $wrap && 'flex-wrap: wrap;'}
+  ${({ $center }) => $center && 'justify-content: center;'}
+  ${({ $spread }) => $spread && 'justify-content: space-between;'}
+`;
+
+/** Takes the room that its siblings leave, and lets long text wrap inside it. */
+export const Grow = styled.View`
+  flex: 1;
+  min-width: 0px;
+`;
+
+export const Padded = styled(Stack)`
+  padding: ${GUTTER}px;
+`;
+
+export const Ground = styled(Grow)`
+  background-color: ${({ theme }) => theme.ground};
+`;
+
+export const Hairline = styled.View`
+  height: 1px;
+  background-color: ${({ theme }) => theme.line};
+`;
+
+/** The frame around anything that takes a value. */
+export const InputBox = styled.View<{ $invalid?: boolean }>`
+  flex-direction: row;
+  align-items: center;
+  min-height: ${TOUCH_TARGET + 2}px;
+  border-radius: ${RADIUS}px;
+  border-width: 1px;
+  border-color: ${({ theme, $invalid }) => ($invalid ? theme.danger : theme.muted)};
+  background-color: ${({ theme }) => theme.ground};
+`;
+
+export const Input = styled.TextInput.attrs(({ theme }) => ({
+  placeholderTextColor: theme.muted,
+  keyboardAppearance: theme.isDark ? 'dark' : 'light',
+}))`
+  flex: 1;
+  min-width: 0px;
+  min-height: ${({ multiline }) => (multiline ? 120 : TOUCH_TARGET)}px;
+  padding: 10px 12px;
+  border-radius: ${RADIUS}px;
+  font-family: '${FONT.regular}';
+  font-size: 18px;
+  color: ${({ theme }) => theme.ink};
+`;

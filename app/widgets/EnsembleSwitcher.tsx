@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { styled } from 'styled-components/native';
+import { useEnsembleChoice } from '../contexts/ensemble-choice.tsx';
+import { TOUCH_TARGET } from '../theme/measures.ts';
+import { Title } from '../theme/primitives.ts';
+import { Icon } from './Icon.tsx';
+import { Menu, type MenuItem } from './Menu.tsx';
+import { SelectBox } from './SelectBox.tsx';
+import { Touchable } from './Touchable.tsx';
+
+interface EnsembleSwitcherProps {
+  /** Offers "All ensembles" to someone who has several. */
+  allowAll?: boolean;
+  /** The sidebar's look, in place of a screen title's. */
+  boxed?: boolean;
+}
+
+const TitleButton = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  align-self: flex-start;
+  max-width: 100%;
+  min-height: ${TOUCH_TARGET}px;
+`;
+
+export function EnsembleSwitcher({ allowAll, boxed }: EnsembleSwitcherProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { ensembles, chosen, current, choose } = useEnsembleChoice();
+  if (!current) return boxed ? null : <Title role="heading">{t('appName')}</Title>;
+
+  const offersAll = allowAll && ensembles.length > 1;
+  const shown = offersAll ? chosen : current;
+  const name = shown?.name ?? t('switcher.all');
+  const spokenLabel = t('switcher.label', { name });
+  const items: MenuItem[] = [
+    ...(offersAll
+      ? [{ label: t('switcher.all'), chosen: !shown, onPress: () => choose(null) }]
+      : []),
+    ...ensembles.map(({ id, name: label }) => ({
+      label,
+      chosen: id === shown?.id,
+      onPress: () => choose(id),
+    })),
+    {
+      label: t('switcher.create'),
+      icon: 'plus',
+      onPress: () => navigation.navigate('CreateEnsemble'),
+    },
+  ];
+
+  const trigger = (open: () => void): ReactNode =>
+    boxed ? (
+      <SelectBox text={name} spokenLabel={spokenLabel} onPress={open} />
+    ) : (
+      <View role="heading">
+        <TitleButton feedback="fade" aria-label={spokenLabel} aria-haspopup="menu" onPress={open}>
+          <Title numberOfLines={1}>{name}</Title>
+          <Icon name="menu-down" />
+        </TitleButton>
+      </View>
+    );
+
+  return <Menu label={t('switcher.title')} items={items} trigger={trigger} />;
+}

@@ -1,0 +1,57 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactNode } from 'react';
+import { GroupHeading } from './GroupHeading.tsx';
+import { usePullToRefresh, type Refresh } from './use-pull-to-refresh.ts';
+
+export interface ListProps<Item> {
+  items: readonly Item[];
+  keyOf(item: Item): string;
+  renderItem(item: Item): ReactNode;
+  /** A heading is drawn wherever this differs from the item before. */
+  groupOf?(item: Item): string | undefined;
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty?: ReactNode;
+  onRefresh?: Refresh;
+}
+
+/** Draws only the rows in view. It scrolls itself, so its screen has `layout="fill"`. */
+export function List<Item>({
+  items,
+  keyOf,
+  renderItem,
+  groupOf,
+  header,
+  footer,
+  empty,
+  onRefresh,
+}: ListProps<Item>): ReactNode {
+  const pull = usePullToRefresh(onRefresh);
+  const entries = useMemo(() => {
+    const groups = items.map(item => groupOf?.(item));
+    return items.map((item, index) => ({
+      item,
+      heading: groups[index] === groups[index - 1] ? undefined : groups[index],
+    }));
+  }, [items, groupOf]);
+
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={entry => keyOf(entry.item)}
+      renderItem={({ item: { item, heading } }) => (
+        <>
+          {!!heading && <GroupHeading>{heading}</GroupHeading>}
+          {renderItem(item)}
+        </>
+      )}
+      ListHeaderComponent={<>{header}</>}
+      ListFooterComponent={<>{footer}</>}
+      ListEmptyComponent={<>{empty}</>}
+      // Left on, it would hide a row that is added at the top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      {...pull}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { css, styled } from 'styled-components/native';
+import { GUTTER, TOUCH_TARGET } from '../theme/measures.ts';
+import { Body, Grow, RowTitle, Stack } from '../theme/primitives.ts';
+import { Icon, type IconName } from './Icon.tsx';
+import { Touchable } from './Touchable.tsx';
+
+export interface RowProps {
+  title: string;
+  detail?: string | null;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** A chevron unless given, if the row can be pressed. Such a row's buttons go in `footer`. */
+  trailing?: ReactNode;
+  selected?: boolean;
+  expanded?: boolean;
+  struck?: boolean;
+  onPress?(): void;
+  /** More lines below the detail. */
+  children?: ReactNode;
+  /** Full width, outside the part that is pressed. */
+  footer?: ReactNode;
+}
+
+const Frame = styled.View<{ $raised?: boolean }>`
+  border-bottom-width: 1px;
+  border-color: ${({ theme }) => theme.line};
+  background-color: ${({ theme, $raised }) => ($raised ? theme.panel : 'transparent')};
+`;
+
+const face = css`
+  flex-direction: row;
+  align-items: center;
+  gap: 12px;
+  min-height: ${TOUCH_TARGET + 8}px;
+  padding: 10px ${GUTTER}px;
+`;
+const StillFace = styled.View`
+  ${face}
+`;
+const PressableFace = styled(Touchable)`
+  ${face}
+`;
+
+const Leading = styled.View`
+  align-self: flex-start;
+`;
+
+const Footer = styled(Stack)`
+  padding: 0px ${GUTTER}px 12px;
+`;
+
+export function Row(props: RowProps): ReactNode {
+  const { title, detail, icon, leading, selected, struck, onPress, children, footer } = props;
+  const { trailing = onPress && <Icon name="chevron-right" tone="muted" /> } = props;
+  const content = (
+    <>
+      {icon && <Icon name={icon} tone="accent" />}
+      {!!leading && <Leading>{leading}</Leading>}
+      <Grow>
+        <RowTitle $struck={struck} $tone={struck ? 'muted' : 'ink'} numberOfLines={2}>
+          {title}
+        </RowTitle>
+        {!!detail && <Body $tone="muted">{detail}</Body>}
+        {children}
+      </Grow>
+      {trailing}
+    </>
+  );
+  return (
+    <Frame $raised={selected || props.expanded}>
+      {onPress ? (
+        <PressableFace
+          aria-current={selected}
+          aria-expanded={props.expanded}
+          onPress={() => onPress()}
+        >
+          {content}
+        </PressableFace>
+      ) : (
+        <StillFace>{content}</StillFace>
+      )}
+      {!!footer && <Footer>{footer}</Footer>}
+    </Frame>
+  );
+}

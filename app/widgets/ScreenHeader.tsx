@@ -1,0 +1,65 @@
+import { useContext, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { styled } from 'styled-components/native';
+import { GUTTER } from '../theme/measures.ts';
+import { Detail, Grow, Inline, Title } from '../theme/primitives.ts';
+import { Button } from './Button.tsx';
+import { InDetailPane, InTab } from './pane.ts';
+import { useGoBack } from './use-go-back.ts';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Drawn in place of the title, which then only names the browser tab. */
+  heading?: ReactNode;
+  /** Tabs and the detail half of a `Split` never have the arrow. */
+  back?: boolean;
+  actions?: ReactNode;
+  /** More of the panel below the title, such as `Tabs`. It spans the full width. */
+  header?: ReactNode;
+}
+
+const Panel = styled.View<{ $top: number }>`
+  padding-top: ${({ $top }) => $top}px;
+  background-color: ${({ theme }) => theme.panel};
+`;
+
+const TitleBar = styled(Inline)<{ $arrow: boolean }>`
+  min-height: 72px;
+  padding: 8px ${GUTTER}px 8px ${({ $arrow }) => ($arrow ? 4 : GUTTER)}px;
+`;
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  heading,
+  back = true,
+  actions,
+  header,
+}: ScreenHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const insets = useSafeAreaInsets();
+  const inDetailPane = useContext(InDetailPane);
+  const inTab = useContext(InTab);
+  const arrow = back && !inDetailPane && !inTab;
+
+  return (
+    <Panel $top={insets.top}>
+      <TitleBar $gap={4} $arrow={arrow}>
+        {arrow && <Button bare iconOnly icon="arrow-left" label={t('back')} onPress={goBack} />}
+        <Grow>
+          {heading ?? (
+            <Title role="heading" aria-level={inDetailPane ? 2 : 1} numberOfLines={2}>
+              {title}
+            </Title>
+          )}
+          {!!subtitle && <Detail numberOfLines={2}>{subtitle}</Detail>}
+        </Grow>
+        <Inline>{actions}</Inline>
+      </TitleBar>
+      {header}
+    </Panel>
+  );
+}

@@ -1,0 +1,114 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
+import { GUTTER } from '../theme/measures.ts';
+import { Grow, Inline } from '../theme/primitives.ts';
+import { Button } from './Button.tsx';
+import { EmptyState } from './EmptyState.tsx';
+import { List, type ListProps } from './List.tsx';
+import { Menu, type MenuItem } from './Menu.tsx';
+import { SearchBox } from './SearchBox.tsx';
+import { useSearch } from './use-search.ts';
+
+interface SearchableListProps<Item> extends ListProps<Item> {
+  /** The properties to search, as dotted paths. */
+  searchKeys: readonly string[];
+  searchLabel: string;
+  /** "All" is offered before these. */
+  filters?: readonly { label: string; test(item: Item): boolean }[];
+  /** The first is the order at the start, and the only one with group headings. */
+  sorts?: readonly { label: string; compare(a: Item, b: Item): number }[];
+}
+
+const Tools = styled(Inline)`
+  padding: 2px ${GUTTER}px 12px;
+  background-color: ${({ theme }) => theme.panel};
+`;
+
+function choices(
+  options: readonly { label: string }[],
+  current: number,
+  choose: (index: number) => void,
+): MenuItem[] {
+  return options.map(({ label }, index) => ({
+    label,
+    chosen: index === current,
+    onPress: () => choose(index),
+  }));
+}
+
+/** A `List` below a search box, a filter and a sort, which continue the screen's panel. */
+export function SearchableList<Item>({
+  searchKeys,
+  searchLabel,
+  filters = [],
+  sorts = [],
+  ...list
+}: SearchableListProps<Item>): ReactNode {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const [filterIndex, setFilterIndex] = useState(0);
+  const [sortIndex, setSortIndex] = useState(0);
+  const filter = filters[filterIndex - 1];
+  const sort = sorts[sortIndex];
+
+  const hits = useSearch(list.items, searchKeys, text);
+  const shown = (hits ?? list.items).filter(item => !filter || filter.test(item));
+  if (sort && !hits) shown.sort(sort.compare);
+
+  function showAll(): void {
+    setText('');
+    setFilterIndex(0);
+  }
+
+  const noMatch = (
+    <EmptyState
+      icon="magnify"
+      title={t('list.noMatch')}
+      text={hits ? t('list.noMatchText') : undefined}
+      action={{ label: t('list.showAll'), onPress: showAll }}
+    />
+  );
+
+  return (
+    <Grow>
+      {list.items.length > 0 && (
+        <Tools>
+          <Grow>
+            <SearchBox label={searchLabel} value={text} onChange={setText} />
+          </Grow>
+          {filters.length > 0 && (
+            <Menu
+              label={t('list.filter')}
+              items={choices([{ label: t('list.all') }, ...filters], filterIndex, setFilterIndex)}
+              trigger={open => (
+                <Button
+                  iconOnly
+                  icon="filter-variant"
+                  label={t('list.filter')}
+                  chosen={!!filter}
+                  onPress={open}
+                />
+              )}
+            />
+          )}
+          {sorts.length > 1 && (
+            <Menu
+              icon="sort"
+              label={t('list.sort')}
+              items={choices(sorts, sortIndex, setSortIndex)}
+            />
+          )}
+        </Tools>
+      )}
+      <List
+        {...list}
+        // Another view of the items starts at its top.
+        key={`${filterIndex} ${sortIndex} ${!hits}`}
+        items={shown}
+        groupOf={hits || sortIndex > 0 ? undefined : list.groupOf}
+        empty={list.items.length > 0 ? noMatch : list.empty}
+      />
+    </Grow>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import ShimmerPlaceholder from 'react-native-shimmer-placeholder';
+import { useTheme } from 'styled-components/native';
+import { useDevice } from '../contexts/device.tsx';
+import { Padded, Stack } from '../theme/primitives.ts';
+
+const TITLE_WIDTHS = [180, 220, 150, 200];
+
+/** The outline of a few rows, while the real ones load. */
+export function Shimmer(): ReactNode {
+  const { t } = useTranslation();
+  const { Gradient } = useDevice().views;
+  const { panel, line } = useTheme();
+  const look = {
+    LinearGradient: Gradient,
+    shimmerColors: [panel, line, panel],
+    isInteraction: false,
+  };
+  return (
+    <Padded $gap={24} accessible role="progressbar" aria-label={t('loading')}>
+      {TITLE_WIDTHS.map(width => (
+        <Stack key={width}>
+          <ShimmerPlaceholder {...look} width={width} height={22} />
+          <ShimmerPlaceholder {...look} width={280} height={16} />
+        </Stack>
+      ))}
+    </Padded>
+  );
+}

@@ -1,0 +1,62 @@
+import { createContext, useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRequiredContext } from '../contexts/required-context.ts';
+import { Button } from './Button.tsx';
+import { Dialog } from './Dialog.tsx';
+
+interface Question {
+  title: string;
+  text?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+}
+
+type Confirm = (question: Question) => Promise<boolean>;
+
+const ConfirmContext = createContext<Confirm | null>(null);
+
+/** Each screen has its own: iOS shows a dialog only from the screen that is on top. */
+export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const [asked, setAsked] = useState<Question & { resolve(agreed: boolean): void }>();
+  const confirm = useCallback<Confirm>(
+    question => new Promise(resolve => setAsked({ ...question, resolve })),
+    [],
+  );
+
+  function answer(agreed: boolean): void {
+    asked?.resolve(agreed);
+    setAsked(undefined);
+  }
+
+  return (
+    <ConfirmContext value={confirm}>
+      {children}
+      {asked && (
+        <Dialog
+          open
+          title={asked.title}
+          onClose={() => answer(false)}
+          actions={
+            <>
+              <Button label={asked.cancelLabel ?? t('cancel')} onPress={() => answer(false)} />
+              <Button
+                filled
+                label={asked.confirmLabel}
+                tone={asked.danger ? 'danger' : 'accent'}
+                onPress={() => answer(true)}
+              />
+            </>
+          }
+        >
+          {asked.text}
+        </Dialog>
+      )}
+    </ConfirmContext>
+  );
+}
+
+export function useConfirm(): Confirm {
+  return useRequiredContext(ConfirmContext, 'ConfirmProvider');
+}

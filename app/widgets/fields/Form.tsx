@@ -1,0 +1,46 @@
+import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
+import { FormProvider, type FieldValues } from 'react-hook-form';
+import { Stack } from '../../theme/primitives.ts';
+import { ReportUnsaved } from '../Dialog.tsx';
+import { Notice } from '../Notice.tsx';
+import { firstMessage } from './first-message.ts';
+import type { SchemaForm, Submission } from './use-schema-form.ts';
+
+interface FormScope extends Submission {
+  /** The names of the fields on screen. */
+  shown: Set<string>;
+}
+
+interface FormProps<Values extends FieldValues, Parsed> {
+  form: SchemaForm<Values, Parsed>;
+  children: ReactNode;
+}
+
+export const FormScopeContext = createContext<FormScope | null>(null);
+
+export function Form<Values extends FieldValues, Parsed>({
+  form,
+  children,
+}: FormProps<Values, Parsed>): ReactNode {
+  const { submit, busy, unsaved, ...methods } = form;
+  const [shown] = useState(() => new Set<string>());
+  const reportUnsaved = useContext(ReportUnsaved);
+  // An error with no field to show it would make the submit button seem dead.
+  const strayError = firstMessage(methods.formState.errors, shown);
+
+  useEffect(() => {
+    reportUnsaved?.(unsaved);
+    return () => reportUnsaved?.(false);
+  }, [reportUnsaved, unsaved]);
+
+  return (
+    <FormProvider {...methods}>
+      <FormScopeContext value={{ submit, busy, unsaved, shown }}>
+        <Stack $gap={16}>
+          {children}
+          {!!strayError && <Notice tone="danger">{strayError}</Notice>}
+        </Stack>
+      </FormScopeContext>
+    </FormProvider>
+  );
+}
