@@ -1,0 +1,162 @@
+import type { Instrument } from './terms.ts';
+
+// Spellings in English, French, German, Dutch, Spanish and Italian: lower case, without accents,
+// and with the words of a phrase run together. Plurals in -s, -es, -n and -en need no entry.
+
+/** Words that mean one instrument in one ensemble and another in the next. */
+export type Ambiguous =
+  | 'soprano?'
+  | 'alto?'
+  | 'alt?'
+  | 'tenor?'
+  | 'baritone?'
+  | 'bari?'
+  | 'bass?'
+  | 'contrabass?'
+  | 'horn?'
+  | 'cor?'
+  | 'sax?'
+  | 'drums?'
+  | 'timbales?'
+  | 'claviers?'
+  | 'tb?'
+  | 'unclear?';
+
+/** What a file holds when it is not one instrument's part. */
+export type Whole = 'score' | 'sheet' | 'choir' | 'all_parts';
+
+export type Meaning = Instrument | Ambiguous | Whole;
+
+/** Names before the bar, abbreviations after it. */
+export const ALIASES: Partial<Record<Meaning, string>> = {
+  piccolo: `piccolo piccoli petiteflute kleineflote kleinefluit pikkolo pikkoloflote flautin ottavino | picc pic ott ftin`,
+  flute: `flute flote floete fluit flauta flauto flauti querflote querfloete dwarsfluit grandeflute grosseflote flutetraversiere flautatravesera flautotraverso traverso traversiere | fl flt flte fla flaut`,
+  alto_flute: '| afl',
+  recorder: `recorder fluteabec flutesabec blockflote blockfloete blokfluit flautadulce flautadepico flautodolce flautidolci | rec blfl`,
+  oboe: 'oboe oboi hautbois hautboy hobo hoboe oboedamore hautboisdamour | ob htb hb hbs',
+  english_horn: `englishhorn coranglais englischhorn englischeshorn engelsehoorn althobo cornoingles cornoinglese oboedacaccia | enghorn englhorn enghn ehn eh cornoingl coringl corang corangl`,
+  bassoon: 'bassoon basson fagott fagotte fagot fagotto fagotti | bsn bssn bn fg fag fgt bson',
+  contrabassoon: 'doublebassoon | cbsn cbn cfg kfg cfag',
+  eb_clarinet: 'petiteclarinette requinto clarinettopiccolo | ptecl pteclar',
+  clarinet: `clarinet clarinette clarinete clarinetto clarinetti klarinet klarinett klarinette clarionet | cl clar clari clarin clt clnt kl klar`,
+  basset_horn: 'bassethorn bassetthorn bassethoorn cordebasset cornodibassetto',
+  alto_clarinet: '| acl',
+  bass_clarinet: 'clarone | bcl bkl',
+  contrabass_clarinet: 'contraaltoclarinet contraltoclarinet contraclarinet | cbcl',
+  'sax?': 'sax saxo saxophone saxophon saxofon saxofone saxofoon saxofono sassofono sassofoni | sx',
+  soprano_sax: '| ssax ssx',
+  alto_sax: '| asax asx saxa saxoa',
+  tenor_sax: '| tsax tsx saxt saxot',
+  baritone_sax: '| bsax bsx',
+
+  horn: 'frenchhorn waldhorn waldhoorn cordharmonie trompa cornofrances | fhn frhn frhorn',
+  'horn?': 'horn horner hoerner hoorn corno corni | hn hrn crn',
+  'cor?': 'cor',
+  repiano_cornet: 'repiano',
+  cornet: `cornet kornet kornett kornette corneta cornetta cornette cornetto cornetti cornetin cornetapistons | cnt crnt crt cort corn ct`,
+  trumpet: `trumpet trompette trompete trompet trompeta tromba trombe clarino clarini piccolotrumpet | tpt trp trpt tp tr tpta tpte trump tromp trompt`,
+  flugelhorn: `flugelhorn flugelhorner fluegelhorn flugel fluegel flugal flugalhorn bugle bugel fliscorno fiscorno flicorno flicornosoprano | flh flgh flhn flghn flg flug flis bug`,
+  tenor_horn: `tenorhorn tenorhorner tenorhoorn altohorn althorn althorner althoorn saxhornalto flicornocontralto genis | thn tenhorn tenhn`,
+  baritone: `baritonehorn baritonhorn saxhornbaryton bombardinobaritono flicornotenore`,
+  trombone: `trombone tromboni trombon posaune sackbut sacqueboute | tbn tbne tbone tbon trb trbn trbne trmb pos bone`,
+  bass_trombone: '| btbn btrb btb bpos',
+  euphonium: `euphonium euphonien euphonion eufonium eufonio bombardino tenortuba tubatenor saxhornbasse flicornobaritono | euph eupho euf euphon bomb`,
+  tuba: `tuba tuben sousaphone sousaphon sousafoon sousafon soubassophone souba sousa helicon helikon bombardon saxhorncontrebasse | tba`,
+  'tb?': '| tb',
+  'unclear?': 'saxhorn | tromb trom',
+
+  timpani: 'timpani timpano tympani timpany pauke pauk kettledrum | timp tmp pk',
+  'timbales?': 'timbale timbal | timb',
+  percussion: `percussion percusion percussioni percussione percussie perkussion schlagwerk slagwerk auxiliarypercussion auxpercussion
+    snare snaredrum sidedrum bassdrum tenordrum fielddrum cymbal crashcymbal suspendedcymbal triangle tambourine conga bongo cowbell shaker maracas castanets woodblock tamtam tomtom quads drumline
+    caisseclaire grossecaisse cymbale tambour tambourin kleinetrommel grossetrommel kltrommel grtrommel trommel becken triangel
+    kleinetrom grotetrom bekken tamboerijn caja bombo platos platillos tambor pandereta castanuelas
+    grancassa cassa rullante tamburo piatti | perc percu percs auxperc slw cym`,
+  mallets: `mallet malletpercussion tunedpercussion pitchedpercussion keyboardpercussion percussionaclavier percussionsaclavier stabspiel stabspiele melodischslagwerk laminas
+    glockenspiel xylophone xylophon xylofon xylofoon xilofono xilofon vibraphone vibraphon vibrafon vibrafoon vibrafono marimba bells orchestrabells tubularbells chimes rohrenglocken buisklokken klokkenspel campanologo lyra lira | glock glsp xyl xylo vibes vib vibra`,
+  drum_set: `drumset drumkit drum drumstel bateria batteria kit drummer | dr drs drms batt`,
+  'drums?': 'schlagzeug batterie | schlz schlgz',
+
+  piano: `piano pianoforte klavier pianist pianiste pianista accompanist | pno pf pft klav`,
+  keyboard:
+    'keyboard synthesizer synthetiseur teclado tastiera toetsen keys | kbd keyb synth synthe',
+  'claviers?': 'clavier',
+  celesta: 'celesta celeste',
+  harpsichord:
+    'harpsichord clavecin cembalo clavicembalo klavecimbel clavecimbel | cemb hpd hpschd',
+  organ: 'organ orgue orgel organo organist organiste organista | org',
+  accordion: 'accordion accordeon akkordeon acordeon fisarmonica | akk accordo',
+  continuo: 'continuo bassocontinuo bassecontinue bajocontinuo generalbass figuredbass | cont',
+  harp: 'harp harpe harfe arpa arpe | hp hrp hfe',
+  guitar: `guitar guitare gitarre gitaar guitarra chitarra electricguitar acousticguitar jazzguitar rhythmguitar guitareelectrique guitarraelectrica egitarre | gtr guit git`,
+  bass_guitar: `electricbass basseelectrique ebass bajoelectrico bassoelettrico elektrischebas | elbass elecbass bgtr`,
+  banjo: 'banjo',
+  mandolin: 'mandolin mandoline mandolina mandolino',
+  lute: 'lute luth laute luit laud liuto theorbo theorbe tiorba',
+
+  'soprano?': 'soprano soprani sopran soprane sopraan | sop sopr',
+  mezzo_soprano: 'mezzo mezzosoprano mezzosopran mezzosopraan',
+  'alto?': 'alto alti',
+  'alt?': 'alt',
+  alto: 'contralto contralti countertenor',
+  'tenor?': 'tenor tenore tenori | ten',
+  'baritone?': 'baritone bariton baryton baritono baritoni | bar barit',
+  'bari?': 'bari',
+  'bass?': 'bass basse bas basso bassi bajo | bs',
+  vocals:
+    'vocal vocalist voice singer chant voix gesang singstimme zang zanger zangeres voz voce canto | voc vox',
+
+  violin: `violin violon violine violino violini viool violen geige fiddle | vln vl vn vno vni vlns vio viol`,
+  viola: 'viola viole bratsche altviool altviolen violonalto | vla va vle br',
+  viol: 'violadagamba violedegambe gamba gambe bassviol trebleviol tenorviol | vdg',
+  cello: `cello celli violoncello violoncelli violoncelle violonchelo violoncelo violincello chelo | vc vcl vlc vcllo vcello`,
+  double_bass: `doublebass stringbass uprightbass acousticbass contrebasseacordes streichbass violone | db dbass dblbass strbass stbass kb`,
+  'contrabass?': `contrabass contrabas contrebasse kontrabass kontrabasse kontrabas contrabajo contrabbasso contrabbassi contrabasso contrabassi | cb ctb cbass`,
+
+  conductor: `conductor conducteur conductrice direction chef chefdorchestre chefdechoeur dirigent dirigentin direktion chorleitung chorleiter chorleiterin directie direccion director directora direttore musicaldirector musicdirector bandmaster bandleader pianoconductor | cond`,
+  score: `fullscore conductorscore conductorsscore condensedscore orchestralscore orchestrascore studyscore shortscore transposedscore concertscore partitur partituur dirigierpartitur gesamtpartitur particell guion partiturageneral partituracompleta partitiongenerale partitioncomplete partitiondorchestre`,
+  sheet: 'score partitura',
+  choir: `choir chorus choeur chor koor coro vocalscore choralscore choirscore chorusscore pianovocal pianovocalscore chantpiano pianochant klavierauszug chorpartitur koorpartituur pianouittreksel partituravocal partituracoral`,
+  all_parts: `allparts scoreandparts scoreparts fullset completeparts partiturundstimmen allestimmen partituurenpartijen partiturayparticellas partituraypartes partituraeparti conducteuretparties`,
+};
+
+const SOPRANO = 'soprano sopran sopraan sop sopr';
+const ALTO = 'alto altos alt alti contralto';
+const TENOR = 'tenor tenors tenore tenori ten';
+const BARITONE = 'baritone bariton baryton baritono bari bary barit bar';
+const BASS = 'bass basse bas basso bajo baja bs';
+const CONTRABASS = 'contrabass contrabas contrebasse kontrabass contrabajo contrabbasso cb';
+
+/** Names made of an instrument's name and a word before or after it, in any mix of languages. */
+export const COMPOUNDS: readonly (readonly [base: Meaning, words: string, result: Instrument])[] = [
+  ['flute', 'piccolo', 'piccolo'],
+  ['flute', ALTO, 'alto_flute'],
+  ['flute', BASS, 'bass_flute'],
+  ['recorder', `${SOPRANO} ${ALTO} ${TENOR} ${BASS} descant treble sopranino`, 'recorder'],
+  ['bassoon', 'contra contre kontra contro', 'contrabassoon'],
+  ['clarinet', ALTO, 'alto_clarinet'],
+  ['clarinet', BASS, 'bass_clarinet'],
+  ['clarinet', CONTRABASS, 'contrabass_clarinet'],
+  ['clarinet', SOPRANO, 'clarinet'],
+  ['sax?', SOPRANO, 'soprano_sax'],
+  ['sax?', ALTO, 'alto_sax'],
+  ['sax?', TENOR, 'tenor_sax'],
+  ['sax?', BARITONE, 'baritone_sax'],
+  ['sax?', BASS, 'bass_sax'],
+  ['cornet', SOPRANO, 'soprano_cornet'],
+  ['cornet', 'repiano ripieno ripiano rep', 'repiano_cornet'],
+  ['trombone', `${ALTO} ${TENOR}`, 'trombone'],
+  ['trombone', BASS, 'bass_trombone'],
+  ['unclear?', BASS, 'bass_trombone'],
+  ['tuba', `${BASS} ${CONTRABASS}`, 'tuba'],
+  ['guitar', BASS, 'bass_guitar'],
+  ['vocals', SOPRANO, 'soprano'],
+  ['vocals', ALTO, 'alto'],
+  ['vocals', TENOR, 'tenor'],
+  ['vocals', BARITONE, 'baritone_voice'],
+  ['vocals', BASS, 'bass'],
+];
+
+/** Names that are also ordinary words in titles, as in "Jingle Bells" or "Canto general". */
+export const EVERYDAY_WORDS = `bells chimes lyra lira kit keys celeste voice vocal chant voix voz voce canto gesang zang singer chef
+  triangle caja cassa tambour tambourin tambor conga bongo shaker drummer fiddle sousa laud laute direction director mezzo vibes bone bomb corn`;

@@ -1,0 +1,49 @@
+import type { EnsembleType } from '../ensembles/terms.ts';
+import { findCandidates } from './candidates.ts';
+import { readGroup, UNSURE } from './groups.ts';
+import type { PartReading } from './readings.ts';
+import { hideSharedTitle, hideTitle } from './titles.ts';
+import { toTokens, unglue } from './tokens.ts';
+import { toWords, type Word } from './words.ts';
+
+interface Piece {
+  title?: string;
+}
+
+function fileWords(fileName: string): Word[] {
+  // Browsers add "(1)" to a second download, and forms send a space as "+".
+  const name = fileName.replace(/(\s?\(\d{1,2}\))?(\.pdf){1,2}$/i, '');
+  const plusIsSpace = !/[\s_]/.test(name) && name.split('+').length > 2;
+  return unglue(toWords(plusIsSpace ? name.replace(/(\D)\+|\+(?=\D)/g, '$1 ') : name));
+}
+
+function read(words: readonly Word[], type: EnsembleType): PartReading {
+  const [best, ...others] = findCandidates(toTokens(words), type);
+  if (!best) return UNSURE;
+  const reading = readGroup(best.mentions, type);
+  const contested = others.some(
+    other =>
+      other.weight === best.weight &&
+      JSON.stringify(readGroup(other.mentions, type)) !== JSON.stringify(reading),
+  );
+  return contested ? UNSURE : reading;
+}
+
+/** Reads the names of one piece's files, in order. Together they show which words are the title. */
+export function readPartFileNames(
+  fileNames: readonly string[],
+  type: EnsembleType,
+  { title = '' }: Piece = {},
+): PartReading[] {
+  const titleWords = toWords(title);
+  const names = fileNames.map(name => hideTitle(fileWords(name), titleWords));
+  return hideSharedTitle(names).map(words => read(words, type));
+}
+
+export function readPartFileName(
+  fileName: string,
+  type: EnsembleType,
+  { title = '' }: Piece = {},
+): PartReading {
+  return read(hideTitle(fileWords(fileName), toWords(title)), type);
+}

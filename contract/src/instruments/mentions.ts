@@ -1,0 +1,158 @@
+import type { EnsembleType } from '../ensembles/terms.ts';
+import type { Meaning, Whole } from './aliases.ts';
+import { instrumentMeant } from './ambiguous.ts';
+import { lookUpPhrase } from './lexicon.ts';
+import { numbersBefore, numbersFrom } from './numbers.ts';
+import type { PartName } from './readings.ts';
+import { gapAt, isJoiner, type Token } from './tokens.ts';
+import { GAP } from './words.ts';
+
+/** One name in a text, with the numbers, key and clef around it. `start` and `end` count tokens. */
+export interface Mention {
+  name: Token & { kind: 'name' };
+  details: Omit<PartName, 'instrument'>;
+  start: number;
+  end: number;
+  doubtful: boolean;
+}
+
+const WHOLES: readonly Meaning[] = ['score', 'sheet', 'choir', 'all_parts'] satisfies Whole[];
+
+export function isWhole(meaning: Meaning): meaning is Whole {
+  return WHOLES.includes(meaning);
+}
+
+/** Whether a number or key leans on the name after it, as in "Flute - 2nd Oboe". */
+function opensNextName(tokens: readonly Token[], at: number): boolean {
+  return tokens[at + 1]?.kind === 'name' && gapAt(tokens, at + 1) < gapAt(tokens, at);
+}
+
+/** Takes in one more detail after the name, and returns how many tokens it spans. */
+function takeDetail(mention: Mention, tokens: readonly Token[]): number {
+  const { details, end: at } = mention;
+  const [token, next] = [tokens[at], tokens[at + 1]];
+  if (!token || opensNextName(tokens, at)) return 0;
+  // "Oboe - A Little Suite", "Horn - 3 Dances"
+  const opensTitle =
+    (next?.kind === 'word' || next?.kind === 'genre' || next?.kind === 'counter') &&
+    next.gap < token.gap;
+
+  switch (token.kind) {
+    case 'number': {
+      const isVersion = token.text === 'v' && /^\d/.test(next?.text ?? '');
+      const isMovement = token.form === 'ordinal' && next?.kind === 'counter' && !tokens[at + 2];
+      const isDate = /^\d\d/.test(token.text) && /^\d\d/.test(next?.text ?? '');
+      const countsFiles = /^\d\d/.test(token.text) && token.gap >= GAP.hyphen;
+      if (
+        details.numbers.length > 0 ||
+        opensTitle ||
+        isVersion ||
+        isMovement ||
+        isDate ||
+        countsFiles
+      )
+        return 0;
+      const { numbers, end } = numbersFrom(tokens, at);
+      details.numbers = numbers;
+      return end - at;
+    }
+    case 'in':
+      if (next?.kind !== 'key') return 0;
+      details.key = next.key;
+      return 2;
+    case 'key':
+      if (opensTitle || (isJoiner(token) && next?.kind === 'name')) return 0;
+      details.key ??= token.key;
+      return 1;
+    case 'clef':
+      details.clef = token.clef;
+      return 1;
+    case 'solo':
+      if (opensTitle) return 0;
+      details.solo = true;
+      return 1;
+    case 'filler':
+      return 1;
+    case 'name': {
+      // "Sax 1 alto", "Clarinet Bb bass"
+      const whole =
+        token.gap < GAP.dash &&
+        !/[,&+/]/.test(token.separator) &&
+        lookUpPhrase(mention.name.text + token.text);
+      const needsBoth =
+        [token, mention.name].some(name => name.meaning === 'sax?') || details.numbers.length === 0;
+      if (!whole || whole.kind !== 'name' || !needsBoth) return 0;
+      mention.name = { ...mention.name, ...whole, text: mention.name.text + token.text };
+      return 1;
+    }
+    default:
+      return 0;
+  }
+}
+
+function takeDetailsBefore(
+  mention: Mention,
+  tokens: readonly Token[],
+  floor: number,
+  inFileName: boolean,
+): void {
+  const { details } = mention;
+  while (mention.start > floor && gapAt(tokens, mention.start) < GAP.comma) {
+    const at = mention.start - 1;
+    const token = tokens[at];
+    const leansOnName = gapAt(tokens, mention.start) <= Math.max(gapAt(tokens, at), GAP.space);
+    if (
+      token?.kind === 'key' &&
+      tokens[at - 1]?.kind !== 'in' &&
+      (leansOnName || token.text.length > 1)
+    ) {
+      details.key ??= token.key;
+      mention.start = at;
+    } else if (token?.kind === 'solo') {
+      details.solo = true;
+      mention.start = at;
+    } else if (isJoiner(token) && tokens[at - 1]?.kind === 'solo' && at > floor) {
+      mention.start = at;
+    } else {
+      const found =
+        details.numbers.length === 0 &&
+        numbersBefore(tokens, mention.start, mention.name, inFileName);
+      if (!found || found.start < floor || (found.doubtful && details.solo)) return;
+      details.numbers = found.numbers;
+      mention.start = found.start;
+      mention.doubtful = found.doubtful;
+    }
+  }
+}
+
+export function findMentions(tokens: readonly Token[], inFileName: boolean): Mention[] {
+  const mentions: Mention[] = [];
+  let floor = 0;
+  tokens.forEach((name, at) => {
+    if (name.kind !== 'name' || at < floor) return;
+    const mention: Mention = {
+      name,
+      details: { numbers: [] },
+      start: at,
+      end: at + 1,
+      doubtful: false,
+    };
+    for (let taken = 1; taken > 0; mention.end += taken) taken = takeDetail(mention, tokens);
+    takeDetailsBefore(mention, tokens, floor, inFileName);
+    mentions.push(mention);
+    floor = mention.end;
+  });
+  return mentions;
+}
+
+/** The part that a mention names in this type of ensemble, if that is clear. */
+export function partOf({ name, details }: Mention, type: EnsembleType): PartName | undefined {
+  const instrument = isWhole(name.meaning)
+    ? undefined
+    : instrumentMeant(name.meaning, details.key, type);
+  if (!instrument) return undefined;
+  const { solo, ...others } = details;
+  return instrument === 'cornet' && solo
+    ? { instrument: 'solo_cornet', ...others }
+    : { instrument, ...details };
+}

@@ -1,0 +1,44 @@
+import type { EnsembleType } from '../ensembles/terms.ts';
+import { findMentions, partOf } from './mentions.ts';
+import { playersOf, type ReadRole } from './players.ts';
+import type { PartName } from './readings.ts';
+import { toTokens, unglue } from './tokens.ts';
+import { runTogether, toWords } from './words.ts';
+
+/** Every instrument in a role's name: "Flute 2 / Piccolo" has two. */
+function partsOfRole(name: string, type: EnsembleType): PartName[] {
+  const mentions = findMentions(toTokens(unglue(toWords(name))), false);
+  return mentions.flatMap(mention => partOf(mention, type) ?? []);
+}
+
+/** The instrument and numbers in a role's name; the first, if it has several. */
+export function readRole(name: string, type: EnsembleType): PartName | undefined {
+  return partsOfRole(name, type)[0];
+}
+
+export function readRoles<Role extends { name: string }>(
+  roles: readonly Role[],
+  type: EnsembleType,
+): ReadRole<Role>[] {
+  return roles.flatMap(role => partsOfRole(role.name, type).map(part => ({ ...part, role })));
+}
+
+/** Maps typed text to the one role that it names. Text that fits none or several gives undefined. */
+export function createRoleMatcher<Role extends { name: string }>(
+  roles: readonly Role[],
+  type: EnsembleType,
+): (text: string) => Role | undefined {
+  const lineUp = readRoles(roles, type);
+  const bySpelling = new Map<string, Role[]>();
+  for (const role of roles) {
+    const spelling = runTogether(toWords(role.name));
+    if (spelling) bySpelling.set(spelling, [...(bySpelling.get(spelling) ?? []), role]);
+  }
+
+  return text => {
+    const found =
+      bySpelling.get(runTogether(toWords(text))) ??
+      partsOfRole(text, type).flatMap(part => playersOf(part, lineUp));
+    return new Set(found).size === 1 ? found[0] : undefined;
+  };
+}

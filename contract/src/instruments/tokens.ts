@@ -1,0 +1,84 @@
+import { lookUpPhrase, lookUpWord, type Entry } from './lexicon.ts';
+import { GAP, runTogether, type Word } from './words.ts';
+
+/** A word or phrase with its meaning. `from` and `to` count words, `to` exclusive. */
+export type Token = Entry & Word & { from: number; to: number };
+
+const LONGEST_PHRASE = 4;
+const GLUED = [
+  /^(solo|bes|es|bb|eb)(.{3,})$/,
+  /^(.{2,}?)(solo|sib|mib|bes|bb|eb|ut|fa|tc|bc|iii|ii|iv)$/,
+  /^(.{5,})(i|f|c|b|part|partij|stimme)$/,
+];
+/** Keeps the horn out of "Matterhorn" and the flute out of "Zauberflöte". */
+const SHORTEST_GLUED_NAME = 6;
+
+const isName = (text: string): boolean => lookUpPhrase(text)?.kind === 'name';
+
+/** Where to cut a word such as "besbas", "violinoii" or "bolerotrompette". */
+function seamOf(text: string): number | undefined {
+  if (lookUpWord(text)) return undefined;
+  for (const pattern of GLUED) {
+    const [, head = '', tail = ''] = pattern.exec(text) ?? [];
+    if (isName(head) || isName(tail)) return head.length;
+  }
+  for (let at = 1; at <= text.length - SHORTEST_GLUED_NAME; at++) {
+    const entry = lookUpPhrase(text.slice(at));
+    if (entry?.kind === 'name' && !entry.everyday) return at;
+  }
+  return undefined;
+}
+
+/** Separates instruments' names from whatever was typed against them. */
+export function unglue(words: readonly Word[]): Word[] {
+  return words.flatMap(word => {
+    const seam = seamOf(word.text);
+    if (seam === undefined) return word;
+    return [
+      { ...word, text: word.text.slice(0, seam) },
+      { text: word.text.slice(seam), separator: '', gap: GAP.none },
+    ];
+  });
+}
+
+function phraseAt(words: readonly Word[], from: number, length: number): Entry | undefined {
+  const phrase = words.slice(from, from + length);
+  const broken = phrase
+    .slice(1)
+    .some(word => word.gap === GAP.dash || /[,&+/]/.test(word.separator));
+  if (phrase.length < length || broken) return undefined;
+  const entry = lookUpPhrase(runTogether(phrase));
+  // In "Horn Es" and "Cor en Fa" the last word is not a plural ending.
+  return /^(s|es|n|en)$/.test(phrase[length - 1]?.text ?? '') ? undefined : entry;
+}
+
+function longestAt(words: readonly Word[], from: number): [Entry | undefined, number] {
+  for (let length = LONGEST_PHRASE; length > 1; length--) {
+    const entry = phraseAt(words, from, length);
+    // "Trombone bass clef" is no bass trombone.
+    if (entry && phraseAt(words, from + length - 1, 2)?.kind !== 'clef') return [entry, length];
+  }
+  return [lookUpWord(words[from]?.text ?? ''), 1];
+}
+
+export function toTokens(words: readonly Word[]): Token[] {
+  const tokens: Token[] = [];
+  let to = 0;
+  words.forEach((word, from) => {
+    if (from < to) return;
+    const [entry = { kind: 'word' }, length] = longestAt(words, from);
+    to = from + length;
+    tokens.push({ ...word, ...entry, text: runTogether(words.slice(from, to)), from, to });
+  });
+  return tokens;
+}
+
+/** The gap before a token; the ends of a name count as the widest. */
+export function gapAt(tokens: readonly Token[], at: number): number {
+  return tokens[at]?.gap ?? GAP.dash;
+}
+
+/** Dutch "en" and Italian "e" also mean "in" and the key of E, so only their place tells. */
+export function isJoiner(token: Token | undefined): boolean {
+  return token?.kind === 'and' || token?.text === 'en' || token?.text === 'e';
+}

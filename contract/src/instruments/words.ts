@@ -1,0 +1,69 @@
+/** How firmly a word is set apart from the one before it. */
+export const GAP = { none: 0, space: 1, hyphen: 2, comma: 3, dash: 4 } as const;
+
+export interface Word {
+  /** In lower case, without accents. */
+  text: string;
+  /** The characters between this word and the one before. */
+  separator: string;
+  gap: number;
+}
+
+/** No file system allows a longer name, and no role or heading needs one. */
+const LONGEST_NAME = 255;
+
+const ORDINAL_ENDING = 'st|nd|rd|th|ste|de|te|ter|er|ere|re|nde|i?eme|me|e|[rdtm]?[oa]|era|ero';
+const WORD = new RegExp(
+  `\\d(?:${ORDINAL_ENDING})(?![a-z])|\\d+|[a-z\\u00c0-\\u1fff\\u3040-\\ud7ff]+`,
+  'g',
+);
+
+function fold(text: string): string {
+  return text
+    .replace(/%20/g, ' ')
+    .replace(/(\d)\.?[º°ª]/g, '$1o ')
+    .replace(/♭/g, 'b')
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/([a-z])([A-Z])/g, '$1\u200b$2')
+    .replace(/([A-Z])([A-Z][a-z])/g, '$1\u200b$2')
+    .toLowerCase()
+    .replace(/['’]s\b/g, 's')
+    .replace(/ß/g, 'ss')
+    .replace(/œ/g, 'oe')
+    .replace(/[\u2010-\u2015]/g, '-');
+}
+
+function gapOf(separator: string, name: string): number {
+  if (separator === '') return GAP.none;
+  if (/[\s_]-|-[\s_]|--|__|[|:]/.test(separator)) return GAP.dash;
+  if (/[,;()[\]]/.test(separator)) return GAP.comma;
+  // A hyphen or underscore divides only where it does not stand in for every space.
+  if (separator.includes('-') && /[\s_]/.test(name)) return GAP.hyphen;
+  if (separator.includes('_') && /\s/.test(name)) return GAP.hyphen;
+  return GAP.space;
+}
+
+/** Splits at punctuation, at camelCase humps and between letters and digits. */
+export function toWords(text: string): Word[] {
+  if (text.length > LONGEST_NAME) return [];
+  const name = fold(text.trim());
+  const words: Word[] = [];
+  let end = 0;
+  for (const match of name.matchAll(WORD)) {
+    const separator = name.slice(end, match.index).replace(/\u200b/g, '');
+    words.push({ text: match[0], separator, gap: end === 0 ? GAP.dash : gapOf(separator, name) });
+    end = match.index + match[0].length;
+  }
+  return words;
+}
+
+/** One spelling for "Bass Clarinet", "bass-clarinet" and "Bassclarinet". */
+export function runTogether(words: readonly Word[]): string {
+  return words.map(word => word.text).join('');
+}
+
+/** The entries of a list that is written as one string. */
+export function listed(list: string): string[] {
+  return list.split(/\s+/).filter(Boolean);
+}
