@@ -1,0 +1,21 @@
+import { useMemo, type ReactElement } from 'react';
+import { AppRegistry } from 'react-native';
+import manifest from '../app.json';
+import { App } from '../app/App.tsx';
+import type { Device } from '../app/services/device.ts';
+import { listenForNotificationTaps } from './services/notifier.ts';
+
+/** What MainActivity and AppDelegate pass on from the build's settings. */
+interface LaunchProps {
+  serverUrl: string;
+}
+
+export function registerApp(deviceFor: (serverUrl: string) => Device): void {
+  function Root({ serverUrl }: LaunchProps): ReactElement {
+    const device = useMemo(() => deviceFor(serverUrl.replace(/\/+$/, '')), [serverUrl]);
+    return <App device={device} />;
+  }
+
+  listenForNotificationTaps();
+  AppRegistry.registerComponent(manifest.name, () => Root);
+}
