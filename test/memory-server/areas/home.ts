@@ -1,0 +1,36 @@
+import { permits } from '@ripieno/contract/ensembles/terms';
+import type { Home, HomeEnsemble } from '@ripieno/contract/schedule/home';
+import { route } from '../route.ts';
+import type { World } from '../world.ts';
+import { membershipsOf, membersOf, summarizeEnsemble, type Membership } from './ensembles.ts';
+import { describeReceived, invitationsTo } from './invitations.ts';
+import { events, involves, projects, soonestFirst, summarizeEvent } from './schedule.ts';
+
+function nextSteps(world: World, { ensemble, permission }: Membership) {
+  const steps: HomeEnsemble['nextSteps'] = [];
+  if (!permits(permission, 'organizer')) return steps;
+  const isOurs = (row: { ensembleId: string }) => row.ensembleId === ensemble.id;
+  if (!projects(world).some(isOurs)) steps.push('project');
+  if (!events(world).some(isOurs)) steps.push('events');
+  if (permission === 'admin' && membersOf(world, ensemble.id).length === 1) steps.push('invite');
+  return steps;
+}
+
+const comingEvents = (world: World, member: Membership) =>
+  events(world)
+    .filter(event => involves(event, member) && Date.parse(event.endsAt) > world.now())
+    .map(event => summarizeEvent(world, event, member));
+
+export const homeRoutes = [
+  route('GET /home', null, ({ world, user }): Home => {
+    const places = membershipsOf(world, user);
+    return {
+      ensembles: places.map(member => ({
+        ...summarizeEnsemble(member),
+        nextSteps: nextSteps(world, member),
+      })),
+      events: places.flatMap(member => comingEvents(world, member)).sort(soonestFirst),
+      invitations: user.emailConfirmed ? invitationsTo(world, user.email).map(describeReceived) : [],
+    };
+  }),
+];

@@ -1,0 +1,19 @@
+import { answerRoutes } from './areas/answers.ts';
+import { authRoutes } from './areas/auth.ts';
+import { calendarRoutes } from './areas/calendar.ts';
+import { ensembleRoutes } from './areas/ensembles.ts';
+import { eventRoutes } from './areas/events.ts';
+import { homeRoutes } from './areas/home.ts';
+import { invitationRoutes } from './areas/invitations.ts';
+import { projectRoutes } from './areas/projects.ts';
+
+export const routes = [
+  ...authRoutes,
+  ...ensembleRoutes,
+  ...invitationRoutes,
+  ...projectRoutes,
+  ...eventRoutes,
+  ...answerRoutes,
+  ...homeRoutes,
+  ...calendarRoutes,
+];
