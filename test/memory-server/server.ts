@@ -68,11 +68,15 @@ export async function startMemoryServer() {
   });
   await once(http.listen(0, '127.0.0.1'), 'listening');
   world.url = `http://127.0.0.1:${(http.address() as AddressInfo).port}`;
+  const lastMailed = async (email: string) => world.mailed.get(email)!;
 
   return {
     url: world.url,
     world,
     faults,
+    mailedCode: lastMailed,
+    mailedInviteToken: lastMailed,
+    setTime: (instant: string) => world.setTime(instant),
     expireAccessTokens: () => expireAccessTokens(world),
     /** Of each request to a route so far; undefined for one that still waits. */
     statuses: (address: string) =>
