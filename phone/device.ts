@@ -1,0 +1,32 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import { Linking } from 'react-native';
+import BootSplash from 'react-native-bootsplash';
+import { trigger } from 'react-native-haptic-feedback';
+import LinearGradient from 'react-native-linear-gradient';
+import { getLocales, getTimeZone } from 'react-native-localize';
+import type { Device } from '../app/services/device.ts';
+import { keychainVault } from './services/keychain-vault.ts';
+import { notifier } from './services/notifier.ts';
+import { DateInput, TimeInput } from './views/MomentInput.tsx';
+
+const HAPTICS = {
+  selection: 'impactLight',
+  success: 'notificationSuccess',
+  warning: 'notificationWarning',
+} as const;
+
+export function phoneDevice(serverUrl: string): Device {
+  return {
+    serverUrl,
+    vault: keychainVault(serverUrl),
+    copyText: async text => Clipboard.setString(text),
+    haptic: kind => trigger(HAPTICS[kind]),
+    openUrl: url => Linking.openURL(url),
+    languages: () => getLocales().map(locale => locale.languageTag),
+    timeZone: getTimeZone,
+    hideSplash: () => void BootSplash.hide({ fade: true }),
+    notifier,
+    views: { Glyph: MaterialDesignIcons, DateInput, TimeInput, Gradient: LinearGradient },
+  };
+}

@@ -1,0 +1,76 @@
+import notifee, {
+  AndroidImportance,
+  AuthorizationStatus,
+  EventType,
+  type Event,
+  type Notification,
+  type NotificationSettings,
+} from '@notifee/react-native';
+import escapeHtml from 'escape-html';
+import { getI18n } from 'react-i18next';
+import { Platform } from 'react-native';
+import type { Notifier } from '../../app/services/device.ts';
+import { LIGHT } from '../../app/theme/palettes.ts';
+
+const handlers = new Set<(path: string) => void>();
+/** A tap that starts the app arrives before the navigator listens. */
+let waitingPath: string | undefined;
+let lastOpenedId: string | undefined;
+
+const isAllowed = ({ authorizationStatus }: NotificationSettings): boolean =>
+  authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+
+/** On Android, notifee reads a title and a body as HTML. */
+const asPlainText = (text: string): string =>
+  Platform.OS === 'android' ? escapeHtml(text).replaceAll('\n', '<br>') : text;
+
+function open({ id, data }: Notification = {}): void {
+  const path = data?.path;
+  // The tap that starts the app can come both as an event and as the initial notification.
+  if (typeof path !== 'string' || id === lastOpenedId) return;
+  lastOpenedId = id;
+  if (handlers.size === 0) waitingPath = path;
+  handlers.forEach(handler => handler(path));
+}
+
+async function onEvent({ type, detail }: Event): Promise<void> {
+  if (type === EventType.PRESS) open(detail.notification);
+}
+
+/** Called before React starts, since Android reports a tap while no screen is mounted. */
+export function listenForNotificationTaps(): void {
+  notifee.onBackgroundEvent(onEvent);
+  notifee.onForegroundEvent(onEvent);
+}
+
+export const notifier: Notifier = {
+  requestPermission: async () => isAllowed(await notifee.requestPermission()),
+
+  async show({ category, title, body, path }) {
+    if (!isAllowed(await notifee.getNotificationSettings())) return;
+    const channelId = await notifee.createChannel({
+      id: category,
+      name: getI18n().t(`notificationCategories.${category}`),
+      importance: AndroidImportance.HIGH,
+    });
+    await notifee.displayNotification({
+      title: asPlainText(title),
+      body: asPlainText(body),
+      data: { path },
+      android: {
+        channelId,
+        smallIcon: 'ic_notification',
+        color: LIGHT.accent,
+        pressAction: { id: 'default' },
+      },
+    });
+  },
+
+  onOpen(handler) {
+    handlers.add(handler);
+    if (waitingPath) handler(waitingPath);
+    waitingPath = undefined;
+    notifee.getInitialNotification().then(initial => open(initial?.notification), console.warn);
+    return () => handlers.delete(handler);
+  },
+};
