@@ -1,0 +1,34 @@
+// The libraries that phone/ imports. Those that ship no mock are replaced at their native edge.
+import { NativeModules } from 'react-native';
+
+jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
+jest.mock('@react-native-clipboard/clipboard', () =>
+  jest.requireActual('@react-native-clipboard/clipboard/jest/clipboard-mock'),
+);
+jest.mock('react-native-localize', () => ({
+  getLocales: () => [{ languageTag: 'en-GB' }],
+  getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+}));
+jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
+jest.mock('react-native-bootsplash', () => ({ hide: jest.fn() }));
+
+const keychain = new Map<string, { username: string; password: string }>();
+
+NativeModules.RNKeychainManager = {
+  setGenericPasswordForOptions: async ({ service }, username, password) => {
+    keychain.set(service, { username, password });
+    return { service };
+  },
+  getGenericPasswordForOptions: async ({ service }) => keychain.get(service) ?? false,
+  resetGenericPasswordForOptions: async ({ service }) => keychain.delete(service),
+  getAllGenericPasswordServices: async () => [...keychain.keys()],
+};
+
+NativeModules.RNDatePicker = {
+  openPicker: jest.fn(),
+  closePicker: jest.fn(),
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+};
+
+afterEach(() => keychain.clear());
