@@ -17,6 +17,7 @@ import {
 } from '@tanstack/react-query';
 import { useEnsembleChoice } from '../contexts/ensemble-choice.tsx';
 import { useApi, useSession } from '../contexts/session.tsx';
+import { isRefusal } from '../services/failures.ts';
 import { refetchTopics } from '../services/live-topics.ts';
 
 /** Has data for the ensemble's admins only. */
@@ -52,8 +53,14 @@ export function useInvitationLink(token: string): UseQueryResult<InvitationLink>
   });
 }
 
+export function isGone(error: unknown): boolean {
+  return isRefusal(error, 'invitation_gone', 'not_found');
+}
+
+/** `onJoined` runs even though the invitation's row has left the screen by then. */
 export function useAcceptInvitation(
   invitation: ReceivedInvitation,
+  onJoined: () => void,
 ): UseMutationResult<void, Error, AcceptInvitationInput> {
   const { api, user, setUser } = useSession();
   const client = useQueryClient();
@@ -65,6 +72,7 @@ export function useAcceptInvitation(
       if (becomeMusician && user) setUser({ ...user, kind: 'musician' });
       // With another ensemble chosen, nothing of the new one would show.
       if (chosen) choose(invitation.ensembleId);
+      onJoined();
     },
     onSettled: () => refetchTopics(client, ['ensembles', 'home']),
   });

@@ -14,6 +14,8 @@ export interface SelectOption {
   label: string;
   /** Options of one group must follow each other. */
   group?: string;
+  /** More words that find it. */
+  keywords?: readonly string[];
 }
 
 const SHORT_LIST = 8;
@@ -66,7 +68,7 @@ export function SelectField({
             keyOf={option => String(option.value)}
             groupOf={option => option.group}
             renderItem={renderOption}
-            searchKeys={['label', 'group']}
+            searchKeys={['label', 'group', 'keywords']}
             searchLabel={t('list.search')}
           />
         ) : (

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Body, Hairline, Stack, Title } from '../../theme/primitives.ts';
+import { Button } from '../../widgets/Button.tsx';
+import { Screen } from '../../widgets/Screen.tsx';
+import { BarredNotice } from './BarredNotice.tsx';
+import { SignInForm } from './SignInForm.tsx';
+
+export default function SignInScreen(): ReactNode {
+  const { t } = useTranslation(['accounts', 'common']);
+  const navigation = useNavigation();
+  return (
+    <Screen
+      title={t('signIn.title')}
+      heading={<Title $tone="accent">{t('common:appName')}</Title>}
+      back={false}
+      layout="form"
+    >
+      <Stack $gap={4}>
+        <Title role="heading">{t('signIn.title')}</Title>
+        <Body $tone="muted">{t('tagline')}</Body>
+      </Stack>
+      <BarredNotice />
+      <SignInForm />
+      <Hairline />
+      <Stack>
+        <Body $center $tone="muted">
+          {t('signIn.newHere')}
+        </Body>
+        <Button label={t('signIn.create')} onPress={() => navigation.navigate('SignUp')} />
+      </Stack>
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { signUpInput } from '@ripieno/contract/accounts/schemas';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+import { useSignUp } from '../../model/accounts.ts';
+import { ChoiceField } from '../../widgets/fields/ChoiceField.tsx';
+import { EmailField } from '../../widgets/fields/EmailField.tsx';
+import { Form } from '../../widgets/fields/Form.tsx';
+import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
+import { SwitchField } from '../../widgets/fields/SwitchField.tsx';
+import { TextField } from '../../widgets/fields/TextField.tsx';
+import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
+import { NewPasswordField } from './NewPasswordField.tsx';
+
+const signUpForm = signUpInput
+  .omit({ isPrivate: true, inviteToken: true })
+  .extend({ isPublic: z.boolean() });
+
+interface SignUpFormProps {
+  submitLabel: string;
+  /** An invitation's link fixes the address, and signs up a musician. */
+  invited?: { token: string; email: string; name: string };
+  onSignedUp?(): void;
+}
+
+export function SignUpForm({ submitLabel, invited, onSignedUp }: SignUpFormProps): ReactNode {
+  const { t } = useTranslation('accounts');
+  const signUp = useSignUp();
+  const form = useSchemaForm({
+    schema: signUpForm,
+    defaultValues: {
+      name: invited?.name ?? '',
+      email: invited?.email ?? '',
+      password: '',
+      kind: 'musician',
+      isPublic: false,
+    },
+    async onSubmit({ isPublic, ...values }) {
+      await signUp.mutateAsync({ ...values, isPrivate: !isPublic, inviteToken: invited?.token });
+      onSignedUp?.();
+    },
+    guard: false,
+  });
+
+  return (
+    <Form form={form}>
+      <TextField name="name" label={t('signUp.name')} autoComplete="name" autoCapitalize="words" />
+      <EmailField name="email" label={t('email')} readOnly={!!invited} />
+      <NewPasswordField label={t('password')} />
+      {!invited && (
+        <ChoiceField
+          name="kind"
+          label={t('signUp.kind')}
+          hint={t(`signUp.kindHints.${form.watch('kind')}`)}
+          options={[
+            { value: 'musician', label: t('kinds.musician'), icon: 'music-clef-treble' },
+            { value: 'audience', label: t('kinds.audience'), icon: 'ticket-outline' },
+          ]}
+        />
+      )}
+      <SwitchField name="isPublic" label={t('signUp.public')} hint={t('signUp.publicHint')} />
+      <SubmitButton label={submitLabel} />
+    </Form>
+  );
+}

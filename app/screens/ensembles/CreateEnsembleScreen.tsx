@@ -1,0 +1,81 @@
+import { startingLineUp } from '@ripieno/contract/ensembles/line-ups';
+import { createEnsembleInput } from '@ripieno/contract/ensembles/schemas';
+import { ENSEMBLE_TYPES, type EnsembleType } from '@ripieno/contract/ensembles/terms';
+import { pickLanguage } from '@ripieno/contract/languages';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../contexts/device.tsx';
+import { useUser } from '../../contexts/session.tsx';
+import { useCreateEnsemble } from '../../model/ensembles.ts';
+import { timeZoneOptions } from '../../model/time-zones.ts';
+import { EmptyState } from '../../widgets/EmptyState.tsx';
+import { ChoiceField } from '../../widgets/fields/ChoiceField.tsx';
+import { Form } from '../../widgets/fields/Form.tsx';
+import { SelectField } from '../../widgets/fields/SelectField.tsx';
+import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
+import { TextField } from '../../widgets/fields/TextField.tsx';
+import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
+import { Screen } from '../../widgets/Screen.tsx';
+import { useGoBack } from '../../widgets/use-go-back.ts';
+
+function useTypeHint(type: EnsembleType | undefined): string {
+  const { t, i18n } = useTranslation('ensembles');
+  if (!type) return t('create.typeHint');
+  const sections = startingLineUp(type, pickLanguage([i18n.language]));
+  return t('create.sections', { sections: sections.map(section => section.name).join(', ') });
+}
+
+function EnsembleForm(): ReactNode {
+  const { t } = useTranslation('ensembles');
+  const device = useDevice();
+  const goBack = useGoBack();
+  const create = useCreateEnsemble();
+  const [zones] = useState(() => timeZoneOptions(device.timeZone()));
+  const form = useSchemaForm({
+    schema: createEnsembleInput,
+    defaultValues: { name: '', city: '', timeZone: zones[0].value },
+    async onSubmit(values) {
+      await create.mutateAsync(values);
+      goBack();
+    },
+  });
+  const typeHint = useTypeHint(form.watch('type'));
+
+  return (
+    <Form form={form}>
+      <TextField name="name" label={t('create.name')} autoCapitalize="words" />
+      <ChoiceField
+        name="type"
+        label={t('create.type')}
+        hint={typeHint}
+        options={ENSEMBLE_TYPES.map(value => ({ value, label: t(`types.${value}`) }))}
+      />
+      <TextField name="city" label={t('create.city')} autoCapitalize="words" />
+      <SelectField
+        name="timeZone"
+        label={t('create.timeZone')}
+        hint={t('create.timeZoneHint')}
+        options={zones}
+      />
+      <SubmitButton label={t('create.submit')} />
+    </Form>
+  );
+}
+
+export default function CreateEnsembleScreen(): ReactNode {
+  const { t } = useTranslation('ensembles');
+  const { kind } = useUser();
+  return (
+    <Screen title={t('create.title')} layout="form">
+      {kind === 'musician' ? (
+        <EnsembleForm />
+      ) : (
+        <EmptyState
+          icon="music-clef-treble"
+          title={t('create.musiciansOnly')}
+          text={t('create.musiciansOnlyText')}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,12 @@
+import type { ReceivedInvitation } from '@ripieno/contract/ensembles/schemas';
+import { useTranslation } from 'react-i18next';
+
+export function useInvitationSentence({
+  inviterName: inviter,
+  roleName: role,
+}: ReceivedInvitation): string {
+  const { t } = useTranslation('ensembles');
+  if (inviter)
+    return role ? t('received.fromAs', { inviter, role }) : t('received.from', { inviter });
+  return role ? t('received.plainAs', { role }) : t('received.plain');
+}
