@@ -1,0 +1,79 @@
+CREATE TABLE ensembles (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  name text NOT NULL,
+  type text NOT NULL CHECK (
+    type IN ('orchestra', 'wind_band', 'fanfare', 'brass_band', 'big_band', 'choir', 'custom')
+  ),
+  time_zone text NOT NULL,
+  is_public boolean NOT NULL DEFAULT false,
+  city text NOT NULL DEFAULT '',
+  created_by uuid REFERENCES users ON DELETE SET NULL,
+  created_at timestamptz NOT NULL
+);
+CREATE INDEX ON ensembles (created_by);
+
+-- Foreign keys on (ensemble_id, id) keep every reference inside one ensemble.
+CREATE TABLE sections (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  ensemble_id uuid NOT NULL REFERENCES ensembles ON DELETE CASCADE,
+  name text NOT NULL,
+  position int NOT NULL,
+  UNIQUE (ensemble_id, id)
+);
+
+CREATE TABLE roles (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  ensemble_id uuid NOT NULL,
+  section_id uuid NOT NULL,
+  name text NOT NULL,
+  position int NOT NULL,
+  UNIQUE (ensemble_id, id),
+  FOREIGN KEY (ensemble_id, section_id) REFERENCES sections (ensemble_id, id) ON DELETE CASCADE
+);
+CREATE INDEX ON roles (section_id);
+
+CREATE DOMAIN member_status AS text CHECK (VALUE IN ('permanent', 'substitute', 'extra'));
+CREATE DOMAIN member_permission AS text CHECK (VALUE IN ('admin', 'organizer', 'member'));
+
+-- Someone who is only invited has a row in invitations, since they may have no account.
+CREATE TABLE memberships (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  ensemble_id uuid NOT NULL REFERENCES ensembles ON DELETE CASCADE,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  role_id uuid,
+  status member_status NOT NULL DEFAULT 'permanent',
+  is_leader boolean NOT NULL DEFAULT false,
+  board_position text,
+  permission member_permission NOT NULL DEFAULT 'member',
+  state text NOT NULL CHECK (state IN ('requested', 'active', 'rejected', 'removed')),
+  state_since timestamptz NOT NULL,
+  UNIQUE (user_id, ensemble_id),
+  UNIQUE (ensemble_id, id),
+  FOREIGN KEY (ensemble_id, role_id) REFERENCES roles (ensemble_id, id)
+);
+
+CREATE VIEW active_members AS
+SELECT m.id, m.ensemble_id, m.user_id, m.role_id, r.section_id, m.status, m.is_leader,
+       m.board_position, m.permission, m.permission <> 'member' AS organizes,
+       m.state_since AS joined_at
+FROM memberships m
+LEFT JOIN roles r ON r.id = m.role_id
+WHERE m.state = 'active';
+
+CREATE TABLE invitations (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  ensemble_id uuid NOT NULL REFERENCES ensembles ON DELETE CASCADE,
+  email text NOT NULL CHECK (email = lower(email)),
+  name text NOT NULL DEFAULT '',
+  role_id uuid,
+  status member_status NOT NULL DEFAULT 'permanent',
+  permission member_permission NOT NULL DEFAULT 'member',
+  -- Null once the link has been used.
+  token_hash text UNIQUE,
+  invited_by uuid REFERENCES users ON DELETE SET NULL,
+  expires_at timestamptz NOT NULL,
+  accepted_at timestamptz,
+  UNIQUE (email, ensemble_id),
+  FOREIGN KEY (ensemble_id, role_id) REFERENCES roles (ensemble_id, id) ON DELETE SET NULL (role_id)
+);
+CREATE INDEX ON invitations (ensemble_id);

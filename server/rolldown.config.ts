@@ -1,0 +1,17 @@
+import { isAbsolute } from 'node:path';
+import { defineConfig } from 'rolldown';
+
+// The contract is TypeScript source, and the decorator helpers are not installed packages.
+const isBundled = (id: string): boolean =>
+  id.startsWith('.') ||
+  id.startsWith('\0') ||
+  isAbsolute(id) ||
+  /^@(ripieno\/contract|oxc-project)/.test(id);
+
+export default defineConfig({
+  input: { main: 'server/src/main.ts' },
+  platform: 'node',
+  tsconfig: 'server/tsconfig.json',
+  external: id => !isBundled(id),
+  output: { dir: 'server/dist', format: 'esm', sourcemap: true, cleanDir: true, keepNames: true },
+});

@@ -1,0 +1,110 @@
+import {
+  applyDecorators,
+  Body,
+  Controller,
+  Cookies,
+  Ip,
+  Post,
+  UseInterceptors,
+} from '@nestjs/common';
+import {
+  addressInput,
+  confirmEmailInput,
+  refreshInput,
+  resetPasswordInput,
+  sessionSchema,
+  signInInput,
+  signUpInput,
+  userSchema,
+  type AddressInput,
+  type ConfirmEmailInput,
+  type RefreshInput,
+  type ResetPasswordInput,
+  type Session,
+  type SignInInput,
+  type SignUpInput,
+  type User,
+} from '@ripieno/contract/accounts/schemas';
+import type { Language } from '@ripieno/contract/languages';
+import { ConfirmationStep, Me, Open } from '../platform/auth/auth.guard.ts';
+import { Replies, RepliesEmpty, RequestLanguage } from '../platform/http/decorators.ts';
+import { AuthService } from './auth.service.ts';
+import { REFRESH_COOKIE, RefreshCookie } from './refresh-cookie.ts';
+import { SessionsService } from './sessions.service.ts';
+
+const GivesSession = (status = 200): MethodDecorator =>
+  applyDecorators(Open(), Replies(sessionSchema, status), UseInterceptors(RefreshCookie));
+
+@Controller('auth')
+export class AuthController {
+  constructor(
+    private readonly auth: AuthService,
+    private readonly sessions: SessionsService,
+  ) {}
+
+  @Post('signup')
+  @GivesSession(201)
+  signUp(
+    @Body({ schema: signUpInput }) input: SignUpInput,
+    @RequestLanguage() language: Language,
+    @Ip() ip: string,
+  ): Promise<Session> {
+    return this.auth.signUp(input, language, ip);
+  }
+
+  @Post('login')
+  @GivesSession()
+  signIn(@Body({ schema: signInInput }) input: SignInInput, @Ip() ip: string): Promise<Session> {
+    return this.auth.signIn(input, ip);
+  }
+
+  @Post('refresh')
+  @GivesSession()
+  refresh(
+    @Body({ schema: refreshInput }) input: RefreshInput,
+    @Cookies(REFRESH_COOKIE) cookie?: string,
+  ): Promise<Session> {
+    return this.sessions.refresh(input.refreshToken ?? cookie ?? '');
+  }
+
+  @Post('logout')
+  @Open()
+  @UseInterceptors(RefreshCookie)
+  @RepliesEmpty()
+  signOut(
+    @Body({ schema: refreshInput }) input: RefreshInput,
+    @Cookies(REFRESH_COOKIE) cookie?: string,
+  ): Promise<void> {
+    return this.sessions.close(input.refreshToken ?? cookie ?? '');
+  }
+
+  @Post('confirm')
+  @ConfirmationStep()
+  @Replies(userSchema)
+  confirm(
+    @Me() me: User,
+    @Body({ schema: confirmEmailInput }) { code }: ConfirmEmailInput,
+  ): Promise<User> {
+    return this.auth.confirm(me, code);
+  }
+
+  @Post('confirm/resend')
+  @ConfirmationStep()
+  @RepliesEmpty()
+  resendConfirmation(@Me() me: User): Promise<void> {
+    return this.auth.resendConfirmation(me);
+  }
+
+  @Post('reset/request')
+  @Open()
+  @RepliesEmpty()
+  requestReset(@Body({ schema: addressInput }) { email }: AddressInput): Promise<void> {
+    return this.auth.requestReset(email);
+  }
+
+  @Post('reset')
+  @GivesSession()
+  resetPassword(@Body({ schema: resetPasswordInput }) input: ResetPasswordInput): Promise<Session> {
+    return this.auth.resetPassword(input);
+  }
+}

@@ -1,0 +1,51 @@
+import 'reflect-metadata';
+import { Module } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import { LIMITS } from '@ripieno/contract/limits';
+import { AREAS } from './areas.ts';
+import { Database } from './platform/database.ts';
+import { sendRefusal } from './platform/http/refusal.filter.ts';
+import { useSecurityHeaders } from './platform/http/security-headers.ts';
+import { ApiDescription } from './platform/http/status.controller.ts';
+import { serveWebClient } from './platform/http/web-client.ts';
+import { Jobs } from './platform/jobs.ts';
+import { migrate } from './platform/migrate.ts';
+import { PlatformModule } from './platform/platform.module.ts';
+import type { Ports } from './platform/ports.ts';
+import type { Settings } from './platform/settings.ts';
+
+@Module({})
+class AppModule {}
+
+/** Migrates the database and builds the app. It neither listens nor works on jobs yet. */
+export async function createApp(settings: Settings, ports: Ports): Promise<NestFastifyApplication> {
+  const db = Database.connect(settings.DATABASE_URL, settings.DATABASE_CONNECTIONS);
+  await migrate(db);
+
+  const adapter = new FastifyAdapter({
+    bodyLimit: LIMITS.jsonBytes,
+    frameworkErrors: sendRefusal,
+    // Signed tokens travel in paths.
+    routerOptions: { maxParamLength: 1024 },
+  });
+  const app = await NestFactory.create<NestFastifyApplication>(
+    { module: AppModule, imports: [PlatformModule.with(settings, ports, db), ...AREAS] },
+    adapter,
+    { logger: ['warn', 'error', 'fatal'], abortOnError: false },
+  );
+  useSecurityHeaders(app, settings);
+  await serveWebClient(app);
+  app.get(ApiDescription).describe(app);
+  return app.init();
+}
+
+export async function startServer(
+  settings: Settings,
+  ports: Ports,
+): Promise<NestFastifyApplication> {
+  const app = await createApp(settings, ports);
+  await app.listen(settings.PORT, settings.HOST);
+  await app.get(Jobs).start();
+  return app.enableShutdownHooks();
+}

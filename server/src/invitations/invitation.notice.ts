@@ -1,0 +1,26 @@
+import { LIMITS } from '@ripieno/contract/limits';
+import { screenPath } from '@ripieno/contract/screen-paths';
+import { defineNotice } from '../platform/notices/notice.ts';
+import { findByLink } from './invitations.queries.ts';
+
+export const invitationNotice = defineNotice<{ token: string }>({
+  name: 'invitation',
+  category: 'invitations',
+  async compose({ token }, { sql, t, now, links }) {
+    const invitation = await findByLink(sql, token, now);
+    if (!invitation) return null;
+    const { ensembleName: ensemble, inviterName, roleName } = invitation;
+    return {
+      subject: t('ensembles:invitation.subject', { ensemble }),
+      heading: t('ensembles:invitation.heading', { ensemble }),
+      paragraphs: [t('ensembles:invitation.text', { ensemble, inviter: inviterName ?? ensemble })],
+      facts: roleName ? [{ label: t('ensembles:invitation.role'), value: roleName }] : undefined,
+      buttons: [
+        { label: t('ensembles:invitation.open'), url: links.screen(screenPath.invitation(token)) },
+      ],
+      footnote: t('ensembles:invitation.footnote', { days: LIMITS.invitationDays }),
+      // Not the link, which proves the mailbox and so must travel by mail alone.
+      path: screenPath.home(),
+    };
+  },
+});

@@ -1,0 +1,6 @@
+import problems from '@ripieno/contract/locales/en.json';
+import accounts from './accounts.json';
+import common from './common.json';
+import ensembles from './ensembles.json';
+
+export const en = { accounts, common, ensembles, problems };

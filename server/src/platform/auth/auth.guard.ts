@@ -1,0 +1,61 @@
+import {
+  applyDecorators,
+  createParamDecorator,
+  Injectable,
+  SetMetadata,
+  type CanActivate,
+  type ExecutionContext,
+} from '@nestjs/common';
+import { Reflector } from '@nestjs/core';
+import { ApiSecurity } from '@nestjs/swagger';
+import type { FastifyRequest } from 'fastify';
+import { Refusal } from '../refusal.ts';
+import { Callers, type Caller } from './caller.ts';
+
+type Mark = 'open' | 'confirmationStep' | 'confirmed' | 'musician';
+type CallerRequest = FastifyRequest & { caller: Caller };
+
+const mark = (name: Mark): MethodDecorator => SetMetadata(name, true);
+const requestOf = (context: ExecutionContext): CallerRequest => context.switchToHttp().getRequest();
+
+/** Needs no sign-in. Every route without this mark does. */
+export const Open = (): MethodDecorator => applyDecorators(mark('open'), ApiSecurity({}));
+
+/** Stays reachable for an account that must confirm its address before anything else. */
+export const ConfirmationStep = (): MethodDecorator => mark('confirmationStep');
+
+/** For what reaches other people: inviting, uploading, publishing, messaging, applying. */
+export const ConfirmedOnly = (): MethodDecorator => mark('confirmed');
+
+export const MusiciansOnly = (): MethodDecorator => mark('musician');
+
+/** The signed-in `User`. */
+export const Me = createParamDecorator((_: unknown, context) => requestOf(context).caller.user);
+
+export const SessionId = createParamDecorator(
+  (_: unknown, context) => requestOf(context).caller.sessionId,
+);
+
+@Injectable()
+export class AuthGuard implements CanActivate {
+  constructor(
+    private readonly reflector: Reflector,
+    private readonly callers: Callers,
+  ) {}
+
+  async canActivate(context: ExecutionContext): Promise<boolean> {
+    const isMarked = (name: Mark): boolean =>
+      this.reflector.get(name, context.getHandler()) === true;
+    if (isMarked('open')) return true;
+
+    const request = requestOf(context);
+    const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+    request.caller = await this.callers.identify(token);
+
+    const { user } = request.caller;
+    const needsProof = user.mustConfirm ? !isMarked('confirmationStep') : isMarked('confirmed');
+    if (isMarked('musician') && user.kind !== 'musician') throw new Refusal('musicians_only');
+    if (needsProof && !user.emailConfirmed) throw new Refusal('email_unconfirmed');
+    return true;
+  }
+}

@@ -1,0 +1,69 @@
+import {
+  Catch,
+  HttpException,
+  Logger,
+  type ArgumentsHost,
+  type ExceptionFilter,
+} from '@nestjs/common';
+import { REFUSAL_STATUS, type RefusalBody, type RefusalCode } from '@ripieno/contract/refusals';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import pg from 'pg';
+import { InvalidInput, Refusal } from '../refusal.ts';
+import { languageOf, translator, type Translate } from '../texts.ts';
+
+const BY_STATUS: Record<number, RefusalCode> = {
+  403: 'forbidden',
+  404: 'not_found',
+  413: 'body_too_large',
+};
+
+// Constraints hold the invariants, so breaking one is the request's fault.
+const BY_SQL_STATE: Record<string, RefusalCode> = {
+  '23503': 'not_found', // foreign key: an id that is gone, or from another ensemble
+  '23505': 'conflict', // unique
+  '40P01': 'conflict', // deadlock
+};
+
+function codeOf(error: unknown): RefusalCode {
+  if (error instanceof pg.DatabaseError) return BY_SQL_STATE[error.code ?? ''] ?? 'server_error';
+  const status =
+    error instanceof HttpException
+      ? error.getStatus()
+      : (error as { statusCode?: number }).statusCode;
+  return status && status < 500 ? (BY_STATUS[status] ?? 'unreadable_request') : 'server_error';
+}
+
+function bodyOf(refusal: Refusal, t: Translate): RefusalBody {
+  const { code } = refusal;
+  if (!(refusal instanceof InvalidInput))
+    return { code, message: t(`refusals.${code}`, refusal.values) };
+  const fields = Object.entries(refusal.problems).map(
+    ([field, { key, limit = 0 }]) => [field, t(`problems:${key}`, { limit })] as const,
+  );
+  const [field = '', problem = ''] = fields[0] ?? [];
+  return {
+    code,
+    message: t('refusals.invalid_input', { field, problem }),
+    fields: Object.fromEntries(fields),
+  };
+}
+
+export function sendRefusal(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const refusal = error instanceof Refusal ? error : new Refusal(codeOf(error));
+  if (refusal.code === 'server_error') {
+    // The route's pattern and not its URL, which may hold a token.
+    Logger.error(`${request.method} ${request.routeOptions.url}`, (error as Error).stack, 'Http');
+  }
+  void reply
+    .status(REFUSAL_STATUS[refusal.code])
+    .type('application/json; charset=utf-8')
+    .send(bodyOf(refusal, translator(languageOf(request.headers))));
+}
+
+@Catch()
+export class RefusalFilter implements ExceptionFilter {
+  catch(error: unknown, host: ArgumentsHost): void {
+    const http = host.switchToHttp();
+    sendRefusal(error, http.getRequest(), http.getResponse());
+  }
+}

@@ -1,0 +1,49 @@
+import { Controller, Get, Injectable, type INestApplication } from '@nestjs/common';
+import { DocumentBuilder, SwaggerModule, type OpenAPIObject } from '@nestjs/swagger';
+import manifest from '../../../package.json';
+import { Open } from '../auth/auth.guard.ts';
+import { Database } from '../database.ts';
+import { Refusal } from '../refusal.ts';
+
+@Injectable()
+export class ApiDescription {
+  private app?: INestApplication;
+  private document?: OpenAPIObject;
+
+  describe(app: INestApplication): void {
+    this.app = app;
+  }
+
+  /** Built on first use, to keep it out of start-up. */
+  read(): OpenAPIObject {
+    if (!this.app) throw new Refusal('unavailable');
+    const outline = new DocumentBuilder()
+      .setTitle('Ripieno')
+      .setDescription('Every refusal is `{code, message}`, in the language of Accept-Language.')
+      .setVersion(manifest.version)
+      .addBearerAuth()
+      .addSecurityRequirements('bearer');
+    return (this.document ??= SwaggerModule.createDocument(this.app, outline.build()));
+  }
+}
+
+@Controller()
+export class StatusController {
+  constructor(
+    private readonly db: Database,
+    private readonly description: ApiDescription,
+  ) {}
+
+  @Open()
+  @Get('health')
+  async health(): Promise<{ status: 'ok' }> {
+    await this.db.run('SELECT').catch(() => Promise.reject(new Refusal('unavailable')));
+    return { status: 'ok' };
+  }
+
+  @Open()
+  @Get('openapi.json')
+  openApi(): OpenAPIObject {
+    return this.description.read();
+  }
+}

@@ -1,0 +1,106 @@
+import { Injectable, Logger, type BeforeApplicationShutdown } from '@nestjs/common';
+import {
+  Logger as QueueLogger,
+  parseCronItems,
+  run,
+  runOnce,
+  type CronItem,
+  type Runner,
+  type RunnerOptions,
+  type TaskList,
+} from 'graphile-worker';
+import { Database, type Sql } from './database.ts';
+
+export const queueLogger = new QueueLogger(() => (level, message) => {
+  if (level === 'error') Logger.error(message, undefined, 'Jobs');
+});
+
+interface JobOptions {
+  /** Also run on this schedule, once across all servers. */
+  cron?: string;
+  /** Jobs that share a lane run one at a time. */
+  lane?: string;
+  /** Waits grow exponentially: the default spreads over about a day. */
+  attempts?: number;
+}
+
+interface EnqueueOptions {
+  /** In milliseconds. */
+  delay?: number;
+  /** Goes ahead of the jobs already waiting. */
+  urgent?: boolean;
+}
+
+export interface Job<Payload> {
+  /** Pass the transaction of the change that causes the work, so that both happen or neither. */
+  enqueue(tx: Sql, payloads: Payload[], options?: EnqueueOptions): Promise<void>;
+}
+
+export interface Attempt {
+  isLast: boolean;
+}
+
+@Injectable()
+export class Jobs implements BeforeApplicationShutdown {
+  private readonly taskList: TaskList = {};
+  private readonly schedule: CronItem[] = [];
+  private runner?: Runner;
+
+  constructor(private readonly db: Database) {}
+
+  /** Call it from a provider's constructor. A job that throws is tried again. */
+  define<Payload = object>(
+    name: string,
+    work: (payload: Payload, attempt: Attempt) => Promise<void>,
+    { cron, lane, attempts = 14 }: JobOptions = {},
+  ): Job<Payload> {
+    this.taskList[name] = (payload, { job }) =>
+      work(payload as Payload, { isLast: job.attempts >= job.max_attempts });
+    if (cron) this.schedule.push({ task: name, match: cron, options: { maxAttempts: 3 } });
+    return {
+      async enqueue(tx, payloads, { delay = 0, urgent = false } = {}) {
+        if (payloads.length === 0) return;
+        await tx.run(
+          `SELECT count(*) FROM graphile_worker.add_jobs(ARRAY(
+             SELECT ROW($1::text, payload::json, $3::text, now() + $4 * interval '1 millisecond',
+                        $5::smallint, NULL, $6::smallint, NULL)::graphile_worker.job_spec
+             FROM unnest($2::text[]) payload))`,
+          [
+            name,
+            payloads.map(payload => JSON.stringify(payload)),
+            lane,
+            delay,
+            attempts,
+            urgent ? -1 : 0,
+          ],
+        );
+      },
+    };
+  }
+
+  async start(): Promise<void> {
+    this.runner = await run({
+      ...this.runnerOptions(),
+      concurrency: 4,
+      parsedCronItems: parseCronItems(this.schedule),
+    });
+  }
+
+  /** Works off all that is due and returns, for callers that do not `start` the queue. */
+  runDue(): Promise<void> {
+    return runOnce(this.runnerOptions());
+  }
+
+  async beforeApplicationShutdown(): Promise<void> {
+    await this.runner?.stop();
+  }
+
+  private runnerOptions(): RunnerOptions {
+    return {
+      pgPool: this.db.pool,
+      taskList: this.taskList,
+      logger: queueLogger,
+      noHandleSignals: true,
+    };
+  }
+}

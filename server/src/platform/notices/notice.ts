@@ -1,0 +1,68 @@
+import type { Language } from '@ripieno/contract/languages';
+import type { NotificationCategory } from '@ripieno/contract/notifications';
+import type { Sql } from '../database.ts';
+import type { Links } from '../links.ts';
+import type { Translate } from '../texts.ts';
+import type { Signer } from '../tokens.ts';
+
+export interface LetterButton {
+  label: string;
+  url: string;
+  tone?: 'yes' | 'late' | 'no';
+}
+
+/** What a notice says, in plain text. Mail and push each lay it out in their own way. */
+export interface Letter {
+  subject: string;
+  heading: string;
+  paragraphs: string[];
+  facts?: { label: string; value: string }[];
+  /** A code to type, set large. */
+  code?: string;
+  buttons?: LetterButton[];
+  footnote?: string;
+  /** The screen that it is about, from screen-paths.ts. Without one it is not pushed. */
+  path?: string;
+}
+
+export interface Recipient {
+  /** Null for an address that has no account. */
+  userId: string | null;
+  email: string;
+  name: string;
+  language: Language;
+}
+
+export interface LetterContext {
+  sql: Sql;
+  recipient: Recipient;
+  t: Translate;
+  now: Date;
+  links: Links;
+  signer: Signer;
+  /** The same on every attempt to deliver this letter to this person. */
+  letterId: string;
+}
+
+export interface Notice<Payload> {
+  name: string;
+  category: NotificationCategory | 'account';
+  /** Runs at sending time, so it reads today's facts. Null drops a notice that no longer holds. */
+  compose(payload: Payload, context: LetterContext): Promise<Letter | null> | Letter | null;
+  /** Runs when the mail server refuses the mail for good. */
+  onUndeliverable?(payload: Payload, context: LetterContext): Promise<void>;
+}
+
+const notices = new Map<string, Notice<unknown>>();
+
+/** The payload waits in the job queue as JSON: keep it to ids where you can. */
+export function defineNotice<Payload>(notice: Notice<Payload>): Notice<Payload> {
+  notices.set(notice.name, notice);
+  return notice;
+}
+
+export function noticeNamed(name: string): Notice<unknown> {
+  const notice = notices.get(name);
+  if (!notice) throw new Error(`No notice is named ${name}`);
+  return notice;
+}

@@ -1,0 +1,52 @@
+import { Module, type DynamicModule } from '@nestjs/common';
+import { APP_FILTER, APP_GUARD, APP_PIPE } from '@nestjs/core';
+import { Allowances } from './allowances.ts';
+import { AuthGuard } from './auth/auth.guard.ts';
+import { Callers } from './auth/caller.ts';
+import { Database } from './database.ts';
+import { RefusalFilter } from './http/refusal.filter.ts';
+import { ApiDescription, StatusController } from './http/status.controller.ts';
+import { validationPipe } from './http/validation.ts';
+import { Jobs } from './jobs.ts';
+import { Links } from './links.ts';
+import { Notices } from './notices/notices.ts';
+import { Clock, MailTransport, PushSender, type Ports } from './ports.ts';
+import { Realtime } from './realtime/realtime.ts';
+import { Sockets } from './realtime/sockets.ts';
+import { SETTINGS, type Settings } from './settings.ts';
+import { Signer } from './tokens.ts';
+
+/** What every area may inject. */
+@Module({})
+export class PlatformModule {
+  static with(settings: Settings, ports: Ports, db: Database): DynamicModule {
+    const shared = [
+      { provide: SETTINGS, useValue: settings },
+      { provide: Database, useValue: db },
+      { provide: Clock, useValue: ports.clock },
+      { provide: MailTransport, useValue: ports.mail },
+      { provide: PushSender, useValue: ports.push ?? null },
+      Allowances,
+      Callers,
+      Jobs,
+      Links,
+      Notices,
+      Realtime,
+      Signer,
+    ];
+    return {
+      module: PlatformModule,
+      global: true,
+      controllers: [StatusController],
+      providers: [
+        ...shared,
+        ApiDescription,
+        Sockets,
+        { provide: APP_GUARD, useClass: AuthGuard },
+        { provide: APP_FILTER, useClass: RefusalFilter },
+        { provide: APP_PIPE, useValue: validationPipe },
+      ],
+      exports: shared,
+    };
+  }
+}

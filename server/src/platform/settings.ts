@@ -1,0 +1,32 @@
+import * as z from 'zod';
+
+const count = z.coerce.number().int().positive();
+
+const settingsSchema = z.object({
+  DATABASE_URL: z.string().min(1),
+  DATABASE_CONNECTIONS: count.min(4).default(10),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/+$/, '')),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  SECRET: z.string().min(32),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().includes('@'),
+  FILES_DIR: z.string().min(1),
+  INVITATIONS_PER_DAY: count.default(300),
+  ENSEMBLES_PER_ACCOUNT: count.default(5),
+  SIGN_UPS_PER_HOUR: count.default(200),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+export const SETTINGS = Symbol('settings');
+
+export class SettingsError extends Error {}
+
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const parsed = settingsSchema.safeParse(environment, {
+    error: issue => (issue.input === undefined ? 'it is not set' : undefined),
+  });
+  if (parsed.success) return parsed.data;
+  const lines = parsed.error.issues.map(issue => `  ${issue.path.join('.')}: ${issue.message}`);
+  throw new SettingsError(['Ripieno cannot start with these settings:', ...lines].join('\n'));
+}

@@ -1,0 +1,38 @@
+import { pickLanguage, type Language } from '@ripieno/contract/languages';
+import type { RefusalCode } from '@ripieno/contract/refusals';
+import type { IncomingHttpHeaders } from 'node:http';
+import { createInstance } from 'i18next';
+import { resources } from '../locales/index.ts';
+
+type English = (typeof resources)['en'];
+type Singular<Key> = Key extends `${infer Stem}_${'one' | 'other'}` ? Stem : Key;
+type Paths<Tree> = {
+  [Key in keyof Tree & string]: Tree[Key] extends string
+    ? Singular<Key>
+    : `${Key}.${Paths<Tree[Key]>}`;
+}[keyof Tree & string];
+
+export type TextKey =
+  | { [Area in keyof English]: `${Area}:${Paths<English[Area]>}` }[keyof English]
+  | `refusals.${RefusalCode}`;
+
+export type Translate = (key: TextKey, values?: Record<string, string | number>) => string;
+
+const i18n = createInstance({
+  resources,
+  fallbackLng: 'en',
+  // Each area keeps its own refusals.
+  fallbackNS: Object.keys(resources.en),
+  initAsync: false,
+  // Texts are plain; `markup` escapes them where they go into HTML.
+  interpolation: { escapeValue: false },
+});
+void i18n.init();
+
+export function translator(language: Language): Translate {
+  return (key, values = {}) => i18n.t(key, { ...values, lng: language });
+}
+
+export function languageOf(headers: IncomingHttpHeaders): Language {
+  return pickLanguage(headers['accept-language']?.split(',') ?? []);
+}

@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{contract,server}/src/**/*.test.ts', 'test/{access,contract,hosting}/**/*.test.ts'],
+    setupFiles: ['test/server/seed-properties.ts'],
+    // Each file has a database and a pool of its own.
+    maxWorkers: 3,
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 15_000 } },
+  },
+});
