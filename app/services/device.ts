@@ -2,6 +2,7 @@ import type glyphMap from '@react-native-vector-icons/material-design-icons/glyp
 import type { PushPayload } from '@ripieno/contract/notifications';
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import type { Palette } from '../theme/palettes.ts';
 import type { PushGateway } from './push-gateway.ts';
 
 export interface Tokens {
@@ -32,7 +33,7 @@ export interface MomentInputProps {
 }
 
 export interface GradientProps {
-  colors: string[];
+  colors: (string | number)[];
   locations?: number[];
   start?: { x: number; y: number };
   end?: { x: number; y: number };
@@ -77,6 +78,10 @@ export interface Device {
   hideSplash(): void;
   /** Has a browser ask before its tab closes, until the returned function is called. */
   warnBeforeClose?(): () => void;
+  /** Has a browser fetch the app anew, as it must once an update has replaced its files. */
+  reload?(): void;
+  /** Colours what a browser draws itself, such as scroll bars and focus rings. */
+  matchPalette?(palette: Palette): void;
   notifier: Notifier;
   views: NativeViews;
   push?: { gateway: PushGateway; deviceToken(): Promise<string> };

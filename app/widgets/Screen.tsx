@@ -5,8 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
 import { FORM_WIDTH, GUTTER } from '../theme/measures.ts';
 import { Ground, Grow, Hairline, Padded } from '../theme/primitives.ts';
-import { useWide } from '../theme/use-wide.ts';
-import { InDetailPane, InTab } from './pane.ts';
+import { InDetailPane, Surroundings } from './pane.ts';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader.tsx';
 import { usePullToRefresh, type Refresh } from './use-pull-to-refresh.ts';
 
@@ -39,9 +38,8 @@ export function Screen({
   const navigation = useNavigation();
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  const wide = useWide();
   const inDetailPane = useContext(InDetailPane);
-  const aboveTabBar = useContext(InTab) && !wide;
+  const { aboveTabBar } = useContext(Surroundings);
   const pull = usePullToRefresh(onRefresh);
   const Footer = layout === 'form' ? ReadableColumn : Padded;
 

@@ -5,7 +5,7 @@ import { styled } from 'styled-components/native';
 import { GUTTER } from '../theme/measures.ts';
 import { Detail, Grow, Inline, Title } from '../theme/primitives.ts';
 import { Button } from './Button.tsx';
-import { InDetailPane, InTab } from './pane.ts';
+import { InDetailPane, Surroundings } from './pane.ts';
 import { useGoBack } from './use-go-back.ts';
 
 export interface ScreenHeaderProps {
@@ -42,8 +42,8 @@ export function ScreenHeader({
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   const inDetailPane = useContext(InDetailPane);
-  const inTab = useContext(InTab);
-  const arrow = back && !inDetailPane && !inTab;
+  const { topLevel } = useContext(Surroundings);
+  const arrow = back && !inDetailPane && !topLevel;
 
   return (
     <Panel $top={insets.top}>

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import type { ComponentClass, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import ShimmerPlaceholder from 'react-native-shimmer-placeholder';
 import { useTheme } from 'styled-components/native';
 import { useDevice } from '../contexts/device.tsx';
+import type { GradientProps } from '../services/device.ts';
 import { Padded, Stack } from '../theme/primitives.ts';
 
 const TITLE_WIDTHS = [180, 220, 150, 200];
@@ -13,7 +14,8 @@ export function Shimmer(): ReactNode {
   const { Gradient } = useDevice().views;
   const { panel, line } = useTheme();
   const look = {
-    LinearGradient: Gradient,
+    // The library's types ask for a class, but it draws any component.
+    LinearGradient: Gradient as ComponentClass<GradientProps>,
     shimmerColors: [panel, line, panel],
     isInteraction: false,
   };

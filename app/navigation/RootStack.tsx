@@ -1,0 +1,56 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { useSession } from '../contexts/session.tsx';
+import { FIRST_SCREEN, isTab, mayOpen, SCREEN_NAMES, TABS, visitorOf } from './access.ts';
+import { AppFrame } from './AppFrame.tsx';
+import { tabsOf } from './places.ts';
+import type { ScreenName } from './route-table.ts';
+import { ROUTES } from './routes.ts';
+import { ScreenHost } from './ScreenHost.tsx';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+function TabScreens(): ReactNode {
+  const { user } = useSession();
+  return (
+    // AppFrame draws the bar, so that it stays below the screens that open above a tab.
+    <Tab.Navigator
+      backBehavior="fullHistory"
+      tabBar={() => null}
+      screenOptions={{ headerShown: false }}
+    >
+      {tabsOf(user).map(({ name }) => (
+        <Tab.Screen key={name} name={name} component={ScreenHost} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+/** Holds only the screens that the visitor may open, so signing in or out changes the screen. */
+export function RootStack(): ReactNode {
+  const { user } = useSession();
+  const visitor = visitorOf(user);
+  const first = FIRST_SCREEN[visitor];
+  const others = SCREEN_NAMES.filter(
+    name => name !== first && mayOpen(visitor, name) && !isTab(user, name),
+  );
+
+  const declare = (name: ScreenName): ReactNode => (
+    <Stack.Screen key={name} name={name} component={ScreenHost} />
+  );
+
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      layout={({ state, children }) => <AppFrame state={state}>{children}</AppFrame>}
+    >
+      {first === TABS ? <Stack.Screen name={TABS} component={TabScreens} /> : declare(first)}
+      {others.filter(name => !ROUTES[name].modal).map(declare)}
+      <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+        {others.filter(name => ROUTES[name].modal).map(declare)}
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

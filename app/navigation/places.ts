@@ -1,0 +1,38 @@
+import type { User } from '@ripieno/contract/accounts/schemas';
+import { useSession } from '../contexts/session.tsx';
+import type common from '../locales/en/common.json';
+import type { GlyphProps } from '../services/device.ts';
+import type { ScreenName } from './route-table.ts';
+
+/** A screen that the tab bar, the sidebar or the main menu leads to. */
+export interface Place {
+  /** Its label is `places.<name>` in common.json. */
+  name: ScreenName & keyof typeof common.places;
+  icon: GlyphProps['name'];
+  /** On a phone, all but tabs are in the main menu. `foot` is the bottom of the sidebar. */
+  spot: 'tab' | 'side' | 'foot';
+  /** Shown to this kind of account alone. */
+  only?: User['kind'];
+  /** A hook giving the number of things that wait there. */
+  useBadge?(): number;
+}
+
+const PLACES: readonly Place[] = [
+  { name: 'Home', icon: 'calendar-month', spot: 'tab' },
+  { name: 'Projects', icon: 'folder-music-outline', spot: 'tab', only: 'musician' },
+  { name: 'Members', icon: 'account-group-outline', spot: 'side', only: 'musician' },
+  { name: 'Account', icon: 'account-circle-outline', spot: 'foot' },
+];
+
+function placesOf(user: User | null): Place[] {
+  return PLACES.filter(({ only }) => !only || only === user?.kind);
+}
+
+/** The first is where the app opens. */
+export function tabsOf(user: User | null): Place[] {
+  return placesOf(user).filter(({ spot }) => spot === 'tab');
+}
+
+export function usePlaces(): Place[] {
+  return placesOf(useSession().user);
+}

@@ -1,0 +1,54 @@
+import type { Device, SessionVault, Tokens } from '../app/services/device.ts';
+import { browserNotifier } from './notifier.ts';
+import { Glyph } from './views/Glyph.tsx';
+import { Gradient } from './views/Gradient.tsx';
+import { DateInput, TimeInput } from './views/MomentInput.tsx';
+
+/** The access token lives only in memory; after a reload, the cookie gets a new one. */
+function memoryVault(): SessionVault {
+  let held: Tokens | null = null;
+  return {
+    usesCookie: true,
+    read: async () => held,
+    async write(tokens) {
+      held = tokens;
+    },
+    async clear() {
+      held = null;
+    },
+  };
+}
+
+export const browserDevice: Device = {
+  serverUrl: location.origin,
+  vault: memoryVault(),
+  notifier: browserNotifier,
+  views: { Glyph, DateInput, TimeInput, Gradient },
+  copyText: async text => navigator.clipboard.writeText(text),
+  languages: () => navigator.languages,
+  timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+  reload: () => location.reload(),
+
+  // A browser has neither.
+  haptic() {},
+  hideSplash() {},
+
+  async openUrl(url) {
+    // An address for another program, such as webcal:, would leave an empty tab behind.
+    window.open(url, url.startsWith('http') ? '_blank' : '_self', 'noopener');
+  },
+
+  warnBeforeClose() {
+    const warn = (event: BeforeUnloadEvent): void => event.preventDefault();
+    addEventListener('beforeunload', warn);
+    return () => removeEventListener('beforeunload', warn);
+  },
+
+  matchPalette(palette) {
+    const { style } = document.documentElement;
+    style.colorScheme = palette.isDark ? 'dark' : 'light';
+    for (const key of ['ground', 'ink', 'accent'] as const)
+      style.setProperty(`--${key}`, palette[key]);
+    document.querySelector('meta[name=theme-color]')?.setAttribute('content', palette.panel);
+  },
+};

@@ -1,0 +1,59 @@
+/* Only what React Native's styles cannot say. The variables follow the theme: see device.ts. */
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+  background: var(--ground, black);
+  -webkit-font-smoothing: antialiased;
+}
+
+#root {
+  display: flex;
+}
+
+* {
+  scrollbar-width: thin;
+  -webkit-tap-highlight-color: transparent;
+}
+
+/* Drawn inside, where no scrolling parent clips it; the second ring sets it off from a fill. */
+html :focus-visible {
+  outline: 2px solid var(--ink);
+  outline-offset: -2px;
+  box-shadow: inset 0 0 0 2px var(--ground);
+}
+
+html :is(input, textarea):focus-within {
+  outline: 2px solid var(--accent);
+  outline-offset: -1px;
+  box-shadow: none;
+}
+
+.moment-input {
+  box-sizing: border-box;
+  width: 100%;
+  height: 48px;
+  padding: 0 12px;
+  border: 0;
+  border-radius: 4px;
+  background: none;
+  color: var(--ink);
+  font:
+    18px SourceSans3-Regular,
+    system-ui,
+    sans-serif;
+}
+
+/* As generated content, an icon stays out of copied text. */
+.glyph::before {
+  content: attr(data-glyph);
+  display: block;
+  width: 1em;
+  font: 1em/1 MaterialDesignIcons;
+}

@@ -1,0 +1,26 @@
+import type { Plugin } from 'vite';
+
+/** Without this Babel plugin, gestures do nothing in a build. Babel is slow, so it sees few files. */
+export function worklets(): Plugin {
+  return {
+    name: 'ripieno:worklets',
+    transform: {
+      filter: {
+        id: [/^(?!.*\/node_modules\/).*\.tsx?$/, /\/react-native-zoom-toolkit\/.*\.js$/],
+        code: /react-native-(reanimated|gesture-handler|worklets)|['"]worklet['"]/,
+      },
+      async handler(source, filename) {
+        const { transformAsync } = await import('@babel/core');
+        const result = await transformAsync(source, {
+          filename,
+          babelrc: false,
+          configFile: false,
+          sourceMaps: true,
+          parserOpts: { plugins: ['jsx'] },
+          plugins: ['react-native-worklets/plugin'],
+        });
+        return result?.code ? { code: result.code, map: result.map } : null;
+      },
+    },
+  };
+}

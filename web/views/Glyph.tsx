@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { glyphs } from 'virtual:fonts';
+import type { GlyphProps } from '../../app/services/device.ts';
+
+export function Glyph({ name, size, color }: GlyphProps): ReactNode {
+  const codePoint = glyphs[name];
+  return (
+    <span
+      className="glyph"
+      data-glyph={codePoint ? String.fromCodePoint(codePoint) : '?'}
+      style={{ fontSize: size, color }}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+import { fonts } from './tools/fonts.mts';
+import { precompress } from './tools/precompress.mts';
+import { worklets } from './tools/worklets.mts';
+
+// React Native libraries ship their browser code as `.web.js`, and some ship JSX in `.js`.
+const extensions = ['.web.tsx', '.web.ts', '.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
+const moduleTypes = { '.js': 'jsx' } as const;
+
+export default defineConfig(({ mode }) => {
+  const define = { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' };
+  return {
+    root: import.meta.dirname,
+    base: '/app/',
+    define,
+    plugins: [react(), worklets(), fonts(), precompress()],
+    resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
+    optimizeDeps: {
+      rolldownOptions: { resolve: { extensions }, transform: { define }, moduleTypes },
+    },
+    build: {
+      assetsInlineLimit: 0,
+      reportCompressedSize: false,
+      chunkSizeWarningLimit: 1000,
+      rolldownOptions: {
+        moduleTypes,
+        checks: { bundlerTimings: false },
+        // One file for all that the start needs compresses better than many small ones.
+        output: { codeSplitting: { groups: [{ name: 'start', tags: ['$initial'] }] } },
+      },
+    },
+  };
+});
