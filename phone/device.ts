@@ -3,11 +3,11 @@ import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-
 import { Linking } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { trigger } from 'react-native-haptic-feedback';
-import LinearGradient from 'react-native-linear-gradient';
 import { getLocales, getTimeZone } from 'react-native-localize';
 import type { Device } from '../app/services/device.ts';
 import { keychainVault } from './services/keychain-vault.ts';
 import { notifier } from './services/notifier.ts';
+import { Gradient } from './views/Gradient.tsx';
 import { DateInput, TimeInput } from './views/MomentInput.tsx';
 
 const HAPTICS = {
@@ -27,6 +27,6 @@ export function phoneDevice(serverUrl: string): Device {
     timeZone: getTimeZone,
     hideSplash: () => void BootSplash.hide({ fade: true }),
     notifier,
-    views: { Glyph: MaterialDesignIcons, DateInput, TimeInput, Gradient: LinearGradient },
+    views: { Glyph: MaterialDesignIcons, DateInput, TimeInput, Gradient },
   };
 }

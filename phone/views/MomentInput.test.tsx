@@ -1,16 +1,18 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
+import { DeviceProvider } from '../../app/contexts/device.tsx';
 import '../../app/locales/i18n.ts';
 import { DARK } from '../../app/theme/palettes.ts';
+import { phoneDevice } from '../device.ts';
 import { DateInput, TimeInput } from './MomentInput.tsx';
 
 function show(Input: typeof DateInput, value: string) {
   const onChange = jest.fn();
   render(
-    <ThemeProvider theme={DARK}>
+    <DeviceProvider device={phoneDevice('https://band.example.org')}><ThemeProvider theme={DARK}>
       <Input label="Start" value={value} onChange={onChange} />
-    </ThemeProvider>,
+    </ThemeProvider></DeviceProvider>,
   );
   return onChange;
 }
