@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReceivedInvitation } from '@ripieno/contract/ensembles/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +15,6 @@ interface InvitationButtonsProps {
 
 export function InvitationButtons({ invitation, onAnswered }: InvitationButtonsProps): ReactNode {
   const { t } = useTranslation('ensembles');
-  const navigation = useNavigation();
   const confirm = useConfirm();
   const user = useUser();
   const ensemble = invitation.ensembleName;
@@ -26,7 +24,6 @@ export function InvitationButtons({ invitation, onAnswered }: InvitationButtonsP
   );
 
   async function accept(): Promise<void> {
-    if (!user.emailConfirmed) return navigation.navigate('EnterCode');
     const becomeMusician = user.kind === 'audience';
     const offer = {
       title: t('received.musicianQuestion'),
