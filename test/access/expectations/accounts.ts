@@ -1,0 +1,44 @@
+import { newAddress, PASSWORD } from '../../server/test-server.ts';
+import { EVERYONE, SIGNED_IN, type Expectations } from '../world.ts';
+
+const withRefreshToken = ({ member }) => ({ body: { refreshToken: member.session.refreshToken } });
+
+export default {
+  'GET /health': { allowed: EVERYONE },
+  'GET /openapi.json': { allowed: EVERYONE },
+  'POST /auth/signup': {
+    allowed: EVERYONE,
+    call: () => ({
+      body: { email: newAddress(), password: PASSWORD, name: 'New', kind: 'musician' },
+    }),
+  },
+  'POST /auth/login': {
+    allowed: EVERYONE,
+    call: ({ member }) => ({ body: { email: member.email, password: PASSWORD } }),
+  },
+  'POST /auth/refresh': { allowed: EVERYONE, call: withRefreshToken },
+  'POST /auth/logout': { allowed: EVERYONE, call: withRefreshToken },
+  'POST /auth/confirm': { allowed: ['unproven', ...SIGNED_IN], call: typedCode },
+  'POST /auth/confirm/resend': { allowed: ['unproven', ...SIGNED_IN] },
+  'POST /auth/reset/request': {
+    allowed: EVERYONE,
+    call: ({ member }) => ({ body: { email: member.email } }),
+  },
+  'POST /auth/reset': {
+    allowed: EVERYONE,
+    call: ({ member }) => ({ body: { email: member.email, password: PASSWORD, code: '123456' } }),
+    gets: '400 wrong_code',
+  },
+  'GET /me': { allowed: ['unproven', ...SIGNED_IN] },
+  'PUT /me/device-token': { allowed: SIGNED_IN, call: () => ({ body: { token: 'a device' } }) },
+  'DELETE /me/device-token': { allowed: SIGNED_IN },
+} satisfies Expectations;
+
+async function typedCode({ server }, caller) {
+  if (!caller.session) return {};
+  await caller.post('/auth/confirm/resend');
+  const [mail] = (await server.takeMail(caller.email)).filter(({ subject }) =>
+    /^\d{6}/.test(subject),
+  );
+  return { body: { code: mail?.subject.slice(0, 6) ?? '000000' } };
+}
