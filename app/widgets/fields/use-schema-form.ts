@@ -43,7 +43,8 @@ function resolveInWords<Values extends FieldValues, Parsed>(
   t: TFunction<'problems'>,
 ): Resolver<Values, unknown, Parsed> {
   return (values, _context, options) => {
-    const result = schema.safeParse(values);
+    // Otherwise zod compiles the schema with eval, which the page's security policy forbids.
+    const result = schema.safeParse(values, { jitless: true });
     if (result.success) return { values: result.data, errors: {} };
     const errors: Record<string, FieldError> = {};
     for (const issue of result.error.issues) {
