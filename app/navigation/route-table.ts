@@ -34,7 +34,6 @@ export type RouteTable = {
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends ScreenParams {}
   }
 }

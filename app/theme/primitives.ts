@@ -9,7 +9,12 @@ interface TextLook {
   $strong?: boolean;
 }
 
-const lettering = (size: number, line: number, font: string, tone: Tone = 'ink') => css<TextLook>`
+const lettering = (
+  size: number,
+  line: number,
+  font: string,
+  tone: Tone = 'ink',
+): ReturnType<typeof css<TextLook>> => css<TextLook>`
   font-family: '${({ $strong }) => ($strong ? FONT.semibold : font)}';
   font-size: ${size}px;
   line-height: ${line}px;
