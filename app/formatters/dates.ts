@@ -1,5 +1,5 @@
 import { DAY } from '@ripieno/contract/durations';
-import { differsFromDevice, readAsUtc, toWallClock } from './zones.ts';
+import { differsFromDevice, readAsUtc, toWallClock, zoneName } from './zones.ts';
 
 const STYLES = {
   time: { timeStyle: 'short' },
@@ -70,8 +70,7 @@ export class DateWords {
   }
 
   private zoneSuffix(instant: string, zone: string): string {
-    if (!differsFromDevice(instant, zone)) return '';
-    return ` (${zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ')})`;
+    return differsFromDevice(instant, zone) ? ` (${zoneName(zone)})` : '';
   }
 
   private plain(style: Style, date: string, withYear = isAnotherYear(date)): string {

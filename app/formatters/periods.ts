@@ -14,23 +14,3 @@ export function periodOf(date: string, today: string): Period {
   if (date <= sunday) return 'thisWeek';
   return date.slice(0, 7) === sunday.slice(0, 7) ? 'laterThisMonth' : 'month';
 }
-
-export interface Headed<Item> {
-  item: Item;
-  /** Set on the first item of each group. */
-  heading: string | null;
-}
-
-export function withHeadings<Item>(
-  items: readonly Item[],
-  headingOf: (item: Item) => string,
-): Headed<Item>[] {
-  // Ensembles in different zones can interleave around midnight; a heading still shows once.
-  const seen = new Set<string>();
-  return items.map(item => {
-    const heading = headingOf(item);
-    if (seen.has(heading)) return { item, heading: null };
-    seen.add(heading);
-    return { item, heading };
-  });
-}

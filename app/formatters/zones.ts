@@ -59,3 +59,8 @@ export function differsFromDevice(instant: string, zone: string): boolean {
 export function todayIn(zone: string, now: number = Date.now()): string {
   return toWallClock(now, zone).date;
 }
+
+/** "New York" for America/New_York. */
+export function zoneName(zone: string): string {
+  return zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}

@@ -1,10 +1,18 @@
 import { accountRoutes } from '../screens/accounts/routes.ts';
+import { calendarRoutes } from '../screens/calendar/routes.ts';
 import { ensembleRoutes } from '../screens/ensembles/routes.ts';
+import { eventRoutes } from '../screens/events/routes.ts';
+import { homeRoutes } from '../screens/home/routes.ts';
+import { projectRoutes } from '../screens/projects/routes.ts';
 import type { RouteTable } from './route-table.ts';
 
 /** Every screen of the app. A screen that is declared but not listed is a type error. */
 export const ROUTES: Required<RouteTable> = {
   ...accountRoutes,
   ...ensembleRoutes,
+  ...homeRoutes,
+  ...projectRoutes,
+  ...eventRoutes,
+  ...calendarRoutes,
   NotFound: { path: '*', access: 'open', load: () => import('./NotFoundScreen.tsx') },
 };

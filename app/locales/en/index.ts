@@ -2,6 +2,7 @@ import problems from '@ripieno/contract/locales/en.json';
 import common from './common.json';
 import accounts from './accounts.json';
 import ensembles from './ensembles.json';
+import schedule from './schedule.json';
 
 /** One namespace for each area. English also gives the keys their types. */
 export const texts = {
@@ -9,4 +10,5 @@ export const texts = {
   problems,
   accounts,
   ensembles,
+  schedule,
 };

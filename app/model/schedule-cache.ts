@@ -1,0 +1,46 @@
+import type { Rsvp } from '@ripieno/contract/schedule/answers';
+import type { EventDetail, EventSummary } from '@ripieno/contract/schedule/events';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { refetchTopics } from '../services/live-topics.ts';
+
+export const scheduleKeys = {
+  home: ['home'] as const,
+  projects: (ensembleId: string) => ['projects', 'of', ensembleId] as const,
+  project: (projectId?: string) => ['projects', 'one', projectId] as const,
+  events: (projectId: string) => ['events', 'of', projectId] as const,
+  event: (eventId: string) => ['events', 'one', eventId] as const,
+  attendance: (eventId: string) => ['events', 'attendance', eventId] as const,
+};
+
+/** For after a write that may change any list of projects or events. */
+export function useRefreshSchedule(): () => void {
+  const client = useQueryClient();
+  return () => void refetchTopics(client, ['home', 'projects', 'events']);
+}
+
+/** Writes the server's record of an answer into every cached copy of its event. */
+export function storeAnswer(client: QueryClient, projectId: string, rsvp: Rsvp): void {
+  const answered = <Event extends EventSummary>(event: Event): Event =>
+    event.id === rsvp.eventId ? { ...event, answer: rsvp.answer, answerNote: rsvp.note } : event;
+
+  const lists = [scheduleKeys.home, scheduleKeys.events(projectId)];
+  const detail = scheduleKeys.event(rsvp.eventId);
+  const all = [...lists, detail];
+  const outdated = all.filter(key => {
+    const state = client.getQueryState(key);
+    return state?.isInvalidated || state?.fetchStatus === 'fetching';
+  });
+
+  for (const key of lists) {
+    client.setQueryData<{ events: EventSummary[] }>(
+      key,
+      list => list && { ...list, events: list.events.map(answered) },
+    );
+  }
+  client.setQueryData<EventDetail>(detail, event => event && answered(event));
+
+  // A read that began before the answer was saved would bring the old one back.
+  for (const queryKey of [...outdated, scheduleKeys.attendance(rsvp.eventId)]) {
+    void client.invalidateQueries({ queryKey });
+  }
+}

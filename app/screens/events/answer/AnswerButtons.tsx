@@ -1,0 +1,46 @@
+import type { EventSummary } from '@ripieno/contract/schedule/events';
+import { ANSWERS, type Answer } from '@ripieno/contract/schedule/terms';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { eventName } from '../../../formatters/event-name.ts';
+import { useDates } from '../../../formatters/use-dates.ts';
+import { toWallClock } from '../../../formatters/zones.ts';
+import { useAnswering } from '../../../model/answers.ts';
+import { Inline } from '../../../theme/primitives.ts';
+import { Button } from '../../../widgets/Button.tsx';
+import { ANSWER_LOOKS } from './answer-looks.ts';
+
+interface AnswerButtonsProps {
+  event: EventSummary;
+  zone: string;
+  onAnswer?(answer: Answer): void;
+}
+
+export function AnswerButtons({ event, zone, onAnswer }: AnswerButtonsProps): ReactNode {
+  const { t } = useTranslation('schedule');
+  const day = useDates().longDay(toWallClock(event.startsAt, zone).date);
+  const { tap } = useAnswering(event);
+  return (
+    <Inline role="group" aria-label={t('answer.group', { event: eventName(event, t), day })}>
+      {ANSWERS.map(answer => {
+        const chosen = answer === event.answer;
+        const { icon, tone } = ANSWER_LOOKS[answer];
+        return (
+          <Button
+            key={answer}
+            grow
+            label={t(`answers.${answer}`)}
+            icon={icon}
+            tone={chosen ? tone : 'accent'}
+            chosen={chosen}
+            quiet={event.answer !== 'pending'}
+            onPress={() => {
+              tap(answer);
+              onAnswer?.(answer);
+            }}
+          />
+        );
+      })}
+    </Inline>
+  );
+}

@@ -1,0 +1,32 @@
+import type { AnswerCounts } from '@ripieno/contract/schedule/answers';
+import { ANSWER_STATES } from '@ripieno/contract/schedule/terms';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Detail, Grow, Inline, Padded, Title } from '../../../theme/primitives.ts';
+import { ANSWER_LOOKS } from '../answer/answer-looks.ts';
+
+export function AnswerTotals({ counts }: { counts: AnswerCounts }): ReactNode {
+  const { t } = useTranslation('schedule');
+  return (
+    <Padded>
+      <Inline>
+        {ANSWER_STATES.map(state => {
+          const answer = t(`answers.${state}`);
+          return (
+            <Grow
+              key={state}
+              accessible
+              role="img"
+              aria-label={t('attendance.total', { answer, total: counts[state] })}
+            >
+              <Title $center $tone={ANSWER_LOOKS[state].tone}>
+                {counts[state]}
+              </Title>
+              <Detail $center>{answer}</Detail>
+            </Grow>
+          );
+        })}
+      </Inline>
+    </Padded>
+  );
+}

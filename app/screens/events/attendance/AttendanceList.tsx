@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { attendanceBySection } from '../../../model/attendance-sections.ts';
+import { useAttendance } from '../../../model/attendance.ts';
+import { Padded } from '../../../theme/primitives.ts';
+import { EmptyState } from '../../../widgets/EmptyState.tsx';
+import { QueryView } from '../../../widgets/QueryView.tsx';
+import type { EventSubject } from '../event-subject.ts';
+import { useRoomyHeader } from '../use-roomy-header.ts';
+import { AnswerTotals } from './AnswerTotals.tsx';
+import { RemindButton } from './RemindButton.tsx';
+import { SectionRow } from './SectionRow.tsx';
+
+export function AttendanceList({ event, ensemble }: EventSubject): ReactNode {
+  const { t } = useTranslation('schedule');
+  const attendance = useAttendance(event.id);
+  const roomy = useRoomyHeader();
+  return (
+    <QueryView query={attendance}>
+      {({ counts, attendees }) => (
+        <ScrollView>
+          <AnswerTotals counts={counts} />
+          {attendees.length === 0 && (
+            <EmptyState
+              icon="account-group-outline"
+              title={t('attendance.empty.title')}
+              text={t('attendance.empty.text')}
+            />
+          )}
+          {attendanceBySection(attendees, ensemble.sections).map(group => (
+            <SectionRow key={group.section?.id ?? 'none'} {...group} />
+          ))}
+          {!roomy && (
+            <Padded>
+              <RemindButton event={event} />
+            </Padded>
+          )}
+        </ScrollView>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,113 @@
+import type { Ensemble } from '@ripieno/contract/ensembles/schemas';
+import type { EventDetail } from '@ripieno/contract/schedule/events';
+import type { Project } from '@ripieno/contract/schedule/projects';
+import { EVENT_TYPES } from '@ripieno/contract/schedule/terms';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { joinFacts } from '../../../formatters/facts.ts';
+import { useDates } from '../../../formatters/use-dates.ts';
+import {
+  eventFormSchema,
+  previewSeries,
+  type EventInput,
+  type EventValues,
+} from '../../../model/event-form.ts';
+import { ChoiceField } from '../../../widgets/fields/ChoiceField.tsx';
+import { Form } from '../../../widgets/fields/Form.tsx';
+import { MultiChoiceField } from '../../../widgets/fields/MultiChoiceField.tsx';
+import { MultilineField } from '../../../widgets/fields/MultilineField.tsx';
+import { SubmitButton } from '../../../widgets/fields/SubmitButton.tsx';
+import { SwitchField } from '../../../widgets/fields/SwitchField.tsx';
+import { TextField } from '../../../widgets/fields/TextField.tsx';
+import { useSchemaForm } from '../../../widgets/fields/use-schema-form.ts';
+import { Screen } from '../../../widgets/Screen.tsx';
+import { CallTimeField } from './CallTimeField.tsx';
+import { RepeatFields } from './RepeatFields.tsx';
+import { ScopeField } from './ScopeField.tsx';
+import { WhenFields } from './WhenFields.tsx';
+
+interface EventEditorProps {
+  project: Project;
+  ensemble: Ensemble;
+  saved?: EventDetail;
+  defaultValues: EventValues;
+  onSubmit(input: EventInput): Promise<void>;
+  /** Below the form. */
+  children?: ReactNode;
+}
+
+export function EventEditor({
+  project,
+  ensemble,
+  saved,
+  defaultValues,
+  onSubmit,
+  children,
+}: EventEditorProps): ReactNode {
+  const { t } = useTranslation('schedule');
+  const dates = useDates();
+  const zone = ensemble.timeZone;
+  const form = useSchemaForm({
+    schema: eventFormSchema({ project, zone, saved }),
+    defaultValues,
+    onSubmit,
+  });
+  const values = form.watch();
+  const series = previewSeries(values, project);
+  const action = saved
+    ? t('eventEditor.save')
+    : t('eventEditor.create', { count: series?.kept.length || 1 });
+
+  return (
+    <Screen
+      layout="form"
+      title={t(saved ? 'eventEditor.edit' : 'eventEditor.add')}
+      subtitle={joinFacts(project.theme, dates.dateRange(project.startDate, project.endDate))}
+      footer={<SubmitButton form={form} label={action} />}
+    >
+      <Form form={form}>
+        {saved && <ScopeField event={saved} />}
+        <ChoiceField
+          name="type"
+          label={t('eventEditor.type')}
+          options={EVENT_TYPES.map(value => ({ value, label: t(`types.${value}`) }))}
+        />
+        <WhenFields values={values} zone={zone} />
+        {!saved && <RepeatFields repeats={values.repeats} series={series} project={project} />}
+        <TextField name="venue" label={t('eventEditor.venue')} />
+        <ChoiceField
+          name="involves"
+          label={t('eventEditor.involves')}
+          options={[
+            { value: 'everyone', label: t('event.everyone') },
+            { value: 'sections', label: t('eventEditor.someSections') },
+          ]}
+        />
+        {values.involves === 'sections' && (
+          <MultiChoiceField
+            name="sectionIds"
+            label={t('eventEditor.sections')}
+            options={ensemble.sections.map(({ id, name }) => ({ value: id, label: name }))}
+          />
+        )}
+        <TextField
+          name="title"
+          label={t('eventEditor.title')}
+          placeholder={t(`types.${values.type}`)}
+        />
+        <CallTimeField />
+        <MultilineField
+          name="notes"
+          label={t('eventEditor.notes')}
+          hint={t('eventEditor.notesHint')}
+        />
+        <SwitchField
+          name="isPublic"
+          label={t('event.isPublic')}
+          hint={t('eventEditor.isPublicHint')}
+        />
+      </Form>
+      {children}
+    </Screen>
+  );
+}

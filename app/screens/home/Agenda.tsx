@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import type { EventSummary } from '@ripieno/contract/schedule/events';
+import type { Home, HomeEnsemble } from '@ripieno/contract/schedule/home';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { eventName } from '../../formatters/event-name.ts';
+import { periodOf } from '../../formatters/periods.ts';
+import { useDates } from '../../formatters/use-dates.ts';
+import { todayIn, toWallClock } from '../../formatters/zones.ts';
+import { takesAnswers } from '../../model/answers.ts';
+import { findOverlaps } from '../../model/overlaps.ts';
+import { EmptyState } from '../../widgets/EmptyState.tsx';
+import { List } from '../../widgets/List.tsx';
+import { EventCard } from './EventCard.tsx';
+import { HomeNotices } from './HomeNotices.tsx';
+import { NextStep } from './NextStep.tsx';
+import { NoEnsemble } from './NoEnsemble.tsx';
+
+interface AgendaProps {
+  home: Home;
+  /** Those of `home` that the switcher lets through. */
+  ensembles: HomeEnsemble[];
+  events: EventSummary[];
+  now: number;
+  selectedId: string | undefined;
+  onOpen(eventId: string): void;
+  onRefresh(): Promise<unknown>;
+}
+
+export function Agenda({
+  home,
+  ensembles,
+  events,
+  now,
+  selectedId,
+  onOpen,
+  onRefresh,
+}: AgendaProps): ReactNode {
+  const { t } = useTranslation('schedule');
+  const dates = useDates();
+  const ensembleById = new Map(home.ensembles.map(ensemble => [ensemble.id, ensemble]));
+  const zoneOf = (event: EventSummary): string =>
+    ensembleById.get(event.ensembleId)?.timeZone ?? 'UTC';
+  const ensembleNameOf = (event: EventSummary): string =>
+    ensembleById.get(event.ensembleId)?.name ?? '';
+  // A clash matters even when the switcher hides the other ensemble.
+  const overlaps = findOverlaps(home.events);
+
+  function heading(event: EventSummary): string {
+    const { date } = toWallClock(event.startsAt, zoneOf(event));
+    const period = periodOf(date, todayIn(zoneOf(event), now));
+    const month = dates.month(date);
+    return period === 'month' ? month : t(`periods.${period}`, { month });
+  }
+
+  function overlapWarning(event: EventSummary): string | undefined {
+    const other = overlaps.get(event.id);
+    if (!other) return undefined;
+    const name = eventName(other, t);
+    return other.ensembleId === event.ensembleId
+      ? t('home.overlaps', { event: name, time: dates.time(other.startsAt, zoneOf(other)) })
+      : t('home.overlapsElsewhere', { event: name, ensemble: ensembleNameOf(other) });
+  }
+
+  const unfinished = ensembles.filter(ensemble => ensemble.nextSteps.length > 0);
+  const isBlank = unfinished.length === 0 && home.invitations.length === 0;
+  return (
+    <List
+      items={events}
+      keyOf={event => event.id}
+      groupOf={heading}
+      renderItem={event => (
+        <EventCard
+          event={event}
+          zone={zoneOf(event)}
+          ensembleName={ensembles.length > 1 ? ensembleNameOf(event) : undefined}
+          overlapWarning={overlapWarning(event)}
+          takesAnswers={takesAnswers(event, now)}
+          selected={event.id === selectedId}
+          onOpen={onOpen}
+        />
+      )}
+      header={
+        <>
+          <HomeNotices home={home} />
+          {unfinished.map(ensemble => (
+            <NextStep
+              key={ensemble.id}
+              ensemble={ensemble}
+              alone={events.length === 0 && unfinished.length === 1}
+            />
+          ))}
+        </>
+      }
+      empty={isBlank && (ensembles.length === 0 ? <NoEnsemble /> : <NothingComing />)}
+      onRefresh={onRefresh}
+    />
+  );
+}
+
+function NothingComing(): ReactNode {
+  const { t } = useTranslation('schedule');
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="calendar-blank-outline"
+      title={t('home.empty.title')}
+      text={t('home.empty.text')}
+      action={{ label: t('home.empty.action'), onPress: () => navigation.navigate('Projects') }}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import type { EventSummary } from '@ripieno/contract/schedule/events';
+import { memo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDates } from '../../formatters/use-dates.ts';
+import { Body } from '../../theme/primitives.ts';
+import { Remark } from '../../widgets/Remark.tsx';
+import { AnswerButtons } from '../events/answer/AnswerButtons.tsx';
+import { GivenAnswer } from '../events/answer/GivenAnswer.tsx';
+import { NoteButton } from '../events/answer/NoteButton.tsx';
+import { EventRow } from '../events/EventRow.tsx';
+
+interface EventCardProps {
+  event: EventSummary;
+  zone: string;
+  /** Left out when all cards are of one ensemble. */
+  ensembleName?: string;
+  overlapWarning?: string;
+  takesAnswers: boolean;
+  selected: boolean;
+  onOpen(eventId: string): void;
+}
+
+export const EventCard = memo(function EventCard(props: EventCardProps): ReactNode {
+  const { event, zone, ensembleName, overlapWarning, selected, onOpen } = props;
+  const { t } = useTranslation('schedule');
+  const dates = useDates();
+  // The list reuses one card for many events, so the state says which one was just answered.
+  const [offersNoteFor, setOffersNoteFor] = useState<string>();
+  const scheduled = event.state === 'scheduled';
+
+  const buttons = props.takesAnswers && event.answer !== null && (
+    <>
+      <AnswerButtons
+        event={event}
+        zone={zone}
+        onAnswer={answer =>
+          setOffersNoteFor(answer !== 'yes' || event.answerNote ? event.id : undefined)
+        }
+      />
+      {offersNoteFor === event.id && <NoteButton event={event} />}
+    </>
+  );
+
+  return (
+    <EventRow
+      event={event}
+      zone={zone}
+      selected={selected}
+      onPress={() => onOpen(event.id)}
+      footer={buttons}
+    >
+      {!!ensembleName && (
+        <Body $tone="muted" numberOfLines={1}>
+          {ensembleName}
+        </Body>
+      )}
+      {scheduled && !!event.callAt && (
+        <Remark icon="alarm">{t('event.call', { time: dates.time(event.callAt, zone) })}</Remark>
+      )}
+      {!!overlapWarning && (
+        <Remark icon="alert-outline" tone="late" lines={2}>
+          {overlapWarning}
+        </Remark>
+      )}
+      {scheduled && !buttons && event.answer && <GivenAnswer answer={event.answer} />}
+      {scheduled && !!event.answerNote && (
+        <Remark icon="note-text-outline" lines={2}>
+          {event.answerNote}
+        </Remark>
+      )}
+    </EventRow>
+  );
+});

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Action } from '../../widgets/Button.tsx';
+import { EnsembleSwitcher } from '../../widgets/EnsembleSwitcher.tsx';
+import { MainMenu } from '../../widgets/MainMenu.tsx';
+import { Screen } from '../../widgets/Screen.tsx';
+
+/** Home's panel: the switcher and the actions. */
+export function HomeFrame({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation('schedule');
+  const navigation = useNavigation();
+  const calendarFeed: Action = {
+    label: t('calendar.title'),
+    icon: 'calendar-sync-outline',
+    onPress: () => navigation.navigate('CalendarFeed'),
+  };
+  return (
+    <Screen
+      layout="fill"
+      title={t('home.title')}
+      heading={<EnsembleSwitcher allowAll />}
+      actions={<MainMenu items={[calendarFeed]} />}
+    >
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+import type { Home } from '@ripieno/contract/schedule/home';
+import type { ReactNode } from 'react';
+import { ConfirmBanner } from '../accounts/ConfirmBanner.tsx';
+import { ReceivedInvitations } from '../ensembles/ReceivedInvitations.tsx';
+
+/** What waits for the user, above their events. */
+export function HomeNotices({ home }: { home: Home }): ReactNode {
+  return (
+    <>
+      <ConfirmBanner />
+      <ReceivedInvitations invitations={home.invitations} />
+    </>
+  );
+}
