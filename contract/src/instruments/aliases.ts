@@ -2,6 +2,7 @@ import type { Instrument } from './terms.ts';
 
 // Spellings in English, French, German, Dutch, Spanish and Italian: lower case, without accents,
 // and with the words of a phrase run together. Plurals in -s, -es, -n and -en need no entry.
+// Some lack a letter, as "trombn" does, because uploads and archives often drop accented ones.
 
 /** Words that mean one instrument in one ensemble and another in the next. */
 export type Ambiguous =
@@ -29,49 +30,50 @@ export type Meaning = Instrument | Ambiguous | Whole;
 
 /** Names before the bar, abbreviations after it. */
 export const ALIASES: Partial<Record<Meaning, string>> = {
-  piccolo: `piccolo piccoli petiteflute kleineflote kleinefluit pikkolo pikkoloflote flautin ottavino | picc pic ott ftin`,
-  flute: `flute flote floete fluit flauta flauto flauti querflote querfloete dwarsfluit grandeflute grosseflote flutetraversiere flautatravesera flautotraverso traverso traversiere | fl flt flte fla flaut`,
+  piccolo: `piccolo piccoli petiteflute kleineflote kleinefluit pikkolo pikkoloflote flautin flautn ottavino | picc pic ott ftin fltin pteflute`,
+  flute: `flute flote floete fluit flauta flauto flauti querflote querfloete dwarsfluit grandeflute grosseflote flutetraversiere flautatravesera flautotraverso traverso traversiere | fl flt flte fla flaut fta flta`,
   alto_flute: '| afl',
   recorder: `recorder fluteabec flutesabec blockflote blockfloete blokfluit flautadulce flautadepico flautodolce flautidolci | rec blfl`,
   oboe: 'oboe oboi hautbois hautboy hobo hoboe oboedamore hautboisdamour | ob htb hb hbs',
   english_horn: `englishhorn coranglais englischhorn englischeshorn engelsehoorn althobo cornoingles cornoinglese oboedacaccia | enghorn englhorn enghn ehn eh cornoingl coringl corang corangl`,
   bassoon: 'bassoon basson fagott fagotte fagot fagotto fagotti | bsn bssn bn fg fag fgt bson',
   contrabassoon: 'doublebassoon | cbsn cbn cfg kfg cfag',
-  eb_clarinet: 'petiteclarinette requinto clarinettopiccolo | ptecl pteclar',
-  clarinet: `clarinet clarinette clarinete clarinetto clarinetti klarinet klarinett klarinette clarionet | cl clar clari clarin clt clnt kl klar`,
+  eb_clarinet: 'petiteclarinette requinto clarinettopiccolo | ptecl pteclar req rqto',
+  clarinet: `clarinet clarinette clarinete clarinetto clarinetti klarinet klarinett klarinette clarionet | cl clar clari clarin clt clte clnt kl klar`,
   basset_horn: 'bassethorn bassetthorn bassethoorn cordebasset cornodibassetto',
   alto_clarinet: '| acl',
   bass_clarinet: 'clarone | bcl bkl',
   contrabass_clarinet: 'contraaltoclarinet contraltoclarinet contraclarinet | cbcl',
-  'sax?': 'sax saxo saxophone saxophon saxofon saxofone saxofoon saxofono sassofono sassofoni | sx',
+  'sax?':
+    'sax saxo saxophone saxophon saxofon saxofn saxofone saxofoon saxofono sassofono sassofoni | sx',
   soprano_sax: '| ssax ssx',
   alto_sax: '| asax asx saxa saxoa',
   tenor_sax: '| tsax tsx saxt saxot',
   baritone_sax: '| bsax bsx',
 
-  horn: 'frenchhorn waldhorn waldhoorn cordharmonie trompa cornofrances | fhn frhn frhorn',
+  horn: 'frenchhorn waldhorn waldhoorn cordharmonie trompa cornofrances mellophone | tpa mello fhn frhn frhorn',
   'horn?': 'horn horner hoerner hoorn corno corni | hn hrn crn',
   'cor?': 'cor',
   repiano_cornet: 'repiano',
   cornet: `cornet kornet kornett kornette corneta cornetta cornette cornetto cornetti cornetin cornetapistons | cnt crnt crt cort corn ct`,
   trumpet: `trumpet trompette trompete trompet trompeta tromba trombe clarino clarini piccolotrumpet | tpt trp trpt tp tr tpta tpte trump tromp trompt`,
-  flugelhorn: `flugelhorn flugelhorner fluegelhorn flugel fluegel flugal flugalhorn bugle bugel fliscorno fiscorno flicorno flicornosoprano | flh flgh flhn flghn flg flug flis bug`,
+  flugelhorn: `flugelhorn flugelhorner flgelhorn fluegelhorn flugel fluegel flugal flugalhorn bugle bugel fliscorno fiscorno flicorno flicornosoprano | flh flgh flhn flghn flg flug flis flisc flno bug`,
   tenor_horn: `tenorhorn tenorhorner tenorhoorn altohorn althorn althorner althoorn saxhornalto flicornocontralto genis | thn tenhorn tenhn`,
-  baritone: `baritonehorn baritonhorn saxhornbaryton bombardinobaritono flicornotenore`,
-  trombone: `trombone tromboni trombon posaune sackbut sacqueboute | tbn tbne tbone tbon trb trbn trbne trmb pos bone`,
+  baritone: `baritonehorn barihorn baritonhorn saxhornbaryton bombardinobaritono flicornotenore`,
+  trombone: `trombone tromboni trombon trombn posaune sackbut sacqueboute | tbn tbne tbone tbon trb trbn trbne trmb pos bone`,
   bass_trombone: '| btbn btrb btb bpos',
-  euphonium: `euphonium euphonien euphonion eufonium eufonio bombardino tenortuba tubatenor saxhornbasse flicornobaritono | euph eupho euf euphon bomb`,
+  euphonium: `euphonium euphonien euphonion eufonium eufonio bombardino tenortuba tubatenor saxhornbasse flicornobaritono | euph eupho euf euphon bomb bdino bno`,
   tuba: `tuba tuben sousaphone sousaphon sousafoon sousafon soubassophone souba sousa helicon helikon bombardon saxhorncontrebasse | tba`,
   'tb?': '| tb',
   'unclear?': 'saxhorn | tromb trom',
 
   timpani: 'timpani timpano tympani timpany pauke pauk kettledrum | timp tmp pk',
   'timbales?': 'timbale timbal | timb',
-  percussion: `percussion percusion percussioni percussione percussie perkussion schlagwerk slagwerk auxiliarypercussion auxpercussion
+  percussion: `percussion percusion percusin percussioni percussione percussie perkussion schlagwerk slagwerk auxiliarypercussion auxpercussion
     snare snaredrum sidedrum bassdrum tenordrum fielddrum cymbal crashcymbal suspendedcymbal triangle tambourine conga bongo cowbell shaker maracas castanets woodblock tamtam tomtom quads drumline
     caisseclaire grossecaisse cymbale tambour tambourin kleinetrommel grossetrommel kltrommel grtrommel trommel becken triangel
     kleinetrom grotetrom bekken tamboerijn caja bombo platos platillos tambor pandereta castanuelas
-    grancassa cassa rullante tamburo piatti | perc percu percs auxperc slw cym`,
+    grancassa cassa rullante tamburo piatti | perc percu percs auxperc slw cym cymb bdrum sdrum bd sd gcaisse cclaire gc`,
   mallets: `mallet malletpercussion tunedpercussion pitchedpercussion keyboardpercussion percussionaclavier percussionsaclavier stabspiel stabspiele melodischslagwerk laminas
     glockenspiel xylophone xylophon xylofon xylofoon xilofono xilofon vibraphone vibraphon vibrafon vibrafoon vibrafono marimba bells orchestrabells tubularbells chimes rohrenglocken buisklokken klokkenspel campanologo lyra lira | glock glsp xyl xylo vibes vib vibra`,
   drum_set: `drumset drumkit drum drumstel bateria batteria kit drummer | dr drs drms batt`,
@@ -100,13 +102,13 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
   'alt?': 'alt',
   alto: 'contralto contralti countertenor',
   'tenor?': 'tenor tenore tenori | ten',
-  'baritone?': 'baritone bariton baryton baritono baritoni | bar barit',
+  'baritone?': 'baritone bariton baryton baritono bartono baritoni | bar barit',
   'bari?': 'bari',
   'bass?': 'bass basse bas basso bassi bajo | bs',
   vocals:
     'vocal vocalist voice singer chant voix gesang singstimme zang zanger zangeres voz voce canto | voc vox',
 
-  violin: `violin violon violine violino violini viool violen geige fiddle | vln vl vn vno vni vlns vio viol`,
+  violin: `violin violn violon violine violino violini viool violen geige fiddle | vln vl vn vno vni vlns vio viol`,
   viola: 'viola viole bratsche altviool altviolen violonalto | vla va vle br',
   viol: 'violadagamba violedegambe gamba gambe bassviol trebleviol tenorviol | vdg',
   cello: `cello celli violoncello violoncelli violoncelle violonchelo violoncelo violincello chelo | vc vcl vlc vcllo vcello`,
@@ -122,10 +124,10 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
 
 const SOPRANO = 'soprano sopran sopraan sop sopr';
 const ALTO = 'alto altos alt alti contralto';
-const TENOR = 'tenor tenors tenore tenori ten';
-const BARITONE = 'baritone bariton baryton baritono bari bary barit bar';
+const TENOR = 'tenor tnor tenors tenore tenori ten';
+const BARITONE = 'baritone bariton baryton baritono bartono bari bary barit bar';
 const BASS = 'bass basse bas basso bajo baja bs';
-const CONTRABASS = 'contrabass contrabas contrebasse kontrabass contrabajo contrabbasso cb';
+const CONTRABASS = 'contrabass contrabas contrebasse kontrabass contrabajo contrabbasso cb kb';
 
 /** Names made of an instrument's name and a word before or after it, in any mix of languages. */
 export const COMPOUNDS: readonly (readonly [base: Meaning, words: string, result: Instrument])[] = [
@@ -133,7 +135,7 @@ export const COMPOUNDS: readonly (readonly [base: Meaning, words: string, result
   ['flute', ALTO, 'alto_flute'],
   ['flute', BASS, 'bass_flute'],
   ['recorder', `${SOPRANO} ${ALTO} ${TENOR} ${BASS} descant treble sopranino`, 'recorder'],
-  ['bassoon', 'contra contre kontra contro', 'contrabassoon'],
+  ['bassoon', `contra contre kontra contro ${CONTRABASS}`, 'contrabassoon'],
   ['clarinet', ALTO, 'alto_clarinet'],
   ['clarinet', BASS, 'bass_clarinet'],
   ['clarinet', CONTRABASS, 'contrabass_clarinet'],
@@ -158,5 +160,5 @@ export const COMPOUNDS: readonly (readonly [base: Meaning, words: string, result
 ];
 
 /** Names that are also ordinary words in titles, as in "Jingle Bells" or "Canto general". */
-export const EVERYDAY_WORDS = `bells chimes lyra lira kit keys celeste voice vocal chant voix voz voce canto gesang zang singer chef
-  triangle caja cassa tambour tambourin tambor conga bongo shaker drummer fiddle sousa laud laute direction director mezzo vibes bone bomb corn`;
+export const EVERYDAY_WORDS = `bells lyra lira kit keys celeste voice chant voix voz voce canto gesang zang singer chef
+  drummer fiddle sousa laud laute mezzo bomb corn`;

@@ -17,7 +17,7 @@ const SENSES: Record<Ambiguous, Senses> = {
   'tenor?': { ...inBands('tenor_sax'), brass_band: 'tenor_horn', elsewhere: 'tenor' },
   'baritone?': {
     choir: 'baritone_voice',
-    orchestra: 'baritone_voice',
+
     big_band: 'baritone_sax',
     elsewhere: 'baritone',
   },

@@ -83,7 +83,10 @@ function weigh({ mentions, first, last }: Group, tokens: readonly Token[]): numb
   );
   const opensTitle = tokens[last.end]?.kind === 'genre' && gapAfter <= GAP.space && !detailed;
   const isChoir = mentions.some(mention => mention.name.meaning === 'choir');
-  if (opensTitle) return 0;
+  const before = tokens[first.start - 1];
+  const inPhrase =
+    (before?.kind === 'article' || before?.text === 'la') && gapBefore <= GAP.space && !detailed;
+  if (opensTitle || inPhrase) return 0;
   // A voicing describes the piece, so any part that is named beside it comes first.
   if (isScoring(tokens, first)) return isChoir ? 0.5 : 0;
   if (mentions.every(mention => mention.name.meaning === 'choir')) return 0.5;
@@ -95,7 +98,7 @@ function weigh({ mentions, first, last }: Group, tokens: readonly Token[]): numb
 
   if (mentions.every(({ name }) => name.everyday) && !(opens && closes)) return 0;
   const slight = mentions.every(
-    ({ name }) => name.text.length <= 3 || /^(soprano|alto?|tenor|bass)\?$/.test(name.meaning),
+    ({ name }) => name.text.length <= 3 || /^(alto?|bass)\?$/.test(name.meaning),
   );
   if (slight && !closes && !detailed && !(opens && !startsName)) return 0;
   const initials =

@@ -12,7 +12,7 @@ interface Piece {
 
 function fileWords(fileName: string): Word[] {
   // Browsers add "(1)" to a second download, and forms send a space as "+".
-  const name = fileName.replace(/(\s?\(\d{1,2}\))?(\.pdf){1,2}$/i, '');
+  const name = fileName.replace(/(\s?\(\d{1,2}\))?(\.?pdf){1,2}$/i, '');
   const plusIsSpace = !/[\s_]/.test(name) && name.split('+').length > 2;
   return unglue(toWords(plusIsSpace ? name.replace(/(\D)\+|\+(?=\D)/g, '$1 ') : name));
 }

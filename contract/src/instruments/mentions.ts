@@ -3,7 +3,7 @@ import type { Meaning, Whole } from './aliases.ts';
 import { instrumentMeant } from './ambiguous.ts';
 import { lookUpPhrase } from './lexicon.ts';
 import { numbersBefore, numbersFrom } from './numbers.ts';
-import type { PartName } from './readings.ts';
+import type { Clef, PartName } from './readings.ts';
 import { gapAt, isJoiner, type Token } from './tokens.ts';
 import { GAP } from './words.ts';
 
@@ -17,6 +17,19 @@ export interface Mention {
 }
 
 const WHOLES: readonly Meaning[] = ['score', 'sheet', 'choir', 'all_parts'] satisfies Whole[];
+
+/** After these, a bare "sol" or "fa" names the clef. */
+const LOW_BRASS: readonly Meaning[] = [
+  'trombone',
+  'baritone',
+  'baritone?',
+  'euphonium',
+  'tuba',
+  'bass?',
+];
+const CLEF_BY_NOTE: Record<string, Clef> = { sol: 'treble', fa: 'bass' };
+/** Before a name, these are articles and pronouns more often than keys. */
+const NO_KEY_BEFORE = /^(la|do|re|mi|sol|e)$/;
 
 export function isWhole(meaning: Meaning): meaning is Whole {
   return WHOLES.includes(meaning);
@@ -62,7 +75,9 @@ function takeDetail(mention: Mention, tokens: readonly Token[]): number {
       return 2;
     case 'key':
       if (opensTitle || (isJoiner(token) && next?.kind === 'name')) return 0;
-      details.key ??= token.key;
+      if (LOW_BRASS.includes(mention.name.meaning) && token.text in CLEF_BY_NOTE)
+        details.clef = CLEF_BY_NOTE[token.text];
+      else details.key ??= token.key;
       return 1;
     case 'clef':
       details.clef = token.clef;
@@ -104,6 +119,7 @@ function takeDetailsBefore(
     if (
       token?.kind === 'key' &&
       tokens[at - 1]?.kind !== 'in' &&
+      !NO_KEY_BEFORE.test(token.text) &&
       (leansOnName || token.text.length > 1)
     ) {
       details.key ??= token.key;

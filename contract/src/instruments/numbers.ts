@@ -83,15 +83,20 @@ export function numbersBefore(
   const [outer, inner] = [gapAt(tokens, start), gapAt(tokens, end)];
   const setApart = outer > Math.max(inner, GAP.space);
   const before = tokens[start - 1];
+  if (before?.kind === 'solo' && inner < GAP.comma) return found;
+  const inDigits = /^\d\D/.test(last.text);
   const claimed =
     before?.kind === 'counter' ||
-    ((before?.kind === 'filler' || before?.kind === 'genre') && !/^\d\D/.test(last.text));
+    ((before?.kind === 'filler' || before?.kind === 'genre') && !inDigits);
   const usual = Math.max(...found.numbers) <= USUAL_HIGHEST;
   if (inner >= GAP.comma || last.text.startsWith('0') || (claimed && !setApart)) return undefined;
 
   if (last.form === 'ordinal')
-    return setApart || (usual && inner <= Math.max(outer, GAP.space)) ? found : undefined;
-  if (!usual || last.values.length > 1) return undefined;
+    return setApart || (usual && inner <= Math.max(outer, inDigits ? GAP.hyphen : GAP.space))
+      ? found
+      : undefined;
+  if (!usual || last.values.length > 1 || (outer < GAP.dash && /^\d+$/.test(before?.text ?? '')))
+    return undefined;
   if (
     last.form === 'digit' &&
     tokens[end]?.separator.startsWith('.') &&

@@ -66,6 +66,13 @@ function otherNames(part: PartName, lineUp: readonly PartName[]): PartName[] {
       return part.numbers.includes(1) && !numbersOf('cornet').includes(1)
         ? [{ instrument: 'solo_cornet', numbers: [] }]
         : [];
+    case 'solo_cornet':
+      return hasOwnRole ? [] : [{ instrument: 'cornet', numbers: [1] }];
+    // The German Tenorhorn, in B♭, is the British baritone.
+    case 'tenor_horn':
+      return !hasOwnRole && part.key
+        ? [{ ...part, instrument: part.key === 'Bb' ? 'baritone' : 'horn' }]
+        : [];
     case 'baritone_voice':
       return hasOwnRole ? [] : [{ instrument: 'bass', numbers: [1] }];
     default:

@@ -5,6 +5,7 @@ import { GAP, runTogether, type Word } from './words.ts';
 export type Token = Entry & Word & { from: number; to: number };
 
 const LONGEST_PHRASE = 4;
+const PHRASE_KINDS: readonly Entry['kind'][] = ['key', 'clef', 'word'];
 const GLUED = [
   /^(solo|bes|es|bb|eb)(.{3,})$/,
   /^(.{2,}?)(solo|sib|mib|bes|bb|eb|ut|fa|tc|bc|iii|ii|iv)$/,
@@ -48,8 +49,17 @@ function phraseAt(words: readonly Word[], from: number, length: number): Entry |
     .some(word => word.gap === GAP.dash || /[,&+/]/.test(word.separator));
   if (phrase.length < length || broken) return undefined;
   const entry = lookUpPhrase(runTogether(phrase));
+  if (entry?.kind !== 'name') return entry && PHRASE_KINDS.includes(entry.kind) ? entry : undefined;
+
+  const [first, second] = phrase;
+  // The letter in "Suite in E Bass" or "Plan B-Clarinet" is the title's.
+  const opensInTitle =
+    first?.text.length === 1 &&
+    (words[from - 1]?.text === 'in' || (second?.gap ?? 0) > Math.max(first.gap, GAP.space));
   // In "Horn Es" and "Cor en Fa" the last word is not a plural ending.
-  return /^(s|es|n|en)$/.test(phrase[length - 1]?.text ?? '') ? undefined : entry;
+  const endsInKey =
+    /^e[sn]$/.test(phrase[length - 1]?.text ?? '') && isName(runTogether(phrase.slice(0, -1)));
+  return opensInTitle || endsInKey ? undefined : entry;
 }
 
 function longestAt(words: readonly Word[], from: number): [Entry | undefined, number] {

@@ -36,7 +36,7 @@ function fold(text: string): string {
 
 function gapOf(separator: string, name: string): number {
   if (separator === '') return GAP.none;
-  if (/[\s_]-|-[\s_]|--|__|[|:]/.test(separator)) return GAP.dash;
+  if (/[\s_)\]]-|-[\s_]|--|__|[|:]/.test(separator)) return GAP.dash;
   if (/[,;()[\]]/.test(separator)) return GAP.comma;
   // A hyphen or underscore divides only where it does not stand in for every space.
   if (separator.includes('-') && /[\s_]/.test(name)) return GAP.hyphen;
