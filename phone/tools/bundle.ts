@@ -1,5 +1,5 @@
 // Runs every step of a release build that needs neither the Android SDK nor Xcode.
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 
@@ -24,15 +24,21 @@ const output = path.join(root, 'build/phone');
 const packageFile = (name: string, file: string): string =>
   path.join(path.dirname(require.resolve(`${name}/package.json`)), file);
 
+/** Keeps a step's chatter to itself unless the step fails. */
 function run(command: string, args: string[]): string {
-  return execFileSync(command, args, { cwd: root, encoding: 'utf8', maxBuffer: Infinity });
+  const step = spawnSync(command, args, { cwd: root, encoding: 'utf8', maxBuffer: Infinity });
+  if (step.status === 0) return step.stdout;
+  console.error(step.stdout, step.stderr);
+  throw step.error ?? new Error(`This failed: ${command} ${args.join(' ')}`);
 }
 
 const reactNative = (script: string, ...args: string[]): string =>
   run(process.execPath, [packageFile('react-native', script), ...args]);
 
 function countLinkedLibraries(platform: Platform): number {
-  const config = JSON.parse(reactNative('cli.js', 'config', '--platform', platform)) as LinkingConfig;
+  const config = JSON.parse(
+    reactNative('cli.js', 'config', '--platform', platform),
+  ) as LinkingConfig;
   if (!config.project[platform]) throw new Error(`Autolinking finds no ${platform} project.`);
   return Object.values(config.dependencies).filter(library => library.platforms[platform]).length;
 }

@@ -24,9 +24,15 @@ export function serverForEachTest(): MemoryServer {
   const server = {} as MemoryServer;
 
   beforeEach(async () => {
-    jest.useFakeTimers({ now: new Date(SCENE_TIME), advanceTimers: true, doNotFake: [...ALL_BUT_DATE] });
+    jest.useFakeTimers({
+      now: new Date(SCENE_TIME),
+      advanceTimers: true,
+      doNotFake: [...ALL_BUT_DATE],
+    });
     Object.assign(server, await startMemoryServer());
     Object.assign(globalThis, { WebSocket: server.WebSocket });
+    // Replies and timers update the app in their own time, which no act() can enclose.
+    Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
     await AsyncStorage.clear();
   });
 

@@ -1,5 +1,6 @@
 import { userSchema, type Session, type User } from '@ripieno/contract/accounts/schemas';
 import { MINUTE } from '@ripieno/contract/durations';
+import type { PushPayload } from '@ripieno/contract/notifications';
 import { randomUUID } from 'node:crypto';
 import { refuse } from '../refusal.ts';
 import { table, type World } from '../world.ts';
@@ -54,4 +55,11 @@ export function requireCaller(world: World, accessToken: string | undefined, add
   const signIn = findSignIn(world, accessToken) ?? refuse('not_signed_in');
   if (signIn.user.mustConfirm && !OPEN_BEFORE_CONFIRMING.test(address)) refuse('email_unconfirmed');
   return { signIn, user: signIn.user };
+}
+
+/** Reaches each device of the user that has registered with the local push gateway. */
+export function push(world: World, userId: string, payload: PushPayload): void {
+  for (const { user, deviceToken } of signIns(world)) {
+    if (user.id === userId && deviceToken) world.sockets.send(deviceToken, payload);
+  }
 }

@@ -1,0 +1,47 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { keychainVault } from '../../phone/services/keychain-vault.ts';
+import { foundBand } from '../contract/support/scenes.ts';
+import { mountApp } from './support/mount-app.tsx';
+import { press } from './support/queries.ts';
+import { serverForEachTest } from './support/server-for-each-test.ts';
+
+const server = serverForEachTest();
+
+async function playerWithRehearsal() {
+  const { player, plan } = await foundBand(server);
+  await plan({ title: 'Tutti' });
+  return player;
+}
+
+test('a slow Home shimmers until its events arrive', async () => {
+  const release = server.faults.slow('GET /home');
+  await mountApp(server, { as: await playerWithRehearsal() });
+  await waitFor(() => expect(server.statuses('GET /home')).toEqual([undefined]));
+  expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+
+  release();
+  await screen.findByText('Tutti');
+  expect(screen.queryByRole('progressbar')).toBeNull();
+});
+
+test('an unreachable server gives an error with a retry, and signs nobody out', async () => {
+  const player = await playerWithRehearsal();
+  const reconnect = server.faults.unreachable();
+  await mountApp(server, { as: player });
+  await screen.findByText(/Ripieno cannot be reached/);
+  expect(await keychainVault(server.url).read()).toMatchObject({
+    refreshToken: player.refreshToken,
+  });
+
+  // Holding the socket's return leaves the button as the only thing that can refetch.
+  server.faults.slow('POST /auth/refresh');
+  reconnect();
+  await press('Try again');
+  expect(await screen.findByText('Tutti')).toBeOnTheScreen();
+});
+
+test("a refused screen shows the server's message", async () => {
+  server.faults.refuse('GET /home', 'too_many_requests', 'Wait a minute, please.');
+  await mountApp(server, { as: await playerWithRehearsal() });
+  expect(await screen.findByText('Wait a minute, please.')).toBeOnTheScreen();
+});
