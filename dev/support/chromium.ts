@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
+import { SetupError } from './setup-error.ts';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
@@ -9,6 +10,6 @@ export function chromiumPath(): string {
   const found =
     process.env.CHROMIUM_PATH ||
     NAMES.flatMap(name => folders.map(folder => join(folder, name))).find(existsSync);
-  if (!found) throw new Error('Chromium is not on PATH: install it, or set CHROMIUM_PATH.');
+  if (!found) throw new SetupError('Chromium is not on PATH: install it, or set CHROMIUM_PATH.');
   return found;
 }

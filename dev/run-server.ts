@@ -1,0 +1,44 @@
+import { type ChildProcess, fork } from 'node:child_process';
+import { once } from 'node:events';
+import { build, type BuildOptions, watch } from 'rolldown';
+import serverConfig from '../server/rolldown.config.ts';
+import { SetupError } from './support/setup-error.ts';
+
+// Inside the server's workspace, where the packages that the bundle leaves out are found.
+const FOLDER = 'server/build';
+
+const bundle: BuildOptions = {
+  ...serverConfig,
+  input: { ...(serverConfig.input as Record<string, string>), main: 'dev/server.ts' },
+  output: { ...serverConfig.output, dir: FOLDER },
+};
+
+/** Runs dev/server.ts until this process ends. Unless `built`, a change to its source restarts it. */
+export function runServer(env: NodeJS.ProcessEnv, built: boolean): Promise<void> {
+  let child: ChildProcess | undefined;
+  let ended: Promise<unknown> = Promise.resolve();
+  process.on('exit', () => child?.kill());
+
+  return new Promise((ready, failed) => {
+    async function restart(): Promise<void> {
+      child?.kill();
+      await ended;
+      const started = fork(`${FOLDER}/main.js`, { env, execArgv: ['--enable-source-maps'] });
+      child = started.once('message', () => ready());
+      ended = once(started, 'exit').then(() => {
+        if (!started.killed) failed(new SetupError('The server could not start.'));
+      });
+    }
+
+    if (built) return void build(bundle).then(restart, failed);
+
+    let restarts = Promise.resolve();
+    watch(bundle).on('event', event => {
+      if (event.code === 'ERROR') console.error(event.error.message);
+      if (event.code !== 'BUNDLE_END') return;
+      if (child) console.log('The server changed and is restarting.');
+      restarts = restarts.then(restart);
+      return event.result.close();
+    });
+  });
+}

@@ -1,0 +1,66 @@
+import { spawn } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { freePort } from './free-port.ts';
+import { SetupError } from './setup-error.ts';
+
+const ENTRY = 'server/dist/main.js';
+
+// Shared by all that one run starts, so that each accepts the others' tokens.
+const SECRET = randomBytes(32).toString('hex');
+
+export interface BuiltServer {
+  url: string;
+  pid: number;
+  stop(): Promise<void>;
+}
+
+/** Runs the production build on a free loopback port, with a temporary folder for its files. */
+export async function startBuiltServer(
+  settings: { DATABASE_URL: string; SMTP_URL: string } & Record<string, string>,
+): Promise<BuiltServer> {
+  if (!existsSync(ENTRY)) throw new SetupError('There is no build yet: run `npm run build`.');
+  const port = await freePort();
+  const url = `http://127.0.0.1:${port}`;
+  const files = await mkdtemp(join(tmpdir(), 'ripieno-files-'));
+  const child = spawn(process.execPath, ['--enable-source-maps', ENTRY], {
+    stdio: ['ignore', 'pipe', 'inherit'],
+    env: {
+      ...process.env,
+      HOST: '127.0.0.1',
+      PORT: String(port),
+      PUBLIC_URL: url,
+      SECRET,
+      MAIL_FROM: 'Ripieno <ripieno@example.org>',
+      FILES_DIR: files,
+      ...settings,
+    },
+  });
+  const kill = (): boolean => child.kill('SIGKILL');
+  process.on('exit', kill);
+  const ended = once(child, 'exit').then(() => {
+    process.off('exit', kill);
+    return rm(files, { recursive: true, force: true });
+  });
+
+  await new Promise<void>((resolve, reject) => {
+    child.stdout.on('data', (output: Buffer) => {
+      if (output.includes('is listening')) resolve();
+      else process.stderr.write(output);
+    });
+    void ended.then(() => reject(new Error('The server ended before it was listening.')));
+  });
+
+  return {
+    url,
+    pid: child.pid!,
+    stop() {
+      kill();
+      return ended;
+    },
+  };
+}
