@@ -1,5 +1,21 @@
 import { AccountsModule } from './accounts/accounts.module.ts';
+import { AnswersModule } from './answers/answers.module.ts';
+import { CalendarModule } from './calendar/calendar.module.ts';
 import { EnsemblesModule } from './ensembles/ensembles.module.ts';
+import { EventsModule } from './events/events.module.ts';
+import { HomeModule } from './home/home.module.ts';
 import { InvitationsModule } from './invitations/invitations.module.ts';
+import { ProjectsModule } from './projects/projects.module.ts';
+import { RemindersModule } from './reminders/reminders.module.ts';
 
-export const AREAS = [AccountsModule, EnsemblesModule, InvitationsModule];
+export const AREAS = [
+  AccountsModule,
+  EnsemblesModule,
+  InvitationsModule,
+  ProjectsModule,
+  EventsModule,
+  AnswersModule,
+  RemindersModule,
+  CalendarModule,
+  HomeModule,
+];

@@ -75,7 +75,7 @@ export const createEventsInput = eventFields.safeExtend({
 });
 export type CreateEventsInput = z.infer<typeof createEventsInput>;
 
-/** An optional field that is left out keeps its value. */
+/** An optional field that is left out keeps its value; a call time keeps its lead on the start. */
 export const editEventInput = eventFields.safeExtend({ scope: z.enum(SERIES_SCOPES).optional() });
 export type EditEventInput = z.infer<typeof editEventInput>;
 

@@ -4,5 +4,8 @@ export const SCHEDULE_REFUSALS = {
   not_involved: 403,
   outside_project: 400,
   no_dates: 400,
+  series_times_clash: 409,
   project_has_events: 409,
+  asked_recently: 429,
+  too_many_answer_emails: 429,
 } as const;

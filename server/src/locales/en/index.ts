@@ -2,5 +2,6 @@ import problems from '@ripieno/contract/locales/en.json';
 import accounts from './accounts.json';
 import common from './common.json';
 import ensembles from './ensembles.json';
+import schedule from './schedule.json';
 
-export const en = { accounts, common, ensembles, problems };
+export const en = { accounts, common, ensembles, problems, schedule };

@@ -1,0 +1,38 @@
+import { Injectable } from '@nestjs/common';
+import type { User } from '@ripieno/contract/accounts/schemas';
+import type { Attendance, Rsvp, RsvpInput } from '@ripieno/contract/schedule/answers';
+import { usersWith } from '../ensembles/access.ts';
+import { requireOrganizedEvent } from '../events/access.ts';
+import { Database } from '../platform/database.ts';
+import { Clock } from '../platform/ports.ts';
+import { Realtime } from '../platform/realtime/realtime.ts';
+import { listAttendees } from './answers.queries.ts';
+import { recordAnswer } from './record-answer.ts';
+
+@Injectable()
+export class AnswersService {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    realtime: Realtime,
+  ) {
+    realtime.route('rsvp.changed', async (sql, { ensembleId, userId }) => [
+      userId,
+      ...(await usersWith(sql, ensembleId, 'organizer')),
+    ]);
+  }
+
+  answer(me: User, eventId: string, input: RsvpInput): Promise<Rsvp> {
+    return this.db.transaction(tx =>
+      recordAnswer(tx, { ...input, eventId, userId: me.id, via: 'app' }, this.clock.now()),
+    );
+  }
+
+  async attendance(me: User, eventId: string): Promise<Attendance> {
+    await requireOrganizedEvent(this.db, me.id, eventId);
+    const attendees = await listAttendees(this.db, eventId);
+    const counts = { yes: 0, late: 0, no: 0, pending: 0 };
+    for (const { answer } of attendees) counts[answer] += 1;
+    return { counts, attendees };
+  }
+}

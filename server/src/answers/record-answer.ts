@@ -1,0 +1,30 @@
+import type { Rsvp } from '@ripieno/contract/schedule/answers';
+import type { EventSummary } from '@ripieno/contract/schedule/events';
+import { requireVisibleEvent } from '../events/access.ts';
+import type { Sql } from '../platform/database.ts';
+import { publish } from '../platform/realtime/realtime.ts';
+import { Refusal } from '../platform/refusal.ts';
+import { readRsvp, saveRsvp, type GivenAnswer } from './answers.queries.ts';
+
+/** Why an event takes no more answers, if it does not. */
+export function whyClosed(
+  { state, startsAt }: Pick<EventSummary, 'state' | 'startsAt'>,
+  now: Date,
+): 'event_cancelled' | 'event_started' | undefined {
+  if (state === 'cancelled') return 'event_cancelled';
+  return new Date(startsAt) <= now ? 'event_started' : undefined;
+}
+
+/** Every channel records its answers here. Gives the answer that stands, which may be a newer one. */
+export async function recordAnswer(tx: Sql, given: GivenAnswer, now: Date): Promise<Rsvp> {
+  const { eventId, userId } = given;
+  const event = await requireVisibleEvent(tx, userId, eventId);
+  const closed = whyClosed(event, now);
+  if (closed) throw new Refusal(closed);
+  if (!event.involved) throw new Refusal('not_involved');
+
+  const saved = await saveRsvp(tx, given, now);
+  if (!saved) return readRsvp(tx, eventId, userId);
+  await publish(tx, { type: 'rsvp.changed', ensembleId: event.ensembleId, eventId, userId });
+  return saved;
+}

@@ -1,0 +1,70 @@
+import { screenPath } from '@ripieno/contract/screen-paths';
+import { defineNotice } from '../platform/notices/notice.ts';
+import type { Translate } from '../platform/texts.ts';
+import { listBriefings } from './briefings.queries.ts';
+import { EventWording, outline, type EventOutline, type Facts } from './event-wording.ts';
+
+function differences(
+  before: EventOutline,
+  after: EventOutline,
+  words: EventWording,
+  t: Translate,
+): Facts {
+  const none = t('schedule:change.none');
+  return [
+    { label: t('schedule:facts.when'), was: words.when(before), is: words.when(after) },
+    { label: t('schedule:facts.call'), was: words.call(before), is: words.call(after) },
+    { label: t('schedule:facts.venue'), was: before.venue, is: after.venue },
+  ]
+    .filter(({ was, is }) => was !== is)
+    .map(({ label, was, is }) => ({
+      label,
+      value: t('schedule:change.difference', { was: was || none, is: is || none }),
+    }));
+}
+
+/** Compares the events as they were with what they are when the notice goes out. */
+export const changeNotice = defineNotice<{ earlier: EventOutline[] }>({
+  name: 'events_changed',
+  category: 'attendance',
+  async compose({ earlier }, { sql, t, recipient, links }) {
+    if (!recipient.userId) return null;
+    const earlierById = new Map(earlier.map(event => [event.id, event]));
+    const changes = (await listBriefings(sql, recipient.userId, [...earlierById.keys()]))
+      .filter(event => event.state === 'scheduled')
+      .map(event => {
+        const words = new EventWording(recipient.language, event.timeZone);
+        const before = earlierById.get(event.id) ?? event;
+        return {
+          event,
+          name: words.name(event),
+          day: words.day(before),
+          facts: differences(before, outline(event), words, t),
+        };
+      })
+      .filter(({ facts }) => facts.length > 0);
+
+    const [first] = changes;
+    if (!first) return null;
+    const values = {
+      ensemble: first.event.ensembleName,
+      count: changes.length,
+      event: first.name,
+      day: first.day,
+    };
+    const path = screenPath.event(first.event.id);
+    const byDay = changes.map(({ day, facts }) => ({
+      label: day,
+      value: facts.map(fact => t('schedule:facts.line', fact)).join('\n'),
+    }));
+    return {
+      subject: t('schedule:change.subject', values),
+      heading: t('schedule:change.heading', values),
+      paragraphs: [t('schedule:change.text', values)],
+      facts: changes.length === 1 ? first.facts : byDay,
+      buttons: [{ label: t('schedule:openInApp'), url: links.screen(path) }],
+      footnote: t('schedule:change.footnote'),
+      path,
+    };
+  },
+});

@@ -1,0 +1,98 @@
+import type { Language } from '@ripieno/contract/languages';
+import { LIMITS } from '@ripieno/contract/limits';
+import type { EventSummary } from '@ripieno/contract/schedule/events';
+import type { Letter } from '../platform/notices/notice.ts';
+import { translator, type Translate } from '../platform/texts.ts';
+
+export type EventOutline = Pick<
+  EventSummary,
+  'id' | 'type' | 'title' | 'startsAt' | 'endsAt' | 'callAt' | 'venue'
+>;
+export type Facts = NonNullable<Letter['facts']>;
+
+const DAY = { weekday: 'long', day: 'numeric', month: 'long' } as const;
+const TIME = { hour: '2-digit', minute: '2-digit' } as const;
+const STYLES = {
+  day: DAY,
+  time: TIME,
+  dayAndTime: { ...DAY, ...TIME },
+  // The reader's own zone is unknown here, so the ensemble's is always named.
+  full: { ...DAY, ...TIME, year: 'numeric', timeZoneName: 'short' },
+} as const;
+
+// Making a formatter costs far more than using one.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+/** One line of bounded length, for subjects and job payloads. */
+function shorten(text: string): string {
+  const characters = [...text.replace(/\s+/g, ' ')];
+  return (
+    characters.slice(0, LIMITS.nameLength).join('') +
+    (characters.length > LIMITS.nameLength ? '…' : '')
+  );
+}
+
+export function outline({
+  id,
+  type,
+  title,
+  startsAt,
+  endsAt,
+  callAt,
+  venue,
+}: EventOutline): EventOutline {
+  return { id, type, title: shorten(title), startsAt, endsAt, callAt, venue: shorten(venue) };
+}
+
+/** Puts events into words, in a reader's language and an ensemble's zone. */
+export class EventWording {
+  private readonly t: Translate;
+
+  constructor(
+    private readonly language: Language,
+    private readonly timeZone: string,
+  ) {
+    this.t = translator(language);
+  }
+
+  name({ title, type }: EventOutline): string {
+    return shorten(title) || this.t(`schedule:types.${type}`);
+  }
+
+  day({ startsAt }: EventOutline): string {
+    return this.formatter('day').format(new Date(startsAt));
+  }
+
+  start({ startsAt }: EventOutline): string {
+    return this.formatter('dayAndTime').format(new Date(startsAt));
+  }
+
+  when({ startsAt, endsAt }: EventOutline): string {
+    return this.formatter('full').formatRange(new Date(startsAt), new Date(endsAt));
+  }
+
+  /** Empty when the event has no call time. */
+  call({ callAt }: EventOutline): string {
+    return callAt ? this.formatter('time').format(new Date(callAt)) : '';
+  }
+
+  facts(event: EventOutline & { notes?: string }): Facts {
+    return [
+      { label: this.t('schedule:facts.when'), value: this.when(event) },
+      { label: this.t('schedule:facts.call'), value: this.call(event) },
+      { label: this.t('schedule:facts.venue'), value: event.venue },
+      { label: this.t('schedule:facts.notes'), value: event.notes ?? '' },
+    ].filter(({ value }) => value);
+  }
+
+  private formatter(style: keyof typeof STYLES): Intl.DateTimeFormat {
+    const { language, timeZone } = this;
+    const key = `${language} ${timeZone} ${style}`;
+    // Plain `en` would mean month first and a 12-hour clock.
+    const locale = language === 'en' ? 'en-GB' : language;
+    const formatter =
+      formatters.get(key) ?? new Intl.DateTimeFormat(locale, { ...STYLES[style], timeZone });
+    formatters.set(key, formatter);
+    return formatter;
+  }
+}
