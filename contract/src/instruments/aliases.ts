@@ -62,7 +62,7 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
   baritone: `baritonehorn barihorn baritonhorn saxhornbaryton bombardinobaritono flicornotenore`,
   trombone: `trombone tromboni trombon trombn posaune sackbut sacqueboute | tbn tbne tbone tbon trb trbn trbne trmb pos bone`,
   bass_trombone: '| btbn btrb btb bpos',
-  euphonium: `euphonium euphonien euphonion eufonium eufonio bombardino tenortuba tubatenor saxhornbasse flicornobaritono | euph eupho euf euphon bomb bdino bno`,
+  euphonium: `euphonium euphonien euphonion eufonium eufonio bombardino tenortuba tubatenor saxhornbasse flicornobaritono flicornobasso | euph eupho euf euphon bomb bdino bno`,
   tuba: `tuba tuben sousaphone sousaphon sousafoon sousafon soubassophone souba sousa helicon helikon bombardon saxhorncontrebasse | tba`,
   'tb?': '| tb',
   'unclear?': 'saxhorn | tromb trom',
@@ -76,10 +76,10 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
     grancassa cassa rullante tamburo piatti | perc percu percs auxperc slw cym cymb bdrum sdrum bd sd gcaisse cclaire gc`,
   mallets: `mallet malletpercussion tunedpercussion pitchedpercussion keyboardpercussion percussionaclavier percussionsaclavier stabspiel stabspiele melodischslagwerk laminas
     glockenspiel xylophone xylophon xylofon xylofoon xilofono xilofon vibraphone vibraphon vibrafon vibrafoon vibrafono marimba bells orchestrabells tubularbells chimes rohrenglocken buisklokken klokkenspel campanologo lyra lira | glock glsp xyl xylo vibes vib vibra`,
-  drum_set: `drumset drumkit drum drumstel bateria batteria kit drummer | dr drs drms batt`,
+  drum_set: `drumset drumscore setdebateria drumkit drum drumstel bateria batteria kit drummer | dr drs drms batt`,
   'drums?': 'schlagzeug batterie | schlz schlgz',
 
-  piano: `piano pianoforte klavier pianist pianiste pianista accompanist | pno pf pft klav`,
+  piano: `piano pianoscore pianoforte klavier pianist pianiste pianista accompanist | pno pf pft klav`,
   keyboard:
     'keyboard synthesizer synthetiseur teclado tastiera toetsen keys | kbd keyb synth synthe',
   'claviers?': 'clavier',
@@ -116,9 +116,9 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
   'contrabass?': `contrabass contrabas contrebasse kontrabass kontrabasse kontrabas contrabajo contrabbasso contrabbassi contrabasso contrabassi | cb ctb cbass`,
 
   conductor: `conductor conducteur conductrice direction chef chefdorchestre chefdechoeur dirigent dirigentin direktion chorleitung chorleiter chorleiterin directie direccion director directora direttore musicaldirector musicdirector bandmaster bandleader pianoconductor | cond`,
-  score: `fullscore conductorscore conductorsscore condensedscore orchestralscore orchestrascore studyscore shortscore transposedscore concertscore partitur partituur dirigierpartitur gesamtpartitur particell guion partiturageneral partituracompleta partitiongenerale partitioncomplete partitiondorchestre`,
+  score: `fullscore conductorscore conductorsscore condensedscore orchestralscore studyscore shortscore transposedscore concertscore partitur partituur dirigierpartitur gesamtpartitur particell guion partiturageneral partituracompleta partitiongenerale partitioncomplete partitiondorchestre`,
   sheet: 'score partitura',
-  choir: `choir chorus choeur chor koor coro vocalscore choralscore choirscore chorusscore pianovocal pianovocalscore chantpiano pianochant klavierauszug chorpartitur koorpartituur pianouittreksel partituravocal partituracoral`,
+  choir: `satb ssaa ttbb choir chorus choeur chor koor coro vocalscore choralscore choirscore chorusscore pianovocal pianovocalscore chantpiano pianochant klavierauszug chorpartitur koorpartituur pianouittreksel partituravocal partituracoral`,
   all_parts: `allparts scoreandparts scoreparts fullset completeparts partiturundstimmen allestimmen partituurenpartijen partiturayparticellas partituraypartes partituraeparti conducteuretparties`,
 };
 

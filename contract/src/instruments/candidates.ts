@@ -1,4 +1,6 @@
 import type { EnsembleType } from '../ensembles/terms.ts';
+import type { Meaning } from './aliases.ts';
+import { isVoicing } from './lexicon.ts';
 import { findMentions, isWhole, partOf, type Mention } from './mentions.ts';
 import { familyOf } from './terms.ts';
 import { gapAt, isJoiner, type Token } from './tokens.ts';
@@ -13,104 +15,134 @@ interface Group {
 
 export interface Candidate {
   mentions: Mention[];
+  start: number;
+  end: number;
   /** How much its place and form look like a part's name. */
   weight: number;
 }
 
 const isNumbered = (mention: Mention): boolean => mention.details.numbers.length > 0;
+/** A key such as "in D" is no sign, since titles have those too. */
+const hasDetails = (mention: Mention): boolean =>
+  (isNumbered(mention) && !mention.doubtful) ||
+  Boolean(mention.details.clef ?? mention.details.key?.endsWith('b'));
 const isProse = (token: Token | undefined): boolean =>
   token !== undefined &&
   token.kind !== 'filler' &&
   token.kind !== 'number' &&
   !/^\d/.test(token.text);
 
-/** Whether the name follows "for", "for two" or "for 2". */
-function isScoring(tokens: readonly Token[], { start }: Mention): boolean {
-  const counted = /^(\d|two|three|four|deux|trois|zwei|drei|twee|drie|dos|tres|due|tre)$/.test(
-    tokens[start - 1]?.text ?? '',
-  );
-  const at = start - (counted ? 2 : 1);
-  const before = tokens[at - 1];
-  const namesSheet =
-    before?.kind === 'filler' || (before?.kind === 'name' && before.meaning === 'sheet');
+const COUNT = /^(\d|two|three|four|deux|trois|zwei|drei|twee|drie|dos|tres|due|tre)$/;
+/** Also "high", "old" and "low" in Spanish, German and French. */
+const ALSO_ADJECTIVES: readonly Meaning[] = ['alto?', 'alt?', 'bass?'];
+
+/** What each sign adds to a candidate's weight. */
+const WEIGHT = {
+  none: 0,
+  /** A voicing describes the piece, so any part that is named beside it comes first. */
+  voicing: 1,
+  initials: 2,
+  slightName: 3,
+  name: 4,
+  opensAfterTitle: 2,
+  endsName: 4,
+  standsAlone: 6,
+  hasDetails: 6,
+};
+
+/** "Partitura para trompeta" and "partie de flûte" are those players' parts. */
+function namesSheet(token: Token | undefined): boolean {
+  return token?.kind === 'filler' || (token?.kind === 'name' && token.meaning === 'sheet');
+}
+
+/** Whether the name is in a list such as "for two oboes, strings and continuo". */
+function isScoring(tokens: readonly Token[], mention: Mention): boolean {
+  const { start, end } = mention;
+  let at = start - (COUNT.test(tokens[start - 1]?.text ?? '') ? 2 : 1);
+  const afterComma = tokens[at + 1]?.separator.includes(',') && end < tokens.length;
+  if ((afterComma || isJoiner(tokens[at])) && !isNumbered(mention)) {
+    while (tokens[at]?.kind !== 'for' && gapAt(tokens, at) < GAP.dash) at--;
+  }
+
   return (
     tokens[at]?.kind === 'for' &&
     gapAt(tokens, at + 1) <= Math.max(GAP.space, gapAt(tokens, at)) &&
-    !namesSheet
+    !namesSheet(tokens[at - 1])
+  );
+}
+
+function precedesGenre(tokens: readonly Token[], mention: Mention): boolean {
+  return (
+    tokens[mention.end]?.kind === 'genre' &&
+    gapAt(tokens, mention.end) <= GAP.space &&
+    !hasDetails(mention)
   );
 }
 
 function continues(
-  group: Group,
+  { first, last }: Group,
   next: Mention,
   tokens: readonly Token[],
   type: EnsembleType,
 ): boolean {
-  const { first, last } = group;
   if (next.start === last.end + 1) return isJoiner(tokens[last.end]);
-  if (next.start !== last.end) return false;
-  const separator = tokens[next.start]?.separator ?? '';
-  if (/[&+/]/.test(separator)) return true;
-  if (isScoring(tokens, first))
-    return separator.includes(',') && !isNumbered(next) && tokens[next.end] !== undefined;
+  if (next.start !== last.end || precedesGenre(tokens, next)) return false;
+  if (/[&+/]/.test(tokens[next.start]?.separator ?? '')) return true;
+  if (isScoring(tokens, first) || tokens[first.start - 1]?.kind === 'article') return false;
 
   const [outer, inner] = [gapAt(tokens, first.start), gapAt(tokens, next.start)];
-  const [one, other] = [last, next]
+  const [family, nextFamily] = [last, next]
     .map(mention => partOf(mention, type))
     .map(part => part && familyOf(part.instrument));
-  if (one === 'percussion' && other === one && isNumbered(first)) return true;
+  if (family === 'percussion' && nextFamily === family && isNumbered(first)) return true;
   if (inner === GAP.dash || (first.name.everyday && outer <= inner)) return false;
-  if (isWhole(last.name.meaning) || isWhole(next.name.meaning))
-    return (
-      (first.start > 0 && inner < outer) ||
-      (last.name.meaning === 'choir' && inner <= GAP.space) ||
-      (isNumbered(last) && inner <= GAP.hyphen)
-    );
+  if (last.name.meaning === 'choir') return inner <= GAP.space;
+  if (isWhole(last.name.meaning) || isWhole(next.name.meaning)) {
+    return (first.start > 0 && inner < outer) || (isNumbered(last) && inner <= GAP.hyphen);
+  }
   if (inner < outer) return true;
+  const followsGenre = tokens[first.start - 1]?.kind === 'genre';
   return (
-    one === other &&
-    tokens[first.start - 1]?.kind !== 'genre' &&
+    family === nextFamily &&
+    !followsGenre &&
     (inner === outer || inner === GAP.comma || isNumbered(last))
   );
 }
 
-/** Zero for names that are surely part of the title. */
 function weigh({ mentions, first, last }: Group, tokens: readonly Token[]): number {
-  const [gapBefore, gapAfter] = [gapAt(tokens, first.start), gapAt(tokens, last.end)];
-  const detailed = mentions.some(
-    ({ details, doubtful }) =>
-      (details.numbers.length > 0 && !doubtful) || details.clef || details.key?.endsWith('b'),
-  );
-  const opensTitle = tokens[last.end]?.kind === 'genre' && gapAfter <= GAP.space && !detailed;
-  const isChoir = mentions.some(mention => mention.name.meaning === 'choir');
   const before = tokens[first.start - 1];
-  const inPhrase =
-    (before?.kind === 'article' || before?.text === 'la') && gapBefore <= GAP.space && !detailed;
-  if (opensTitle || inPhrase) return 0;
-  // A voicing describes the piece, so any part that is named beside it comes first.
-  if (isScoring(tokens, first)) return isChoir ? 0.5 : 0;
-  if (mentions.every(mention => mention.name.meaning === 'choir')) return 0.5;
-
+  const gapBefore = gapAt(tokens, first.start);
   const startsName = !tokens.slice(0, first.start).some(isProse);
   const endsName = !tokens.slice(last.end).some(isProse);
-  const opens = startsName || gapBefore >= GAP.hyphen || !isProse(tokens[first.start - 1]);
-  const closes = endsName || gapAfter >= GAP.hyphen;
+  const opens = gapBefore >= GAP.hyphen || !isProse(before);
+  const closes = endsName || gapAt(tokens, last.end) >= GAP.hyphen;
+  const detailed = mentions.some(hasDetails);
+  const all = (test: (name: Mention['name']) => unknown): boolean =>
+    mentions.every(({ name }) => test(name));
 
-  if (mentions.every(({ name }) => name.everyday) && !(opens && closes)) return 0;
-  const slight = mentions.every(
-    ({ name }) => name.text.length <= 3 || /^(alto?|bass)\?$/.test(name.meaning),
-  );
-  if (slight && !closes && !detailed && !(opens && !startsName)) return 0;
-  const initials =
-    mentions.every(({ name }) => name.text.length <= 2 || name.everyday) && !detailed;
-  if (initials) return 1;
+  if (
+    mentions.some(({ name }) => name.meaning === 'choir') &&
+    (mentions.length === 1 || isScoring(tokens, first))
+  ) {
+    return closes || isVoicing(first.name.text) ? WEIGHT.voicing : WEIGHT.none;
+  }
+  const afterArticle =
+    (before?.kind === 'article' || before?.text === 'la') &&
+    gapBefore <= GAP.space &&
+    !namesSheet(tokens[first.start - 2]);
+  if (isScoring(tokens, first) || precedesGenre(tokens, last) || (afterArticle && !detailed))
+    return WEIGHT.none;
+  if (all(name => name.everyday) && !(opens && closes)) return WEIGHT.none;
+
+  const slight = all(name => name.text.length <= 3 || ALSO_ADJECTIVES.includes(name.meaning));
+  if (slight && !closes && !detailed && !(opens && first.start > 0)) return WEIGHT.none;
+  if (!detailed && all(name => name.text.length <= 2 || name.everyday)) return WEIGHT.initials;
   return (
-    2 +
-    (opens && closes ? 3 : 0) +
-    (detailed ? 3 : 0) +
-    (endsName ? 2 : 0) +
-    (opens && !startsName ? 1 : 0) -
-    (slight ? 0.5 : 0)
+    (slight ? WEIGHT.slightName : WEIGHT.name) +
+    (opens && !startsName ? WEIGHT.opensAfterTitle : 0) +
+    (endsName ? WEIGHT.endsName : 0) +
+    (opens && closes ? WEIGHT.standsAlone : 0) +
+    (detailed ? WEIGHT.hasDetails : 0)
   );
 }
 
@@ -127,7 +159,12 @@ export function findCandidates(tokens: readonly Token[], type: EnsembleType): Ca
     }
   }
   return groups
-    .map(group => ({ mentions: group.mentions, weight: weigh(group, tokens) }))
+    .map(group => ({
+      mentions: group.mentions,
+      start: group.first.start,
+      end: group.last.end,
+      weight: weigh(group, tokens),
+    }))
     .filter(candidate => candidate.weight > 0)
     .sort((a, b) => b.weight - a.weight);
 }

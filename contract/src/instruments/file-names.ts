@@ -4,6 +4,7 @@ import { readGroup, UNSURE } from './groups.ts';
 import type { PartReading } from './readings.ts';
 import { hideSharedTitle, hideTitle } from './titles.ts';
 import { toTokens, unglue } from './tokens.ts';
+import { spellOutVoices } from './voice-initials.ts';
 import { toWords, type Word } from './words.ts';
 
 interface Piece {
@@ -18,7 +19,13 @@ function fileWords(fileName: string): Word[] {
 }
 
 function read(words: readonly Word[], type: EnsembleType): PartReading {
-  const [best, ...others] = findCandidates(toTokens(words), type);
+  const named = findCandidates(toTokens(words), type);
+  const namesPlayer = named.some(({ mentions }) =>
+    mentions.some(({ name }) => name.meaning !== 'choir' && name.meaning !== 'tb?'),
+  );
+  const [best, ...others] = namesPlayer
+    ? named
+    : findCandidates(toTokens(spellOutVoices(words, type)), type);
   if (!best) return UNSURE;
   const reading = readGroup(best.mentions, type);
   const contested = others.some(
@@ -37,7 +44,7 @@ export function readPartFileNames(
 ): PartReading[] {
   const titleWords = toWords(title);
   const names = fileNames.map(name => hideTitle(fileWords(name), titleWords));
-  return hideSharedTitle(names).map(words => read(words, type));
+  return hideSharedTitle(names, type).map(words => read(words, type));
 }
 
 export function readPartFileName(

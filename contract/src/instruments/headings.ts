@@ -1,13 +1,30 @@
 import type { EnsembleType } from '../ensembles/terms.ts';
+import type { Meaning } from './aliases.ts';
 import { readGroup } from './groups.ts';
-import { findMentions } from './mentions.ts';
+import { findMentions, type Mention } from './mentions.ts';
 import type { PartReading } from './readings.ts';
-import { familyOf } from './terms.ts';
 import { isJoiner, toTokens, unglue } from './tokens.ts';
 import { toWords } from './words.ts';
 
 /** A running header such as "Violin 1 3" ends in the page's number. */
 const PAGE_AFTER_PART_NUMBER = /(\d|\b[IV]{1,3})\.?\s+\d{1,3}$/;
+
+const VOICES: readonly Meaning[] = ['soprano?', 'alto?', 'tenor?', 'bass?'];
+
+/** In a player's part, "Chorus", "Bass solo" and "Alto and Tenor" say who sings the movement. */
+function headsMovement(mentions: readonly Mention[], type: EnsembleType): boolean {
+  if (mentions.some(({ name }) => name.meaning === 'choir')) return true;
+  if (type !== 'orchestra' || !mentions.every(({ name }) => VOICES.includes(name.meaning)))
+    return false;
+  // A lone "Alto" or "Bass" also heads the violas' or the double basses' part.
+  return (
+    mentions.length > 1 ||
+    mentions.some(
+      ({ name, details }) =>
+        details.solo || name.meaning === 'soprano?' || name.meaning === 'tenor?',
+    )
+  );
+}
 
 /**
  * Reads a line of a page that is a part's name and nothing else. Abbreviations are left alone,
@@ -23,16 +40,8 @@ export function readHeading(line: string, type: EnsembleType): PartReading | und
       (isJoiner(token) && at > 0 && at < tokens.length - 1),
   );
   if (!onlyNames || mentions.every(({ name }) => name.abbreviated)) return undefined;
+  if (type !== 'choir' && headsMovement(mentions, type)) return undefined;
 
   const reading = readGroup(mentions, type);
-  // In a player's part, "Chorus" and "Tenor solo" head movements.
-  const sung =
-    reading.kind === 'voices' ||
-    (reading.kind === 'part' &&
-      reading.parts.some(
-        ({ instrument }) => familyOf(instrument) === 'voice' && instrument !== 'vocals',
-      ));
-  const withChoir = mentions.some(({ name }) => name.meaning === 'choir');
-  const headsMovement = (sung || withChoir) && type !== 'choir' && type !== 'custom';
-  return reading.kind === 'unsure' || headsMovement ? undefined : reading;
+  return reading.kind === 'unsure' ? undefined : reading;
 }

@@ -3,8 +3,8 @@ import type { Meaning, Whole } from './aliases.ts';
 import { instrumentMeant } from './ambiguous.ts';
 import { lookUpPhrase } from './lexicon.ts';
 import { numbersBefore, numbersFrom } from './numbers.ts';
-import type { Clef, PartName } from './readings.ts';
-import { gapAt, isJoiner, type Token } from './tokens.ts';
+import type { Clef, Key, PartName } from './readings.ts';
+import { gapAt, isJoiner, opensPhrase, type Token } from './tokens.ts';
 import { GAP } from './words.ts';
 
 /** One name in a text, with the numbers, key and clef around it. `start` and `end` count tokens. */
@@ -37,7 +37,9 @@ export function isWhole(meaning: Meaning): meaning is Whole {
 
 /** Whether a number or key leans on the name after it, as in "Flute - 2nd Oboe". */
 function opensNextName(tokens: readonly Token[], at: number): boolean {
-  return tokens[at + 1]?.kind === 'name' && gapAt(tokens, at + 1) < gapAt(tokens, at);
+  const [outer, inner] = [gapAt(tokens, at), gapAt(tokens, at + 1)];
+  const leads = /^\d(st|nd|rd|th)$/.test(tokens[at]?.text ?? '');
+  return tokens[at + 1]?.kind === 'name' && (inner < outer || (leads && inner === outer));
 }
 
 /** Takes in one more detail after the name, and returns how many tokens it spans. */
@@ -45,10 +47,10 @@ function takeDetail(mention: Mention, tokens: readonly Token[]): number {
   const { details, end: at } = mention;
   const [token, next] = [tokens[at], tokens[at + 1]];
   if (!token || opensNextName(tokens, at)) return 0;
-  // "Oboe - A Little Suite", "Horn - 3 Dances"
-  const opensTitle =
-    (next?.kind === 'word' || next?.kind === 'genre' || next?.kind === 'counter') &&
-    next.gap < token.gap;
+  // "Clarinet No. 2", "Clarinete principal y 1º"
+  const leadsToNumber = /^n[or]?$/.test(token.text) || (details.solo && isJoiner(token));
+  if (leadsToNumber && next?.kind === 'number' && token.gap < GAP.dash) return 1;
+  const opensTitle = opensPhrase(tokens, at);
 
   switch (token.kind) {
     case 'number': {
@@ -96,13 +98,25 @@ function takeDetail(mention: Mention, tokens: readonly Token[]): number {
         lookUpPhrase(mention.name.text + token.text);
       const needsBoth =
         [token, mention.name].some(name => name.meaning === 'sax?') || details.numbers.length === 0;
-      if (!whole || whole.kind !== 'name' || !needsBoth) return 0;
+      if (!whole || whole.kind !== 'name') return 0;
+      // "Trombone 3 (Bass)" is the third trombone and no tuba; "Flute 2 (Piccolo)" is both.
+      if (!needsBoth) return token.meaning.endsWith('?') ? 1 : 0;
       mention.name = { ...mention.name, ...whole, text: mention.name.text + token.text };
       return 1;
     }
     default:
       return 0;
   }
+}
+
+function keyBefore(tokens: readonly Token[], at: number): Key | undefined {
+  const [before, token, next] = [tokens[at - 1], tokens[at], tokens[at + 1]];
+  if (token?.text === 'petit' && next?.text === 'bugle') return 'Eb';
+  if (token?.kind !== 'key' || before?.kind === 'in' || NO_KEY_BEFORE.test(token.text))
+    return undefined;
+  // A lone letter may be the title's, as in "Op. 35b Bass".
+  const leansOnTitle = token.text.length === 1 && token.gap < gapAt(tokens, at + 1);
+  return leansOnTitle ? undefined : token.key;
 }
 
 function takeDetailsBefore(
@@ -115,14 +129,9 @@ function takeDetailsBefore(
   while (mention.start > floor && gapAt(tokens, mention.start) < GAP.comma) {
     const at = mention.start - 1;
     const token = tokens[at];
-    const leansOnName = gapAt(tokens, mention.start) <= Math.max(gapAt(tokens, at), GAP.space);
-    if (
-      token?.kind === 'key' &&
-      tokens[at - 1]?.kind !== 'in' &&
-      !NO_KEY_BEFORE.test(token.text) &&
-      (leansOnName || token.text.length > 1)
-    ) {
-      details.key ??= token.key;
+    const key = keyBefore(tokens, at);
+    if (key) {
+      details.key ??= key;
       mention.start = at;
     } else if (token?.kind === 'solo') {
       details.solo = true;

@@ -1,20 +1,27 @@
-import { gapAt, isJoiner, type Token } from './tokens.ts';
+import type { Meaning } from './aliases.ts';
+import { gapAt, isJoiner, opensPhrase, type Token } from './tokens.ts';
 import { GAP } from './words.ts';
 
-const USUAL_HIGHEST = 4;
+export const USUAL_HIGHEST = 4;
 /** Germans write "2. Horn" for the second horn; others write "2. Flute" for the second file. */
 const GERMAN_NAME =
   /(floe?ten?|oboe|fagott|klarinetten?|saxo(f|ph)on|altsax|horn|kornett|trompeten?|posaunen?|bariton|violinen?|geigen?|sopran|alt)$/;
-/** These come first in a numbered set, so a low number before them is the file's place in it. */
-const TOP_OF_SCORE = new Set([
-  'piccolo',
-  'flute',
-  'oboe',
-  'soprano?',
-  'soprano_cornet',
-  'solo_cornet',
-  'repiano_cornet',
-]);
+/** Others are undivided or open a numbered set, so a low number before them counts files. */
+const DIVIDED_FURTHER_DOWN: readonly Meaning[] = [
+  'clarinet',
+  'alto_sax',
+  'tenor_sax',
+  'horn',
+  'horn?',
+  'cor?',
+  'cornet',
+  'trumpet',
+  'flugelhorn',
+  'tenor_horn',
+  'baritone?',
+  'trombone',
+  'violin',
+];
 
 function upTo(last: number, end: number): number[] {
   return Array.from({ length: end - last }, (_, step) => last + step + 1);
@@ -43,7 +50,10 @@ export function numbersFrom(
     else if (
       linked ||
       /[&+,/]/.test(next.separator) ||
-      (value === last + 1 && next.gap !== GAP.comma)
+      (value === last + 1 &&
+        next.form === first.form &&
+        next.gap !== GAP.comma &&
+        !opensPhrase(tokens, end))
     )
       numbers.push(value);
     else break;
@@ -104,6 +114,10 @@ export function numbersBefore(
   )
     return found;
   if (!setApart && inner > GAP.none) return undefined;
-  if (outer === GAP.none || TOP_OF_SCORE.has(name.meaning)) return undefined;
+  if (
+    outer === GAP.none ||
+    (found.numbers.length === 1 && !DIVIDED_FURTHER_DOWN.includes(name.meaning))
+  )
+    return undefined;
   return { ...found, doubtful: found.numbers.length === 1 };
 }

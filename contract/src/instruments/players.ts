@@ -30,13 +30,14 @@ function agreeing<Role>(
   part: PartName,
   on: 'key' | 'clef',
 ): ReadRole<Role>[] {
-  if (part[on]) {
-    const same = roles.filter(role => role[on] === part[on]);
-    return same.length > 0 ? same : roles.filter(role => !role[on]);
-  }
-  // An E♭ flugelhorn beside plain ones is another instrument; E♭ and B♭ basses are both tubas.
-  const usual = roles.filter(role => role[on] !== 'Eb' || role.instrument === 'tuba');
-  return usual.length > 0 ? usual : roles;
+  if (!part[on]) return roles;
+  const same = roles.filter(role => role[on] === part[on]);
+  return same.length > 0 ? same : roles.filter(role => !role[on]);
+}
+
+/** The fanfare's small flugelhorn shares only its name with the others. */
+function isSmallFlugelhorn({ instrument, key }: PartName): boolean {
+  return instrument === 'flugelhorn' && key === 'Eb';
 }
 
 function atDesk<Role>(roles: ReadRole<Role>[], part: PartName): ReadRole<Role>[] {
@@ -86,7 +87,9 @@ export function playersOf<Role>(part: PartName, lineUp: readonly ReadRole<Role>[
     const instrument = [name.instrument, ...(STAND_INS[name.instrument] ?? [])].find(id =>
       lineUp.some(role => role.instrument === id),
     );
-    const section = lineUp.filter(role => role.instrument === instrument);
+    const section = lineUp.filter(
+      role => role.instrument === instrument && isSmallFlugelhorn(role) === isSmallFlugelhorn(name),
+    );
     return agreeing(agreeing(atDesk(section, name), name, 'key'), name, 'clef').map(
       ({ role }) => role,
     );

@@ -33,20 +33,20 @@ export const CLEFS: Record<Clef, string> = {
 
 export const SMALL_WORDS = {
   solo: 'solo soli solista soliste principal principale pral',
-  and: 'and et und u y ed or ou oder of o doubling dbl',
+  and: 'and et und u y ed or ou oder of o doubling dbl opt optional',
   to: 'to bis tot tm',
   in: 'in en',
   /** Says nothing more about the part. */
-  filler: `part partie parte stimme partij particella tutti ripieno rip divisi div opt optional
+  filler: `part partition partie parte stimme partij particella tutti ripieno rip divisi div
     copy copie kopie copia scan condensed marked bowed bowings corrected revised`,
   /** The number that follows counts something other than parts. */
   counter: `no nr n num op opus mvt mvmt mov movt movement mouvement movimiento movimento satz teil deel dl act acte akt atto vol book page p pag seite blz version ver rev`,
   /** The instruments that follow are the piece's scoring. */
   for: 'for pour fur fuer voor para per with avec mit met con without sans ohne zonder sin senza',
   /** An instrument after one of these is part of a phrase, as in "Sound the Trumpet". */
-  article: 'the le les el los las il der die das den het de du des del della that my',
+  article: 'the le les el lo los las il der die das den het de du des del della that my',
   /** Instruments next to one of these belong to the title. */
   genre: `concerto concerti concertino concierto konzert concert sonata sonate sonatina sonatine suite voluntary tune duet duo trio quartet quartett quatuor quintet quintett quintette sextet octet ensemble feature`,
-  /** Titles so well known that files carry them bare. */
-  word: 'magicflute fluteenchantee flautamagica flautomagico gabrielsoboe tubamirum 76trombones seventysixtrombones',
+  /** These only seem to name a part: well-known titles, Strauss's catalogue, a section leader. */
+  word: 'magicflute fluteenchantee flautamagica flautomagico gabrielsoboe tubamirum 76trombones seventysixtrombones trv chefdepupitre',
 } as const;

@@ -3,11 +3,15 @@ import { findMentions, partOf } from './mentions.ts';
 import { playersOf, type ReadRole } from './players.ts';
 import type { PartName } from './readings.ts';
 import { toTokens, unglue } from './tokens.ts';
+import { spellOutVoices } from './voice-initials.ts';
 import { runTogether, toWords } from './words.ts';
 
 /** Every instrument in a role's name: "Flute 2 / Piccolo" has two. */
 function partsOfRole(name: string, type: EnsembleType): PartName[] {
-  const mentions = findMentions(toTokens(unglue(toWords(name))), false);
+  const words = unglue(toWords(name));
+  const named = findMentions(toTokens(words), false);
+  const mentions =
+    named.length > 0 ? named : findMentions(toTokens(spellOutVoices(words, type)), false);
   return mentions.flatMap(mention => partOf(mention, type) ?? []);
 }
 

@@ -1,4 +1,6 @@
-import { findMentions } from './mentions.ts';
+import type { EnsembleType } from '../ensembles/terms.ts';
+import { findCandidates } from './candidates.ts';
+import { USUAL_HIGHEST } from './numbers.ts';
 import { toTokens } from './tokens.ts';
 import { GAP, runTogether, type Word } from './words.ts';
 
@@ -31,10 +33,10 @@ interface Outline {
   spans: [from: number, to: number][];
 }
 
-function outline(words: readonly Word[], fromEnd: boolean): Outline {
+function outline(words: readonly Word[], type: EnsembleType, fromEnd: boolean): Outline {
   const tokens = toTokens(words);
   const texts = words.map(word => word.text);
-  const spans = findMentions(tokens, true).map(({ start, end }): [number, number] => {
+  const spans = findCandidates(tokens, type).map(({ start, end }): [number, number] => {
     const [from, to] = [tokens[start]?.from ?? 0, tokens[end - 1]?.to ?? 0];
     return fromEnd ? [words.length - to, words.length - from] : [from, to];
   });
@@ -74,14 +76,14 @@ function sharedLengths(names: readonly Outline[]): number[] {
   return names.map(name => lengths.get(name) ?? 0);
 }
 
-/** Whether the files are numbered in turn, which parts never are past the fourth. */
+/** Leading numbers that all differ and run past the fourth count files, not parts. */
 function withoutTrackNumbers(names: readonly Word[][]): Word[][] {
   const places = names.map(words => words.findIndex(word => word !== TITLE));
   const leading = names.map((words, at) => Number(words[places[at] ?? 0]?.text));
   const numbers = leading.filter(Number.isInteger);
   const inTurn =
-    numbers.length > names.length / 2 &&
-    numbers.length > 2 &&
+    numbers.length > Math.max(2, names.length / 2) &&
+    Math.max(...numbers) > USUAL_HIGHEST &&
     new Set(numbers).size === numbers.length;
   return names.map((words, at) => {
     const place = places[at] ?? 0;
@@ -90,10 +92,10 @@ function withoutTrackNumbers(names: readonly Word[][]): Word[][] {
 }
 
 /** Hides what the names of one piece's files share at either end, and their running numbers. */
-export function hideSharedTitle(names: readonly Word[][]): Word[][] {
-  const heads = sharedLengths(names.map(words => outline(words, false)));
+export function hideSharedTitle(names: readonly Word[][], type: EnsembleType): Word[][] {
+  const heads = sharedLengths(names.map(words => outline(words, type, false)));
   const beheaded = names.map((words, at) => withTitleAt(words, 0, heads[at] ?? 0));
-  const tails = sharedLengths(beheaded.map(words => outline(words, true)));
+  const tails = sharedLengths(beheaded.map(words => outline(words, type, true)));
   return withoutTrackNumbers(
     beheaded.map((words, at) => withTitleAt(words, words.length - (tails[at] ?? 0), words.length)),
   );

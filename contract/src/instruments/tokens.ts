@@ -6,6 +6,7 @@ export type Token = Entry & Word & { from: number; to: number };
 
 const LONGEST_PHRASE = 4;
 const PHRASE_KINDS: readonly Entry['kind'][] = ['key', 'clef', 'word'];
+const DETAIL_KINDS: readonly Entry['kind'][] = ['number', 'key', 'in', 'and'];
 const GLUED = [
   /^(solo|bes|es|bb|eb)(.{3,})$/,
   /^(.{2,}?)(solo|sib|mib|bes|bb|eb|ut|fa|tc|bc|iii|ii|iv)$/,
@@ -18,11 +19,12 @@ const isName = (text: string): boolean => lookUpPhrase(text)?.kind === 'name';
 
 /** Where to cut a word such as "besbas", "violinoii" or "bolerotrompette". */
 function seamOf(text: string): number | undefined {
-  if (lookUpWord(text)) return undefined;
+  if (lookUpPhrase(text)) return undefined;
   for (const pattern of GLUED) {
     const [, head = '', tail = ''] = pattern.exec(text) ?? [];
     if (isName(head) || isName(tail)) return head.length;
   }
+  if (lookUpWord(text)) return undefined;
   for (let at = 1; at <= text.length - SHORTEST_GLUED_NAME; at++) {
     const entry = lookUpPhrase(text.slice(at));
     if (entry?.kind === 'name' && !entry.everyday) return at;
@@ -52,21 +54,33 @@ function phraseAt(words: readonly Word[], from: number, length: number): Entry |
   if (entry?.kind !== 'name') return entry && PHRASE_KINDS.includes(entry.kind) ? entry : undefined;
 
   const [first, second] = phrase;
-  // The letter in "Suite in E Bass" or "Plan B-Clarinet" is the title's.
-  const opensInTitle =
-    first?.text.length === 1 &&
-    (words[from - 1]?.text === 'in' || (second?.gap ?? 0) > Math.max(first.gap, GAP.space));
-  // In "Horn Es" and "Cor en Fa" the last word is not a plural ending.
-  const endsInKey =
-    /^e[sn]$/.test(phrase[length - 1]?.text ?? '') && isName(runTogether(phrase.slice(0, -1)));
-  return opensInTitle || endsInKey ? undefined : entry;
+  // The letter in "Suite in E Bass" or "Plan B-Cl" is the title's; "E-Bass" is German.
+  const setOff = first?.text !== 'e' && (second?.gap ?? 0) > Math.max(first?.gap ?? 0, GAP.space);
+  const opensInTitle = first?.text.length === 1 && (words[from - 1]?.text === 'in' || setOff);
+  // "Violin I" is not "violini", nor "Horn Es" a plural.
+  const shorter = lookUpPhrase(runTogether(phrase.slice(0, -1)));
+  const ending = lookUpPhrase(runTogether(phrase.slice(-1)));
+  const endsInDetail =
+    shorter?.kind === 'name' &&
+    shorter.meaning !== 'sax?' &&
+    ending &&
+    DETAIL_KINDS.includes(ending.kind);
+  return opensInTitle || endsInDetail ? undefined : entry;
+}
+
+/** Neither "Trombone bass clef" nor "Trombone, Bass Drum" without its comma is a bass trombone. */
+function lendsLastWord(words: readonly Word[], from: number, last: number): boolean {
+  const following = phraseAt(words, last, 2)?.kind;
+  if (following !== 'name') return following === 'clef';
+  return (
+    words[last]?.text === 'bass' && isName(words[from]?.text ?? '') && !phraseAt(words, last + 1, 2)
+  );
 }
 
 function longestAt(words: readonly Word[], from: number): [Entry | undefined, number] {
   for (let length = LONGEST_PHRASE; length > 1; length--) {
     const entry = phraseAt(words, from, length);
-    // "Trombone bass clef" is no bass trombone.
-    if (entry && phraseAt(words, from + length - 1, 2)?.kind !== 'clef') return [entry, length];
+    if (entry && !lendsLastWord(words, from, from + length - 1)) return [entry, length];
   }
   return [lookUpWord(words[from]?.text ?? ''), 1];
 }
@@ -91,4 +105,13 @@ export function gapAt(tokens: readonly Token[], at: number): number {
 /** Dutch "en" and Italian "e" also mean "in" and the key of E, so only their place tells. */
 export function isJoiner(token: Token | undefined): boolean {
   return token?.kind === 'and' || token?.text === 'en' || token?.text === 'e';
+}
+
+/** Whether a number or key begins other words, as in "Oboe - A Little Suite" or "Horn - 3 Dances". */
+export function opensPhrase(tokens: readonly Token[], at: number): boolean {
+  const kind = tokens[at + 1]?.kind;
+  return (
+    (kind === 'word' || kind === 'genre' || kind === 'counter') &&
+    gapAt(tokens, at + 1) < gapAt(tokens, at)
+  );
 }
