@@ -11,6 +11,8 @@ export function start(extras: Partial<Device> = {}): void {
   const root = document.getElementById('root');
   if (!root) throw new Error('The page has no #root element.');
   addFonts();
+  // Forms are sent by script; the browser's own submit would reload the page.
+  addEventListener('submit', event => event.preventDefault());
   getI18n().on('languageChanged', language => {
     document.documentElement.lang = language;
   });

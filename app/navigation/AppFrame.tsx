@@ -5,9 +5,8 @@ import { useSession } from '../contexts/session.tsx';
 import { Grow } from '../theme/primitives.ts';
 import { useWide } from '../theme/use-wide.ts';
 import { visitorOf } from './access.ts';
-import { focusedTarget } from './links.ts';
+import { focusedTarget, hasModalOnTop } from './links.ts';
 import { usePlaces, type Place } from './places.ts';
-import { ROUTES } from './routes.ts';
 import { Sidebar } from './Sidebar.tsx';
 import { TabBar } from './TabBar.tsx';
 
@@ -32,8 +31,6 @@ export function AppFrame({
   const signedIn = visitorOf(useSession().user) === 'signedIn';
   const places = usePlaces();
   const current = currentPlace(state, places);
-  const top = focusedTarget(state);
-  const inModal = top && ROUTES[top.name].modal;
 
   return (
     <Grow
@@ -41,7 +38,7 @@ export function AppFrame({
     >
       {signedIn && wide && <Sidebar places={places} current={current} />}
       <Grow role="main">{children}</Grow>
-      {signedIn && !wide && !inModal && <TabBar places={places} current={current} />}
+      {signedIn && !wide && !hasModalOnTop(state) && <TabBar places={places} current={current} />}
     </Grow>
   );
 }

@@ -46,25 +46,26 @@ export function Navigation(): ReactNode {
   return (
     <Ground>
       <StatusBar barStyle={palette.isDark ? 'light-content' : 'dark-content'} />
-      {state !== 'loading' && (
-        <NavigationContainer
-          ref={navigation}
-          theme={theme}
-          linking={linking}
-          documentTitle={{
-            formatter: options =>
-              [...new Set([options?.title, t('appName')])].filter(Boolean).join(' · '),
-          }}
-          onUnhandledAction={openTab}
-          onReady={() => {
-            setReady(true);
-            device.hideSplash();
-          }}
-        >
-          <RootStack />
-        </NavigationContainer>
-      )}
-      <Toasts />
+      <Toasts>
+        {state !== 'loading' && (
+          <NavigationContainer
+            ref={navigation}
+            theme={theme}
+            linking={linking}
+            documentTitle={{
+              formatter: options =>
+                [...new Set([options?.title, t('appName')])].filter(Boolean).join(' · '),
+            }}
+            onUnhandledAction={openTab}
+            onReady={() => {
+              setReady(true);
+              device.hideSplash();
+            }}
+          >
+            <RootStack />
+          </NavigationContainer>
+        )}
+      </Toasts>
     </Ground>
   );
 }

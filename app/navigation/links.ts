@@ -43,6 +43,11 @@ export function focusedTarget(state: NavigationState | StackState): Target | und
     : undefined;
 }
 
+export function hasModalOnTop(state: NavigationState): boolean {
+  const top = focusedTarget(state);
+  return !!top && !!ROUTES[top.name].modal;
+}
+
 /** The stack that a link opens: its screen, above those that Back should lead to. */
 export function stackFor(target: Target | undefined, user: User | null): StackState {
   const visitor = visitorOf(user);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { GestureResponderEvent } from 'react-native';
 import type { TouchableProps } from '../widgets/Touchable.tsx';
 import { TABS } from './access.ts';
-import { pathOf } from './links.ts';
+import { hasModalOnTop, pathOf } from './links.ts';
 import type { Place } from './places.ts';
 
 interface PlaceLink {
@@ -31,7 +31,12 @@ export function usePlaceLink(
     if (event?.ctrlKey || event?.metaKey || event?.shiftKey) return;
     event?.preventDefault();
     if (spot === 'tab') return navigation.dispatch(StackActions.popTo(TABS, { screen: name }));
-    navigation.dispatch(CommonActions.navigate(name, undefined, { pop: true }));
+    // An editor is closed, not covered, so that it asks about unsaved edits now.
+    navigation.dispatch(state =>
+      hasModalOnTop(state) && !state.routes.some(route => route.name === name)
+        ? StackActions.replace(name)
+        : CommonActions.navigate(name, undefined, { pop: true }),
+    );
   }
 
   return {

@@ -25,6 +25,8 @@ export interface MomentInputProps {
   value: string;
   onChange(value: string): void;
   onBlur?(): void;
+  /** Enter was pressed. */
+  onSubmit?(): void;
   /** For screen readers and the picker's title. The field draws the label and the frame. */
   label: string;
   invalid?: boolean;

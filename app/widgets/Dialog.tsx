@@ -8,6 +8,7 @@ import { Grow, Inline, RowTitle, Stack, Strong } from '../theme/primitives.ts';
 import { Button } from './Button.tsx';
 import { Overlay, Sheet } from './Overlay.tsx';
 import { Prose } from './Prose.tsx';
+import { ToastsOnTop } from './Toasts.tsx';
 
 interface DialogProps {
   open: boolean;
@@ -98,6 +99,7 @@ export function Dialog({ open, title, onClose, actions, fill, children }: Dialog
           {!asking && !!actions && <Actions $wrap>{actions}</Actions>}
         </Card>
       </KeyboardAvoidingView>
+      <ToastsOnTop />
     </Overlay>
   );
 }

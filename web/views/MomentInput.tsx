@@ -9,6 +9,7 @@ function MomentInput({
   focusRef,
   onChange,
   onBlur,
+  onSubmit,
 }: MomentInputProps & { type: 'date' | 'time' }): ReactNode {
   return (
     <input
@@ -22,6 +23,9 @@ function MomentInput({
       value={value}
       onChange={event => onChange(event.target.value)}
       onBlur={onBlur}
+      onKeyDown={event => {
+        if (event.key === 'Enter') onSubmit?.();
+      }}
     />
   );
 }

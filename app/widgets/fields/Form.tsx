@@ -36,7 +36,7 @@ export function Form<Values extends FieldValues, Parsed>({
   return (
     <FormProvider {...methods}>
       <FormScopeContext value={{ submit, busy, unsaved, shown }}>
-        <Stack $gap={16}>
+        <Stack role="form" $gap={16}>
           {children}
           {!!strayError && <Notice tone="danger">{strayError}</Notice>}
         </Stack>

@@ -12,7 +12,7 @@ export function MomentField({
   view,
 }: FieldProps & { view: 'DateInput' | 'TimeInput' }): ReactNode {
   const Picker = useDevice().views[view];
-  const { value, error, attach, onChange, onBlur } = useField<string | null>(name);
+  const { value, error, attach, onChange, onBlur, submit } = useField<string | null>(name);
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <InputBox $invalid={!!error}>
@@ -24,6 +24,7 @@ export function MomentField({
             invalid={!!error}
             onChange={onChange}
             onBlur={onBlur}
+            onSubmit={submit}
           />
         </Grow>
       </InputBox>
