@@ -4,11 +4,13 @@ import { Database } from '../../server/src/platform/database.ts';
 import { seedEnsembles } from './ensembles.ts';
 import { PEOPLE, PLAYERS, seedPeople } from './people.ts';
 import type { Sample } from './sample.ts';
+import { seedSchedule } from './schedule.ts';
 
 /** In order: an area may refer to the rows of those before it. */
 const AREAS: Record<string, (sample: Sample) => Promise<void>> = {
   people: seedPeople,
   ensembles: seedEnsembles,
+  schedule: seedSchedule,
 };
 
 /** Seeds each area that this database has not had yet, and gives the sample people `password`. */
