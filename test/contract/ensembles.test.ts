@@ -28,6 +28,13 @@ onBothServers(server => {
     expect(home.ensembles[0].nextSteps).toEqual(['project', 'events', 'invite']);
   });
 
+  test('the first invitation completes the step of inviting', async () => {
+    const admin = await signUpConfirmed(server);
+    await invite(admin, await admin.api.create(ensembleSchema, '/ensembles', CHOIR));
+    const home = await admin.api.ask(homeSchema, 'GET /home');
+    expect(home.ensembles[0].nextSteps).toEqual(['project', 'events']);
+  });
+
   test('an audience account founds nothing', async () => {
     const { api } = await signUp(server, { kind: 'audience' });
     expect(await api.refusalCode('POST /ensembles', CHOIR)).toBe('musicians_only');
@@ -52,7 +59,10 @@ onBothServers(server => {
     const { email } = await invite(admin, ensemble);
     const inviteToken = await server.mailedInviteToken(email);
     const [visitor, request] = [new Client(server.url), `GET /invitation-links/${inviteToken}`];
-    expect(await visitor.ask(invitationLinkSchema, request)).toMatchObject({ email, hasAccount: false });
+    expect(await visitor.ask(invitationLinkSchema, request)).toMatchObject({
+      email,
+      hasAccount: false,
+    });
 
     const newcomer = await signUp(server, { email, inviteToken });
     expect(newcomer.user.emailConfirmed).toBe(true);
@@ -67,7 +77,9 @@ onBothServers(server => {
     const newcomer = await signUp(server, { email });
     expect(await newcomer.api.refusalCode('GET /ensembles')).toBe('email_unconfirmed');
 
-    await newcomer.api.ask(userSchema, 'POST /auth/confirm', { code: await server.mailedCode(email) });
+    await newcomer.api.ask(userSchema, 'POST /auth/confirm', {
+      code: await server.mailedCode(email),
+    });
     expect(await ensemblesOf(newcomer)).toMatchObject([{ id: ensemble.id }]);
   });
 

@@ -3,8 +3,8 @@ import type { Home, HomeEnsemble } from '@ripieno/contract/schedule/home';
 import { route } from '../route.ts';
 import type { World } from '../world.ts';
 import { membershipsOf, membersOf, summarizeEnsemble, type Membership } from './ensembles.ts';
-import { describeReceived, invitationsTo } from './invitations.ts';
-import { events, involves, projects, soonestFirst, summarizeEvent } from './schedule.ts';
+import { describeReceived, invitationsTo, openInvitations } from './invitations.ts';
+import { events, maySee, projects, soonestFirst, summarizeEvent } from './schedule.ts';
 
 function nextSteps(world: World, { ensemble, permission }: Membership) {
   const steps: HomeEnsemble['nextSteps'] = [];
@@ -12,13 +12,15 @@ function nextSteps(world: World, { ensemble, permission }: Membership) {
   const isOurs = (row: { ensembleId: string }) => row.ensembleId === ensemble.id;
   if (!projects(world).some(isOurs)) steps.push('project');
   if (!events(world).some(isOurs)) steps.push('events');
-  if (permission === 'admin' && membersOf(world, ensemble.id).length === 1) steps.push('invite');
+  const isAlone = membersOf(world, ensemble.id).length === 1;
+  const hasInvited = openInvitations(world).some(invitation => invitation.ensemble === ensemble);
+  if (permission === 'admin' && isAlone && !hasInvited) steps.push('invite');
   return steps;
 }
 
 const comingEvents = (world: World, member: Membership) =>
   events(world)
-    .filter(event => involves(event, member) && Date.parse(event.endsAt) > world.now())
+    .filter(event => maySee(event, member) && Date.parse(event.endsAt) > world.now())
     .map(event => summarizeEvent(world, event, member));
 
 export const homeRoutes = [
@@ -30,7 +32,9 @@ export const homeRoutes = [
         nextSteps: nextSteps(world, member),
       })),
       events: places.flatMap(member => comingEvents(world, member)).sort(soonestFirst),
-      invitations: user.emailConfirmed ? invitationsTo(world, user.email).map(describeReceived) : [],
+      invitations: user.emailConfirmed
+        ? invitationsTo(world, user.email).map(describeReceived)
+        : [],
     };
   }),
 ];

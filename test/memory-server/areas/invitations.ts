@@ -12,7 +12,14 @@ import { refuse } from '../refusal.ts';
 import { Created, openRoute, route, type Call } from '../route.ts';
 import { isoInstant, removeWhere, table, type World } from '../world.ts';
 import { findAccount, type Account } from './accounts.ts';
-import { addMember, announce, membersOf, requireMember, roleName, type EnsembleRow } from './ensembles.ts';
+import {
+  addMember,
+  announce,
+  membersOf,
+  requireMember,
+  roleName,
+  type EnsembleRow,
+} from './ensembles.ts';
 
 interface Invitation extends SentInvitation {
   ensemble: EnsembleRow;
@@ -22,14 +29,15 @@ interface Invitation extends SentInvitation {
 
 const invitations = table<Invitation>();
 
-const openInvitations = (world: World) =>
+export const openInvitations = (world: World) =>
   invitations(world).filter(invitation => Date.parse(invitation.expiresAt) > world.now());
 
 export const invitationsTo = (world: World, email: string) =>
   openInvitations(world).filter(invitation => invitation.email === email);
 
 export const requireInvitationLink = (world: World, token: string) =>
-  openInvitations(world).find(invitation => invitation.token === token) ?? refuse('invitation_gone');
+  openInvitations(world).find(invitation => invitation.token === token) ??
+  refuse('invitation_gone');
 
 function requireReceived({ world, user, params }: Call): Invitation {
   if (!user.emailConfirmed) refuse('email_unconfirmed');

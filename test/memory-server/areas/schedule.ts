@@ -26,8 +26,9 @@ export function involves(event: EventRow, { ensemble, roleId }: Membership): boo
   return event.sectionIds.length === 0 || event.sectionIds.some(id => id === section?.id);
 }
 
-const maySee = (event: EventRow, member: Membership) =>
-  involves(event, member) || permits(member.permission, 'organizer');
+export const maySee = (event: EventRow, member: Membership) =>
+  involves(event, member) ||
+  (event.ensembleId === member.ensemble.id && permits(member.permission, 'organizer'));
 
 export const involvedIn = (world: World, event: EventRow) =>
   membersOf(world, event.ensembleId).filter(member => involves(event, member));
@@ -41,7 +42,8 @@ export const visibleEvents = (world: World, project: ProjectRow, member: Members
     .sort(soonestFirst);
 
 export function requireProject(call: Call, needed?: Permission) {
-  const project = projects(call.world).find(({ id }) => id === call.params.id) ?? refuse('not_found');
+  const project =
+    projects(call.world).find(({ id }) => id === call.params.id) ?? refuse('not_found');
   return { project, member: requireMember(call, project.ensembleId, needed) };
 }
 
@@ -63,7 +65,8 @@ export function rsvpOf(world: World, eventId: string, userId: string): Rsvp {
 
 export function countAnswers(world: World, event: EventRow): AnswerCounts {
   const counts = { yes: 0, late: 0, no: 0, pending: 0 };
-  for (const { user } of involvedIn(world, event)) counts[rsvpOf(world, event.id, user.id).answer]++;
+  for (const { user } of involvedIn(world, event))
+    counts[rsvpOf(world, event.id, user.id).answer]++;
   return counts;
 }
 
