@@ -7,5 +7,4 @@ export const SCHEDULE_REFUSALS = {
   series_times_clash: 409,
   project_has_events: 409,
   asked_recently: 429,
-  too_many_answer_emails: 429,
 } as const;

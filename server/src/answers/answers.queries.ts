@@ -43,3 +43,11 @@ export function listAttendees(sql: Sql, eventId: string): Promise<Attendee[]> {
     [eventId],
   );
 }
+
+export async function deleteIfUnchanged(tx: Sql, rsvp: Rsvp): Promise<boolean> {
+  const deleted = await tx.run(
+    'DELETE FROM rsvps WHERE (event_id, user_id, answer, note, via, answered_at) = ($1, $2, $3, $4, $5, $6)',
+    [rsvp.eventId, rsvp.userId, rsvp.answer, rsvp.note, rsvp.via, rsvp.answeredAt],
+  );
+  return deleted > 0;
+}

@@ -4,7 +4,7 @@ import { requireVisibleEvent } from '../events/access.ts';
 import type { Sql } from '../platform/database.ts';
 import { publish } from '../platform/realtime/realtime.ts';
 import { Refusal } from '../platform/refusal.ts';
-import { readRsvp, saveRsvp, type GivenAnswer } from './answers.queries.ts';
+import { deleteIfUnchanged, readRsvp, saveRsvp, type GivenAnswer } from './answers.queries.ts';
 
 /** Why an event takes no more answers, if it does not. */
 export function whyClosed(
@@ -27,4 +27,18 @@ export async function recordAnswer(tx: Sql, given: GivenAnswer, now: Date): Prom
   if (!saved) return readRsvp(tx, eventId, userId);
   await publish(tx, { type: 'rsvp.changed', ensembleId: event.ensembleId, eventId, userId });
   return saved;
+}
+
+/** Puts back what `saved` replaced, unless the answer has changed since. */
+export async function undoAnswer(
+  tx: Sql,
+  ensembleId: string,
+  saved: Rsvp,
+  replaced: Rsvp,
+): Promise<void> {
+  if (!(await deleteIfUnchanged(tx, saved))) return;
+  const { eventId, userId, answer, note, via, answeredAt } = replaced;
+  if (answer !== 'pending' && via && answeredAt)
+    await saveRsvp(tx, { eventId, userId, answer, note, via }, new Date(answeredAt));
+  await publish(tx, { type: 'rsvp.changed', ensembleId, eventId, userId });
 }

@@ -4,6 +4,7 @@ import { Allowances } from './allowances.ts';
 import { AuthGuard } from './auth/auth.guard.ts';
 import { Callers } from './auth/caller.ts';
 import { Database } from './database.ts';
+import { PageScriptController } from './http/page-script.controller.ts';
 import { RefusalFilter } from './http/refusal.filter.ts';
 import { ApiDescription, StatusController } from './http/status.controller.ts';
 import { validationPipe } from './http/validation.ts';
@@ -37,7 +38,7 @@ export class PlatformModule {
     return {
       module: PlatformModule,
       global: true,
-      controllers: [StatusController],
+      controllers: [StatusController, PageScriptController],
       providers: [
         ...shared,
         ApiDescription,

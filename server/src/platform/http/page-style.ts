@@ -1,0 +1,47 @@
+import { Markup } from '../html.ts';
+
+/** The app's two palettes and its measures, for pages that load none of the app. */
+export const PAGE_STYLE = new Markup(`
+:root {
+  color-scheme: dark light;
+  --ground: #000000; --panel: #1c1f20; --line: #33393a; --ink: #ffffff; --muted: #a3abad;
+  --accent: #5f9ea0; --yes: #58b368; --late: #daa520; --no: #ec7477;
+}
+@media (prefers-color-scheme: light) {
+  :root {
+    --ground: #ffffff; --panel: #eceff0; --line: #cfd5d6; --ink: #000000; --muted: #565e60;
+    --accent: #2f6f72; --yes: #1d7433; --late: #805d00; --no: #9b1c1c;
+  }
+}
+* { box-sizing: border-box; margin: 0; }
+body {
+  background: var(--ground); color: var(--ink); overflow-wrap: anywhere;
+  font: 18px/1.35 SourceSans3-Regular, system-ui, sans-serif;
+}
+header { background: var(--panel); }
+header > div, main { max-width: 560px; margin: 0 auto; padding: 16px; }
+header p { color: var(--accent); }
+main { display: grid; gap: 16px; }
+h1 { font-size: 30px; line-height: 1.2; font-weight: 400; color: var(--tone, var(--ink)); }
+h2, .button { font-family: SourceSans3-Semibold, system-ui, sans-serif; font-weight: 600; font-synthesis: none; }
+h2 { font-size: 22px; }
+p, dd { white-space: pre-line; }
+.detail { color: var(--muted); font-size: 15px; }
+dl { display: grid; grid-template-columns: max-content 1fr; border-bottom: 1px solid var(--line); }
+dt, dd { padding: 8px 0; border-top: 1px solid var(--line); }
+dt { padding-right: 16px; color: var(--muted); }
+.buttons { display: grid; grid-auto-flow: column; grid-auto-columns: 1fr; gap: 8px; }
+.button {
+  display: grid; place-items: center; width: 100%; min-height: 48px; padding: 4px 8px;
+  border: 2px solid var(--accent); border-radius: 4px; background: none; color: var(--ink);
+  font-size: 18px; text-align: center; text-decoration: none; cursor: pointer;
+}
+.button:hover { background: var(--panel); }
+.button:active { opacity: 0.7; }
+.button:focus-visible { outline: 2px solid var(--ink); outline-offset: 2px; }
+.button.filled { border-color: transparent; background: var(--tone, var(--accent)); color: var(--ground); }
+a.button { border-color: var(--line); }
+.yes { --tone: var(--yes); }
+.late { --tone: var(--late); }
+.no { --tone: var(--no); }
+`);

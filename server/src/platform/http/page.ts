@@ -1,0 +1,57 @@
+import type { Language } from '@ripieno/contract/languages';
+import type { FastifyReply } from 'fastify';
+import { markup, type Markup } from '../html.ts';
+import { PAGE_STYLE } from './page-style.ts';
+
+export const POST_ON_OPEN_SCRIPT = '/pages/post-on-open.js';
+
+type Tone = 'yes' | 'late' | 'no';
+
+/** A page that the server draws itself, for links in mail that must work without signing in. */
+export interface Page {
+  status?: number;
+  language: Language;
+  heading: string;
+  tone?: Tone;
+  content: Markup;
+}
+
+interface PostButton {
+  label: string;
+  action: string;
+  /** Fills the button with this colour. */
+  fill?: Tone | 'accent';
+  /** For one of several options. */
+  chosen?: boolean;
+  /** A script presses it as the page opens, and adds the field `by=script`. */
+  postsOnOpen?: boolean;
+}
+
+export function postButton({ label, action, fill, chosen, postsOnOpen }: PostButton): Markup {
+  const pressed = chosen !== undefined && markup` aria-pressed="${String(chosen)}"`;
+  return markup`<form method="post" action="${action}">
+<button class="button${fill && ` filled ${fill}`}"${pressed}>${label}</button>
+${postsOnOpen && markup`<script src="${POST_ON_OPEN_SCRIPT}"></script>`}</form>`;
+}
+
+export function linkButton(label: string, url: string): Markup {
+  return markup`<a class="button" href="${url}">${label}</a>`;
+}
+
+export function factList(facts: { label: string; value: string }[]): Markup {
+  return markup`<dl>${facts.map(({ label, value }) => markup`<dt>${label}</dt><dd>${value}</dd>`)}</dl>`;
+}
+
+export function sendPage(
+  reply: FastifyReply,
+  { status = 200, language, heading, tone, content }: Page,
+): void {
+  const page = markup`<!doctype html>
+<html lang="${language}"><head><meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1"><meta name="robots" content="noindex">
+<title>${heading} · Ripieno</title><link rel="icon" href="data:,">
+<style>${PAGE_STYLE}</style></head>
+<body><header><div><p>Ripieno</p><h1 class="${tone}">${heading}</h1></div></header>
+<main>${content}</main></body></html>`;
+  void reply.status(status).type('text/html; charset=utf-8').send(page.source);
+}
