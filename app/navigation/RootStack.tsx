@@ -1,10 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useSession } from '../contexts/session.tsx';
 import { FIRST_SCREEN, isTab, mayOpen, SCREEN_NAMES, TABS, visitorOf } from './access.ts';
 import { AppFrame } from './AppFrame.tsx';
-import { tabsOf } from './places.ts';
+import { usePlaces } from './places.ts';
 import type { ScreenName } from './route-table.ts';
 import { ROUTES } from './routes.ts';
 import { ScreenHost } from './ScreenHost.tsx';
@@ -12,16 +13,17 @@ import { ScreenHost } from './ScreenHost.tsx';
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
+/** The sidebar's own places are here too; without a sidebar, they open on the stack. */
 function TabScreens(): ReactNode {
-  const { user } = useSession();
+  const places = usePlaces();
   return (
     // AppFrame draws the bar, so that it stays below the screens that open above a tab.
     <Tab.Navigator
-      backBehavior="fullHistory"
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
       tabBar={() => null}
       screenOptions={{ headerShown: false }}
     >
-      {tabsOf(user).map(({ name }) => (
+      {places.map(({ name }) => (
         <Tab.Screen key={name} name={name} component={ScreenHost} />
       ))}
     </Tab.Navigator>

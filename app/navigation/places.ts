@@ -17,6 +17,7 @@ export interface Place {
   useBadge?(): number;
 }
 
+/** The app opens at the first that the user has. */
 const PLACES: readonly Place[] = [
   { name: 'Home', icon: 'calendar-month', spot: 'tab' },
   { name: 'Projects', icon: 'folder-music-outline', spot: 'tab', only: 'musician' },
@@ -28,7 +29,6 @@ function placesOf(user: User | null): Place[] {
   return PLACES.filter(({ only }) => !only || only === user?.kind);
 }
 
-/** The first is where the app opens. */
 export function tabsOf(user: User | null): Place[] {
   return placesOf(user).filter(({ spot }) => spot === 'tab');
 }

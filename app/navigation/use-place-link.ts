@@ -1,4 +1,4 @@
-import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { GestureResponderEvent } from 'react-native';
 import type { TouchableProps } from '../widgets/Touchable.tsx';
@@ -17,10 +17,7 @@ type Click = GestureResponderEvent & { ctrlKey?: boolean; metaKey?: boolean; shi
 const useNoBadge = (): number => 0;
 
 /** What a tab and a sidebar entry have in common. */
-export function usePlaceLink(
-  { name, spot, useBadge = useNoBadge }: Place,
-  current: boolean,
-): PlaceLink {
+export function usePlaceLink({ name, useBadge = useNoBadge }: Place, current: boolean): PlaceLink {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const badge = useBadge();
@@ -30,13 +27,13 @@ export function usePlaceLink(
     // With these keys, the browser opens the link in a new tab.
     if (event?.ctrlKey || event?.metaKey || event?.shiftKey) return;
     event?.preventDefault();
-    if (spot === 'tab') return navigation.dispatch(StackActions.popTo(TABS, { screen: name }));
-    // An editor is closed, not covered, so that it asks about unsaved edits now.
-    navigation.dispatch(state =>
-      hasModalOnTop(state) && !state.routes.some(route => route.name === name)
-        ? StackActions.replace(name)
-        : CommonActions.navigate(name, undefined, { pop: true }),
-    );
+    const show = (): void => navigation.dispatch(StackActions.popTo(TABS, { screen: name }));
+    const state = navigation.getState();
+    // An editor may hold the move back to ask about unsaved edits, so it gets it in one piece.
+    if (!state?.index || hasModalOnTop(state)) return show();
+    // Done in one step, this would rewind a browser's history to the place's last visit.
+    navigation.dispatch(StackActions.popToTop());
+    setTimeout(show);
   }
 
   return {

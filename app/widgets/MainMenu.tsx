@@ -1,4 +1,4 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlaces } from '../navigation/places.ts';
@@ -15,7 +15,7 @@ export function MainMenu({ items = [] }: { items?: readonly MenuItem[] }): React
     .map(({ name, icon }) => ({
       icon,
       label: t(`places.${name}`),
-      onPress: () => navigation.dispatch(CommonActions.navigate(name)),
+      onPress: () => navigation.dispatch(StackActions.push(name)),
     }));
   return <Menu label={t('more')} items={[...items, ...places]} />;
 }

@@ -78,13 +78,8 @@ async function subset(cacheDir: string, fontPath: string, codePoints: number[]):
   return file;
 }
 
-async function describeFonts(cacheDir: string, isBuild: boolean): Promise<string> {
-  // The dev server has every icon, so that a new one shows without a restart.
-  const glyphs = isBuild ? await glyphsInUse() : ALL_GLYPHS;
-  const icons = isBuild ? await subset(cacheDir, ICON_FONT, Object.values(glyphs)) : ICON_FONT;
-  const faces: Face[] = [
-    { family: 'MaterialDesignIcons', file: icons, eager: true, display: 'block' },
-  ];
+async function textFaces(cacheDir: string): Promise<Face[]> {
+  const faces: Face[] = [];
   for (const family of TEXT_FAMILIES) {
     for (const alphabet of ALPHABETS) {
       const whole = join(APP, 'assets/fonts', `${family}.ttf`);
@@ -92,6 +87,17 @@ async function describeFonts(cacheDir: string, isBuild: boolean): Promise<string
       faces.push({ family, file, display: 'swap', ...alphabet });
     }
   }
+  return faces;
+}
+
+async function describeFonts(cacheDir: string, isBuild: boolean): Promise<string> {
+  // The dev server has every icon, so that a new one shows without a restart.
+  const glyphs = isBuild ? await glyphsInUse() : ALL_GLYPHS;
+  const icons = isBuild ? await subset(cacheDir, ICON_FONT, Object.values(glyphs)) : ICON_FONT;
+  const faces: Face[] = [
+    { family: 'MaterialDesignIcons', file: icons, eager: true, display: 'block' },
+    ...(await textFaces(cacheDir)),
+  ];
 
   const lines = faces.map(
     ({ file, ...face }, index) => `
@@ -112,6 +118,24 @@ export function fonts(): Plugin {
         const { cacheDir, command } = this.environment.config;
         return describeFonts(cacheDir, command === 'build');
       },
+    },
+    // For the pages that the server draws itself, such as the one behind an email's buttons.
+    async generateBundle() {
+      const rules = (await textFaces(this.environment.config.cacheDir)).map(async face => {
+        const asset = this.emitFile({
+          type: 'asset',
+          name: basename(face.file),
+          source: await readFile(face.file),
+        });
+        const weight = face.family.endsWith('Semibold') ? '600 700' : '400';
+        return `@font-face { font-family: 'Source Sans 3'; font-weight: ${weight}; font-display: swap;
+  src: url(${this.getFileName(asset)}); unicode-range: ${face.unicodeRange}; }\n`;
+      });
+      this.emitFile({
+        type: 'asset',
+        fileName: 'fonts.css',
+        source: (await Promise.all(rules)).join(''),
+      });
     },
   };
 }
