@@ -5,9 +5,9 @@ import {
   type Page,
   test as base,
 } from '@playwright/test';
-import { COOKIE_SESSION_HEADER } from '@ripieno/contract/accounts/terms';
 import { openSmtpInbox, type SmtpInbox } from '../../../dev/mailbox/smtp-inbox.ts';
 import { startBuiltServer } from '../../../dev/support/built-server.ts';
+import { signInBrowser } from '../../../dev/support/sign-in-browser.ts';
 import { createThrowawayDatabase } from '../../server/throwaway-database.ts';
 import { ConsoleWatch } from './console-watch.ts';
 import { Mailbox } from './mailbox.ts';
@@ -79,13 +79,7 @@ export const test = base.extend<Fixtures, { site: Site }>({
       const context = await browser.newContext(options);
       contexts.push(context);
       consoleWatch.watch(context);
-      if (person) {
-        await context.request.post('/auth/login', {
-          headers: { [COOKIE_SESSION_HEADER]: '1' },
-          data: { email: person.email, password: PASSWORD },
-          failOnStatusCode: true,
-        });
-      }
+      if (person) await signInBrowser(context, { email: person.email, password: PASSWORD });
       const page = await context.newPage();
       await page.goto(path);
       return page;
