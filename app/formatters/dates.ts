@@ -6,6 +6,7 @@ const STYLES = {
   weekday: { weekday: 'short' },
   month: { month: 'long' },
   date: { day: 'numeric', month: 'long' },
+  shortDate: { day: 'numeric', month: 'short' },
   shortDay: { weekday: 'short', day: 'numeric', month: 'short' },
   longDay: { weekday: 'long', day: 'numeric', month: 'long' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
@@ -49,8 +50,9 @@ export class DateWords {
   dateRange(from: string, to: string): string {
     if (from === to) return this.date(from);
     const spansYears = yearOf(from) !== yearOf(to);
-    const end = this.plain('date', to, spansYears || isAnotherYear(to));
-    return `${this.plain('date', from, spansYears)} – ${end}`;
+    const withYear = spansYears || isAnotherYear(to);
+    const style = withYear ? 'shortDate' : 'date';
+    return `${this.plain(style, from, spansYears)} – ${this.plain(style, to, withYear)}`;
   }
 
   time(instant: string, zone: string): string {

@@ -44,15 +44,15 @@ test.each([
   expect([issue.path, describeIssue(issue).key]).toEqual([[field], problem]);
 });
 
-test('a new event starts from the latest rehearsal, on a day that is still to come', () => {
-  const planned = [
-    {
-      type: 'rehearsal',
-      startsAt: '2027-03-02T19:00:00Z',
-      endsAt: '2027-03-02T21:15:00Z',
-      venue: 'School hall',
-    },
-  ];
+test('a new event starts from the usual rehearsal, on a day that is still to come', () => {
+  const weekly = {
+    type: 'rehearsal',
+    seriesId: 'tuesdays',
+    startsAt: '2027-03-02T19:00:00Z',
+    endsAt: '2027-03-02T21:15:00Z',
+    venue: 'School hall',
+  };
+  const planned = [weekly, weekly, { ...weekly, id: 'dress', seriesId: null, venue: 'Theatre' }];
   expect(
     newEventValues({ project, zone }, planned, Date.parse('2027-03-10T20:00:00Z')),
   ).toMatchObject({

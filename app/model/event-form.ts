@@ -116,13 +116,26 @@ export function eventFormSchema(setting: EventSetting): z.ZodType<EventInput, Ev
   });
 }
 
-/** The first day still to come in the project, at the time and place of its latest rehearsal. */
+/** The latest rehearsal of the longest series, so that a dress rehearsal does not set the pattern. */
+function usualRehearsal(planned: readonly EventSummary[]): EventSummary | undefined {
+  const lengths = new Map<string, number>();
+  let usual: { event: EventSummary; length: number } | undefined;
+  for (const event of planned.filter(({ type }) => type === 'rehearsal')) {
+    const series = event.seriesId ?? event.id;
+    const length = (lengths.get(series) ?? 0) + 1;
+    lengths.set(series, length);
+    if (length >= (usual?.length ?? 0)) usual = { event, length };
+  }
+  return usual?.event;
+}
+
+/** The first day still to come in the project, at the time and place of its usual rehearsal. */
 export function newEventValues(
   { project, zone }: EventSetting,
   planned: readonly EventSummary[],
   now: number,
 ): EventValues {
-  const usual = planned.filter(event => event.type === 'rehearsal').pop();
+  const usual = usualRehearsal(planned);
   const { startTime, endTime } = usual
     ? toTypedTimes(usual, zone)
     : { startTime: '19:30', endTime: '21:30' };

@@ -24,7 +24,7 @@ export function EventDetails(subject: EventSubject): ReactNode {
   const zone = ensemble.timeZone;
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
-      <Padded $gap={16}>
+      <Padded $gap={24}>
         {event.state === 'cancelled' ? (
           <Notice tone="no" icon="cancel">
             {t('event.cancelled', { reason: event.cancelReason ?? '' })}

@@ -62,6 +62,9 @@ export const EventCard = memo(function EventCard(props: EventCardProps): ReactNo
           {overlapWarning}
         </Remark>
       )}
+      {scheduled && event.answer === null && (
+        <Remark icon="account-group-outline">{t('home.otherSections')}</Remark>
+      )}
       {scheduled && !buttons && event.answer && <GivenAnswer answer={event.answer} />}
       {scheduled && !!event.answerNote && (
         <Remark icon="note-text-outline" lines={2}>

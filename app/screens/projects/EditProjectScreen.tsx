@@ -5,7 +5,7 @@ import Toast from 'react-native-toast-message';
 import { useEnsemble } from '../../model/ensembles.ts';
 import { useDeleteProject, useProject } from '../../model/projects.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
-import { Hairline } from '../../theme/primitives.ts';
+import { Detail, Hairline } from '../../theme/primitives.ts';
 import { HoldButton } from '../../widgets/HoldButton.tsx';
 import { useGoBack } from '../../widgets/use-go-back.ts';
 import { WaitingScreen } from '../../widgets/WaitingScreen.tsx';
@@ -38,12 +38,19 @@ function DeleteButton({ project, onDeleted }: { project: Project; onDeleted(): v
     onDeleted();
   }
 
+  if (project.eventCount > 0) {
+    return <Detail>{t('projectEditor.deleteBlocked', { count: project.eventCount })}</Detail>;
+  }
+  const warning = t('projectEditor.deleteWarning', { theme: project.theme });
   return (
-    <HoldButton
-      label={t('projectEditor.delete')}
-      warning={t('projectEditor.deleteWarning', { theme: project.theme })}
-      busy={deletion.isPending}
-      onConfirm={() => deletion.mutate(undefined, { onSuccess })}
-    />
+    <>
+      <Detail>{warning}</Detail>
+      <HoldButton
+        label={t('projectEditor.delete')}
+        warning={warning}
+        busy={deletion.isPending}
+        onConfirm={() => deletion.mutate(undefined, { onSuccess })}
+      />
+    </>
   );
 }

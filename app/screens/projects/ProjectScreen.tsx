@@ -7,6 +7,7 @@ import { useDates } from '../../formatters/use-dates.ts';
 import { useEnsemble } from '../../model/ensembles.ts';
 import { useProject } from '../../model/projects.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
+import { useWide } from '../../theme/use-wide.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { Split } from '../../widgets/Split.tsx';
 import { TabbedScreen } from '../../widgets/TabbedScreen.tsx';
@@ -35,6 +36,7 @@ function LoadedProject(subject: ProjectSubject): ReactNode {
   const { t } = useTranslation('schedule');
   const navigation = useNavigation();
   const dates = useDates();
+  const wide = useWide();
   const tabs = useProjectTabs(subject);
   const current = tabs.find(tab => tab.value === params.tab && !tab.hidden) ?? tabs[0];
   const ids = { projectId: project.id };
@@ -42,6 +44,7 @@ function LoadedProject(subject: ProjectSubject): ReactNode {
   const screen = (
     <TabbedScreen
       title={project.theme}
+      back={!wide}
       subtitle={projectFacts(project, dates, t)}
       actions={
         permits(ensemble.permission, 'organizer') && (

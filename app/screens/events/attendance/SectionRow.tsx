@@ -1,14 +1,26 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
 import { joinFacts } from '../../../formatters/facts.ts';
 import type { SectionAttendance } from '../../../model/attendance-sections.ts';
-import { Body, Detail, Grow, Inline, Stack, Strong } from '../../../theme/primitives.ts';
+import { GUTTER } from '../../../theme/measures.ts';
+import { Body, Detail, Grow, Hairline, Inline, Padded, Strong } from '../../../theme/primitives.ts';
 import { AnswersBar } from '../../../widgets/AnswersBar.tsx';
-import { ExpandingRow } from '../../../widgets/ExpandingRow.tsx';
 import { Icon } from '../../../widgets/Icon.tsx';
 import { Remark } from '../../../widgets/Remark.tsx';
+import { Touchable } from '../../../widgets/Touchable.tsx';
 import { ANSWER_LOOKS } from '../answer/answer-looks.ts';
 
+const Summary = styled(Touchable)`
+  gap: 2px;
+  padding: 12px ${GUTTER}px 10px;
+`;
+
+const Players = styled(Padded)`
+  background-color: ${({ theme }) => theme.panel};
+`;
+
+/** The bar spans the whole row, so that sections can be compared at a glance. */
 export function SectionRow({
   section,
   players,
@@ -16,12 +28,15 @@ export function SectionRow({
   uncoveredRoles,
 }: SectionAttendance): ReactNode {
   const { t } = useTranslation('schedule');
+  const [open, setOpen] = useState(false);
   const notes = players.filter(player => player.note).length;
   return (
-    <ExpandingRow
-      title={section?.name ?? t('attendance.noRole')}
-      trailing={
-        <>
+    <>
+      <Summary aria-expanded={open} onPress={() => setOpen(!open)}>
+        <Inline>
+          <Grow>
+            <Strong>{section?.name ?? t('attendance.noRole')}</Strong>
+          </Grow>
           {notes > 0 && (
             <Icon
               name="note-text-outline"
@@ -33,25 +48,24 @@ export function SectionRow({
           <Body $tone="muted">
             {t('attendance.coming', { coming: counts.yes + counts.late, total: players.length })}
           </Body>
-        </>
-      }
-      summary={
-        <>
-          <AnswersBar counts={counts} />
-          {uncoveredRoles.length > 0 && (
-            <Remark icon="alert-outline" tone="no">
-              {t('attendance.uncovered', { roles: uncoveredRoles.join(', ') })}
-            </Remark>
-          )}
-        </>
-      }
-    >
-      <Stack role="list">
-        {players.map(player => (
-          <PlayerAnswer key={player.userId} {...player} />
-        ))}
-      </Stack>
-    </ExpandingRow>
+          <Icon name={open ? 'chevron-up' : 'chevron-down'} tone="muted" />
+        </Inline>
+        <AnswersBar counts={counts} />
+        {uncoveredRoles.length > 0 && (
+          <Remark icon="alert-outline" tone="no">
+            {t('attendance.uncovered', { roles: uncoveredRoles.join(', ') })}
+          </Remark>
+        )}
+      </Summary>
+      {open && (
+        <Players role="list">
+          {players.map(player => (
+            <PlayerAnswer key={player.userId} {...player} />
+          ))}
+        </Players>
+      )}
+      <Hairline />
+    </>
   );
 }
 
