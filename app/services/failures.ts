@@ -1,6 +1,6 @@
 import type { RefusalBody, RefusalCode } from '@ripieno/contract/refusals';
 
-// The message of either error is in the user's language, fit to show as it is.
+// The message of a `Refusal` or an `Unreachable` is in the user's language, fit to show as it is.
 
 /** The server understood the request and said no. Asking again changes nothing. */
 export class Refusal extends Error {
@@ -18,6 +18,11 @@ export class Refusal extends Error {
 /** No usable answer came: no connection, a time-out or a fault on the server's side. */
 export class Unreachable extends Error {
   override readonly name = 'Unreachable';
+}
+
+/** The sign-in that a call belonged to ended, or passed to another account, while it ran. */
+export class SignInChanged extends Error {
+  override readonly name = 'SignInChanged';
 }
 
 export function isRefusal(error: unknown, ...codes: RefusalCode[]): boolean {

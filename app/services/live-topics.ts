@@ -33,12 +33,9 @@ export function createLiveRefetcher(client: QueryClient): LiveRefetcher {
   async function drain(): Promise<void> {
     busy = true;
     while (stale.size > 0) {
-      // A reply fetched during a save would undo on screen what the user just did.
-      if (client.isMutating() === 0) {
-        const refetching = refetchTopics(client, stale);
-        stale.clear();
-        await refetching;
-      }
+      const refetching = refetchTopics(client, stale);
+      stale.clear();
+      await refetching;
       await new Promise(resume => setTimeout(resume, BURST_MS));
     }
     busy = false;

@@ -1,8 +1,7 @@
 import { MINUTE, SECOND } from '@ripieno/contract/durations';
 import type { RefusalCode } from '@ripieno/contract/refusals';
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
-import { isRefusal, Refusal, Unreachable } from './failures.ts';
-import { SignInChanged } from './session-keeper.ts';
+import { isRefusal, Refusal, SignInChanged, Unreachable } from './failures.ts';
 
 declare module '@tanstack/react-query' {
   interface Register {

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Refusal, Unreachable } from './failures.ts';
-import { SessionKeeper, SignInChanged } from './session-keeper.ts';
+import { Refusal, SignInChanged, Unreachable } from './failures.ts';
+import { SessionKeeper } from './session-keeper.ts';
 
 const oboist = { id: 'oboist', name: 'Oboist' };
 const tubist = { id: 'tubist', name: 'Tubist' };
@@ -91,6 +91,24 @@ test('a refresh that answers after a sign-out does not sign back in', async () =
   answer({ accessToken: 'new', user: oboist });
   await expect(refreshing).rejects.toThrow(SignInChanged);
   expect(keeper.snapshot().state).toBe('signedOut');
+});
+
+test('a sign-in waits for the slow sign-out whose reply would clear its cookie', async () => {
+  const order = [];
+  const { keeper } = await signedInBrowser({
+    '/auth/logout': () => new Promise(resolve => order.push(resolve)),
+    '/auth/login': () => order.push('login'),
+  });
+  const settle = () => new Promise(resolve => setImmediate(resolve));
+  void keeper.signOut();
+  await settle();
+  const finishLogout = order.pop();
+  const signingIn = keeper.sendOpen({ method: 'post', path: '/auth/login' });
+  await settle();
+  expect(order).toEqual([]);
+  finishLogout();
+  await signingIn;
+  expect(order).toEqual(['login']);
 });
 
 test('a call is not repeated in the name of someone who signed in from another tab', async () => {

@@ -1,6 +1,6 @@
 import type { Session, User } from '@ripieno/contract/accounts/schemas';
 import type { SessionVault, Tokens } from './device.ts';
-import { isRefusal, Refusal } from './failures.ts';
+import { isRefusal, Refusal, SignInChanged } from './failures.ts';
 import type { Call, Send } from './http.ts';
 import { recallSignIn, rememberSignIn } from './remembered-sign-in.ts';
 
@@ -11,11 +11,6 @@ export type SessionState =
 
 const SIGNED_OUT: SessionState = { state: 'signedOut', user: null };
 
-/** The sign-in that a call belonged to ended, or passed to another account, while it ran. */
-export class SignInChanged extends Error {
-  override readonly name = 'SignInChanged';
-}
-
 /** Knows who is signed in, holds their tokens and sends calls in their name. */
 export class SessionKeeper {
   private current: SessionState = { state: 'loading', user: null };
@@ -23,6 +18,7 @@ export class SessionKeeper {
   private refreshing: Promise<string> | null = null;
   /** Counts sign-ins and sign-outs, so that a late reply never acts on a later sign-in. */
   private turn = 0;
+  private loggingOut: Promise<unknown> = Promise.resolve();
   private readonly listeners = new Set<() => void>();
 
   constructor(
@@ -56,6 +52,8 @@ export class SessionKeeper {
 
   /** For the routes that need no sign-in, where a 401 is an answer and not an expired token. */
   readonly sendOpen: Send = async <Reply>(call: Call): Promise<Reply> => {
+    // The reply to a sign-out clears the cookie, so it must not arrive after a new sign-in's.
+    if (this.vault.usesCookie) await this.loggingOut;
     try {
       return await this.http<Reply>(call);
     } catch (error) {
@@ -115,11 +113,12 @@ export class SessionKeeper {
     const body = { refreshToken: this.tokens?.refreshToken };
     await this.close(SIGNED_OUT, this.vault.usesCookie);
     const turn = this.turn;
-    const told = await this.http({ method: 'post', path: '/auth/logout', body }).then(
+    const told = this.http({ method: 'post', path: '/auth/logout', body }).then(
       () => true,
       () => false,
     );
-    if (told && turn === this.turn) await rememberSignIn({});
+    this.loggingOut = told;
+    if ((await told) && turn === this.turn) await rememberSignIn({});
   };
 
   private async exchangeRefreshToken(): Promise<string> {

@@ -20,11 +20,16 @@ const Frame = styled(Stack)`
   padding: 48px 24px;
 `;
 
+// Without a limit, a long email address would run past both edges.
+const Words = styled(Stack)`
+  max-width: 100%;
+`;
+
 export function EmptyState({ icon, title, text, action, children }: EmptyStateProps): ReactNode {
   return (
     <Frame $center $gap={16}>
       <Icon name={icon} tone="accent" size={56} />
-      <Stack $gap={4}>
+      <Words $gap={4}>
         <RowTitle $center role="heading" aria-level={2}>
           {title}
         </RowTitle>
@@ -33,7 +38,7 @@ export function EmptyState({ icon, title, text, action, children }: EmptyStatePr
             {text}
           </Body>
         )}
-      </Stack>
+      </Words>
       {action && <Button filled {...action} />}
       {children}
     </Frame>

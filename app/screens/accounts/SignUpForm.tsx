@@ -45,7 +45,12 @@ export function SignUpForm({ submitLabel, invited, onSignedUp }: SignUpFormProps
   return (
     <Form form={form}>
       <TextField name="name" label={t('signUp.name')} autoComplete="name" autoCapitalize="words" />
-      <EmailField name="email" label={t('email')} readOnly={!!invited} />
+      <EmailField
+        name="email"
+        label={t('email')}
+        hint={invited && t('signUp.invitedAddress')}
+        readOnly={!!invited}
+      />
       <NewPasswordField label={t('password')} />
       {!invited && (
         <ChoiceField

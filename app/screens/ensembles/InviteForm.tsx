@@ -3,7 +3,6 @@ import { MEMBER_STATUSES, PERMISSIONS } from '@ripieno/contract/ensembles/terms'
 import { LIMITS } from '@ripieno/contract/limits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import Toast from 'react-native-toast-message';
 import { useInvite } from '../../model/invitations.ts';
 import { Inline } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
@@ -14,6 +13,7 @@ import { SelectField } from '../../widgets/fields/SelectField.tsx';
 import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
 import { TextField } from '../../widgets/fields/TextField.tsx';
 import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
+import { Notice } from '../../widgets/Notice.tsx';
 import { useGoBack } from '../../widgets/use-go-back.ts';
 
 const NEXT_PERSON = { email: '', name: '', permission: 'member' } as const;
@@ -27,8 +27,7 @@ export function InviteForm({ ensemble }: { ensemble: Ensemble }): ReactNode {
     schema: inviteInput,
     defaultValues: { ...NEXT_PERSON, roleId: null, status: 'permanent' },
     async onSubmit(values): Promise<void> {
-      const { email } = await invite.mutateAsync(values);
-      Toast.show({ type: 'success', text1: t('invite.sent', { email }) });
+      await invite.mutateAsync(values);
       form.setFocus('email');
       form.reset({ ...values, ...NEXT_PERSON }, { keepFieldsRef: true });
     },
@@ -39,6 +38,7 @@ export function InviteForm({ ensemble }: { ensemble: Ensemble }): ReactNode {
 
   return (
     <Form form={form}>
+      {invite.data && <Notice tone="yes">{t('invite.sent', { email: invite.data.email })}</Notice>}
       <EmailField
         name="email"
         label={t('invite.email')}

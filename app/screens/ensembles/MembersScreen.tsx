@@ -3,22 +3,33 @@ import type { EnsembleSummary } from '@ripieno/contract/ensembles/schemas';
 import { permits } from '@ripieno/contract/ensembles/terms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
 import { useEnsembleChoice } from '../../contexts/ensemble-choice.tsx';
 import { useUser } from '../../contexts/session.tsx';
 import { joinFacts } from '../../formatters/facts.ts';
 import { useEnsemble } from '../../model/ensembles.ts';
 import { useSentInvitations } from '../../model/invitations.ts';
 import { useMembers } from '../../model/members.ts';
+import { Padded } from '../../theme/primitives.ts';
+import { useWide } from '../../theme/use-wide.ts';
 import { Banner } from '../../widgets/Banner.tsx';
 import { Button } from '../../widgets/Button.tsx';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
+import { EnsembleSwitcher } from '../../widgets/EnsembleSwitcher.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { Roster } from './Roster.tsx';
 
+const SwitcherRow = styled(Padded)`
+  padding-top: 0px;
+  padding-bottom: 6px;
+`;
+
 function EnsembleMembers({ summary }: { summary: EnsembleSummary }): ReactNode {
   const { t } = useTranslation(['ensembles', 'common']);
   const navigation = useNavigation();
+  const wide = useWide();
+  const { ensembles } = useEnsembleChoice();
   const ensembleQuery = useEnsemble(summary.id);
   const membersQuery = useMembers(summary.id);
   const invitationsQuery = useSentInvitations(summary);
@@ -53,13 +64,21 @@ function EnsembleMembers({ summary }: { summary: EnsembleSummary }): ReactNode {
     <Screen
       title={t('members.title')}
       subtitle={joinFacts(
-        summary.name,
+        wide && summary.name,
         memberCount > 0 && t('members.count', { count: memberCount }),
         invitedCount > 0 && t('members.invitedCount', { count: invitedCount }),
       )}
       actions={
         isAdmin && (
           <Button icon="account-plus-outline" label={t('members.invite')} onPress={invite} />
+        )
+      }
+      header={
+        !wide &&
+        ensembles.length > 1 && (
+          <SwitcherRow>
+            <EnsembleSwitcher boxed />
+          </SwitcherRow>
         )
       }
       layout="fill"

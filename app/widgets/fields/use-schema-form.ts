@@ -13,7 +13,7 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
-import { Refusal, Unreachable } from '../../services/failures.ts';
+import { Refusal, SignInChanged, Unreachable } from '../../services/failures.ts';
 import { useUnsavedGuard } from './use-unsaved-guard.ts';
 
 interface SchemaFormOptions<Values extends FieldValues, Parsed> {
@@ -79,7 +79,7 @@ export function useSchemaForm<Values extends FieldValues, Parsed>({
       form.reset(form.getValues(), { keepValues: true, keepErrors: true });
     } catch (error) {
       // The mutation has already shown the message of either failure.
-      if (error instanceof Unreachable) return;
+      if (error instanceof Unreachable || error instanceof SignInChanged) return;
       if (!(error instanceof Refusal)) throw error;
       Object.entries(error.fields).forEach(([name, message], index) =>
         form.setError(
