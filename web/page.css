@@ -24,15 +24,19 @@ body {
 
 /* Drawn inside, where no scrolling parent clips it; the second ring sets it off from a fill. */
 html :focus-visible {
-  outline: 2px solid var(--ink);
-  outline-offset: -2px;
-  box-shadow: inset 0 0 0 2px var(--ground);
+  outline: 3px solid var(--ink);
+  outline-offset: -3px;
+  box-shadow: inset 0 0 0 3px var(--ground);
 }
 
 html :is(input, textarea):focus-within {
   outline: 2px solid var(--accent);
   outline-offset: -1px;
   box-shadow: none;
+}
+
+input {
+  text-overflow: ellipsis;
 }
 
 .moment-input {

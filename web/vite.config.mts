@@ -26,8 +26,15 @@ export default defineConfig(({ mode }) => {
       rolldownOptions: {
         moduleTypes,
         checks: { bundlerTimings: false },
-        // One file for all that the start needs compresses better than many small ones.
-        output: { codeSplitting: { groups: [{ name: 'start', tags: ['$initial'] }] } },
+        // The start and Home, each with all that it imports, come as two files, not dozens.
+        output: {
+          codeSplitting: {
+            groups: [
+              { name: 'start', tags: ['$initial'] },
+              { name: 'home', test: /HomeScreen\.tsx$/ },
+            ],
+          },
+        },
       },
     },
   };

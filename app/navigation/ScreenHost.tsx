@@ -1,7 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type ComponentType, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useDevice } from '../contexts/device.tsx';
 import { useSession } from '../contexts/session.tsx';
+import { Grow } from '../theme/primitives.ts';
 import { useWide } from '../theme/use-wide.ts';
 import { ConfirmProvider } from '../widgets/confirm.tsx';
 import { Surroundings } from '../widgets/pane.ts';
@@ -48,6 +50,14 @@ function LoadedScreen(props: HostProps): ReactNode {
   );
 }
 
+const HIDDEN: object = { visibility: 'hidden' };
+
+/** In a browser, a tab that was left stays in the page, where the keyboard would still reach it. */
+function HiddenWhenLeft({ children }: { children: ReactNode }): ReactNode {
+  const left = !useIsFocused() && Platform.OS === 'web';
+  return <Grow style={left && HIDDEN}>{children}</Grow>;
+}
+
 /** Fetches a route's screen when it is first opened, and gives it what every screen needs. */
 export function ScreenHost(props: HostProps): ReactNode {
   const name = props.route.name as ScreenName;
@@ -61,11 +71,13 @@ export function ScreenHost(props: HostProps): ReactNode {
 
   return (
     <Surroundings value={surroundings}>
-      <ScreenBoundary onRetry={() => device.reload?.()}>
-        <ConfirmProvider>
-          <LoadedScreen {...props} />
-        </ConfirmProvider>
-      </ScreenBoundary>
+      <HiddenWhenLeft>
+        <ScreenBoundary onRetry={() => device.reload?.()}>
+          <ConfirmProvider>
+            <LoadedScreen {...props} />
+          </ConfirmProvider>
+        </ScreenBoundary>
+      </HiddenWhenLeft>
       {/* On iOS a modal screen covers the app's own toasts. */}
       {modal && Platform.OS === 'ios' && <ToastsOnTop />}
     </Surroundings>

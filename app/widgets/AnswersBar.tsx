@@ -7,11 +7,14 @@ interface AnswersBarProps {
   counts: { yes: number; late: number; no: number; pending: number };
 }
 
+const ANSWERS = ['yes', 'late', 'no', 'pending'] as const;
+
+// The gaps keep the parts apart for those who see their colours alike.
 const Track = styled.View`
   flex-direction: row;
   height: 12px;
   margin: 4px 0px 2px;
-  background-color: ${({ theme }) => theme.line};
+  gap: 2px;
 `;
 
 export function AnswersBar({ counts }: AnswersBarProps): ReactNode {
@@ -19,10 +22,15 @@ export function AnswersBar({ counts }: AnswersBarProps): ReactNode {
   const theme = useTheme();
   return (
     <Track accessible role="img" aria-label={t('answersBar', { ...counts })}>
-      {(['yes', 'late', 'no'] as const).map(answer => (
-        <View key={answer} style={{ flexGrow: counts[answer], backgroundColor: theme[answer] }} />
+      {ANSWERS.filter(answer => counts[answer] > 0).map(answer => (
+        <View
+          key={answer}
+          style={{
+            flexGrow: counts[answer],
+            backgroundColor: theme[answer === 'pending' ? 'line' : answer],
+          }}
+        />
       ))}
-      <View style={{ flexGrow: counts.pending }} />
     </Track>
   );
 }

@@ -56,7 +56,7 @@ export function EnsembleSwitcher({ allowAll, boxed }: EnsembleSwitcherProps): Re
     boxed ? (
       <SelectBox text={name} spokenLabel={spokenLabel} onPress={open} />
     ) : (
-      <View role="heading">
+      <View role="heading" aria-level={1}>
         <TitleButton feedback="fade" aria-label={spokenLabel} aria-haspopup="menu" onPress={open}>
           <Title numberOfLines={1}>{name}</Title>
           <Icon name="menu-down" />

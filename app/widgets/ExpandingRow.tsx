@@ -6,15 +6,12 @@ import { Row, type RowProps } from './Row.tsx';
 interface ExpandingRowProps extends Omit<RowProps, 'onPress' | 'footer' | 'selected' | 'expanded'> {
   /** Tells rows with one title apart. */
   id?: string;
-  /** Shown below the title whether open or not, such as an `AnswersBar`. */
-  summary?: ReactNode;
   startsOpen?: boolean;
 }
 
 /** A row whose children unfold in place. */
 export function ExpandingRow({
   id,
-  summary,
   startsOpen = false,
   trailing,
   children,
@@ -36,8 +33,6 @@ export function ExpandingRow({
         </Inline>
       }
       footer={open && children}
-    >
-      {summary}
-    </Row>
+    />
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { css, styled } from 'styled-components/native';
 import { GUTTER, TOUCH_TARGET } from '../theme/measures.ts';
-import { Body, Grow, RowTitle, Stack } from '../theme/primitives.ts';
+import { Body, Grow, Inline, RowTitle, Stack } from '../theme/primitives.ts';
 import { Icon, type IconName } from './Icon.tsx';
 import { Touchable } from './Touchable.tsx';
 
@@ -18,6 +18,8 @@ export interface RowProps {
   onPress?(): void;
   /** More lines below the detail. */
   children?: ReactNode;
+  /** Full width, inside the part that is pressed, such as an `AnswersBar`. */
+  summary?: ReactNode;
   /** Full width, outside the part that is pressed. */
   footer?: ReactNode;
 }
@@ -29,9 +31,7 @@ const Frame = styled.View<{ $raised?: boolean }>`
 `;
 
 const face = css`
-  flex-direction: row;
-  align-items: center;
-  gap: 12px;
+  justify-content: center;
   min-height: ${TOUCH_TARGET + 8}px;
   padding: 10px ${GUTTER}px;
 `;
@@ -55,16 +55,19 @@ export function Row(props: RowProps): ReactNode {
   const { trailing = onPress && <Icon name="chevron-right" tone="muted" /> } = props;
   const content = (
     <>
-      {icon && <Icon name={icon} tone="accent" />}
-      {!!leading && <Leading>{leading}</Leading>}
-      <Grow>
-        <RowTitle $struck={struck} $tone={struck ? 'muted' : 'ink'} numberOfLines={2}>
-          {title}
-        </RowTitle>
-        {!!detail && <Body $tone="muted">{detail}</Body>}
-        {children}
-      </Grow>
-      {trailing}
+      <Inline $gap={12}>
+        {icon && <Icon name={icon} tone="accent" />}
+        {!!leading && <Leading>{leading}</Leading>}
+        <Grow>
+          <RowTitle $struck={struck} $tone={struck ? 'muted' : 'ink'} numberOfLines={2}>
+            {title}
+          </RowTitle>
+          {!!detail && <Body $tone="muted">{detail}</Body>}
+          {children}
+        </Grow>
+        {trailing}
+      </Inline>
+      {props.summary}
     </>
   );
   return (

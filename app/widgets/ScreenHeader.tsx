@@ -1,5 +1,6 @@
-import { useContext, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 import { GUTTER } from '../theme/measures.ts';
@@ -30,6 +31,19 @@ const TitleBar = styled(Inline)<{ $arrow: boolean }>`
   padding: 8px ${GUTTER}px 8px ${({ $arrow }) => ($arrow ? 4 : GUTTER)}px;
 `;
 
+const LongTitle = styled(Title)`
+  font-size: 24px;
+  line-height: 28px;
+`;
+
+const WideSubtitle = styled(Detail)`
+  margin-top: -6px;
+  padding: 0px ${GUTTER}px 8px;
+`;
+
+/** A little more than one line of title above one of subtitle. */
+const ROOMY_HEIGHT = 70;
+
 export function ScreenHeader({
   title,
   subtitle,
@@ -44,21 +58,33 @@ export function ScreenHeader({
   const inDetailPane = useContext(InDetailPane);
   const { topLevel } = useContext(Surroundings);
   const arrow = back && !inDetailPane && !topLevel;
+  // Words that wrap beside the actions get more room: the subtitle moves, then the title shrinks.
+  const [movedSubtitle, setMovedSubtitle] = useState<string>();
+  const [shrunkTitle, setShrunkTitle] = useState<string>();
+  const subtitleBeside = !!subtitle && subtitle !== movedSubtitle;
+  const Heading = title === shrunkTitle ? LongTitle : Title;
+
+  function makeRoom({ nativeEvent }: LayoutChangeEvent): void {
+    if (nativeEvent.layout.height <= ROOMY_HEIGHT) return;
+    if (subtitleBeside) setMovedSubtitle(subtitle);
+    else setShrunkTitle(title);
+  }
 
   return (
     <Panel $top={insets.top}>
       <TitleBar $gap={4} $arrow={arrow}>
         {arrow && <Button bare iconOnly icon="arrow-left" label={t('back')} onPress={goBack} />}
-        <Grow>
+        <Grow onLayout={makeRoom}>
           {heading ?? (
-            <Title role="heading" aria-level={inDetailPane ? 2 : 1} numberOfLines={2}>
+            <Heading role="heading" aria-level={inDetailPane ? 2 : 1} numberOfLines={2}>
               {title}
-            </Title>
+            </Heading>
           )}
-          {!!subtitle && <Detail numberOfLines={2}>{subtitle}</Detail>}
+          {subtitleBeside && <Detail numberOfLines={2}>{subtitle}</Detail>}
         </Grow>
         <Inline>{actions}</Inline>
       </TitleBar>
+      {!!subtitle && !subtitleBeside && <WideSubtitle numberOfLines={2}>{subtitle}</WideSubtitle>}
       {header}
     </Panel>
   );

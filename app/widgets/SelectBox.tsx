@@ -16,7 +16,7 @@ interface SelectBoxProps {
 }
 
 const Box = styled(InputBox)`
-  padding: 0px 8px 0px 12px;
+  padding: 4px 8px 4px 12px;
 `;
 
 /** Shows the current choice, and opens the others. */
@@ -38,7 +38,7 @@ export function SelectBox({
     >
       <Box $invalid={invalid}>
         <Grow>
-          <Body $tone={vacant ? 'muted' : 'ink'} numberOfLines={1}>
+          <Body $tone={vacant ? 'muted' : 'ink'} numberOfLines={2}>
             {text}
           </Body>
         </Grow>

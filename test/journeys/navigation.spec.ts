@@ -53,6 +53,42 @@ test('leaving a project by the sidebar keeps the way back', async ({ stage, open
   await expect(page).toHaveURL('/app/projects');
 });
 
+test('the keyboard cannot reach a tab that was left', async ({ stage, open }) => {
+  const page = await open((await stage.band()).admin);
+  const onHome = await button(page, 'More').elementHandle();
+  await place(page, 'Account').click();
+  await expect(page).toHaveTitle('Account · Ripieno');
+  await onHome.focus();
+  await expect(place(page, 'Account')).toBeFocused();
+});
+
+test('a dialog asks before it drops what was typed', async ({ stage, open }) => {
+  const band = await stage.band();
+  const page = await open(band.admin, `/app/events/${(await band.event()).id}`);
+  await button(page, 'Cancel event').click();
+  await page.getByLabel('Reason').pressSequentially('Snow');
+  await page.keyboard.press('Escape');
+  await button(page, 'Keep editing').click();
+  await expect(page.getByLabel('Reason')).toHaveValue('Snow');
+  await button(page, 'Close').click();
+  await button(page, 'Discard').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('deleting asks after a key press, and needs no question after a hold', async ({
+  stage,
+  open,
+}) => {
+  const band = await stage.band();
+  const page = await open(band.admin, `/app/projects/${(await band.project()).id}/edit`);
+  await button(page, 'Delete project').press('Enter');
+  await button(page.getByRole('dialog'), 'Cancel').click();
+  await button(page, 'Delete project').hover();
+  await page.mouse.down();
+  await expect(page.getByText('Project deleted')).toBeVisible();
+  await expect(page).toHaveURL('/app/projects');
+});
+
 test('every way out of an editor asks about unsaved edits', async ({ stage, open }) => {
   const page = await open((await stage.band()).admin, '/app/projects');
   await button(page, 'New project').click();
