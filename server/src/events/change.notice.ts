@@ -11,8 +11,9 @@ function differences(
   t: Translate,
 ): Facts {
   const none = t('schedule:change.none');
+  const when = words.date(before) === words.date(after) ? 'hours' : 'when';
   return [
-    { label: t('schedule:facts.when'), was: words.when(before), is: words.when(after) },
+    { label: t('schedule:facts.when'), was: words[when](before), is: words[when](after) },
     { label: t('schedule:facts.call'), was: words.call(before), is: words.call(after) },
     { label: t('schedule:facts.venue'), was: before.venue, is: after.venue },
   ]

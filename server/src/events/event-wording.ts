@@ -14,6 +14,7 @@ const DAY = { weekday: 'long', day: 'numeric', month: 'long' } as const;
 const TIME = { hour: '2-digit', minute: '2-digit' } as const;
 const STYLES = {
   day: DAY,
+  date: { ...DAY, year: 'numeric' },
   time: TIME,
   dayAndTime: { ...DAY, ...TIME },
   // The reader's own zone is unknown here, so the ensemble's is always named.
@@ -61,6 +62,17 @@ export class EventWording {
 
   day({ startsAt }: EventOutline): string {
     return this.formatter('day').format(new Date(startsAt));
+  }
+
+  date({ startsAt }: EventOutline): string {
+    return this.formatter('date').format(new Date(startsAt));
+  }
+
+  /** Without the date, unless the event runs into another day. */
+  hours(event: EventOutline): string {
+    if (this.date(event) !== this.date({ ...event, startsAt: event.endsAt }))
+      return this.when(event);
+    return this.formatter('time').formatRange(new Date(event.startsAt), new Date(event.endsAt));
   }
 
   start({ startsAt }: EventOutline): string {

@@ -16,14 +16,14 @@ export const PAGE_STYLE = new Markup(`
 * { box-sizing: border-box; margin: 0; }
 body {
   background: var(--ground); color: var(--ink); overflow-wrap: anywhere;
-  font: 18px/1.35 SourceSans3-Regular, system-ui, sans-serif;
+  font: 18px/1.35 'Source Sans 3', system-ui, sans-serif;
 }
 header { background: var(--panel); }
 header > div, main { max-width: 560px; margin: 0 auto; padding: 16px; }
 header p { color: var(--accent); }
 main { display: grid; gap: 16px; }
 h1 { font-size: 30px; line-height: 1.2; font-weight: 400; color: var(--tone, var(--ink)); }
-h2, .button { font-family: SourceSans3-Semibold, system-ui, sans-serif; font-weight: 600; font-synthesis: none; }
+h2, .button { font-family: inherit; font-weight: 600; }
 h2 { font-size: 22px; }
 p, dd { white-space: pre-line; }
 .detail { color: var(--muted); font-size: 15px; }

@@ -1,4 +1,5 @@
 import type { Language } from '@ripieno/contract/languages';
+import { APP_BASE } from '@ripieno/contract/screen-paths';
 import type { FastifyReply } from 'fastify';
 import { markup, type Markup } from '../html.ts';
 import { PAGE_STYLE } from './page-style.ts';
@@ -50,7 +51,7 @@ export function sendPage(
 <html lang="${language}"><head><meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1"><meta name="robots" content="noindex">
 <title>${heading} · Ripieno</title><link rel="icon" href="data:,">
-<style>${PAGE_STYLE}</style></head>
+<link rel="stylesheet" href="${APP_BASE}/fonts.css"><style>${PAGE_STYLE}</style></head>
 <body><header><div><p>Ripieno</p><h1 class="${tone}">${heading}</h1></div></header>
 <main>${content}</main></body></html>`;
   void reply.status(status).type('text/html; charset=utf-8').send(page.source);
