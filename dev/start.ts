@@ -65,4 +65,8 @@ async function start(): Promise<void> {
 
 // Ending through `exit` lets its handlers stop the server too.
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit());
+// npm passes a signal on to its shell only, which ends and leaves this process behind.
+const shell = process.ppid;
+setInterval(() => process.ppid !== shell && process.exit(), 250);
+
 start().catch(exitWith);

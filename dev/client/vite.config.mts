@@ -1,8 +1,15 @@
 import { resolve } from 'node:path';
-import { defineConfig, mergeConfig, type UserConfig } from 'vite';
+import { createLogger, defineConfig, mergeConfig, type UserConfig } from 'vite';
 import webConfig from '../../web/vite.config.mts';
 import { LOOPBACK, PORTS } from '../addresses.ts';
 import { PUSH_ROUTE } from '../push-route.ts';
+
+const logger = createLogger('warn', { allowClearScreen: false });
+const logError = logger.error;
+// The proxy would print a stack trace for each socket of a tab that is closed.
+logger.error = (message, options) => {
+  if (!/ws proxy.*(ECONNRESET|EPIPE)/s.test(message)) logError(message, options);
+};
 
 export default defineConfig(env =>
   mergeConfig(webConfig(env), {
@@ -10,7 +17,7 @@ export default defineConfig(env =>
     publicDir: resolve('web/public'),
     cacheDir: resolve('node_modules/.vite-dev'),
     logLevel: 'warn',
-    clearScreen: false,
+    customLogger: logger,
     build: { outDir: resolve('.dev/web'), emptyOutDir: true },
     preview: { port: PORTS.site },
     server: {
