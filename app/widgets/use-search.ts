@@ -15,20 +15,17 @@ export function useSearch<Item>(
 
   // Callers write their keys inline, so compare them by value.
   const keyList = keys.join();
-  const index = useMemo(
-    () =>
-      library &&
-      new library.default(items, {
-        keys: keyList.split(','),
-        threshold: 0.3,
-        ignoreLocation: true,
-        ignoreDiacritics: true,
-      }),
-    [library, items, keyList],
-  );
+  const search = useMemo(() => {
+    if (!library) return undefined;
+    const options = { keys: keyList.split(','), ignoreLocation: true, ignoreDiacritics: true };
+    const exact = new library.default(items, { ...options, threshold: 0 });
+    const forgiving = new library.default(items, { ...options, threshold: 0.3 }, exact.getIndex());
+    return (pattern: string): Item[] => {
+      // Slips count only when nothing matches without, or "horn" would find every saxophone.
+      const hits = exact.search(pattern);
+      return (hits.length > 0 ? hits : forgiving.search(pattern)).map(hit => hit.item);
+    };
+  }, [library, items, keyList]);
 
-  return useMemo(
-    () => (wanted && index ? index.search(wanted).map(hit => hit.item) : null),
-    [index, wanted],
-  );
+  return useMemo(() => (wanted && search ? search(wanted) : null), [search, wanted]);
 }
