@@ -1,4 +1,5 @@
 import { DAY } from '@ripieno/contract/durations';
+import { remember } from './remember.ts';
 import { differsFromDevice, readAsUtc, toWallClock, zoneName } from './zones.ts';
 
 const STYLES = {
@@ -22,7 +23,7 @@ const isAnotherYear = (date: string): boolean => yearOf(date) !== new Date().get
 
 /** Words for plain dates (YYYY-MM-DD) and instants. The year shows when it is not this year. */
 export class DateWords {
-  // Building a format costs a hundred times more than using it.
+  // Building a format costs far more than using it.
   private readonly formats = new Map<string, Intl.DateTimeFormat>();
 
   constructor(private readonly locale: string) {}
@@ -80,16 +81,16 @@ export class DateWords {
   }
 
   private format(style: Style, withYear: boolean): Intl.DateTimeFormat {
-    const key = `${style} ${withYear}`;
-    const format =
-      this.formats.get(key) ??
-      new Intl.DateTimeFormat(this.locale, {
-        ...STYLES[style],
-        ...(withYear && { year: 'numeric' }),
-        timeZone: 'UTC',
-      });
-    this.formats.set(key, format);
-    return format;
+    return remember(
+      this.formats,
+      `${style} ${withYear}`,
+      () =>
+        new Intl.DateTimeFormat(this.locale, {
+          ...STYLES[style],
+          ...(withYear && { year: 'numeric' }),
+          timeZone: 'UTC',
+        }),
+    );
   }
 }
 
@@ -103,7 +104,5 @@ function localeFor(language: string): string {
 const byLanguage = new Map<string, DateWords>();
 
 export function dateWords(language: string): DateWords {
-  const words = byLanguage.get(language) ?? new DateWords(localeFor(language));
-  byLanguage.set(language, words);
-  return words;
+  return remember(byLanguage, language, () => new DateWords(localeFor(language)));
 }

@@ -1,4 +1,5 @@
 import { DAY, MINUTE } from '@ripieno/contract/durations';
+import { remember } from './remember.ts';
 
 // All of the client's zone arithmetic. It asks Intl for digits only, the part that engines agree on.
 
@@ -12,19 +13,20 @@ export interface WallClock {
 const digitFormats = new Map<string, Intl.DateTimeFormat>();
 
 function digitFormat(timeZone: string): Intl.DateTimeFormat {
-  const format =
-    digitFormats.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hourCycle: 'h23',
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-    });
-  digitFormats.set(timeZone, format);
-  return format;
+  return remember(
+    digitFormats,
+    timeZone,
+    () =>
+      new Intl.DateTimeFormat('en-US', {
+        timeZone,
+        hourCycle: 'h23',
+        year: 'numeric',
+        month: '2-digit',
+        day: '2-digit',
+        hour: '2-digit',
+        minute: '2-digit',
+      }),
+  );
 }
 
 export function toWallClock(instant: string | number, zone: string): WallClock {

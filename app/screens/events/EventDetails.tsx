@@ -32,6 +32,11 @@ export function EventDetails(subject: EventSubject): ReactNode {
         ) : (
           <OwnAnswer event={event} zone={zone} />
         )}
+        {!!event.title && (
+          <EventFact icon="music" label={t(`types.${event.type}`)}>
+            <Body selectable>{event.title}</Body>
+          </EventFact>
+        )}
         <EventFact icon="clock-outline" label={t('event.when')}>
           <Body>{dates.longDay(toWallClock(event.startsAt, zone).date)}</Body>
           <Body>{dates.timeRange(event, zone)}</Body>

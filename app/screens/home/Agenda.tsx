@@ -4,9 +4,8 @@ import type { Home, HomeEnsemble } from '@ripieno/contract/schedule/home';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { eventName } from '../../formatters/event-name.ts';
-import { periodOf } from '../../formatters/periods.ts';
 import { useDates } from '../../formatters/use-dates.ts';
-import { todayIn, toWallClock } from '../../formatters/zones.ts';
+import { usePeriodHeading } from '../../formatters/use-period-heading.ts';
 import { takesAnswers } from '../../model/answers.ts';
 import { findOverlaps } from '../../model/overlaps.ts';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
@@ -38,6 +37,7 @@ export function Agenda({
 }: AgendaProps): ReactNode {
   const { t } = useTranslation('schedule');
   const dates = useDates();
+  const periodHeading = usePeriodHeading(now);
   const ensembleById = new Map(home.ensembles.map(ensemble => [ensemble.id, ensemble]));
   const zoneOf = (event: EventSummary): string =>
     ensembleById.get(event.ensembleId)?.timeZone ?? 'UTC';
@@ -45,13 +45,6 @@ export function Agenda({
     ensembleById.get(event.ensembleId)?.name ?? '';
   // A clash matters even when the switcher hides the other ensemble.
   const overlaps = findOverlaps(home.events);
-
-  function heading(event: EventSummary): string {
-    const { date } = toWallClock(event.startsAt, zoneOf(event));
-    const period = periodOf(date, todayIn(zoneOf(event), now));
-    const month = dates.month(date);
-    return period === 'month' ? month : t(`periods.${period}`, { month });
-  }
 
   function overlapWarning(event: EventSummary): string | undefined {
     const other = overlaps.get(event.id);
@@ -68,7 +61,7 @@ export function Agenda({
     <List
       items={events}
       keyOf={event => event.id}
-      groupOf={heading}
+      groupOf={event => periodHeading(event.startsAt, zoneOf(event))}
       renderItem={event => (
         <EventCard
           event={event}

@@ -1,0 +1,24 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { periodOf } from './periods.ts';
+import { remember } from './remember.ts';
+import { useDates } from './use-dates.ts';
+import { todayIn, toWallClock } from './zones.ts';
+
+/** Gives "This week" or "Later in March". A list asks for every row on each tap, so it remembers. */
+export function usePeriodHeading(now: number): (instant: string, zone: string) => string {
+  const { t } = useTranslation('schedule');
+  const dates = useDates();
+  return useMemo(() => {
+    const todays = new Map<string, string>();
+    const headings = new Map<string, string>();
+    return (instant, zone) =>
+      remember(headings, instant + zone, () => {
+        const { date } = toWallClock(instant, zone);
+        const today = remember(todays, zone, () => todayIn(zone, now));
+        const period = periodOf(date, today);
+        const month = dates.month(date);
+        return period === 'month' ? month : t(`periods.${period}`, { month });
+      });
+  }, [dates, now, t]);
+}
