@@ -1,0 +1,19 @@
+-- Who may open a file: one branch for each thing that a file can be attached to.
+-- In PL/pgSQL, which keeps its plan between calls.
+CREATE FUNCTION may_open_file(viewer uuid, wanted uuid) RETURNS boolean LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  RETURN (
+    -- Once attached, a file is as visible as what holds it, to its uploader too.
+    EXISTS (SELECT FROM files f WHERE f.key = wanted AND f.uploaded_by = viewer AND NOT f.attached)
+
+    -- Parts and recordings
+
+    -- Files being filed or split
+
+    -- Profile pictures
+
+    -- Posts
+
+    -- Messages
+  );
+END $$;
