@@ -8,6 +8,7 @@ CREATE TABLE users (
   email_confirmed boolean NOT NULL DEFAULT false,
   -- Joined an ensemble by typing an invited address, which proves nothing yet.
   must_confirm boolean NOT NULL DEFAULT false,
+  is_moderator boolean NOT NULL DEFAULT false,
   is_private boolean NOT NULL DEFAULT true,
   state text NOT NULL DEFAULT 'active' CHECK (state IN ('active', 'suspended', 'deleted')),
   -- Set it to DEFAULT to end the old feed address.

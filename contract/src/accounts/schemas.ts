@@ -10,6 +10,7 @@ export const userSchema = z.object({
   kind: z.enum(ACCOUNT_KINDS),
   language: z.enum(LANGUAGES),
   isPrivate: z.boolean(),
+  isModerator: z.boolean(),
   emailConfirmed: z.boolean(),
   /** The address was invited but not proven: only the confirmation step is open. */
   mustConfirm: z.boolean(),

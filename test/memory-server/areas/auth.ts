@@ -38,6 +38,7 @@ export const authRoutes = [
       id: randomUUID(),
       language,
       isPrivate,
+      isModerator: false,
       emailConfirmed: Boolean(link),
       mustConfirm: !link && accepted.length > 0,
       calendarToken: randomUUID(),
@@ -50,7 +51,9 @@ export const authRoutes = [
 
   openRoute('POST /auth/login', signInInput, ({ world, body }) => {
     const user = findAccount(world, body.email);
-    return user?.password === body.password ? startSignIn(world, user) : refuse('wrong_credentials');
+    return user?.password === body.password
+      ? startSignIn(world, user)
+      : refuse('wrong_credentials');
   }),
 
   openRoute('POST /auth/refresh', refreshInput, ({ world, body: { refreshToken = '' } }) => {

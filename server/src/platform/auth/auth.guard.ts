@@ -12,7 +12,7 @@ import type { FastifyRequest } from 'fastify';
 import { Refusal } from '../refusal.ts';
 import { Callers, type Caller } from './caller.ts';
 
-type Mark = 'open' | 'confirmationStep' | 'confirmed' | 'musician';
+type Mark = 'open' | 'confirmationStep' | 'confirmed' | 'musician' | 'moderator';
 type CallerRequest = FastifyRequest & { caller: Caller };
 
 const mark = (name: Mark): MethodDecorator => SetMetadata(name, true);
@@ -28,6 +28,9 @@ export const ConfirmationStep = (): MethodDecorator => mark('confirmationStep');
 export const ConfirmedOnly = (): MethodDecorator => mark('confirmed');
 
 export const MusiciansOnly = (): MethodDecorator => mark('musician');
+
+/** For the staff whom the host has appointed on the command line. */
+export const ModeratorsOnly = (): MethodDecorator => mark('moderator');
 
 /** The signed-in `User`. */
 export const Me = createParamDecorator((_: unknown, context) => requestOf(context).caller.user);
@@ -56,6 +59,7 @@ export class AuthGuard implements CanActivate {
     const needsProof = user.mustConfirm ? !isMarked('confirmationStep') : isMarked('confirmed');
     if (isMarked('musician') && user.kind !== 'musician') throw new Refusal('musicians_only');
     if (needsProof && !user.emailConfirmed) throw new Refusal('email_unconfirmed');
+    if (isMarked('moderator') && !user.isModerator) throw new Refusal('moderators_only');
     return true;
   }
 }

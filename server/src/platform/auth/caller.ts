@@ -10,7 +10,7 @@ const ACCESS_TOKEN_LIFE = 15 * MINUTE;
 
 /** A `User` from `users u`. */
 export const USER_COLUMNS =
-  'u.id, u.email, u.name, u.kind, u.language, u.is_private, u.email_confirmed, u.must_confirm';
+  'u.id, u.email, u.name, u.kind, u.language, u.is_private, u.is_moderator, u.email_confirmed, u.must_confirm';
 
 export type AccountState = 'active' | 'suspended' | 'deleted';
 
