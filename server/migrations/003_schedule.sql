@@ -56,7 +56,8 @@ CREATE VIEW visible_events AS
 SELECT * FROM (
   SELECT m.user_id, m.id AS membership_id, m.role_id, m.section_id, m.organizes,
          e.whole_ensemble OR EXISTS (
-           SELECT FROM event_sections s WHERE s.event_id = e.id AND s.section_id = m.section_id
+           SELECT FROM event_sections s JOIN roles r USING (section_id)
+           WHERE s.event_id = e.id AND r.id = m.role_id
          ) AS involved,
          e.*
   FROM events e

@@ -1,5 +1,5 @@
 import type { EventSummary } from '@ripieno/contract/schedule/events';
-import type { Sql } from '../platform/database.ts';
+import { anyId, type Sql } from '../platform/database.ts';
 import { Refusal } from '../platform/refusal.ts';
 
 /** An event, and what it is to one user today. */
@@ -35,7 +35,9 @@ export async function requireOrganizedEvent(
 }
 
 export function viewersOf(sql: Sql, eventIds: string[]): Promise<string[]> {
-  return sql.column('SELECT DISTINCT user_id FROM visible_events WHERE id = ANY($1)', [eventIds]);
+  return sql.column(`SELECT DISTINCT user_id FROM visible_events WHERE id = ${anyId('$1')}`, [
+    eventIds,
+  ]);
 }
 
 /** Everyone whom any of these events involves, each with the ones that do. */
@@ -45,7 +47,7 @@ export function involvedIn(
 ): Promise<{ userId: string; eventIds: string[] }[]> {
   return sql.rows(
     `SELECT user_id, json_agg(event_id) AS event_ids
-     FROM involvements WHERE event_id = ANY($1) GROUP BY user_id`,
+     FROM involvements WHERE event_id = ${anyId('$1')} GROUP BY user_id`,
     [eventIds],
   );
 }

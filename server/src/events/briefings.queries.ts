@@ -1,6 +1,6 @@
 import type { EventDetail } from '@ripieno/contract/schedule/events';
 import type { AnswerState } from '@ripieno/contract/schedule/terms';
-import type { Sql } from '../platform/database.ts';
+import { anyId, type Sql } from '../platform/database.ts';
 import type { EventOutline } from './event-wording.ts';
 
 /** An event as mail and pages put it to someone whom it involves. */
@@ -20,7 +20,7 @@ export function listBriefings(sql: Sql, userId: string, eventIds: string[]): Pro
      FROM visible_events e
      JOIN ensembles ensemble ON ensemble.id = e.ensemble_id
      LEFT JOIN rsvps r ON r.event_id = e.id AND r.user_id = e.user_id
-     WHERE e.user_id = $1 AND e.id = ANY($2) AND e.involved
+     WHERE e.user_id = $1 AND e.id = ${anyId('$2')} AND e.involved
      ORDER BY e.starts_at`,
     [userId, eventIds],
   );

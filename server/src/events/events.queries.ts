@@ -4,7 +4,7 @@ import type {
   EventSummary,
   ProjectEvent,
 } from '@ripieno/contract/schedule/events';
-import type { Sql } from '../platform/database.ts';
+import { anyId, type Sql } from '../platform/database.ts';
 import type { LockedProject } from '../projects/projects.queries.ts';
 import type { EventTimes } from './occurrences.ts';
 
@@ -33,10 +33,10 @@ export function readEvent(sql: Sql, userId: string, eventId: string): Promise<Ev
 }
 
 export function listEvents(sql: Sql, userId: string, eventIds: string[]): Promise<EventDetail[]> {
-  return sql.rows(`SELECT ${DETAIL_COLUMNS} ${MY_EVENTS} AND e.id = ANY($2) ${SOONEST_FIRST}`, [
-    userId,
-    eventIds,
-  ]);
+  return sql.rows(
+    `SELECT ${DETAIL_COLUMNS} ${MY_EVENTS} AND e.id = ${anyId('$2')} ${SOONEST_FIRST}`,
+    [userId, eventIds],
+  );
 }
 
 export function listFollowing(
@@ -58,6 +58,7 @@ export function listComingEvents(sql: Sql, userId: string, now: Date): Promise<E
   ]);
 }
 
+/** The counts are a left join in effect. Written as a full one, it reads an event's answers in one scan. */
 export function listProjectEvents(
   sql: Sql,
   userId: string,
@@ -70,8 +71,9 @@ export function listProjectEvents(
          'late', count(*) FILTER (WHERE r.answer = 'late'),
          'no', count(*) FILTER (WHERE r.answer = 'no'),
          'pending', count(*) FILTER (WHERE r.answer IS NULL))
-       FROM involvements i LEFT JOIN rsvps r USING (event_id, user_id)
-       WHERE i.event_id = e.id) END AS counts
+       FROM (SELECT user_id FROM involvements WHERE event_id = e.id) i
+       FULL JOIN (SELECT user_id, answer FROM rsvps WHERE event_id = e.id) r USING (user_id)
+       WHERE num_nulls(i.user_id) = 0) END AS counts
      ${MY_EVENTS} AND e.project_id = $2 ${SOONEST_FIRST}`,
     [userId, projectId],
   );
@@ -136,7 +138,7 @@ export async function updateEvents(tx: Sql, events: EventDetail[], now: Date): P
        FROM json_to_recordset($2) AS n (
          id uuid, type text, title text, venue text, notes text, "isPublic" boolean,
          "startsAt" timestamptz, "endsAt" timestamptz, "callAt" timestamptz, "sectionIds" uuid[])
-       WHERE e.id = ANY($1) AND e.id = n.id
+       WHERE e.id = ${anyId('$1')} AND e.id = n.id
        RETURNING e.ensemble_id, e.id, n."sectionIds" AS section_ids),
      dropped AS (
        DELETE FROM event_sections s USING revised
@@ -156,7 +158,7 @@ export async function cancelEvents(
 ): Promise<void> {
   await tx.run(
     `UPDATE events SET state = 'cancelled', cancel_reason = $2, sequence = sequence + 1, revised_at = $3
-     WHERE id = ANY($1)`,
+     WHERE id = ${anyId('$1')}`,
     [eventIds, reason, now],
   );
 }

@@ -68,6 +68,10 @@ export class Sql {
   }
 }
 
+/** `id = ${anyId('$1')}`. With a bare `ANY($1)`, PostgreSQL plans each call anew for the list's length. */
+export const anyId = (parameter: `$${number}`): string =>
+  `ANY (ARRAY(SELECT unnest(${parameter}::uuid[])))`;
+
 export class Database extends Sql implements OnApplicationShutdown {
   constructor(readonly pool: pg.Pool) {
     super(pool);

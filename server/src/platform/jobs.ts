@@ -62,17 +62,10 @@ export class Jobs implements BeforeApplicationShutdown {
         if (payloads.length === 0) return;
         await tx.run(
           `SELECT count(*) FROM graphile_worker.add_jobs(ARRAY(
-             SELECT ROW($1::text, payload::json, $3::text, now() + $4 * interval '1 millisecond',
+             SELECT ROW($1::text, payload, $3::text, now() + $4 * interval '1 millisecond',
                         $5::smallint, NULL, $6::smallint, NULL)::graphile_worker.job_spec
-             FROM unnest($2::text[]) payload))`,
-          [
-            name,
-            payloads.map(payload => JSON.stringify(payload)),
-            lane,
-            delay,
-            attempts,
-            urgent ? -1 : 0,
-          ],
+             FROM json_array_elements($2) payload))`,
+          [name, JSON.stringify(payloads), lane, delay, attempts, urgent ? -1 : 0],
         );
       },
     };

@@ -1,4 +1,4 @@
-import type { Sql } from '../platform/database.ts';
+import { anyId, type Sql } from '../platform/database.ts';
 
 const EVENTS_PER_BATCH = 50;
 
@@ -21,7 +21,7 @@ export function listPending(
 ): Promise<{ eventId: string; userId: string }[]> {
   return sql.rows(
     `SELECT i.event_id, i.user_id FROM involvements i JOIN users u ON u.id = i.user_id
-     WHERE i.event_id = ANY($1) AND u.state = 'active'
+     WHERE i.event_id = ${anyId('$1')} AND u.state = 'active'
        AND NOT EXISTS (SELECT FROM rsvps r WHERE r.event_id = i.event_id AND r.user_id = i.user_id)`,
     [eventIds],
   );
