@@ -1,5 +1,6 @@
 import { ACCOUNT_REFUSALS } from './accounts/refusals.ts';
 import { ENSEMBLE_REFUSALS } from './ensembles/refusals.ts';
+import { FILE_REFUSALS } from './files/refusals.ts';
 import { MUSIC_REFUSALS } from './music/refusals.ts';
 import { SCHEDULE_REFUSALS } from './schedule/refusals.ts';
 
@@ -17,6 +18,7 @@ export const REFUSAL_STATUS = {
   unavailable: 503,
   ...ACCOUNT_REFUSALS,
   ...ENSEMBLE_REFUSALS,
+  ...FILE_REFUSALS,
   ...MUSIC_REFUSALS,
   ...SCHEDULE_REFUSALS,
 } as const;

@@ -5,5 +5,6 @@ export const APP_BASE = '/app';
 export const screenPath = {
   home: (): string => '/home',
   event: (eventId: string): string => `/events/${eventId}`,
+  file: (fileKey: string): string => `/files/${fileKey}`,
   invitation: (token: string): string => `/invitation/${token}`,
 };

@@ -3,6 +3,7 @@ import { AnswersModule } from './answers/answers.module.ts';
 import { CalendarModule } from './calendar/calendar.module.ts';
 import { EnsemblesModule } from './ensembles/ensembles.module.ts';
 import { EventsModule } from './events/events.module.ts';
+import { FilesModule } from './files/files.module.ts';
 import { HomeModule } from './home/home.module.ts';
 import { InvitationsModule } from './invitations/invitations.module.ts';
 import { ProjectsModule } from './projects/projects.module.ts';
@@ -12,6 +13,7 @@ export const AREAS = [
   AccountsModule,
   EnsemblesModule,
   InvitationsModule,
+  FilesModule,
   ProjectsModule,
   EventsModule,
   AnswersModule,

@@ -1,4 +1,5 @@
 import 'reflect-metadata';
+import multipart from '@fastify/multipart';
 import { Module } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
@@ -35,6 +36,7 @@ export async function createApp(settings: Settings, ports: Ports): Promise<NestF
     { logger: ['warn', 'error', 'fatal'], abortOnError: false },
   );
   useSecurityHeaders(app, settings);
+  await app.getHttpAdapter().getInstance().register(multipart);
   await serveWebClient(app);
   app.get(ApiDescription).describe(app);
   return app.init();

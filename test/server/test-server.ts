@@ -1,7 +1,4 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { hash } from '@node-rs/argon2';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { SessionsService } from '../../server/src/accounts/sessions.service.ts';
@@ -10,6 +7,7 @@ import { Database } from '../../server/src/platform/database.ts';
 import { Jobs } from '../../server/src/platform/jobs.ts';
 import { readSettings } from '../../server/src/platform/settings.ts';
 import { Client, ok } from './client.ts';
+import { temporaryStore } from './temporary-store.ts';
 import { createThrowawayDatabase } from './throwaway-database.ts';
 
 export const PUBLIC_URL = 'https://band.example.org';
@@ -21,6 +19,7 @@ const passwordHash = hash(PASSWORD);
 export class TestServer {
   app: Awaited<ReturnType<typeof createApp>>;
   db: Database;
+  files: Awaited<ReturnType<typeof temporaryStore>>;
   anonymous: Client;
   now = new Date(START);
   mails = [];
@@ -31,9 +30,8 @@ export class TestServer {
 
   async start(environment = {}, ports = {}) {
     const database = await createThrowawayDatabase();
-    const files = await mkdtemp(join(tmpdir(), 'ripieno-files-'));
-    this.cleanUp = () =>
-      Promise.all([database.drop(), rm(files, { recursive: true, force: true })]);
+    this.files = await temporaryStore();
+    this.cleanUp = () => Promise.all([database.drop(), this.files.drop()]);
     const settings = readSettings({
       DATABASE_URL: database.url,
       DATABASE_CONNECTIONS: '5',
@@ -41,11 +39,12 @@ export class TestServer {
       SECRET: randomBytes(32).toString('hex'),
       SMTP_URL: 'smtp://localhost',
       MAIL_FROM: 'Ripieno <ripieno@example.org>',
-      FILES_DIR: files,
+      FILES_DIR: this.files.folder,
       ...environment,
     });
     this.app = await createApp(settings, {
       clock: { now: () => this.now },
+      files: this.files,
       mail: {
         sendMail: async mail => {
           this.beforeMail?.(mail);

@@ -1,5 +1,6 @@
 export const FILE_REFUSALS = {
   file_missing: 400,
+  range_outside_file: 416,
   file_empty: 400,
   file_too_large: 413,
   file_type_refused: 415,

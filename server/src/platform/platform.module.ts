@@ -11,7 +11,7 @@ import { validationPipe } from './http/validation.ts';
 import { Jobs } from './jobs.ts';
 import { Links } from './links.ts';
 import { Notices } from './notices/notices.ts';
-import { Clock, MailTransport, PushSender, type Ports } from './ports.ts';
+import { Clock, FileStore, MailTransport, PushSender, type Ports } from './ports.ts';
 import { Realtime } from './realtime/realtime.ts';
 import { Sockets } from './realtime/sockets.ts';
 import { SETTINGS, type Settings } from './settings.ts';
@@ -26,6 +26,7 @@ export class PlatformModule {
       { provide: Database, useValue: db },
       { provide: Clock, useValue: ports.clock },
       { provide: MailTransport, useValue: ports.mail },
+      { provide: FileStore, useValue: ports.files },
       { provide: PushSender, useValue: ports.push ?? null },
       Allowances,
       Callers,

@@ -15,10 +15,32 @@ export abstract class PushSender {
   abstract send(deviceToken: string, payload: PushPayload): Promise<void>;
 }
 
+export type FileContent = Uint8Array | AsyncIterable<Uint8Array>;
+
+/** A file that has arrived and can be examined, but is not in the store yet. */
+export interface StagedFile {
+  path: string;
+  size: number;
+  /** Once this resolves, the whole file survives a power cut. No part of it shows before. */
+  keepAs(name: string): Promise<void>;
+  /** Does nothing to a file that was kept. */
+  discard(): Promise<void>;
+}
+
+export abstract class FileStore {
+  abstract stage(content: FileContent): Promise<StagedFile>;
+  /** A path, since the picture and PDF libraries seek within a file. */
+  abstract pathOf(name: string): string;
+  abstract remove(name: string): Promise<void>;
+  /** Removes what a server that was killed left behind. */
+  abstract discardStaged(before: Date): Promise<void>;
+}
+
 /** All that the server needs from the world outside PostgreSQL. */
 export interface Ports {
   clock: Clock;
   mail: MailTransport;
+  files: FileStore;
   push?: PushSender;
 }
 

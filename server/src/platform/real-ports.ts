@@ -1,10 +1,12 @@
 import { createTransport } from 'nodemailer';
+import { folderStore } from './folder-store.ts';
 import type { Ports } from './ports.ts';
 import type { Settings } from './settings.ts';
 
 export function realPorts(settings: Settings): Ports {
   return {
     clock: { now: () => new Date() },
+    files: folderStore(settings.FILES_DIR),
     mail: createTransport(settings.SMTP_URL),
   };
 }

@@ -12,6 +12,8 @@ const settingsSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
   FILES_DIR: z.string().min(1),
+  ENSEMBLE_FILES_MB: count.default(20 * 1024),
+  ACCOUNT_FILES_MB: count.default(500),
   INVITATIONS_PER_DAY: count.default(300),
   ENSEMBLES_PER_ACCOUNT: count.default(5),
   SIGN_UPS_PER_HOUR: count.default(200),

@@ -2,7 +2,8 @@ import problems from '@ripieno/contract/locales/en.json';
 import accounts from './accounts.json';
 import common from './common.json';
 import ensembles from './ensembles.json';
+import files from './files.json';
 import music from './music.json';
 import schedule from './schedule.json';
 
-export const en = { accounts, common, ensembles, music, problems, schedule };
+export const en = { accounts, common, ensembles, files, music, problems, schedule };

@@ -45,15 +45,19 @@ export class Callers {
   async identify(accessToken: string): Promise<Caller> {
     const claims = await this.signer.verify<AccessClaims>('access', accessToken);
     if (!claims) throw new Refusal('not_signed_in');
+    return this.ofSession(claims.sub, claims.sid);
+  }
+
+  async ofSession(userId: string, sessionId: string): Promise<Caller> {
     const account = await this.db.first<User & { state: AccountState; signedIn: boolean }>(
       `SELECT ${USER_COLUMNS}, u.state, EXISTS (SELECT FROM sessions WHERE id = $2) AS signed_in
        FROM users u WHERE u.id = $1`,
-      [claims.sub, claims.sid],
+      [userId, sessionId],
     );
     if (!account) throw new Refusal('not_signed_in');
     const { state, signedIn, ...user } = account;
     requireActive(state);
     if (!signedIn) throw new Refusal('not_signed_in');
-    return { user, sessionId: claims.sid };
+    return { user, sessionId };
   }
 }

@@ -6,7 +6,13 @@ export function useSecurityHeaders(app: NestFastifyApplication, settings: Settin
     strictTransportSecurity: { includeSubDomains: false },
     contentSecurityPolicy: {
       directives: {
-        'connect-src': ["'self'", settings.PUBLIC_URL.replace(/^http/, 'ws')],
+        'connect-src': ["'self'", 'blob:', settings.PUBLIC_URL.replace(/^http/, 'ws')],
+        // Files reach pictures, the PDF view and the print frame as blobs.
+        'img-src': ["'self'", 'data:', 'blob:'],
+        'frame-src': ['blob:'],
+        'object-src': ['blob:'],
+        // pdf.js decodes JBIG2 and JPEG 2000 scans in WebAssembly.
+        'script-src': ["'self'", "'wasm-unsafe-eval'"],
         'font-src': ["'self'", 'data:'],
         'style-src': ["'self'", "'unsafe-inline'"],
         'upgrade-insecure-requests': null,
