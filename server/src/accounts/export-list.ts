@@ -1,0 +1,64 @@
+export type ExportEntry = { name: string; sql: string } | { leftOut: string };
+
+/** `sql` takes the user's id as $1. Select no secret, and nothing that is someone else's. */
+const exported = (name: string, sql: string): ExportEntry => ({ name, sql });
+const leftOut = (why: string): ExportEntry => ({ leftOut: why });
+
+/** What "Download my data" does with each foreign key to users. A test fails on a missing one. */
+export const EXPORT_LIST: Record<`${string}.${string}`, ExportEntry> = {
+  // Accounts and notifications
+  'sessions.user_id': exported('signIns', 'SELECT created_at FROM sessions WHERE user_id = $1'),
+  'device_tokens.user_id': leftOut('A secret of a sign-in.'),
+  'email_codes.user_id': leftOut('A secret that lasts half an hour.'),
+  'addressees.user_id': leftOut('The name and address again, while a mail waits.'),
+  'hidden_ensembles.user_id': leftOut('Empty unless the account is suspended.'),
+  'notification_prefs.user_id': exported(
+    'notificationSettings',
+    'SELECT category, push, email FROM notification_prefs WHERE user_id = $1',
+  ),
+  'notifications.user_id': exported(
+    'notifications',
+    'SELECT notice, created_at, is_read FROM notifications WHERE user_id = $1 ORDER BY serial',
+  ),
+
+  // Ensembles
+  'ensembles.created_by': exported(
+    'ensemblesCreated',
+    'SELECT name, type, created_at FROM ensembles WHERE created_by = $1',
+  ),
+  'memberships.user_id': exported(
+    'memberships',
+    `SELECT e.name AS ensemble, r.name AS role, m.*
+     FROM memberships m JOIN ensembles e ON e.id = m.ensemble_id LEFT JOIN roles r ON r.id = m.role_id
+     WHERE m.user_id = $1`,
+  ),
+  'invitations.invited_by': leftOut("Other people's names and addresses."),
+
+  // Schedule
+  'rsvps.user_id': exported(
+    'answers',
+    `SELECT e.type, e.title, e.starts_at, r.answer, r.note, r.via, r.answered_at
+     FROM rsvps r JOIN events e ON e.id = r.event_id WHERE r.user_id = $1 ORDER BY e.starts_at`,
+  ),
+  'button_sets.user_id': leftOut('Which links of an email are spent.'),
+
+  // Attendance and cover
+
+  // Files
+  'files.uploaded_by': exported(
+    'uploads',
+    'SELECT name, mime, size, created_at FROM files WHERE uploaded_by = $1 ORDER BY created_at',
+  ),
+
+  // Music
+
+  // Filing
+
+  // Seating
+
+  // Profiles and the map
+
+  // Feed
+
+  // Messages
+};
