@@ -2,11 +2,12 @@ import type { LiveEvent } from '@ripieno/contract/realtime';
 import type { QueryClient } from '@tanstack/react-query';
 
 /** The first element of a query key. */
-export type Topic = 'home' | 'ensembles' | 'members' | 'projects' | 'events';
+export type Topic = 'home' | 'notifications' | 'ensembles' | 'members' | 'projects' | 'events';
 
 const SCHEDULE: readonly Topic[] = ['home', 'projects', 'events'];
 
 const STALE_AFTER: Record<LiveEvent['type'], readonly Topic[]> = {
+  'notification.new': ['home', 'notifications'],
   'rsvp.changed': SCHEDULE,
   'event.cancelled': SCHEDULE,
   'schedule.changed': SCHEDULE,

@@ -7,6 +7,8 @@ export const NOTIFICATION_CATEGORIES = [
 export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];
 
 export interface PushPayload {
+  /** The same by push and by socket, so that a device shows it once. */
+  id: string;
   category: NotificationCategory;
   title: string;
   body: string;

@@ -6,6 +6,7 @@ export const SOCKET_SIGNED_OUT = 4401;
 
 /** What /ws delivers. Ids only: the client refetches through routes that check access. */
 export type LiveEvent =
+  | { type: 'notification.new'; userId: string; notificationId: string }
   | { type: 'rsvp.changed'; ensembleId: string; eventId: string; userId: string }
   | { type: 'event.cancelled'; ensembleId: string; eventId: string }
   | { type: 'schedule.changed'; ensembleId: string; eventIds?: string[] }

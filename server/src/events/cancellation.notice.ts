@@ -1,5 +1,6 @@
 import { screenPath } from '@ripieno/contract/screen-paths';
-import { defineNotice } from '../platform/notices/notice.ts';
+import { defineNotice, type LetterContext } from '../platform/notices/notice.ts';
+import { listBriefings } from './briefings.queries.ts';
 import { EventWording, type EventOutline } from './event-wording.ts';
 
 /** Carries its facts along, so that it still goes out if the project is deleted straight away. */
@@ -10,10 +11,21 @@ interface Cancellation {
   events: EventOutline[];
 }
 
+async function stillTheirs(
+  events: EventOutline[],
+  { sql, recipient }: LetterContext,
+): Promise<EventOutline[]> {
+  const eventIds = events.map(({ id }) => id);
+  return recipient.userId ? listBriefings(sql, recipient.userId, eventIds) : [];
+}
+
 export const cancellationNotice = defineNotice<Cancellation>({
   name: 'events_cancelled',
   category: 'attendance',
-  compose({ ensembleName: ensemble, timeZone, reason, events }, { t, recipient, links }) {
+  always: true,
+  async compose({ ensembleName: ensemble, timeZone, reason, events: cancelled }, context) {
+    const { t, recipient, links } = context;
+    const events = context.channel === 'mail' ? cancelled : await stillTheirs(cancelled, context);
     const [first] = events;
     if (!first) return null;
     const words = new EventWording(recipient.language, timeZone);

@@ -10,6 +10,8 @@ import { ApiDescription, StatusController } from './http/status.controller.ts';
 import { validationPipe } from './http/validation.ts';
 import { Jobs } from './jobs.ts';
 import { Links } from './links.ts';
+import { Letters } from './notices/letters.ts';
+import { Mailer } from './notices/mailer.ts';
 import { Notices } from './notices/notices.ts';
 import { Clock, FileStore, MailTransport, PushSender, type Ports } from './ports.ts';
 import { Realtime } from './realtime/realtime.ts';
@@ -31,6 +33,7 @@ export class PlatformModule {
       Allowances,
       Callers,
       Jobs,
+      Letters,
       Links,
       Notices,
       Realtime,
@@ -43,6 +46,7 @@ export class PlatformModule {
       providers: [
         ...shared,
         ApiDescription,
+        Mailer,
         Sockets,
         { provide: APP_GUARD, useClass: AuthGuard },
         { provide: APP_FILTER, useClass: RefusalFilter },

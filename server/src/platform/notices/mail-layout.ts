@@ -29,7 +29,11 @@ function buttonCell({ label, url, tone }: LetterButton, index: number): Markup {
   return markup`<td style="padding-left:${index > 0 ? 8 : 0}px"><a href="${url}" style="display:block;padding:12px 4px;border-radius:4px;background:${COLORS[tone ?? 'accent']};color:#ffffff;font-weight:600;text-align:center;text-decoration:none">${label}</a></td>`;
 }
 
-export function letterAsHtml(letter: Letter, language: Language): string {
+export function letterAsHtml(
+  letter: Letter,
+  language: Language,
+  unsubscribe?: LetterButton,
+): string {
   const { subject, heading, paragraphs, facts, code, buttons, footnote } = letter;
   const table = 'width:100%;margin:16px 0;border-collapse:collapse;font-size:18px';
   return markup`<!doctype html>
@@ -44,24 +48,21 @@ ${facts && markup`<table role="presentation" style="${table}">${facts.map(factRo
 ${code && markup`<p style="margin:16px 0;padding:12px;background:${COLORS.panel};font-size:34px;font-weight:600;letter-spacing:6px;text-align:center">${code}</p>`}
 ${buttons && markup`<table role="presentation" style="${table};table-layout:fixed"><tr>${buttons.map(buttonCell)}</tr></table>`}
 ${footnote && markup`<p style="margin:16px 0 0;color:${COLORS.muted};font-size:15px">${footnote}</p>`}
+${unsubscribe && markup`<p style="margin:16px 0 0;font-size:15px"><a href="${unsubscribe.url}" style="color:${COLORS.muted}">${unsubscribe.label}</a></p>`}
 </div></body></html>`.source;
 }
 
-export function letterAsText({
-  heading,
-  paragraphs,
-  facts,
-  code,
-  buttons,
-  footnote,
-}: Letter): string {
+const linkLine = ({ label, url }: LetterButton): string => `${label}: ${url}`;
+
+export function letterAsText(letter: Letter, unsubscribe?: LetterButton): string {
   const blocks = [
-    heading,
-    ...paragraphs,
-    facts?.map(({ label, value }) => `${label}: ${value}`).join('\n'),
-    code,
-    buttons?.map(({ label, url }) => `${label}: ${url}`).join('\n'),
-    footnote,
+    letter.heading,
+    ...letter.paragraphs,
+    letter.facts?.map(({ label, value }) => `${label}: ${value}`).join('\n'),
+    letter.code,
+    letter.buttons?.map(linkLine).join('\n'),
+    letter.footnote,
+    unsubscribe && linkLine(unsubscribe),
   ];
   return blocks.filter(Boolean).join('\n\n');
 }

@@ -21,7 +21,7 @@ export interface Letter {
   code?: string;
   buttons?: LetterButton[];
   footnote?: string;
-  /** The screen that it is about, from screen-paths.ts. Without one it is not pushed. */
+  /** The screen that it is about, from screen-paths.ts. Without one it is neither pushed nor listed. */
   path?: string;
 }
 
@@ -42,12 +42,21 @@ export interface LetterContext {
   signer: Signer;
   /** The same on every attempt to deliver this letter to this person. */
   letterId: string;
+  /** `app` is a push or the list in the app, which show the subject and the first paragraph. */
+  channel: 'mail' | 'app';
 }
 
 export interface Notice<Payload> {
   name: string;
   category: NotificationCategory | 'account';
-  /** Runs at sending time, so it reads today's facts. Null drops a notice that no longer holds. */
+  /** It goes out even to those who have switched its category off. */
+  always?: boolean;
+  /** What a push and the list keep of a payload that holds a secret for the mail. */
+  withoutSecrets?(payload: Payload): Payload;
+  /**
+   * Runs at sending time and at each reading of the list, so it reads today's facts. Null drops a
+   * notice that no longer holds, or whose subject the recipient may no longer see.
+   */
   compose(payload: Payload, context: LetterContext): Promise<Letter | null> | Letter | null;
   /** Runs when the mail server refuses the mail for good. */
   onUndeliverable?(payload: Payload, context: LetterContext): Promise<void>;
@@ -55,7 +64,7 @@ export interface Notice<Payload> {
 
 const notices = new Map<string, Notice<unknown>>();
 
-/** The payload waits in the job queue as JSON: keep it to ids where you can. */
+/** The payload is stored as JSON: keep it to ids where you can, and never a person's name. */
 export function defineNotice<Payload>(notice: Notice<Payload>): Notice<Payload> {
   notices.set(notice.name, notice);
   return notice;

@@ -1,58 +1,83 @@
 import { randomUUID } from 'node:crypto';
 import { Inject, Injectable } from '@nestjs/common';
+import { DAY } from '@ripieno/contract/durations';
 import { Database, type Sql } from '../database.ts';
-import { Jobs, type Attempt, type Job } from '../jobs.ts';
-import { Links } from '../links.ts';
-import { Clock, MailTransport, PushSender } from '../ports.ts';
-import { SETTINGS, type Settings } from '../settings.ts';
-import { translator } from '../texts.ts';
-import { Signer } from '../tokens.ts';
-import { letterAsHtml, letterAsText } from './mail-layout.ts';
-import { noticeNamed, type LetterContext, type Notice, type Recipient } from './notice.ts';
-import { devicesOf, findRecipient } from './notices.queries.ts';
+import { Jobs, type Job } from '../jobs.ts';
+import { Clock, fromNow, PushSender } from '../ports.ts';
+import { publish } from '../realtime/realtime.ts';
+import { Letters, type Unwritten } from './letters.ts';
+import { Mailer, type MailDelivery } from './mailer.ts';
+import { noticeNamed, type Notice, type Recipient } from './notice.ts';
+import * as queries from './notices.queries.ts';
 
-interface Delivery {
-  notice: string;
-  payload: unknown;
-  letterId: string;
-  /** A user's id, looked up at sending time, or an address as given. */
-  to: string | Recipient;
-}
-
-interface PushDelivery extends Delivery {
-  to: string;
-  deviceToken: string;
-}
+/** Well past a mail's last attempt. */
+const ADDRESSEE_LIFE = 14 * DAY;
 
 export interface Addressed<Payload> {
+  /** A user's id, looked up at sending time, or an address as given, which gets mail alone. */
   to: string | Recipient;
   payload: Payload;
 }
 
-/** The mail server will never take this mail; a refused sign-in, by contrast, the host can mend. */
-function isRefusedForGood(error: unknown): boolean {
-  const { code, responseCode = 0 } = error as { code?: string; responseCode?: number };
-  return responseCode >= 500 && (code === 'EENVELOPE' || code === 'EMESSAGE');
+export interface SendOptions {
+  /** `app` is the list, the socket and push. Without this, a notice goes both ways. */
+  only?: 'app' | 'mail';
+  /** In milliseconds. */
+  delay?: number;
 }
 
-/** Tells people things by mail and push: one job for each mail and each push. */
+interface Batch {
+  id: string;
+  notice: string;
+  byMail: boolean;
+  /** A payload that many share is kept once. */
+  groups: [payload: unknown, userIds: string[]][];
+}
+
+interface UserDelivery extends Unwritten {
+  to: string;
+}
+
+interface PushDelivery extends UserDelivery {
+  deviceToken: string;
+}
+
+/** Ids follow from the batch's, so that a batch that runs twice reaches nobody twice. */
+function deliveriesOf({ id, notice, groups }: Batch): UserDelivery[] {
+  return groups
+    .flatMap(([payload, userIds]) => userIds.map(to => ({ to, notice, payload })))
+    .map((delivery, index) => ({
+      ...delivery,
+      letterId: id.slice(0, -6) + index.toString(16).padStart(6, '0'),
+    }));
+}
+
+/**
+ * Tells people things: in the app's list, by push and by mail. The caller's transaction adds one
+ * job, however many are told. That job fills their lists, and adds a job for each mail and push.
+ */
 @Injectable()
 export class Notices {
-  private readonly mailJob: Job<Delivery>;
+  private readonly batchJob: Job<Batch>;
+  private readonly mailJob: Job<MailDelivery>;
   private readonly pushJob: Job<PushDelivery>;
 
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
-    private readonly links: Links,
-    private readonly signer: Signer,
-    private readonly transport: MailTransport,
+    private readonly letters: Letters,
     @Inject(PushSender) private readonly pushSender: PushSender | null,
-    @Inject(SETTINGS) private readonly settings: Settings,
+    mailer: Mailer,
     jobs: Jobs,
   ) {
-    this.mailJob = jobs.define('send_mail', (job: Delivery, attempt) => this.mail(job, attempt));
+    this.batchJob = jobs.define('spread_notice', (batch: Batch) => this.spread(batch));
+    this.mailJob = jobs.define('send_mail', (job: MailDelivery, attempt) =>
+      mailer.deliver(job, attempt),
+    );
     this.pushJob = jobs.define('send_push', (job: PushDelivery) => this.push(job), { attempts: 6 });
+    const sweep = (): Promise<void> =>
+      queries.deleteAddresseesBefore(db, fromNow(clock, -ADDRESSEE_LIFE));
+    jobs.define('sweep_addressees', sweep, { cron: '25 3 * * *' });
   }
 
   /** The same notice to each of these users. */
@@ -61,92 +86,79 @@ export class Notices {
     notice: Notice<Payload>,
     userIds: string[],
     payload: Payload,
+    options?: SendOptions,
   ): Promise<void> {
-    return this.sendEach(
-      tx,
-      notice,
-      userIds.map(to => ({ to, payload })),
-    );
+    const letters = userIds.map(to => ({ to, payload }));
+    return this.sendEach(tx, notice, letters, options);
   }
 
   async sendEach<Payload>(
     tx: Sql,
-    notice: Notice<Payload>,
+    { name: notice, category }: Notice<Payload>,
     letters: Addressed<Payload>[],
+    { only = category === 'account' ? 'mail' : undefined, delay }: SendOptions = {},
   ): Promise<void> {
-    const deliveries = letters.map(letter => ({
-      ...letter,
-      notice: notice.name,
-      letterId: randomUUID(),
-    }));
+    const groups = new Map<Payload, string[]>();
+    const mails: MailDelivery[] = [];
+    const addressees = [];
+    for (const { to, payload } of letters) {
+      if (typeof to === 'string') {
+        if (!groups.has(payload)) groups.set(payload, []);
+        groups.get(payload)?.push(to);
+      } else if (only !== 'app') {
+        const letterId = randomUUID();
+        addressees.push({ ...to, letterId });
+        mails.push({ letterId, notice, payload });
+      }
+    }
+
+    const batch = { id: randomUUID(), notice, byMail: only !== 'app', groups: [...groups] };
+    if (only === 'mail') mails.push(...deliveriesOf(batch));
+    else if (groups.size > 0) await this.batchJob.enqueue(tx, [batch], { delay, urgent: true });
+    if (addressees.length > 0) await queries.saveAddressees(tx, addressees, this.clock.now());
     // Someone is waiting at a screen for account mail.
-    await this.mailJob.enqueue(tx, deliveries, { urgent: notice.category === 'account' });
-    if (this.pushSender && notice.category !== 'account') await this.enqueuePushes(tx, deliveries);
+    await this.mailJob.enqueue(tx, mails, { delay, urgent: category === 'account' });
   }
 
-  private async enqueuePushes(tx: Sql, deliveries: Delivery[]): Promise<void> {
-    const userIds = deliveries.map(({ to }) => to).filter(to => typeof to === 'string');
-    const devices = await devicesOf(tx, userIds);
-    const pushes = deliveries.flatMap(({ to, ...delivery }) =>
-      typeof to === 'string'
-        ? (devices.get(to) ?? []).map(deviceToken => ({ ...delivery, to, deviceToken }))
-        : [],
+  private spread(batch: Batch): Promise<void> {
+    const notice = noticeNamed(batch.notice);
+    const mails = deliveriesOf(batch);
+    const inApp = mails.map(mail => ({
+      ...mail,
+      payload: notice.withoutSecrets?.(mail.payload) ?? mail.payload,
+    }));
+    return this.db.transaction(async tx => {
+      const added = new Set(await queries.addToLists(tx, inApp, this.clock.now()));
+      const isNew = ({ letterId }: Unwritten): boolean => added.has(letterId);
+      await this.announce(tx, inApp.filter(isNew));
+      if (batch.byMail) await this.mailJob.enqueue(tx, mails.filter(isNew));
+    });
+  }
+
+  private async announce(tx: Sql, deliveries: UserDelivery[]): Promise<void> {
+    const type = 'notification.new' as const;
+    await publish(
+      tx,
+      ...deliveries.map(({ to, letterId }) => ({ type, userId: to, notificationId: letterId })),
+    );
+    if (!this.pushSender) return;
+    const userIds = deliveries.map(({ to }) => to);
+    const devices = await queries.devicesOf(tx, userIds);
+    const pushes = deliveries.flatMap(delivery =>
+      (devices.get(delivery.to) ?? []).map(deviceToken => ({ ...delivery, deviceToken })),
     );
     await this.pushJob.enqueue(tx, pushes);
   }
 
-  private async mail(delivery: Delivery, attempt: Attempt): Promise<void> {
-    const notice = noticeNamed(delivery.notice);
-    const context = await this.contextFor(delivery);
-    const letter = context && (await notice.compose(delivery.payload, context));
-    if (!letter) return;
-    const { email, name, language } = context.recipient;
-    try {
-      await this.transport.sendMail({
-        from: this.settings.MAIL_FROM,
-        to: { name, address: email },
-        messageId: `<${delivery.letterId}@${this.links.hostname}>`,
-        subject: letter.subject.replace(/\s+/g, ' '),
-        headers: { 'Auto-Submitted': 'auto-generated' },
-        text: letterAsText(letter),
-        html: letterAsHtml(letter, language),
-      });
-    } catch (error) {
-      if (attempt.isLast || isRefusedForGood(error))
-        await notice.onUndeliverable?.(delivery.payload, context);
-      // A mail server's own words often quote the address, which must stay out of logs.
-      const { code, responseCode } = error as { code?: string; responseCode?: number };
-      throw new Error(`Mail not sent: ${code ?? 'error'} ${responseCode ?? ''}`, { cause: error });
-    }
-  }
-
   private async push(delivery: PushDelivery): Promise<void> {
-    const devices = await devicesOf(this.db, [delivery.to]);
+    const devices = await queries.devicesOf(this.db, [delivery.to]);
     if (!devices.get(delivery.to)?.includes(delivery.deviceToken)) return;
-    const notice = noticeNamed(delivery.notice);
-    const context = await this.contextFor(delivery);
-    const letter = context && (await notice.compose(delivery.payload, context));
-    if (!letter?.path || notice.category === 'account') return;
-    await this.pushSender?.send(delivery.deviceToken, {
-      category: notice.category,
-      title: letter.subject,
-      body: letter.paragraphs[0] ?? '',
-      path: letter.path,
-    });
-  }
-
-  private async contextFor({ to, letterId }: Delivery): Promise<LetterContext | undefined> {
-    const recipient = typeof to === 'string' ? await findRecipient(this.db, to) : to;
-    if (!recipient) return undefined;
-    const { db: sql, links, signer } = this;
-    return {
-      sql,
-      links,
-      signer,
-      recipient,
-      letterId,
-      now: this.clock.now(),
-      t: translator(recipient.language),
-    };
+    const recipient = await queries.findRecipient(
+      this.db,
+      delivery.to,
+      noticeNamed(delivery.notice),
+    );
+    const payload = recipient?.wantsPush && (await this.letters.inBrief(delivery, recipient));
+    if (payload) await this.pushSender?.send(delivery.deviceToken, payload);
   }
 }
