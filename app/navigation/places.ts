@@ -21,6 +21,7 @@ export interface Place {
 const PLACES: readonly Place[] = [
   { name: 'Home', icon: 'calendar-month', spot: 'tab' },
   { name: 'Projects', icon: 'folder-music-outline', spot: 'tab', only: 'musician' },
+  { name: 'Network', icon: 'map-marker-radius-outline', spot: 'tab', only: 'musician' },
   { name: 'Members', icon: 'account-group-outline', spot: 'side', only: 'musician' },
   { name: 'Account', icon: 'account-circle-outline', spot: 'foot' },
 ];

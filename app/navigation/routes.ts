@@ -3,6 +3,7 @@ import { calendarRoutes } from '../screens/calendar/routes.ts';
 import { ensembleRoutes } from '../screens/ensembles/routes.ts';
 import { eventRoutes } from '../screens/events/routes.ts';
 import { homeRoutes } from '../screens/home/routes.ts';
+import { networkRoutes } from '../screens/network/routes.ts';
 import { projectRoutes } from '../screens/projects/routes.ts';
 import type { RouteTable } from './route-table.ts';
 
@@ -14,5 +15,6 @@ export const ROUTES: Required<RouteTable> = {
   ...projectRoutes,
   ...eventRoutes,
   ...calendarRoutes,
+  ...networkRoutes,
   NotFound: { path: '*', access: 'open', load: () => import('./NotFoundScreen.tsx') },
 };

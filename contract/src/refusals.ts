@@ -2,6 +2,7 @@ import { ACCOUNT_REFUSALS } from './accounts/refusals.ts';
 import { ENSEMBLE_REFUSALS } from './ensembles/refusals.ts';
 import { FILE_REFUSALS } from './files/refusals.ts';
 import { MUSIC_REFUSALS } from './music/refusals.ts';
+import { PLACE_REFUSALS } from './places/refusals.ts';
 import { SCHEDULE_REFUSALS } from './schedule/refusals.ts';
 
 /** Every reason the server can give, with its HTTP status. */
@@ -20,6 +21,7 @@ export const REFUSAL_STATUS = {
   ...ENSEMBLE_REFUSALS,
   ...FILE_REFUSALS,
   ...MUSIC_REFUSALS,
+  ...PLACE_REFUSALS,
   ...SCHEDULE_REFUSALS,
 } as const;
 

@@ -2,6 +2,7 @@ import problems from '@ripieno/contract/locales/en.json';
 import common from './common.json';
 import accounts from './accounts.json';
 import ensembles from './ensembles.json';
+import places from './places.json';
 import schedule from './schedule.json';
 
 /** One namespace for each area. English also gives the keys their types. */
@@ -10,5 +11,6 @@ export const texts = {
   problems,
   accounts,
   ensembles,
+  places,
   schedule,
 };

@@ -4,6 +4,7 @@ import common from './common.json';
 import ensembles from './ensembles.json';
 import files from './files.json';
 import music from './music.json';
+import places from './places.json';
 import schedule from './schedule.json';
 
-export const en = { accounts, common, ensembles, files, music, problems, schedule };
+export const en = { accounts, common, ensembles, files, music, places, problems, schedule };
