@@ -2,16 +2,18 @@ import type { LiveEvent } from '@ripieno/contract/realtime';
 import type { QueryClient } from '@tanstack/react-query';
 
 /** The first element of a query key. */
-export type Topic = 'home' | 'notifications' | 'ensembles' | 'members' | 'projects' | 'events';
+export type Topic =
+  'home' | 'notifications' | 'ensembles' | 'members' | 'music' | 'projects' | 'events';
 
 const SCHEDULE: readonly Topic[] = ['home', 'projects', 'events'];
 
 const STALE_AFTER: Record<LiveEvent['type'], readonly Topic[]> = {
   'notification.new': ['home', 'notifications'],
   'rsvp.changed': SCHEDULE,
+  'music.changed': ['music'],
   'event.cancelled': SCHEDULE,
   'schedule.changed': SCHEDULE,
-  'members.changed': ['ensembles', 'members', ...SCHEDULE],
+  'members.changed': ['ensembles', 'music', 'members', ...SCHEDULE],
 };
 
 const BURST_MS = 300;

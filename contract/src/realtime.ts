@@ -8,6 +8,7 @@ export const SOCKET_SIGNED_OUT = 4401;
 export type LiveEvent =
   | { type: 'notification.new'; userId: string; notificationId: string }
   | { type: 'rsvp.changed'; ensembleId: string; eventId: string; userId: string }
+  | { type: 'music.changed'; ensembleId: string }
   | { type: 'event.cancelled'; ensembleId: string; eventId: string }
   | { type: 'schedule.changed'; ensembleId: string; eventIds?: string[] }
   | { type: 'members.changed'; ensembleId: string };

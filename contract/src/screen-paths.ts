@@ -6,5 +6,7 @@ export const screenPath = {
   home: (): string => '/home',
   event: (eventId: string): string => `/events/${eventId}`,
   file: (fileKey: string): string => `/files/${fileKey}`,
+  piece: (pieceId: string): string => `/pieces/${pieceId}`,
+  part: (pieceId: string, partId: string): string => `/pieces/${pieceId}/parts/${partId}`,
   invitation: (token: string): string => `/invitation/${token}`,
 };

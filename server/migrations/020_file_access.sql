@@ -7,6 +7,10 @@ BEGIN
     EXISTS (SELECT FROM files f WHERE f.key = wanted AND f.uploaded_by = viewer AND NOT f.attached)
 
     -- Parts and recordings
+    OR EXISTS (SELECT FROM visible_parts p WHERE p.file_key = wanted AND p.user_id = viewer)
+    OR EXISTS (
+      SELECT FROM recordings r JOIN active_members m USING (ensemble_id)
+      WHERE r.file_key = wanted AND m.user_id = viewer)
 
     -- Files being filed or split
 

@@ -1,0 +1,8 @@
+export const PIECE_STATES = ['pending', 'approved', 'rejected'] as const;
+
+export const MUSIC_LIMITS = {
+  piecesPerProgram: 200,
+  submissionsPerDay: 200,
+  recordingsAtOnce: 20,
+  rolesPerPart: 500,
+} as const;

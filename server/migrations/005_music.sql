@@ -1,0 +1,102 @@
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
+CREATE TABLE catalog_pieces (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  title text NOT NULL,
+  composer text NOT NULL,
+  arranger text NOT NULL DEFAULT '',
+  -- These two are made from the three above, in catalog/folding.ts.
+  identity text NOT NULL,
+  words tsvector NOT NULL,
+  state text NOT NULL CHECK (state IN ('pending', 'approved', 'rejected')),
+  rejection_reason text CHECK ((rejection_reason IS NULL) = (state <> 'rejected')),
+  created_at timestamptz NOT NULL
+);
+CREATE UNIQUE INDEX ON catalog_pieces (identity) WHERE state <> 'rejected';
+CREATE INDEX ON catalog_pieces (identity) WHERE state = 'rejected';
+CREATE INDEX ON catalog_pieces (created_at) WHERE state = 'pending';
+-- Written rarely and searched at every keystroke, so no entries are left waiting unsorted.
+CREATE INDEX ON catalog_pieces USING gin (words) WITH (fastupdate = off);
+
+-- Every word of the catalog once. A misspelt word is looked up here, not in every piece.
+CREATE TABLE catalog_words (word text PRIMARY KEY);
+CREATE INDEX ON catalog_words USING gin (word gin_trgm_ops) WITH (fastupdate = off);
+
+CREATE FUNCTION collect_catalog_words() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO catalog_words
+  SELECT DISTINCT word FROM written, unnest(tsvector_to_array(words)) word
+  WHERE length(word) > 2 AND word !~ '^[0-9]' ORDER BY word
+  ON CONFLICT DO NOTHING;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER pieces_added AFTER INSERT ON catalog_pieces
+  REFERENCING NEW TABLE AS written EXECUTE FUNCTION collect_catalog_words();
+CREATE TRIGGER pieces_corrected AFTER UPDATE ON catalog_pieces
+  REFERENCING NEW TABLE AS written EXECUTE FUNCTION collect_catalog_words();
+
+-- A catalog piece in one ensemble. Until it is approved, only ensembles with such a row see it.
+CREATE TABLE library_pieces (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  ensemble_id uuid NOT NULL REFERENCES ensembles ON DELETE CASCADE,
+  catalog_piece_id uuid NOT NULL REFERENCES catalog_pieces,
+  -- Here and not in the catalog, since several ensembles can submit the same piece.
+  submitted_by uuid REFERENCES users ON DELETE SET NULL,
+  UNIQUE (catalog_piece_id, ensemble_id),
+  UNIQUE (ensemble_id, id)
+);
+CREATE INDEX ON library_pieces (submitted_by) WHERE submitted_by IS NOT NULL;
+
+CREATE VIEW pieces AS
+SELECT l.id, l.ensemble_id, l.catalog_piece_id, c.title, c.composer, c.arranger, c.state,
+       c.rejection_reason
+FROM library_pieces l JOIN catalog_pieces c ON c.id = l.catalog_piece_id;
+
+CREATE TABLE program_items (
+  ensemble_id uuid NOT NULL,
+  project_id uuid NOT NULL,
+  piece_id uuid NOT NULL,
+  position int NOT NULL,
+  PRIMARY KEY (project_id, piece_id),
+  FOREIGN KEY (ensemble_id, project_id) REFERENCES projects (ensemble_id, id) ON DELETE CASCADE,
+  FOREIGN KEY (ensemble_id, piece_id) REFERENCES library_pieces (ensemble_id, id) ON DELETE CASCADE
+);
+CREATE INDEX ON program_items (piece_id);
+
+-- One row for each role that a file serves. A role that holds parts cannot be deleted.
+CREATE TABLE parts (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  ensemble_id uuid NOT NULL REFERENCES ensembles ON DELETE CASCADE,
+  piece_id uuid NOT NULL,
+  -- Null for a full score.
+  role_id uuid,
+  label text NOT NULL,
+  file_key uuid NOT NULL REFERENCES files,
+  pages int NOT NULL,
+  -- Another role's part that fills a hole: it follows that part, until this role gets its own.
+  is_borrowed boolean NOT NULL DEFAULT false,
+  uploaded_at timestamptz NOT NULL,
+  FOREIGN KEY (ensemble_id, piece_id) REFERENCES library_pieces (ensemble_id, id) ON DELETE CASCADE,
+  FOREIGN KEY (ensemble_id, role_id) REFERENCES roles (ensemble_id, id)
+);
+CREATE UNIQUE INDEX ON parts (piece_id, role_id, lower(label)) NULLS NOT DISTINCT;
+CREATE INDEX ON parts (ensemble_id, role_id);
+CREATE INDEX ON parts (file_key);
+
+-- The only statement of who sees a part: those whose role it has, and organizers.
+-- The own part of an organizer without a role, as a conductor is, is the score.
+CREATE VIEW visible_parts AS
+SELECT m.user_id, p.role_id IS NOT DISTINCT FROM m.role_id AS is_own, p.*
+FROM parts p
+JOIN active_members m ON m.ensemble_id = p.ensemble_id AND (m.role_id = p.role_id OR m.organizes);
+
+CREATE TABLE recordings (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  ensemble_id uuid NOT NULL,
+  piece_id uuid NOT NULL,
+  file_key uuid NOT NULL UNIQUE REFERENCES files,
+  position bigint GENERATED ALWAYS AS IDENTITY,
+  FOREIGN KEY (ensemble_id, piece_id) REFERENCES library_pieces (ensemble_id, id) ON DELETE CASCADE
+);
+CREATE INDEX ON recordings (piece_id);
