@@ -54,7 +54,10 @@ export function useDeleteProject(project: Project): UseMutationResult<void, Erro
   return useMutation({
     mutationFn: () => api.delete(`/projects/${project.id}`),
     onSuccess() {
-      // Not the project's own queries: its screens are still open, and would be refused.
+      // Its screens are still open, and a refetch for them would be refused with a toast.
+      for (const queryKey of [scheduleKeys.project(project.id), scheduleKeys.events(project.id)]) {
+        client.removeQueries({ queryKey });
+      }
       for (const queryKey of [scheduleKeys.home, scheduleKeys.projects(project.ensembleId)]) {
         void client.invalidateQueries({ queryKey });
       }

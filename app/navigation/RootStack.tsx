@@ -13,6 +13,10 @@ import { ScreenHost } from './ScreenHost.tsx';
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
+// In a browser any other presentation takes covered screens out of the layout, where a list finds
+// that its rows have no height and draws them all. ScreenHost hides those screens instead.
+const KEEP_COVERED_LAYOUT = Platform.select({ web: { presentation: 'transparentModal' } as const });
+
 /** The sidebar's own places are here too; without a sidebar, they open on the stack. */
 function TabScreens(): ReactNode {
   const places = usePlaces();
@@ -45,12 +49,12 @@ export function RootStack(): ReactNode {
 
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, ...KEEP_COVERED_LAYOUT }}
       layout={({ state, children }) => <AppFrame state={state}>{children}</AppFrame>}
     >
       {first === TABS ? <Stack.Screen name={TABS} component={TabScreens} /> : declare(first)}
       {others.filter(name => !ROUTES[name].modal).map(declare)}
-      <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+      <Stack.Group screenOptions={{ presentation: 'fullScreenModal', ...KEEP_COVERED_LAYOUT }}>
         {others.filter(name => ROUTES[name].modal).map(declare)}
       </Stack.Group>
     </Stack.Navigator>

@@ -221,3 +221,26 @@ test("a project's dates read the same on both sides of the date line", async ({ 
     await expect(row).toContainText(`1 Mar – 30 Apr ${year}`);
   }
 });
+
+test('a long Home keeps its place, and draws few rows, while an event is open', async ({
+  stage,
+  open,
+}) => {
+  const band = await stage.band();
+  const project = await band.project({ endDate: inDays(350) });
+  await band.event({ projectId: project.id, repeatUntil: inDays(350) });
+  const page = await open(await band.join(), '/app/home', PHONE);
+
+  await eventRow(page, inDays(7)).hover();
+  const row = eventRow(page, inDays(7 * 20));
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(row).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+  await row.click();
+  await expect(text(page, 'Whole ensemble')).toBeVisible();
+  expect(await page.getByText('Band room').count()).toBeLessThan(25);
+
+  await button(page, 'Back').click();
+  await expect(row).toBeInViewport();
+});

@@ -1,5 +1,5 @@
 import type { EventSummary } from '@ripieno/contract/schedule/events';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../formatters/use-dates.ts';
 import { Body } from '../../theme/primitives.ts';
@@ -25,18 +25,16 @@ export const EventCard = memo(function EventCard(props: EventCardProps): ReactNo
   const { t } = useTranslation('schedule');
   const dates = useDates();
   // The list reuses one card for many events, so the state says which one was just answered.
-  const [offersNoteFor, setOffersNoteFor] = useState<string>();
+  const [answeredId, setAnsweredId] = useState<string>();
+  // Deferred, because making room for the note's button should not delay the answer.
+  const offersNoteFor = useDeferredValue(
+    event.answer === 'late' || event.answer === 'no' || event.answerNote ? answeredId : undefined,
+  );
   const scheduled = event.state === 'scheduled';
 
   const buttons = props.takesAnswers && event.answer !== null && (
     <>
-      <AnswerButtons
-        event={event}
-        zone={zone}
-        onAnswer={answer =>
-          setOffersNoteFor(answer !== 'yes' || event.answerNote ? event.id : undefined)
-        }
-      />
+      <AnswerButtons event={event} zone={zone} onAnswer={() => setAnsweredId(event.id)} />
       {offersNoteFor === event.id && <NoteButton event={event} />}
     </>
   );

@@ -1,5 +1,5 @@
 import type { EventSummary } from '@ripieno/contract/schedule/events';
-import { ANSWERS, type Answer } from '@ripieno/contract/schedule/terms';
+import { ANSWERS } from '@ripieno/contract/schedule/terms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { eventName } from '../../../formatters/event-name.ts';
@@ -13,7 +13,7 @@ import { ANSWER_LOOKS } from './answer-looks.ts';
 interface AnswerButtonsProps {
   event: EventSummary;
   zone: string;
-  onAnswer?(answer: Answer): void;
+  onAnswer?(): void;
 }
 
 export function AnswerButtons({ event, zone, onAnswer }: AnswerButtonsProps): ReactNode {
@@ -36,7 +36,7 @@ export function AnswerButtons({ event, zone, onAnswer }: AnswerButtonsProps): Re
             quiet={event.answer !== 'pending'}
             onPress={() => {
               tap(answer);
-              onAnswer?.(answer);
+              onAnswer?.();
             }}
           />
         );
