@@ -31,9 +31,3 @@ CREATE TABLE addressees (
   language text NOT NULL,
   created_at timestamptz NOT NULL
 );
-
--- Public ensembles that their only member's suspension made private, until it ends.
-CREATE TABLE hidden_ensembles (
-  ensemble_id uuid PRIMARY KEY REFERENCES ensembles ON DELETE CASCADE,
-  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE
-);

@@ -165,11 +165,11 @@ export class TestServer {
 
 export const newAddress = () => `${randomBytes(6).toString('hex')}@example.org`;
 
-/** The paths of the links in a mail, in order. */
+/** The paths of the links in a mail, in order, without the one to unsubscribe. */
 export const linksIn = (mail): string[] =>
   mail.text
     .split(/\s+/)
-    .filter(word => word.startsWith(PUBLIC_URL))
+    .filter(word => word.startsWith(PUBLIC_URL) && !word.includes('/unsubscribe/'))
     .map(url => url.slice(PUBLIC_URL.length));
 
 /** One server for a test file. Each test starts on 15 February 2027, with no mail read or waiting. */

@@ -11,7 +11,6 @@ export const EXPORT_LIST: Record<`${string}.${string}`, ExportEntry> = {
   'device_tokens.user_id': leftOut('A secret of a sign-in.'),
   'email_codes.user_id': leftOut('A secret that lasts half an hour.'),
   'addressees.user_id': leftOut('The name and address again, while a mail waits.'),
-  'hidden_ensembles.user_id': leftOut('Empty unless the account is suspended.'),
   'notification_prefs.user_id': exported(
     'notificationSettings',
     'SELECT category, push, email FROM notification_prefs WHERE user_id = $1',

@@ -10,7 +10,7 @@ export interface Reachable extends Recipient {
 export function findRecipient(
   sql: Sql,
   userId: string,
-  { category, always = false }: Notice<unknown>,
+  { category, always = false }: Partial<Notice<unknown>> = {},
 ): Promise<Reachable | undefined> {
   return sql.first(
     `SELECT u.id AS user_id, u.email, u.name, u.language,
