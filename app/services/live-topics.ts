@@ -6,6 +6,7 @@ export type Topic =
   'home' | 'notifications' | 'ensembles' | 'members' | 'music' | 'projects' | 'events';
 
 const SCHEDULE: readonly Topic[] = ['home', 'projects', 'events'];
+const MEMBERSHIP: readonly Topic[] = ['ensembles', 'music', 'members', ...SCHEDULE];
 
 const STALE_AFTER: Record<LiveEvent['type'], readonly Topic[]> = {
   'notification.new': ['home', 'notifications'],
@@ -13,7 +14,9 @@ const STALE_AFTER: Record<LiveEvent['type'], readonly Topic[]> = {
   'music.changed': ['music'],
   'event.cancelled': SCHEDULE,
   'schedule.changed': SCHEDULE,
-  'members.changed': ['ensembles', 'music', 'members', ...SCHEDULE],
+  'members.changed': MEMBERSHIP,
+  'standing.changed': MEMBERSHIP,
+  'request.new': ['home', 'members'],
 };
 
 const BURST_MS = 300;

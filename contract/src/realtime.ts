@@ -11,4 +11,6 @@ export type LiveEvent =
   | { type: 'music.changed'; ensembleId: string }
   | { type: 'event.cancelled'; ensembleId: string; eventId: string }
   | { type: 'schedule.changed'; ensembleId: string; eventIds?: string[] }
+  | { type: 'standing.changed'; ensembleId: string; userId: string }
+  | { type: 'request.new'; ensembleId: string }
   | { type: 'members.changed'; ensembleId: string };

@@ -8,5 +8,7 @@ export const screenPath = {
   file: (fileKey: string): string => `/files/${fileKey}`,
   piece: (pieceId: string): string => `/pieces/${pieceId}`,
   part: (pieceId: string, partId: string): string => `/pieces/${pieceId}/parts/${partId}`,
+  joinLink: (token: string): string => `/join/${token}`,
+  requests: (ensembleId: string): string => `/ensembles/${ensembleId}/requests`,
   invitation: (token: string): string => `/invitation/${token}`,
 };

@@ -7,6 +7,8 @@ CREATE TABLE ensembles (
   time_zone text NOT NULL,
   is_public boolean NOT NULL DEFAULT false,
   city text NOT NULL DEFAULT '',
+  -- Kept readable, since admins look the link up again. It leads to a request, never straight in.
+  join_token text UNIQUE,
   created_by uuid REFERENCES users ON DELETE SET NULL,
   created_at timestamptz NOT NULL
 );
@@ -47,10 +49,12 @@ CREATE TABLE memberships (
   permission member_permission NOT NULL DEFAULT 'member',
   state text NOT NULL CHECK (state IN ('requested', 'active', 'rejected', 'removed')),
   state_since timestamptz NOT NULL,
+  request_note text NOT NULL DEFAULT '',
   UNIQUE (user_id, ensemble_id),
   UNIQUE (ensemble_id, id),
-  FOREIGN KEY (ensemble_id, role_id) REFERENCES roles (ensemble_id, id)
+  FOREIGN KEY (ensemble_id, role_id) REFERENCES roles (ensemble_id, id) ON DELETE SET NULL (role_id)
 );
+CREATE INDEX ON memberships (ensemble_id) WHERE state = 'requested';
 
 CREATE VIEW active_members AS
 SELECT m.id, m.ensemble_id, m.user_id, m.role_id, r.section_id, m.status, m.is_leader,
@@ -59,6 +63,18 @@ SELECT m.id, m.ensemble_id, m.user_id, m.role_id, r.section_id, m.status, m.is_l
 FROM memberships m
 LEFT JOIN roles r ON r.id = m.role_id
 WHERE m.state = 'active';
+
+-- Those who can run an ensemble today. Every change of members must leave one.
+CREATE VIEW acting_admins AS
+SELECT m.ensemble_id, m.user_id
+FROM memberships m JOIN users u ON u.id = m.user_id
+WHERE m.state = 'active' AND m.permission = 'admin' AND u.state = 'active' AND NOT u.must_confirm;
+
+CREATE VIEW join_requests AS
+SELECT m.id, m.ensemble_id, m.user_id, u.name, m.role_id, m.request_note AS note,
+       m.state_since AS requested_at
+FROM memberships m JOIN users u ON u.id = m.user_id
+WHERE m.state = 'requested' AND u.state = 'active';
 
 CREATE TABLE invitations (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -73,7 +89,12 @@ CREATE TABLE invitations (
   invited_by uuid REFERENCES users ON DELETE SET NULL,
   expires_at timestamptz NOT NULL,
   accepted_at timestamptz,
+  declined boolean NOT NULL DEFAULT false,
+  mail_failed boolean NOT NULL DEFAULT false,
+  -- Who accepted. Before that, who was picked from a search: their address is not shown.
+  invitee_id uuid REFERENCES users ON DELETE CASCADE,
   UNIQUE (email, ensemble_id),
   FOREIGN KEY (ensemble_id, role_id) REFERENCES roles (ensemble_id, id) ON DELETE SET NULL (role_id)
 );
 CREATE INDEX ON invitations (ensemble_id);
+CREATE INDEX ON invitations (invitee_id) WHERE invitee_id IS NOT NULL;

@@ -6,13 +6,19 @@ import { EventsModule } from './events/events.module.ts';
 import { FilesModule } from './files/files.module.ts';
 import { HomeModule } from './home/home.module.ts';
 import { InvitationsModule } from './invitations/invitations.module.ts';
+import { LineUpModule } from './line-up/line-up.module.ts';
+import { MembersModule } from './members/members.module.ts';
 import { ProjectsModule } from './projects/projects.module.ts';
 import { RemindersModule } from './reminders/reminders.module.ts';
+import { RequestsModule } from './requests/requests.module.ts';
 
 export const AREAS = [
   AccountsModule,
   EnsemblesModule,
+  LineUpModule,
+  MembersModule,
   InvitationsModule,
+  RequestsModule,
   FilesModule,
   ProjectsModule,
   EventsModule,

@@ -75,6 +75,7 @@ function SendAgainButton({
   const { email, name, roleId, status, permission } = invitation;
 
   function sendAgain(): void {
+    if (!email) return;
     invite.mutate(
       { email, name, roleId, status, permission },
       { onSuccess: () => Toast.show({ type: 'success', text1: t('invite.sent', { email }) }) },
@@ -105,8 +106,8 @@ function InvitedRow({
   const date = dates.date(toWallClock(invitation.expiresAt, ensemble.timeZone).date);
   return (
     <ExpandingRow
-      id={invitation.email}
-      title={invitation.name || invitation.email}
+      id={invitation.id}
+      title={invitation.name || (invitation.email ?? '')}
       detail={invitation.roleName ?? t('noRole')}
       summary={<Detail>{t('members.openUntil', { date })}</Detail>}
     >

@@ -1,11 +1,11 @@
 import * as z from 'zod';
 import { email, id, instant, name, shortText, timeZone } from '../values.ts';
-import { ENSEMBLE_TYPES, MEMBER_STATUSES, PERMISSIONS } from './terms.ts';
+import { ENSEMBLE_TYPES, MEMBER_STATUSES, PEOPLE_LIMITS, PERMISSIONS } from './terms.ts';
 
 const roleSchema = z.object({ id, name: z.string() });
 export type Role = z.infer<typeof roleSchema>;
 
-const sectionSchema = z.object({
+export const sectionSchema = z.object({
   id,
   name: z.string(),
   order: z.int(),
@@ -41,6 +41,9 @@ export const createEnsembleInput = z.object({
 });
 export type CreateEnsembleInput = z.infer<typeof createEnsembleInput>;
 
+export const ensembleChanges = createEnsembleInput.extend({ isPublic: z.boolean() }).partial();
+export type EnsembleChanges = z.infer<typeof ensembleChanges>;
+
 export const memberSchema = z.object({
   /** The membership's id. */
   id,
@@ -59,19 +62,41 @@ export type Member = z.infer<typeof memberSchema>;
 export const memberListSchema = z.object({ members: z.array(memberSchema) });
 export type MemberList = z.infer<typeof memberListSchema>;
 
-export const inviteInput = z.object({
-  email,
-  name: shortText.optional(),
+const place = z.object({
   roleId: id.nullish(),
   status: z.enum(MEMBER_STATUSES).optional(),
   permission: z.enum(PERMISSIONS).optional(),
 });
+
+export const memberChanges = place.extend({
+  isLeader: z.boolean().optional(),
+  boardPosition: shortText.nullish(),
+});
+export type MemberChanges = z.infer<typeof memberChanges>;
+
+export const inviteInput = z.object({ email, name: shortText.optional(), ...place.shape });
 export type InviteInput = z.infer<typeof inviteInput>;
 
-/** An open invitation, as its ensemble's admins see it. */
+export const inviteUserInput = place.extend({ userId: id });
+export type InviteUserInput = z.infer<typeof inviteUserInput>;
+
+export const inviteListInput = z.object({
+  people: z.array(inviteInput).min(1).max(PEOPLE_LIMITS.listRows),
+});
+export type InviteListInput = z.infer<typeof inviteListInput>;
+
+export const resendInput = z.object({ ids: z.array(id).min(1).max(PEOPLE_LIMITS.listRows) });
+export type ResendInput = z.infer<typeof resendInput>;
+
+export const sentCountSchema = z.object({ sent: z.int() });
+export type SentCount = z.infer<typeof sentCountSchema>;
+
+/** An invitation that has not been accepted, as its ensemble's admins see it. */
 export const sentInvitationSchema = z.object({
   id,
-  email: z.string(),
+  /** Null for someone picked from a search, until they join. */
+  email: z.string().nullable(),
+  state: z.enum(['open', 'undelivered', 'expired', 'declined']),
   name: z.string(),
   roleId: id.nullable(),
   status: z.enum(MEMBER_STATUSES),

@@ -19,3 +19,25 @@ export type Permission = (typeof PERMISSIONS)[number];
 export function permits(held: Permission | undefined, needed: Permission): boolean {
   return held !== undefined && PERMISSIONS.indexOf(held) >= PERMISSIONS.indexOf(needed);
 }
+
+/** What can depend on a section or role. */
+export const USE_KINDS = [
+  'members',
+  'invitations',
+  'events',
+  'parts',
+  'seats',
+  'messages',
+  'positions',
+  'cover',
+] as const;
+export type UseKind = (typeof USE_KINDS)[number];
+
+export const PEOPLE_LIMITS = {
+  sections: 100,
+  roles: 500,
+  daysAfterRejection: 30,
+  requestsPerDay: 10,
+  listMegabytes: 5,
+  listRows: 2000,
+} as const;

@@ -40,6 +40,22 @@ export async function requireStanding<Name extends string>(
   return standing;
 }
 
+/**
+ * `requireStanding` for changes that must take turns within an ensemble. It checks again once it
+ * holds the lock, since the change before may have taken the user's own permission away.
+ */
+export async function lockStanding<Name extends string>(
+  tx: Sql,
+  userId: string,
+  table: OwnedTable<Name>,
+  rowId: string,
+  needed: Permission,
+): Promise<Standing> {
+  const { ensembleId } = await requireStanding<Name>(tx, userId, table, rowId, needed);
+  await tx.run('SELECT FROM ensembles WHERE id = $1 FOR NO KEY UPDATE', [ensembleId]);
+  return requireStanding<Name>(tx, userId, table, rowId, needed);
+}
+
 /** The users who hold at least this permission in the ensemble. */
 export function usersWith(sql: Sql, ensembleId: string, needed: Permission): Promise<string[]> {
   return sql.column(

@@ -1,17 +1,17 @@
-import { Body, Controller, Get, Post } from '@nestjs/common';
+import { Body, Controller, Delete, Get, Patch, Post } from '@nestjs/common';
 import type { User } from '@ripieno/contract/accounts/schemas';
 import {
   createEnsembleInput,
+  ensembleChanges,
   ensembleListSchema,
   ensembleSchema,
-  memberListSchema,
   type CreateEnsembleInput,
   type Ensemble,
+  type EnsembleChanges,
   type EnsembleList,
-  type MemberList,
 } from '@ripieno/contract/ensembles/schemas';
 import { Me, MusiciansOnly } from '../platform/auth/auth.guard.ts';
-import { Creates, Id, Replies } from '../platform/http/decorators.ts';
+import { Creates, Id, Replies, RepliesEmpty } from '../platform/http/decorators.ts';
 import { EnsemblesService } from './ensembles.service.ts';
 
 @Controller('ensembles')
@@ -40,9 +40,19 @@ export class EnsemblesController {
     return this.ensembles.read(me, id);
   }
 
-  @Get(':id/members')
-  @Replies(memberListSchema)
-  members(@Me() me: User, @Id() id: string): Promise<MemberList> {
-    return this.ensembles.members(me, id);
+  @Patch(':id')
+  @Replies(ensembleSchema)
+  change(
+    @Me() me: User,
+    @Id() id: string,
+    @Body({ schema: ensembleChanges }) changes: EnsembleChanges,
+  ): Promise<Ensemble> {
+    return this.ensembles.change(me, id, changes);
+  }
+
+  @Delete(':id')
+  @RepliesEmpty()
+  remove(@Me() me: User, @Id() id: string): Promise<void> {
+    return this.ensembles.remove(me, id);
   }
 }

@@ -1,8 +1,8 @@
 import type {
   CreateEnsembleInput,
   Ensemble,
+  EnsembleChanges,
   EnsembleSummary,
-  Member,
 } from '@ripieno/contract/ensembles/schemas';
 import type { Sql } from '../platform/database.ts';
 
@@ -17,13 +17,16 @@ export function listMyEnsembles(sql: Sql, userId: string): Promise<EnsembleSumma
   return sql.rows(`${MY_ENSEMBLES} ORDER BY m.joined_at, e.name`, [userId]);
 }
 
+/** The `Section[]` of the ensemble in this column. */
+export const sectionsOf = (column: string): string => `array_to_json(ARRAY(
+  SELECT json_build_object('id', s.id, 'name', s.name, 'order', s.position, 'roles', ARRAY(
+    SELECT json_build_object('id', r.id, 'name', r.name)
+    FROM roles r WHERE r.section_id = s.id ORDER BY r.position))
+  FROM sections s WHERE s.ensemble_id = ${column} ORDER BY s.position))`;
+
 export function readMyEnsemble(sql: Sql, userId: string, ensembleId: string): Promise<Ensemble> {
   return sql.one(
-    `SELECT mine.*, array_to_json(ARRAY(
-       SELECT json_build_object('id', s.id, 'name', s.name, 'order', s.position, 'roles', ARRAY(
-         SELECT json_build_object('id', r.id, 'name', r.name)
-         FROM roles r WHERE r.section_id = s.id ORDER BY r.position))
-       FROM sections s WHERE s.ensemble_id = mine.id ORDER BY s.position)) AS sections
+    `SELECT mine.*, ${sectionsOf('mine.id')} AS sections
      FROM (${MY_ENSEMBLES} AND e.id = $2) mine`,
     [userId, ensembleId],
   );
@@ -69,16 +72,11 @@ export async function insertLineUp(
   );
 }
 
-export function listMembers(
-  sql: Sql,
-  ensembleId: string,
-  withAddresses: boolean,
-): Promise<Member[]> {
-  return sql.rows(
-    `SELECT m.id, m.user_id, u.name, CASE WHEN $2 THEN u.email END AS email, m.role_id, m.status,
-            m.is_leader, m.board_position, m.permission
-     FROM active_members m JOIN users u ON u.id = m.user_id
-     WHERE m.ensemble_id = $1 ORDER BY u.name`,
-    [ensembleId, withAddresses],
+export async function updateEnsemble(tx: Sql, id: string, changes: EnsembleChanges): Promise<void> {
+  await tx.run(
+    `UPDATE ensembles SET name = coalesce($2, name), type = coalesce($3, type),
+       time_zone = coalesce($4, time_zone), city = coalesce($5, city), is_public = coalesce($6, is_public)
+     WHERE id = $1`,
+    [id, changes.name, changes.type, changes.timeZone, changes.city, changes.isPublic],
   );
 }

@@ -4,23 +4,24 @@ import { startingLineUp } from '@ripieno/contract/ensembles/line-ups';
 import type {
   CreateEnsembleInput,
   Ensemble,
+  EnsembleChanges,
   EnsembleList,
-  MemberList,
 } from '@ripieno/contract/ensembles/schemas';
 import { Database } from '../platform/database.ts';
 import { Clock } from '../platform/ports.ts';
 import { Realtime } from '../platform/realtime/realtime.ts';
 import { Refusal } from '../platform/refusal.ts';
 import { SETTINGS, type Settings } from '../platform/settings.ts';
-import { requireStanding, usersWith } from './access.ts';
+import { lockStanding, usersWith } from './access.ts';
 import {
   countCreatedBy,
   insertEnsemble,
   insertLineUp,
-  listMembers,
   listMyEnsembles,
   readMyEnsemble,
+  updateEnsemble,
 } from './ensembles.queries.ts';
+import { announceMembers, deleteEnsemble } from './stewardship.ts';
 
 @Injectable()
 export class EnsemblesService {
@@ -33,6 +34,7 @@ export class EnsemblesService {
     realtime.route('members.changed', (sql, { ensembleId }) =>
       usersWith(sql, ensembleId, 'member'),
     );
+    realtime.route('standing.changed', (_sql, { userId }) => [userId]);
   }
 
   create(me: User, input: CreateEnsembleInput): Promise<Ensemble> {
@@ -54,8 +56,20 @@ export class EnsemblesService {
     return readMyEnsemble(this.db, me.id, ensembleId);
   }
 
-  async members(me: User, ensembleId: string): Promise<MemberList> {
-    const { organizes } = await requireStanding(this.db, me.id, 'ensembles', ensembleId);
-    return { members: await listMembers(this.db, ensembleId, organizes) };
+  change(me: User, ensembleId: string, changes: EnsembleChanges): Promise<Ensemble> {
+    return this.db.transaction(async tx => {
+      await lockStanding(tx, me.id, 'ensembles', ensembleId, 'admin');
+      if (changes.isPublic && !me.emailConfirmed) throw new Refusal('email_unconfirmed');
+      await updateEnsemble(tx, ensembleId, changes);
+      await announceMembers(tx, ensembleId);
+      return readMyEnsemble(tx, me.id, ensembleId);
+    });
+  }
+
+  remove(me: User, ensembleId: string): Promise<void> {
+    return this.db.transaction(async tx => {
+      await lockStanding(tx, me.id, 'ensembles', ensembleId, 'admin');
+      await deleteEnsemble(tx, ensembleId);
+    });
   }
 }

@@ -7,7 +7,8 @@ import { listComingEvents } from '../events/events.queries.ts';
 import { InvitationsService } from '../invitations/invitations.service.ts';
 import { Database } from '../platform/database.ts';
 import { Clock } from '../platform/ports.ts';
-import { nextStepsByEnsemble } from './home.queries.ts';
+import { listOwnRequests } from '../requests/requests.queries.ts';
+import { tasksByEnsemble } from './home.queries.ts';
 
 @Injectable()
 export class HomeService {
@@ -18,20 +19,26 @@ export class HomeService {
   ) {}
 
   async read(me: User): Promise<Home> {
-    const [events, ensembles, invitations] = await Promise.all([
+    const [events, ensembles, invitations, ownRequests] = await Promise.all([
       listComingEvents(this.db, me.id, this.clock.now()),
       this.ensembles(me),
       this.invitations.received(me),
+      listOwnRequests(this.db, me.id),
     ]);
-    return { ensembles, events, invitations };
+    return { ensembles, events, invitations, ownRequests };
   }
 
   private async ensembles(me: User): Promise<HomeEnsemble[]> {
     const ensembles = await listMyEnsembles(this.db, me.id);
     const organizesAny = ensembles.some(({ permission }) => permits(permission, 'organizer'));
-    const steps = organizesAny
-      ? await nextStepsByEnsemble(this.db, me.id, this.clock.now())
+    const tasks = organizesAny
+      ? await tasksByEnsemble(this.db, me.id, this.clock.now())
       : undefined;
-    return ensembles.map(ensemble => ({ ...ensemble, nextSteps: steps?.get(ensemble.id) ?? [] }));
+    return ensembles.map(ensemble => ({
+      ...ensemble,
+      nextSteps: [],
+      requestCount: 0,
+      ...tasks?.get(ensemble.id),
+    }));
   }
 }

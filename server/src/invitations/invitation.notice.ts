@@ -1,7 +1,9 @@
 import { LIMITS } from '@ripieno/contract/limits';
 import { screenPath } from '@ripieno/contract/screen-paths';
+import { announceMembers } from '../ensembles/stewardship.ts';
 import { defineNotice } from '../platform/notices/notice.ts';
 import { findByLink } from './invitations.queries.ts';
+import { markUndelivered } from './inviting.queries.ts';
 
 export const invitationNotice = defineNotice<{ token: string }>({
   name: 'invitation',
@@ -22,5 +24,9 @@ export const invitationNotice = defineNotice<{ token: string }>({
       // Not the link, which proves the mailbox and so must travel by mail alone.
       path: screenPath.home(),
     };
+  },
+  async onUndeliverable({ token }, { sql }) {
+    for (const ensembleId of await markUndelivered(sql, token))
+      await announceMembers(sql, ensembleId);
   },
 });

@@ -3,39 +3,16 @@ import type { User } from '@ripieno/contract/accounts/schemas';
 import {
   acceptInvitationInput,
   invitationLinkSchema,
-  inviteInput,
-  sentInvitationListSchema,
-  sentInvitationSchema,
   type AcceptInvitationInput,
   type InvitationLink,
-  type InviteInput,
-  type SentInvitation,
-  type SentInvitationList,
 } from '@ripieno/contract/ensembles/schemas';
 import { ConfirmedOnly, Me, Open } from '../platform/auth/auth.guard.ts';
-import { Creates, Id, Replies, RepliesEmpty } from '../platform/http/decorators.ts';
+import { Id, Replies, RepliesEmpty } from '../platform/http/decorators.ts';
 import { InvitationsService } from './invitations.service.ts';
 
 @Controller()
 export class InvitationsController {
   constructor(private readonly invitations: InvitationsService) {}
-
-  @Post('ensembles/:id/invitations')
-  @ConfirmedOnly()
-  @Creates(sentInvitationSchema)
-  invite(
-    @Me() me: User,
-    @Id() ensembleId: string,
-    @Body({ schema: inviteInput }) input: InviteInput,
-  ): Promise<SentInvitation> {
-    return this.invitations.invite(me, ensembleId, input);
-  }
-
-  @Get('ensembles/:id/invitations')
-  @Replies(sentInvitationListSchema)
-  sent(@Me() me: User, @Id() ensembleId: string): Promise<SentInvitationList> {
-    return this.invitations.sent(me, ensembleId);
-  }
 
   @Get('invitation-links/:token')
   @Open()

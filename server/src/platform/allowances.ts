@@ -47,6 +47,14 @@ export class Allowances {
     if (counted === 0) throw new Refusal(allowance.refusal, { limit: allowance.limit });
   }
 
+  async left(sql: Sql, allowance: Allowance, holder: string): Promise<number> {
+    const [used = 0] = await sql.column<number>(
+      'SELECT used FROM allowances WHERE key = $1 AND resets_at > $2',
+      [this.keyOf(allowance, holder), this.clock.now()],
+    );
+    return Math.max(0, allowance.limit - used);
+  }
+
   async reset(sql: Sql, allowance: Allowance, holder: string): Promise<void> {
     await sql.run('DELETE FROM allowances WHERE key = $1', [this.keyOf(allowance, holder)]);
   }

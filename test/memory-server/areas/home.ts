@@ -30,7 +30,9 @@ export const homeRoutes = [
       ensembles: places.map(member => ({
         ...summarizeEnsemble(member),
         nextSteps: nextSteps(world, member),
+        requestCount: 0,
       })),
+      ownRequests: [],
       events: places.flatMap(member => comingEvents(world, member)).sort(soonestFirst),
       invitations: user.emailConfirmed
         ? invitationsTo(world, user.email).map(describeReceived)

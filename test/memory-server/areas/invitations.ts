@@ -22,6 +22,7 @@ import {
 } from './ensembles.ts';
 
 interface Invitation extends SentInvitation {
+  email: string;
   ensemble: EnsembleRow;
   inviter: Account;
   token: string;
@@ -30,7 +31,9 @@ interface Invitation extends SentInvitation {
 const invitations = table<Invitation>();
 
 export const openInvitations = (world: World) =>
-  invitations(world).filter(invitation => Date.parse(invitation.expiresAt) > world.now());
+  invitations(world).filter(
+    invitation => invitation.state === 'open' && Date.parse(invitation.expiresAt) > world.now(),
+  );
 
 export const invitationsTo = (world: World, email: string) =>
   openInvitations(world).filter(invitation => invitation.email === email);
@@ -71,7 +74,7 @@ export function describeReceived(invitation: Invitation): ReceivedInvitation {
 export const invitationRoutes = [
   route('GET /ensembles/:id/invitations', null, call => {
     const { ensemble } = requireMember(call, call.params.id, 'admin');
-    const sent = openInvitations(call.world).filter(invitation => invitation.ensemble === ensemble);
+    const sent = invitations(call.world).filter(invitation => invitation.ensemble === ensemble);
     return { invitations: sent.map(invitation => sentInvitationSchema.parse(invitation)) };
   }),
 
@@ -86,6 +89,7 @@ export const invitationRoutes = [
     const invitation: Invitation = {
       id: randomUUID(),
       name: '',
+      state: 'open',
       roleId: null,
       status: 'permanent',
       permission: 'member',
@@ -115,5 +119,7 @@ export const invitationRoutes = [
     acceptInvitation(call.world, invitation, call.user);
   }),
 
-  route('POST /invitations/:id/decline', null, call => withdraw(call.world, requireReceived(call))),
+  route('POST /invitations/:id/decline', null, call => {
+    requireReceived(call).state = 'declined';
+  }),
 ];

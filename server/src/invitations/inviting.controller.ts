@@ -1,0 +1,69 @@
+import { Body, Controller, Delete, Get, Post } from '@nestjs/common';
+import type { User } from '@ripieno/contract/accounts/schemas';
+import {
+  inviteInput,
+  inviteListInput,
+  resendInput,
+  sentCountSchema,
+  sentInvitationListSchema,
+  sentInvitationSchema,
+  type InviteInput,
+  type InviteListInput,
+  type ResendInput,
+  type SentCount,
+  type SentInvitation,
+  type SentInvitationList,
+} from '@ripieno/contract/ensembles/schemas';
+import { ConfirmedOnly, Me } from '../platform/auth/auth.guard.ts';
+import { Creates, Id, Replies, RepliesEmpty } from '../platform/http/decorators.ts';
+import { InvitingService } from './inviting.service.ts';
+
+@Controller()
+export class InvitingController {
+  constructor(private readonly inviting: InvitingService) {}
+
+  @Get('ensembles/:id/invitations')
+  @Replies(sentInvitationListSchema)
+  sent(@Me() me: User, @Id() ensembleId: string): Promise<SentInvitationList> {
+    return this.inviting.sent(me, ensembleId);
+  }
+
+  @Post('ensembles/:id/invitations')
+  @ConfirmedOnly()
+  @Creates(sentInvitationSchema)
+  inviteAddress(
+    @Me() me: User,
+    @Id() ensembleId: string,
+    @Body({ schema: inviteInput }) input: InviteInput,
+  ): Promise<SentInvitation> {
+    return this.inviting.inviteAddress(me, ensembleId, input);
+  }
+
+  @Post('ensembles/:id/invitations/list')
+  @ConfirmedOnly()
+  @Replies(sentCountSchema)
+  inviteList(
+    @Me() me: User,
+    @Id() ensembleId: string,
+    @Body({ schema: inviteListInput }) input: InviteListInput,
+  ): Promise<SentCount> {
+    return this.inviting.inviteList(me, ensembleId, input.people);
+  }
+
+  @Post('ensembles/:id/invitations/resend')
+  @ConfirmedOnly()
+  @Replies(sentCountSchema)
+  resend(
+    @Me() me: User,
+    @Id() ensembleId: string,
+    @Body({ schema: resendInput }) input: ResendInput,
+  ): Promise<SentCount> {
+    return this.inviting.resend(me, ensembleId, input.ids);
+  }
+
+  @Delete('invitations/:id')
+  @RepliesEmpty()
+  revoke(@Me() me: User, @Id() id: string): Promise<void> {
+    return this.inviting.revoke(me, id);
+  }
+}

@@ -1,0 +1,97 @@
+import type { InviteInput, SentInvitation } from '@ripieno/contract/ensembles/schemas';
+import type { Sql } from '../platform/database.ts';
+import { hashToken } from '../platform/tokens.ts';
+
+export interface Invitee extends InviteInput {
+  /** Set for someone picked from a search. */
+  inviteeId?: string | null;
+}
+
+/** Of `invitations i`. Takes the present time as $2. */
+const SENT_COLUMNS = `
+  i.id, CASE WHEN i.invitee_id IS NULL THEN i.email END AS email,
+  coalesce((SELECT name FROM users WHERE id = i.invitee_id), i.name) AS name,
+  i.role_id, i.status, i.permission, i.expires_at,
+  CASE WHEN i.declined THEN 'declined' WHEN i.mail_failed THEN 'undelivered'
+       WHEN i.expires_at <= $2 THEN 'expired' ELSE 'open' END AS state`;
+
+export function listSent(sql: Sql, ensembleId: string, now: Date): Promise<SentInvitation[]> {
+  return sql.rows(
+    `SELECT ${SENT_COLUMNS} FROM invitations i WHERE ensemble_id = $1 AND accepted_at IS NULL ORDER BY 2, 3`,
+    [ensembleId, now],
+  );
+}
+
+export function readInvitees(sql: Sql, ensembleId: string, ids: string[]): Promise<Invitee[]> {
+  return sql.rows(
+    `SELECT email, name, role_id, status, permission, invitee_id FROM invitations
+     WHERE ensemble_id = $1 AND id = ANY($2) AND accepted_at IS NULL`,
+    [ensembleId, ids],
+  );
+}
+
+interface Batch {
+  ensembleId: string;
+  invitedBy: string;
+  now: Date;
+  expiresAt: Date;
+  /** Whether an address that was invited before gets a new invitation and link. */
+  again: boolean;
+}
+
+interface Saved extends SentInvitation {
+  address: string;
+  /** The confirmed account that has this address. */
+  userId: string | null;
+}
+
+/** Leaves out members. Each address may occur once. */
+export function saveInvitations(
+  tx: Sql,
+  batch: Batch,
+  invitees: (Invitee & { token: string })[],
+): Promise<Saved[]> {
+  const rows = invitees.map(({ token, ...invitee }) => ({ ...invitee, hash: hashToken(token) }));
+  return tx.rows(
+    `INSERT INTO invitations AS i
+       (ensemble_id, email, name, role_id, status, permission, invitee_id, token_hash, invited_by, expires_at)
+     SELECT $1, email, coalesce(name, ''), "roleId", coalesce(status, 'permanent'),
+            coalesce(permission, 'member'), "inviteeId", hash, $3, $4
+     FROM json_to_recordset($5) AS listed (
+       email text, name text, "roleId" uuid, status text, permission text, "inviteeId" uuid, hash text)
+     WHERE email NOT IN (
+       SELECT u.email FROM active_members m JOIN users u ON u.id = m.user_id
+       WHERE m.ensemble_id = $1 AND u.email IS NOT NULL)
+     ON CONFLICT (email, ensemble_id) DO UPDATE SET
+       name = excluded.name, role_id = excluded.role_id, status = excluded.status,
+       permission = excluded.permission, invitee_id = excluded.invitee_id, token_hash = excluded.token_hash,
+       invited_by = $3, expires_at = $4, accepted_at = NULL, declined = false, mail_failed = false
+     WHERE $6
+     RETURNING ${SENT_COLUMNS}, i.email AS address,
+               (SELECT id FROM users WHERE email = i.email AND email_confirmed) AS user_id`,
+    [
+      batch.ensembleId,
+      batch.now,
+      batch.invitedBy,
+      batch.expiresAt,
+      JSON.stringify(rows),
+      batch.again,
+    ],
+  );
+}
+
+export function deleteSent(tx: Sql, id: string): Promise<{ userId: string | null }> {
+  return tx.one(
+    `DELETE FROM invitations i WHERE id = $1 AND accepted_at IS NULL
+     RETURNING (SELECT id FROM users WHERE email = i.email AND email_confirmed) AS user_id`,
+    [id],
+  );
+}
+
+/** Gives its ensemble, unless a newer link has replaced this one. */
+export function markUndelivered(sql: Sql, token: string): Promise<string[]> {
+  return sql.column(
+    'UPDATE invitations SET mail_failed = true WHERE token_hash = $1 RETURNING ensemble_id',
+    [hashToken(token)],
+  );
+}
