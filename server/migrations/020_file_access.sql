@@ -15,6 +15,9 @@ BEGIN
     -- Files being filed or split
 
     -- Profile pictures
+    OR EXISTS (
+      SELECT FROM profiles p JOIN visible_profiles v USING (user_id)
+      WHERE p.photo_key = wanted AND v.viewer_id = viewer)
 
     -- Posts
 

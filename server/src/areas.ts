@@ -1,4 +1,5 @@
 import { AccountsModule } from './accounts/accounts.module.ts';
+import { AnnouncementsModule } from './announcements/announcements.module.ts';
 import { AnswersModule } from './answers/answers.module.ts';
 import { CalendarModule } from './calendar/calendar.module.ts';
 import { EnsemblesModule } from './ensembles/ensembles.module.ts';
@@ -8,6 +9,9 @@ import { HomeModule } from './home/home.module.ts';
 import { InvitationsModule } from './invitations/invitations.module.ts';
 import { LineUpModule } from './line-up/line-up.module.ts';
 import { MembersModule } from './members/members.module.ts';
+import { MapModule } from './map/map.module.ts';
+import { PositionsModule } from './positions/positions.module.ts';
+import { ProfilesModule } from './profiles/profiles.module.ts';
 import { ProjectsModule } from './projects/projects.module.ts';
 import { RemindersModule } from './reminders/reminders.module.ts';
 import { RequestsModule } from './requests/requests.module.ts';
@@ -26,4 +30,8 @@ export const AREAS = [
   RemindersModule,
   CalendarModule,
   HomeModule,
+  ProfilesModule,
+  AnnouncementsModule,
+  PositionsModule,
+  MapModule,
 ];

@@ -14,6 +14,14 @@ const settingsSchema = z.object({
   FILES_DIR: z.string().min(1),
   ENSEMBLE_FILES_MB: count.default(20 * 1024),
   ACCOUNT_FILES_MB: count.default(500),
+  MAP_TILES_URL: z
+    .string()
+    .regex(
+      /^https?:\/\/[\w.-]+(:\d+)?\/.*\{z\}/,
+      'give an address such as https://tiles.example.org/{z}/{x}/{y}.png',
+    )
+    .optional(),
+  MAP_TILES_CREDIT: z.string().default(''),
   INVITATIONS_PER_DAY: count.default(300),
   ENSEMBLES_PER_ACCOUNT: count.default(5),
   SIGN_UPS_PER_HOUR: count.default(200),

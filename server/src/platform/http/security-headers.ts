@@ -2,13 +2,14 @@ import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import type { Settings } from '../settings.ts';
 
 export function useSecurityHeaders(app: NestFastifyApplication, settings: Settings): void {
+  const tileHosts = settings.MAP_TILES_URL ? [new URL(settings.MAP_TILES_URL).origin] : [];
   app.useSecurityHeaders({
     strictTransportSecurity: { includeSubDomains: false },
     contentSecurityPolicy: {
       directives: {
         'connect-src': ["'self'", 'blob:', settings.PUBLIC_URL.replace(/^http/, 'ws')],
         // Files reach pictures, the PDF view and the print frame as blobs.
-        'img-src': ["'self'", 'data:', 'blob:'],
+        'img-src': ["'self'", 'data:', 'blob:', ...tileHosts],
         'frame-src': ['blob:'],
         'object-src': ['blob:'],
         // pdf.js decodes JBIG2 and JPEG 2000 scans in WebAssembly.

@@ -1,0 +1,41 @@
+import type { MapSettings } from '@ripieno/contract/places/map';
+import type { Bounds, Point } from '@ripieno/contract/places/points';
+import type { ReactNode } from 'react';
+
+/** The width of the whole world at zoom 0. Each step doubles it. */
+export const WORLD_PIXELS = 256;
+export const MIN_ZOOM = 1;
+/** The side of the square in which a marker's face is centred. */
+export const MARKER_SIZE = 48;
+
+export interface Camera extends Point {
+  zoom: number;
+}
+
+export interface Viewport extends Camera, Bounds {
+  canZoomIn: boolean;
+}
+
+export interface MapMarker extends Point {
+  /** Changes whenever the face does, since a phone draws each face once. */
+  key: string;
+  label: string;
+  face: ReactNode;
+  onPress?(): void;
+}
+
+/** It fills its parent, whose size it is told. */
+export interface MapViewProps {
+  width: number;
+  height: number;
+  label: string;
+  /** The map goes there each time this is another object. */
+  camera: Camera;
+  markers: readonly MapMarker[];
+  circle?: Point & { radiusKm: number };
+  /** For a browser. A phone draws its own system's map. */
+  tiles: MapSettings['tiles'];
+  /** The map has first been drawn, or has come to rest. */
+  onSettle(viewport: Viewport): void;
+  onPress?(point: Point): void;
+}
