@@ -33,4 +33,6 @@ export interface RefusalBody {
   message: string;
   /** For `invalid_input`: a message for each field, by dotted path. */
   fields?: Record<string, string>;
+  /** For `account_suspended`, at sign-in or refresh: lets the owner reactivate or delete. */
+  ticket?: string;
 }

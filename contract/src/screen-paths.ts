@@ -3,6 +3,7 @@ export const APP_BASE = '/app';
 
 /** The screens that mail and notifications lead to, below `APP_BASE`. */
 export const screenPath = {
+  notificationSettings: (): string => '/notification-settings',
   home: (): string => '/home',
   event: (eventId: string): string => `/events/${eventId}`,
   file: (fileKey: string): string => `/files/${fileKey}`,

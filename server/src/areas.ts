@@ -12,12 +12,14 @@ import { MembersModule } from './members/members.module.ts';
 import { MapModule } from './map/map.module.ts';
 import { PositionsModule } from './positions/positions.module.ts';
 import { ProfilesModule } from './profiles/profiles.module.ts';
+import { NotificationsModule } from './notifications/notifications.module.ts';
 import { ProjectsModule } from './projects/projects.module.ts';
 import { RemindersModule } from './reminders/reminders.module.ts';
 import { RequestsModule } from './requests/requests.module.ts';
 
 export const AREAS = [
   AccountsModule,
+  NotificationsModule,
   EnsemblesModule,
   LineUpModule,
   MembersModule,

@@ -1,7 +1,10 @@
 export const ACCOUNT_REFUSALS = {
   wrong_credentials: 401,
   wrong_code: 400,
+  wrong_password: 400,
   email_taken: 409,
+  address_in_use: 409,
+  successor_needed: 409,
   email_unconfirmed: 403,
   account_suspended: 403,
   account_deleted: 403,

@@ -11,6 +11,8 @@ export const userSchema = z.object({
   language: z.enum(LANGUAGES),
   isPrivate: z.boolean(),
   isModerator: z.boolean(),
+  /** Without one, the user signs in by emailed code. */
+  hasPassword: z.boolean(),
   emailConfirmed: z.boolean(),
   /** The address was invited but not proven: only the confirmation step is open. */
   mustConfirm: z.boolean(),
@@ -27,7 +29,8 @@ export type Session = z.infer<typeof sessionSchema>;
 
 export const signUpInput = z.object({
   email,
-  password,
+  /** May be left out with an `inviteToken`, which proves the mailbox. */
+  password: password.optional(),
   name,
   kind: z.enum(ACCOUNT_KINDS),
   inviteToken: token.optional(),
@@ -52,7 +55,10 @@ export type ConfirmEmailInput = z.infer<typeof confirmEmailInput>;
 export const addressInput = z.object({ email });
 export type AddressInput = z.infer<typeof addressInput>;
 
-export const resetPasswordInput = z.object({ email, code: emailedCode, password });
+export const addressProof = z.object({ email, code: emailedCode });
+export type AddressProof = z.infer<typeof addressProof>;
+
+export const resetPasswordInput = addressProof.extend({ password });
 export type ResetPasswordInput = z.infer<typeof resetPasswordInput>;
 
 export const deviceTokenInput = z.object({ token: token.max(1024) });

@@ -3,3 +3,9 @@ export type AccountKind = (typeof ACCOUNT_KINDS)[number];
 
 /** A browser sends this header so that its refresh token travels in an HttpOnly cookie only. */
 export const COOKIE_SESSION_HEADER = 'x-session-cookie';
+
+export const DATA_EXPORT = {
+  path: '/me/export',
+  name: 'ripieno-data.json',
+  mime: 'application/json',
+};

@@ -16,6 +16,8 @@ export const homeSchema = z.object({
   /** Those of all the caller's ensembles that have not ended, soonest first. */
   events: z.array(eventSummarySchema),
   invitations: z.array(receivedInvitationSchema),
+  /** At most this many: reading the list drops those that no longer hold. */
+  unreadNotifications: z.int(),
   ownRequests: z.array(ownRequestSchema),
 });
 export type Home = z.infer<typeof homeSchema>;

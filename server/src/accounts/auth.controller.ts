@@ -1,22 +1,15 @@
-import {
-  applyDecorators,
-  Body,
-  Controller,
-  Cookies,
-  Ip,
-  Post,
-  UseInterceptors,
-} from '@nestjs/common';
+import { Body, Controller, Cookies, Ip, Post, UseInterceptors } from '@nestjs/common';
 import {
   addressInput,
+  addressProof,
   confirmEmailInput,
   refreshInput,
   resetPasswordInput,
-  sessionSchema,
   signInInput,
   signUpInput,
   userSchema,
   type AddressInput,
+  type AddressProof,
   type ConfirmEmailInput,
   type RefreshInput,
   type ResetPasswordInput,
@@ -29,11 +22,8 @@ import type { Language } from '@ripieno/contract/languages';
 import { ConfirmationStep, Me, Open } from '../platform/auth/auth.guard.ts';
 import { Replies, RepliesEmpty, RequestLanguage } from '../platform/http/decorators.ts';
 import { AuthService } from './auth.service.ts';
-import { REFRESH_COOKIE, RefreshCookie } from './refresh-cookie.ts';
+import { GivesSession, REFRESH_COOKIE, RefreshCookie } from './refresh-cookie.ts';
 import { SessionsService } from './sessions.service.ts';
-
-const GivesSession = (status = 200): MethodDecorator =>
-  applyDecorators(Open(), Replies(sessionSchema, status), UseInterceptors(RefreshCookie));
 
 @Controller('auth')
 export class AuthController {
@@ -56,6 +46,19 @@ export class AuthController {
   @GivesSession()
   signIn(@Body({ schema: signInInput }) input: SignInInput, @Ip() ip: string): Promise<Session> {
     return this.auth.signIn(input, ip);
+  }
+
+  @Post('code/request')
+  @Open()
+  @RepliesEmpty()
+  requestSignInCode(@Body({ schema: addressInput }) { email }: AddressInput): Promise<void> {
+    return this.auth.requestSignInCode(email);
+  }
+
+  @Post('code')
+  @GivesSession()
+  signInByCode(@Body({ schema: addressProof }) proof: AddressProof): Promise<Session> {
+    return this.auth.signInByCode(proof);
   }
 
   @Post('refresh')

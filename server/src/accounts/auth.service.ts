@@ -1,6 +1,7 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { hash, verify } from '@node-rs/argon2';
 import type {
+  AddressProof,
   ResetPasswordInput,
   SignInInput,
   SignUpInput,
@@ -10,10 +11,9 @@ import { HOUR, MINUTE } from '@ripieno/contract/durations';
 import type { Language } from '@ripieno/contract/languages';
 import { InvitationsService } from '../invitations/invitations.service.ts';
 import { Allowances, type Allowance } from '../platform/allowances.ts';
-import { requireActive } from '../platform/auth/caller.ts';
 import { Database } from '../platform/database.ts';
 import { Clock } from '../platform/ports.ts';
-import { Refusal } from '../platform/refusal.ts';
+import { InvalidInput, Refusal } from '../platform/refusal.ts';
 import { SETTINGS, type Settings } from '../platform/settings.ts';
 import { CodesService } from './codes.service.ts';
 import { SessionsService, type NewSession } from './sessions.service.ts';
@@ -48,9 +48,10 @@ export class AuthService {
     language: Language,
     ip: string,
   ): Promise<NewSession> {
+    if (!password && !input.inviteToken) throw new InvalidInput({ password: { key: 'required' } });
     const limit = this.settings.SIGN_UPS_PER_HOUR;
     await this.allowances.spend(this.db, { limit, per: HOUR, refusal: 'too_many_sign_ups' }, ip);
-    const passwordHash = await hash(password);
+    const passwordHash = password ? await hash(password) : null;
 
     return this.db.transaction(async tx => {
       const { inviteToken, email, kind } = input;
@@ -81,10 +82,19 @@ export class AuthService {
     if (!(await matches(account?.passwordHash, password)) || !account)
       throw new Refusal('wrong_credentials');
     await this.allowances.reset(this.db, SIGN_INS, attempter);
-    requireActive(account.state);
-    return this.db.transaction(async tx => {
+    return this.sessions.admit(account, async tx => {
       if (!(await users.holdPassword(tx, account))) throw new Refusal('wrong_credentials');
-      return this.sessions.open(tx, account.id);
+    });
+  }
+
+  requestSignInCode(email: string): Promise<void> {
+    return this.codes.sendToAddress(email, 'sign_in');
+  }
+
+  async signInByCode(proof: AddressProof): Promise<NewSession> {
+    const account = await this.codes.redeemForAddress(proof, 'sign_in');
+    return this.sessions.admit(account, async tx => {
+      if (!account.emailConfirmed) await users.handToMailboxOwner(tx, account.id, null);
     });
   }
 
@@ -102,16 +112,11 @@ export class AuthService {
     return this.codes.sendToAddress(email, 'reset');
   }
 
-  async resetPassword({ email, code, password }: ResetPasswordInput): Promise<NewSession> {
-    const account = await users.findAccount(this.db, email);
-    if (!account) throw new Refusal('wrong_code');
-    await this.codes.redeem(account, 'reset', code);
+  async resetPassword({ password, ...proof }: ResetPasswordInput): Promise<NewSession> {
+    const account = await this.codes.redeemForAddress(proof, 'reset');
     const passwordHash = await hash(password);
-    const session = await this.db.transaction(async tx => {
-      await users.handToMailboxOwner(tx, account.id, passwordHash);
-      return this.sessions.open(tx, account.id);
-    });
-    requireActive(account.state);
-    return session;
+    return this.sessions.admit(account, tx =>
+      users.handToMailboxOwner(tx, account.id, passwordHash),
+    );
   }
 }

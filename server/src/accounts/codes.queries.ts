@@ -1,7 +1,7 @@
 import { LIMITS } from '@ripieno/contract/limits';
 import type { Sql } from '../platform/database.ts';
 
-export type CodePurpose = 'confirm' | 'reset';
+export type CodePurpose = 'confirm' | 'reset' | 'sign_in' | 'new_address';
 
 export interface StoredCode {
   userId: string;

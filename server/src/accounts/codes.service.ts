@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import type { User } from '@ripieno/contract/accounts/schemas';
+import type { AddressProof, User } from '@ripieno/contract/accounts/schemas';
 import { HOUR, MINUTE } from '@ripieno/contract/durations';
 import { LIMITS } from '@ripieno/contract/limits';
 import { Allowances, type Allowance } from '../platform/allowances.ts';
@@ -18,7 +18,7 @@ import {
   type CodePurpose,
   type StoredCode,
 } from './codes.queries.ts';
-import { findAccount } from './users.queries.ts';
+import { findAccount, type Account } from './users.queries.ts';
 
 const CODE_MINUTES = 30;
 const CODES: Allowance = { limit: LIMITS.codesPerHour, per: HOUR, refusal: 'too_many_codes' };
@@ -67,6 +67,19 @@ export class CodesService {
       const account = await findAccount(tx, email);
       await (account ? this.send(tx, account, purpose) : this.allowances.spend(tx, CODES, email));
     });
+  }
+
+  /** Counted by account too, or one account could write to any number of addresses. */
+  async sendToNewAddress(tx: Sql, user: User, email: string): Promise<void> {
+    await this.allowances.spend(tx, CODES, user.id);
+    await this.send(tx, { ...user, email }, 'new_address');
+  }
+
+  async redeemForAddress({ email, code }: AddressProof, purpose: CodePurpose): Promise<Account> {
+    const account = await findAccount(this.db, email);
+    if (!account) throw new Refusal('wrong_code');
+    await this.redeem(account, purpose, code);
+    return account;
   }
 
   /** Call it outside any transaction: a wrong try must count although the request fails. */

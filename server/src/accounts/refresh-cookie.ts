@@ -1,15 +1,19 @@
 import {
+  applyDecorators,
   Injectable,
+  UseInterceptors,
   type CallHandler,
   type ExecutionContext,
   type NestInterceptor,
 } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
-import type { Session } from '@ripieno/contract/accounts/schemas';
+import { sessionSchema, type Session } from '@ripieno/contract/accounts/schemas';
 import { COOKIE_SESSION_HEADER } from '@ripieno/contract/accounts/terms';
 import { SECOND } from '@ripieno/contract/durations';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { map, type Observable } from 'rxjs';
+import { Open } from '../platform/auth/auth.guard.ts';
+import { Replies } from '../platform/http/decorators.ts';
 import { Links } from '../platform/links.ts';
 import { REFRESH_TOKEN_LIFE } from './sessions.service.ts';
 
@@ -55,3 +59,7 @@ export class RefreshCookie implements NestInterceptor {
     );
   }
 }
+
+/** For a route that signs someone in. */
+export const GivesSession = (status = 200): MethodDecorator =>
+  applyDecorators(Open(), Replies(sessionSchema, status), UseInterceptors(RefreshCookie));

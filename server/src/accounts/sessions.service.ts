@@ -1,14 +1,14 @@
 import { Injectable } from '@nestjs/common';
 import type { Session } from '@ripieno/contract/accounts/schemas';
 import { DAY, MINUTE } from '@ripieno/contract/durations';
-import { Callers, requireActive } from '../platform/auth/caller.ts';
+import { Callers } from '../platform/auth/caller.ts';
 import { Database, type Sql } from '../platform/database.ts';
 import { Jobs } from '../platform/jobs.ts';
 import { Clock, fromNow } from '../platform/ports.ts';
 import { Refusal } from '../platform/refusal.ts';
 import { randomToken } from '../platform/tokens.ts';
 import * as queries from './sessions.queries.ts';
-import { readUser } from './users.queries.ts';
+import { readUser, type Account } from './users.queries.ts';
 
 // Long enough to outlast a summer break.
 export const REFRESH_TOKEN_LIFE = 180 * DAY;
@@ -34,6 +34,18 @@ export class SessionsService {
     return this.issueTokens(tx, userId, session.id);
   }
 
+  /** Signs in after `prepare`, which is kept even if the account then turns out to be suspended. */
+  async admit(account: Account, prepare: (tx: Sql) => Promise<void>): Promise<NewSession> {
+    const outcome = await this.db.transaction(async tx => {
+      await prepare(tx);
+      if (account.state === 'active') return this.open(tx, account.id);
+      const session = await queries.insertSession(tx, account.id, this.clock.now());
+      return this.callers.suspension(account.id, session.id);
+    });
+    if (outcome instanceof Refusal) throw outcome;
+    return outcome;
+  }
+
   /**
    * A refresh token ends once a later one has been used, which shows that the later one arrived.
    * So neither a lost reply nor a second browser tab signs anyone out.
@@ -42,7 +54,9 @@ export class SessionsService {
     return this.db.transaction(async tx => {
       const known = await queries.findRefreshToken(tx, refreshToken, this.clock.now());
       if (!known) throw new Refusal('not_signed_in');
-      requireActive(known.state);
+      if (known.state === 'deleted') throw new Refusal('account_deleted');
+      if (known.state === 'suspended')
+        throw await this.callers.suspension(known.userId, known.sessionId);
       await queries.expireOlderTokens(tx, known, fromNow(this.clock, IN_FLIGHT_GRACE));
       return this.issueTokens(tx, known.userId, known.sessionId);
     });
@@ -60,7 +74,7 @@ export class SessionsService {
     return queries.deleteDeviceToken(this.db, sessionId);
   }
 
-  private async issueTokens(tx: Sql, userId: string, sessionId: string): Promise<NewSession> {
+  async issueTokens(tx: Sql, userId: string, sessionId: string): Promise<NewSession> {
     const refreshToken = randomToken();
     await queries.insertRefreshToken(
       tx,

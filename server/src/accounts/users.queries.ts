@@ -20,7 +20,7 @@ export function readUser(sql: Sql, userId: string): Promise<User> {
 }
 
 interface NewUser extends Omit<SignUpInput, 'password'> {
-  passwordHash: string;
+  passwordHash: string | null;
   language: Language;
   /** The mailbox is proven, which displaces an account that never proved it. */
   proven: boolean;
@@ -60,6 +60,15 @@ export function markConfirmed(tx: Sql, userId: string): Promise<User> {
   );
 }
 
+/** Codes that could sign someone in, or move the account, end too. */
+export async function endSignIns(tx: Sql, userId: string, keptSessionId?: string): Promise<void> {
+  await tx.run('DELETE FROM sessions WHERE user_id = $1 AND id IS DISTINCT FROM $2', [
+    userId,
+    keptSessionId,
+  ]);
+  await tx.run(`DELETE FROM email_codes WHERE user_id = $1 AND purpose <> 'confirm'`, [userId]);
+}
+
 /**
  * Gives the account to whoever proved its mailbox from outside: all sign-ins and open codes end.
  * If it was unconfirmed, someone else may have made it, so its feed address ends too.
@@ -73,8 +82,7 @@ export async function handToMailboxOwner(
     userId,
   ]);
   await tx.run('UPDATE users SET password_hash = $2 WHERE id = $1', [userId, passwordHash]);
-  await tx.run('DELETE FROM sessions WHERE user_id = $1', [userId]);
-  await tx.run('DELETE FROM email_codes WHERE user_id = $1', [userId]);
+  await endSignIns(tx, userId);
   await markConfirmed(tx, userId);
 }
 

@@ -2,14 +2,16 @@ import { LIMITS } from '@ripieno/contract/limits';
 import { screenPath } from '@ripieno/contract/screen-paths';
 import { announceMembers } from '../ensembles/stewardship.ts';
 import { defineNotice } from '../platform/notices/notice.ts';
+import { hashToken } from '../platform/tokens.ts';
 import { findByLink } from './invitations.queries.ts';
 import { markUndelivered } from './inviting.queries.ts';
 
-export const invitationNotice = defineNotice<{ token: string }>({
+export const invitationNotice = defineNotice<{ token: string; tokenHash?: string }>({
   name: 'invitation',
   category: 'invitations',
-  async compose({ token }, { sql, t, now, links }) {
-    const invitation = await findByLink(sql, token, now);
+  withoutSecrets: ({ token }) => ({ token: '', tokenHash: hashToken(token) }),
+  async compose({ token, tokenHash = hashToken(token) }, { sql, t, now, links }) {
+    const invitation = await findByLink(sql, tokenHash, now);
     if (!invitation) return null;
     const { ensembleName: ensemble, inviterName, roleName } = invitation;
     return {

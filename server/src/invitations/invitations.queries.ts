@@ -25,14 +25,14 @@ export function listReceived(sql: Sql, email: string, now: Date): Promise<Receiv
 
 export function findByLink(
   sql: Sql,
-  token: string,
+  tokenHash: string,
   now: Date,
 ): Promise<InvitationLink | undefined> {
   return sql.first(
     `SELECT ${RECEIVED_COLUMNS}, i.email, i.name,
             EXISTS (SELECT FROM users WHERE email = i.email AND email_confirmed) AS has_account
      ${OPEN_INVITATIONS} AND i.token_hash = $2`,
-    [now, hashToken(token)],
+    [now, tokenHash],
   );
 }
 

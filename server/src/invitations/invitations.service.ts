@@ -9,6 +9,7 @@ import { announceMembers } from '../ensembles/stewardship.ts';
 import { Database, type Sql } from '../platform/database.ts';
 import { Clock } from '../platform/ports.ts';
 import { Refusal } from '../platform/refusal.ts';
+import { hashToken } from '../platform/tokens.ts';
 import * as queries from './invitations.queries.ts';
 
 /** Invitations from the side of those who receive them. */
@@ -25,7 +26,7 @@ export class InvitationsService {
   }
 
   async readLink(token: string): Promise<InvitationLink> {
-    const invitation = await queries.findByLink(this.db, token, this.clock.now());
+    const invitation = await queries.findByLink(this.db, hashToken(token), this.clock.now());
     if (!invitation) throw new Refusal('invitation_gone');
     return invitation;
   }

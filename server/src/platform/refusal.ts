@@ -16,3 +16,9 @@ export class InvalidInput extends Refusal {
     super('invalid_input');
   }
 }
+
+export class Suspended extends Refusal {
+  constructor(readonly ticket: string) {
+    super('account_suspended');
+  }
+}

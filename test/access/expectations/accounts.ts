@@ -2,6 +2,10 @@ import { newAddress, PASSWORD } from '../../server/test-server.ts';
 import { EVERYONE, SIGNED_IN, type Expectations } from '../world.ts';
 
 const withRefreshToken = ({ member }) => ({ body: { refreshToken: member.session.refreshToken } });
+const guessedCode = ({ member }) => ({ body: { email: member.email, code: '123456' } });
+const withSuccessor = ({ band, member }) => ({
+  body: { successors: { [band.id]: member.membershipId } },
+});
 
 export default {
   'GET /health': { allowed: EVERYONE },
@@ -30,6 +34,28 @@ export default {
     gets: '400 wrong_code',
   },
   'GET /me': { allowed: ['unproven', ...SIGNED_IN] },
+  'POST /auth/code/request': { allowed: EVERYONE, call: () => ({ body: { email: newAddress() } }) },
+  'POST /auth/code': { allowed: EVERYONE, call: guessedCode, gets: '400 wrong_code' },
+  'POST /auth/reactivate': {
+    allowed: EVERYONE,
+    call: ({ member }) => ({ body: { ticket: member.session.accessToken } }),
+    gets: '401 not_signed_in',
+  },
+  'PATCH /me': { allowed: SIGNED_IN, call: () => ({ body: { name: 'Renamed' } }) },
+  'PUT /me/password': {
+    allowed: SIGNED_IN,
+    call: () => ({ body: { currentPassword: PASSWORD, password: PASSWORD } }),
+  },
+  'POST /me/email/request': {
+    allowed: SIGNED_IN,
+    call: () => ({ body: { currentPassword: PASSWORD, email: newAddress() } }),
+  },
+  'PUT /me/email': { allowed: SIGNED_IN, call: guessedCode, gets: '400 wrong_code' },
+  'DELETE /me/sessions': { allowed: SIGNED_IN },
+  'GET /me/export': { allowed: SIGNED_IN },
+  'GET /me/handovers': { allowed: SIGNED_IN },
+  'POST /me/suspend': { allowed: SIGNED_IN, call: withSuccessor },
+  'POST /me/delete': { allowed: SIGNED_IN, call: withSuccessor },
   'PUT /me/device-token': { allowed: SIGNED_IN, call: () => ({ body: { token: 'a device' } }) },
   'DELETE /me/device-token': { allowed: SIGNED_IN },
 } satisfies Expectations;

@@ -9,7 +9,7 @@ const ACCESS_LIFETIME = 15 * MINUTE;
 const OPEN_BEFORE_CONFIRMING = /^GET \/me$|^POST \/auth\/confirm/;
 
 export interface Account extends User {
-  password: string;
+  password?: string;
   calendarToken: string;
   code?: string;
 }

@@ -29,6 +29,7 @@ export const authRoutes = [
   openRoute('POST /auth/signup', signUpInput, ({ world, body, language }) => {
     const { inviteToken, isPrivate = true, ...details } = body;
     const link = inviteToken && requireInvitationLink(world, inviteToken);
+    if (!link && !body.password) refuse('invalid_input');
     if (link && link.email !== body.email) refuse('invitation_other_address');
     if (findAccount(world, body.email)) refuse('email_taken');
 
@@ -38,6 +39,7 @@ export const authRoutes = [
       id: randomUUID(),
       language,
       isPrivate,
+      hasPassword: body.password !== undefined,
       isModerator: false,
       emailConfirmed: Boolean(link),
       mustConfirm: !link && accepted.length > 0,

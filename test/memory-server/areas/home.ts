@@ -34,6 +34,7 @@ export const homeRoutes = [
       })),
       ownRequests: [],
       events: places.flatMap(member => comingEvents(world, member)).sort(soonestFirst),
+      unreadNotifications: 0,
       invitations: user.emailConfirmed
         ? invitationsTo(world, user.email).map(describeReceived)
         : [],

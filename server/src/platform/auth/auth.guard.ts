@@ -12,7 +12,7 @@ import type { FastifyRequest } from 'fastify';
 import { Refusal } from '../refusal.ts';
 import { Callers, type Caller } from './caller.ts';
 
-type Mark = 'open' | 'confirmationStep' | 'confirmed' | 'musician' | 'moderator';
+type Mark = 'open' | 'alsoSuspended' | 'confirmationStep' | 'confirmed' | 'musician' | 'moderator';
 type CallerRequest = FastifyRequest & { caller: Caller };
 
 const mark = (name: Mark): MethodDecorator => SetMetadata(name, true);
@@ -23,6 +23,9 @@ export const Open = (): MethodDecorator => applyDecorators(mark('open'), ApiSecu
 
 /** Stays reachable for an account that must confirm its address before anything else. */
 export const ConfirmationStep = (): MethodDecorator => mark('confirmationStep');
+
+/** Also takes a suspended account's ticket in place of an access token. */
+export const AlsoSuspended = (): MethodDecorator => mark('alsoSuspended');
 
 /** For what reaches other people: inviting, uploading, publishing, messaging, applying. */
 export const ConfirmedOnly = (): MethodDecorator => mark('confirmed');
@@ -53,7 +56,8 @@ export class AuthGuard implements CanActivate {
 
     const request = requestOf(context);
     const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-    request.caller = await this.callers.identify(token);
+    const suspended = isMarked('alsoSuspended') && (await this.callers.identifySuspended(token));
+    request.caller = suspended || (await this.callers.identify(token));
 
     const { user } = request.caller;
     const needsProof = user.mustConfirm ? !isMarked('confirmationStep') : isMarked('confirmed');

@@ -3,29 +3,32 @@ import type { User } from '@ripieno/contract/accounts/schemas';
 import { MINUTE } from '@ripieno/contract/durations';
 import { Database } from '../database.ts';
 import { Clock, fromNow } from '../ports.ts';
-import { Refusal } from '../refusal.ts';
+import { Refusal, Suspended } from '../refusal.ts';
 import { Signer } from '../tokens.ts';
 
-const ACCESS_TOKEN_LIFE = 15 * MINUTE;
+const TOKEN_LIFE = 15 * MINUTE;
 
 /** A `User` from `users u`. */
-export const USER_COLUMNS =
-  'u.id, u.email, u.name, u.kind, u.language, u.is_private, u.is_moderator, u.email_confirmed, u.must_confirm';
+export const USER_COLUMNS = `
+  u.id, u.email, u.name, u.kind, u.language, u.is_private, u.is_moderator, u.email_confirmed,
+  u.must_confirm, u.password_hash IS NOT NULL AS has_password`;
 
 export type AccountState = 'active' | 'suspended' | 'deleted';
+type Purpose = 'access' | 'suspended';
 
 export interface Caller {
   user: User;
   sessionId: string;
 }
 
-interface AccessClaims {
+interface Claims {
   sub: string;
   sid: string;
 }
 
-export function requireActive(state: AccountState): void {
-  if (state !== 'active') throw new Refusal(`account_${state}`);
+interface Standing {
+  state: AccountState;
+  signedIn: boolean;
 }
 
 /** Access tokens. Each use checks the database, so that ending a sign-in takes effect at once. */
@@ -37,27 +40,49 @@ export class Callers {
     private readonly clock: Clock,
   ) {}
 
-  issueToken(userId: string, sessionId: string): Promise<string> {
-    const claims: AccessClaims = { sub: userId, sid: sessionId };
-    return this.signer.sign('access', claims, fromNow(this.clock, ACCESS_TOKEN_LIFE));
+  issueToken(userId: string, sessionId: string, purpose: Purpose = 'access'): Promise<string> {
+    const claims: Claims = { sub: userId, sid: sessionId };
+    return this.signer.sign(purpose, claims, fromNow(this.clock, TOKEN_LIFE));
   }
 
   async identify(accessToken: string): Promise<Caller> {
-    const claims = await this.signer.verify<AccessClaims>('access', accessToken);
+    const claims = await this.signer.verify<Claims>('access', accessToken);
     if (!claims) throw new Refusal('not_signed_in');
     return this.ofSession(claims.sub, claims.sid);
   }
 
   async ofSession(userId: string, sessionId: string): Promise<Caller> {
-    const account = await this.db.first<User & { state: AccountState; signedIn: boolean }>(
+    const holder = await this.holderOf(userId, sessionId);
+    if (holder && holder.state !== 'active') throw new Refusal(`account_${holder.state}`);
+    if (!holder?.signedIn) throw new Refusal('not_signed_in');
+    return holder;
+  }
+
+  /**
+   * For someone who has shown a password, code or refresh token. An access token earns no ticket,
+   * since a ticket leads to a refresh token.
+   */
+  async suspension(userId: string, sessionId: string): Promise<Suspended> {
+    return new Suspended(await this.issueToken(userId, sessionId, 'suspended'));
+  }
+
+  async identifySuspended(ticket: string): Promise<Caller | undefined> {
+    const claims = await this.signer.verify<Claims>('suspended', ticket);
+    const holder = claims && (await this.holderOf(claims.sub, claims.sid));
+    return holder?.state === 'suspended' && holder.signedIn ? holder : undefined;
+  }
+
+  private async holderOf(
+    userId: string,
+    sessionId: string,
+  ): Promise<(Caller & Standing) | undefined> {
+    const account = await this.db.first<User & Standing>(
       `SELECT ${USER_COLUMNS}, u.state, EXISTS (SELECT FROM sessions WHERE id = $2) AS signed_in
        FROM users u WHERE u.id = $1`,
       [userId, sessionId],
     );
-    if (!account) throw new Refusal('not_signed_in');
+    if (!account) return undefined;
     const { state, signedIn, ...user } = account;
-    requireActive(state);
-    if (!signedIn) throw new Refusal('not_signed_in');
-    return { user, sessionId };
+    return { user, sessionId, state, signedIn };
   }
 }

@@ -8,7 +8,7 @@ import {
 import { REFUSAL_STATUS, type RefusalBody, type RefusalCode } from '@ripieno/contract/refusals';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
-import { InvalidInput, Refusal } from '../refusal.ts';
+import { InvalidInput, Refusal, Suspended } from '../refusal.ts';
 import { languageOf, translator, type Translate } from '../texts.ts';
 
 const BY_STATUS: Record<number, RefusalCode> = {
@@ -35,6 +35,8 @@ function codeOf(error: unknown): RefusalCode {
 
 function bodyOf(refusal: Refusal, t: Translate): RefusalBody {
   const { code } = refusal;
+  if (refusal instanceof Suspended)
+    return { code, message: t(`refusals.${code}`), ticket: refusal.ticket };
   if (!(refusal instanceof InvalidInput))
     return { code, message: t(`refusals.${code}`, refusal.values) };
   const fields = Object.entries(refusal.problems).map(
