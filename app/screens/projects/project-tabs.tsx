@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useProjectEvents } from '../../model/events.ts';
 import type { ScreenTab } from '../../widgets/TabbedScreen.tsx';
 import type { ProjectSubject } from './project-subject.ts';
 import { ProjectEvents } from './ProjectEvents.tsx';
@@ -12,12 +13,13 @@ interface ProjectTab extends ScreenTab {
 
 export function useProjectTabs(subject: ProjectSubject): ProjectTab[] {
   const { t } = useTranslation('schedule');
+  const isEmpty = useProjectEvents(subject.project.id).data?.events.length === 0;
   return [
     {
       value: 'events',
       label: t('project.events'),
       content: <ProjectEvents {...subject} />,
-      beside: <SelectedEvent {...subject} />,
+      beside: !isEmpty && <SelectedEvent {...subject} />,
     },
   ];
 }
