@@ -5,10 +5,14 @@ import BootSplash from 'react-native-bootsplash';
 import { trigger } from 'react-native-haptic-feedback';
 import { getLocales, getTimeZone } from 'react-native-localize';
 import type { Device } from '../app/services/device.ts';
+import { phoneDisplay } from './services/display.ts';
+import { phoneFiles } from './services/files.ts';
 import { keychainVault } from './services/keychain-vault.ts';
 import { notifier } from './services/notifier.ts';
 import { Gradient } from './views/Gradient.tsx';
+import { MediaView } from './views/MediaView.tsx';
 import { DateInput, TimeInput } from './views/MomentInput.tsx';
+import { PdfView } from './views/PdfView.tsx';
 
 const HAPTICS = {
   selection: 'impactLight',
@@ -27,6 +31,8 @@ export function phoneDevice(serverUrl: string): Device {
     timeZone: getTimeZone,
     hideSplash: () => void BootSplash.hide({ fade: true }),
     notifier,
-    views: { Glyph: MaterialDesignIcons, DateInput, TimeInput, Gradient },
+    files: phoneFiles,
+    display: phoneDisplay,
+    views: { Glyph: MaterialDesignIcons, DateInput, TimeInput, Gradient, MediaView, PdfView },
   };
 }

@@ -1,8 +1,12 @@
 import type { Device, SessionVault, Tokens } from '../app/services/device.ts';
+import { browserDisplay } from './display.ts';
+import { browserFiles } from './files/index.ts';
 import { browserNotifier } from './notifier.ts';
 import { Glyph } from './views/Glyph.tsx';
 import { Gradient } from './views/Gradient.tsx';
+import { MediaView } from './views/MediaView.tsx';
 import { DateInput, TimeInput } from './views/MomentInput.tsx';
+import { PdfView } from './views/pdf/PdfView.tsx';
 
 /** The access token lives only in memory; after a reload, the cookie gets a new one. */
 function memoryVault(): SessionVault {
@@ -23,7 +27,9 @@ export const browserDevice: Device = {
   serverUrl: location.origin,
   vault: memoryVault(),
   notifier: browserNotifier,
-  views: { Glyph, DateInput, TimeInput, Gradient },
+  files: browserFiles,
+  display: browserDisplay,
+  views: { Glyph, DateInput, TimeInput, Gradient, MediaView, PdfView },
   copyText: async text => navigator.clipboard.writeText(text),
   languages: () => navigator.languages,
   timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,

@@ -1,6 +1,7 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { fonts } from './tools/fonts.mts';
+import { pdfAssets } from './tools/pdf-assets.mts';
 import { precompress } from './tools/precompress.mts';
 import { worklets } from './tools/worklets.mts';
 
@@ -14,7 +15,7 @@ export default defineConfig(({ mode }) => {
     root: import.meta.dirname,
     base: '/app/',
     define,
-    plugins: [react(), worklets(), fonts(), precompress()],
+    plugins: [react(), worklets(), fonts(), pdfAssets(), precompress()],
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
     optimizeDeps: {
       rolldownOptions: { resolve: { extensions }, transform: { define }, moduleTypes },

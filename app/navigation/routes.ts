@@ -2,6 +2,7 @@ import { accountRoutes } from '../screens/accounts/routes.ts';
 import { calendarRoutes } from '../screens/calendar/routes.ts';
 import { ensembleRoutes } from '../screens/ensembles/routes.ts';
 import { eventRoutes } from '../screens/events/routes.ts';
+import { fileRoutes } from '../screens/files/routes.ts';
 import { homeRoutes } from '../screens/home/routes.ts';
 import { networkRoutes } from '../screens/network/routes.ts';
 import { projectRoutes } from '../screens/projects/routes.ts';
@@ -11,6 +12,7 @@ import type { RouteTable } from './route-table.ts';
 export const ROUTES: Required<RouteTable> = {
   ...accountRoutes,
   ...ensembleRoutes,
+  ...fileRoutes,
   ...homeRoutes,
   ...projectRoutes,
   ...eventRoutes,

@@ -3,6 +3,7 @@ import type { PushPayload } from '@ripieno/contract/notifications';
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { Palette } from '../theme/palettes.ts';
+import type { DeviceFiles, Display, FileViews } from './device-files.ts';
 import type { PushGateway } from './push-gateway.ts';
 
 export interface Tokens {
@@ -48,7 +49,7 @@ export interface GlyphProps {
   color: string;
 }
 
-export interface NativeViews {
+export interface NativeViews extends FileViews {
   /** A Material Design icon. A phone has the whole font, a browser only the icons in use. */
   Glyph: ComponentType<GlyphProps>;
   DateInput: ComponentType<MomentInputProps>;
@@ -85,6 +86,8 @@ export interface Device {
   /** Colours what a browser draws itself, such as scroll bars and focus rings. */
   matchPalette?(palette: Palette): void;
   notifier: Notifier;
+  files: DeviceFiles;
+  display: Display;
   views: NativeViews;
   push?: { gateway: PushGateway; deviceToken(): Promise<string> };
 }

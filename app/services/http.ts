@@ -5,12 +5,28 @@ import axios, { isAxiosError } from 'axios';
 import { Refusal, Unreachable } from './failures.ts';
 
 const TIME_LIMIT = 20 * SECOND;
+/** A file may take any time, as long as it moves. */
+const STALL_LIMIT = 90 * SECOND;
+
+export interface Transfer {
+  signal?: AbortSignal;
+  /** From 0 to 1. */
+  onProgress?(fraction: number): void;
+}
+
+/** Makes a GET by the device's own means, so that a large reply goes to its storage. */
+export type Carrier = (
+  request: Required<Transfer> & { url: string; headers: Record<string, string> },
+) => Promise<{ status: number; data: unknown }>;
 
 export interface Call {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
   path: string;
   body?: unknown;
   accessToken?: string;
+  /** For a call that moves a file. */
+  transfer?: Transfer;
+  carrier?: Carrier;
 }
 
 export type Send = <Reply>(call: Call) => Promise<Reply>;
@@ -22,6 +38,31 @@ interface HttpOptions {
   unreachableMessage(): string;
 }
 
+/** Ends a transfer that is cancelled or has stalled. */
+async function watched<Reply>(
+  { signal, onProgress }: Transfer,
+  move: (transfer: Required<Transfer>) => Promise<Reply>,
+): Promise<Reply> {
+  const controller = new AbortController();
+  const abort = (): void => controller.abort();
+  let stall = setTimeout(abort, STALL_LIMIT);
+  if (signal?.aborted) abort();
+  signal?.addEventListener('abort', abort);
+  try {
+    return await move({
+      signal: controller.signal,
+      onProgress(fraction) {
+        clearTimeout(stall);
+        stall = setTimeout(abort, STALL_LIMIT);
+        onProgress?.(fraction);
+      },
+    });
+  } finally {
+    clearTimeout(stall);
+    signal?.removeEventListener('abort', abort);
+  }
+}
+
 export function createHttp(options: HttpOptions): Send {
   const client = axios.create({
     baseURL: options.serverUrl,
@@ -30,25 +71,43 @@ export function createHttp(options: HttpOptions): Send {
     headers: options.usesCookie ? { [COOKIE_SESSION_HEADER]: '1' } : {},
   });
 
-  client.interceptors.response.use(undefined, (error: unknown) => {
-    if (!isAxiosError<Partial<RefusalBody> | null>(error)) throw error;
-    const { status = 0, data } = error.response ?? {};
+  function failureOf(response?: { status: number; data: unknown }): Error {
+    const { code, message, fields } = (response?.data ?? {}) as Partial<RefusalBody>;
     // A 4xx without our body comes from a proxy or a Wi-Fi portal, and refuses nothing.
-    if (!data?.code || !data.message) throw new Unreachable(options.unreachableMessage());
-    if (status >= 500) throw new Unreachable(data.message);
-    throw new Refusal({ code: data.code, message: data.message, fields: data.fields });
+    if (!response || !code || !message) return new Unreachable(options.unreachableMessage());
+    return response.status >= 500
+      ? new Unreachable(message)
+      : new Refusal({ code, message, fields });
+  }
+
+  client.interceptors.response.use(undefined, (error: unknown) => {
+    throw isAxiosError(error) ? failureOf(error.response) : error;
   });
 
-  return async <Reply>({ method, path, body, accessToken }: Call): Promise<Reply> => {
-    const response = await client.request<Reply>({
-      method,
-      url: path,
-      data: body,
-      headers: {
-        'Accept-Language': options.language(),
-        ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
-      },
+  return async <Reply>(call: Call): Promise<Reply> => {
+    const { method, path, body, accessToken, transfer, carrier } = call;
+    const headers = {
+      'Accept-Language': options.language(),
+      ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+    };
+    const request = { method, url: path, data: body, headers };
+    if (!transfer) return (await client.request<Reply>(request)).data;
+
+    return watched(transfer, async ({ signal, onProgress }) => {
+      if (carrier) {
+        const url = options.serverUrl + path;
+        const carried = await carrier({ url, headers, signal, onProgress }).catch(() => undefined);
+        if (carried?.status !== 200) throw failureOf(carried);
+        return carried.data as Reply;
+      }
+      const response = await client.request<Reply>({
+        ...request,
+        signal,
+        timeout: 0,
+        headers: { ...headers, 'Content-Type': 'multipart/form-data' },
+        onUploadProgress: ({ progress = 0 }) => onProgress(progress),
+      });
+      return response.data;
     });
-    return response.data;
   };
 }

@@ -18,7 +18,9 @@ export function precompress(): Plugin {
   return {
     name: 'ripieno:precompress',
     async writeBundle({ dir = '' }, bundle) {
-      const names = Object.keys(bundle).filter(name => /\.(m?js|css|html|svg|json)$/.test(name));
+      const names = Object.keys(bundle).filter(name =>
+        /\.(m?js|css|html|svg|json|wasm)$/.test(name),
+      );
       await Promise.all(names.map(name => writeEncoded(join(dir, name))));
     },
   };

@@ -2,6 +2,7 @@ import problems from '@ripieno/contract/locales/en.json';
 import common from './common.json';
 import accounts from './accounts.json';
 import ensembles from './ensembles.json';
+import files from './files.json';
 import places from './places.json';
 import schedule from './schedule.json';
 
@@ -11,6 +12,7 @@ export const texts = {
   problems,
   accounts,
   ensembles,
+  files,
   places,
   schedule,
 };

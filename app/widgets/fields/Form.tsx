@@ -22,7 +22,7 @@ export function Form<Values extends FieldValues, Parsed>({
   form,
   children,
 }: FormProps<Values, Parsed>): ReactNode {
-  const { submit, busy, unsaved, ...methods } = form;
+  const { submit, busy, unsaved, hold, ...methods } = form;
   const [shown] = useState(() => new Set<string>());
   const reportUnsaved = useContext(ReportUnsaved);
   // An error with no field to show it would make the submit button seem dead.
@@ -35,7 +35,7 @@ export function Form<Values extends FieldValues, Parsed>({
 
   return (
     <FormProvider {...methods}>
-      <FormScopeContext value={{ submit, busy, unsaved, shown }}>
+      <FormScopeContext value={{ submit, busy, unsaved, hold, shown }}>
         <Stack role="form" $gap={16}>
           {children}
           {!!strayError && <Notice tone="danger">{strayError}</Notice>}

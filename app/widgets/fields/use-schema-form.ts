@@ -1,7 +1,7 @@
 import { toNestErrors } from '@hookform/resolvers';
 import { describeIssue } from '@ripieno/contract/problems';
 import type { TFunction } from 'i18next';
-import { useRef } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -29,6 +29,8 @@ export interface Submission {
   submit(): void;
   busy: boolean;
   unsaved: boolean;
+  /** Until the result is called, submitting only shows the reason beside the named field. */
+  hold(name: string, reason: string): () => void;
 }
 
 export type SchemaForm<Values extends FieldValues, Parsed = Values> = UseFormReturn<
@@ -68,7 +70,13 @@ export function useSchemaForm<Values extends FieldValues, Parsed>({
     resolver: resolveInWords(schema, t),
   });
   const { isDirty, isSubmitting } = form.formState;
-  const unsaved = guard && isDirty;
+  const [holds, setHolds] = useState<{ name: string; reason: string }[]>([]);
+  const hold = useCallback((name: string, reason: string) => {
+    const added = { name, reason };
+    setHolds(others => [...others, added]);
+    return () => setHolds(all => all.filter(held => held !== added));
+  }, []);
+  const unsaved = guard && (isDirty || holds.length > 0);
   // `onSubmit` may leave the screen, or Enter come twice, before the next render.
   const saving = useRef(false);
   useUnsavedGuard(unsaved && !isSubmitting, () => saving.current);
@@ -92,7 +100,9 @@ export function useSchemaForm<Values extends FieldValues, Parsed>({
   }
 
   function submit(): void {
-    if (saving.current) return;
+    for (const { name, reason } of holds)
+      form.setError(name as Path<Values>, { type: 'held', message: reason });
+    if (saving.current || holds.length > 0) return;
     saving.current = true;
     void form
       .handleSubmit(save)()
@@ -101,5 +111,5 @@ export function useSchemaForm<Values extends FieldValues, Parsed>({
       });
   }
 
-  return { ...form, submit, busy: isSubmitting, unsaved };
+  return { ...form, submit, busy: isSubmitting, unsaved, hold };
 }

@@ -1,5 +1,6 @@
 // The libraries that phone/ imports. Those that ship no mock are replaced at their native edge.
 import { NativeModules } from 'react-native';
+import { wipePhone } from './blob-util.ts';
 
 jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
 jest.mock('@react-native-clipboard/clipboard', () =>
@@ -11,6 +12,17 @@ jest.mock('react-native-localize', () => ({
 }));
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 jest.mock('react-native-bootsplash', () => ({ hide: jest.fn() }));
+jest.mock('react-native-blob-util', () => jest.requireActual('./blob-util.ts').blobUtil);
+jest.mock('react-native-pdf', () => 'Pdf');
+jest.mock('react-native-video', () => 'Video');
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
+
+NativeModules.RNDocumentPicker = { pick: jest.fn(), keepLocalCopy: jest.fn() };
 
 const keychain = new Map<string, { username: string; password: string }>();
 
@@ -32,3 +44,4 @@ NativeModules.RNDatePicker = {
 };
 
 afterEach(() => keychain.clear());
+afterEach(wipePhone);

@@ -1,0 +1,43 @@
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { styled } from 'styled-components/native';
+import { useDevice } from '../../contexts/device.tsx';
+import { Inline, Strong } from '../../theme/primitives.ts';
+import { Button } from '../Button.tsx';
+
+export const ToolBar = styled(Inline)`
+  padding: 4px;
+  background-color: ${({ theme }) => theme.panel};
+`;
+
+/** Turns by arrow and page keys, on a device that has them. */
+export function usePageKeys(onTurn: (step: 1 | -1) => void, enabled = true): void {
+  const { watchPageKeys } = useDevice().display;
+  const turn = useEffectEvent(onTurn);
+  useEffect(() => {
+    if (enabled) return watchPageKeys?.(step => turn(step));
+  }, [enabled, watchPageKeys]);
+}
+
+interface PagerProps {
+  /** Such as "2 / 10". */
+  position: string;
+  back: { label: string; disabled: boolean };
+  forward: { label: string; disabled: boolean };
+  onTurn(step: 1 | -1): void;
+}
+
+const Position = styled(Strong)`
+  min-width: 56px;
+`;
+
+export function Pager({ position, back, forward, onTurn }: PagerProps): ReactNode {
+  return (
+    <Inline $gap={0}>
+      <Button bare iconOnly icon="chevron-left" {...back} onPress={() => onTurn(-1)} />
+      <Position $center aria-live="polite">
+        {position}
+      </Position>
+      <Button bare iconOnly icon="chevron-right" {...forward} onPress={() => onTurn(1)} />
+    </Inline>
+  );
+}

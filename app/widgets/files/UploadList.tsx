@@ -1,0 +1,104 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
+import type { Uploads } from '../../model/uploads.ts';
+import { isRefusal } from '../../services/failures.ts';
+import type { Upload } from '../../services/upload-queue.ts';
+import { Detail, Stack } from '../../theme/primitives.ts';
+import { Button } from '../Button.tsx';
+import { FileLine } from './FileLine.tsx';
+
+type Handlers = Pick<Uploads, 'retry' | 'remove'>;
+
+const Track = styled.View`
+  height: 4px;
+  margin-top: 2px;
+  background-color: ${({ theme }) => theme.line};
+`;
+
+const Sent = styled.View`
+  height: 100%;
+  background-color: ${({ theme }) => theme.accent};
+`;
+
+const mayPassLater = ({ error }: Upload): boolean =>
+  !!error &&
+  (!isRefusal(error) ||
+    isRefusal(error, 'email_unconfirmed', 'account_storage_full', 'ensemble_storage_full'));
+
+const UploadLine = memo(function UploadLine({
+  upload,
+  retry,
+  remove,
+}: Handlers & { upload: Upload }): ReactNode {
+  const { t } = useTranslation('files');
+  const { id, state, progress, file, error } = upload;
+  const { name } = upload.local;
+  const percent = Math.floor(progress * 100);
+  const removal = file || error ? 'upload.remove' : 'upload.cancel';
+  return (
+    <FileLine
+      file={file}
+      name={name}
+      trailing={
+        <>
+          {mayPassLater(upload) && (
+            <Button
+              iconOnly
+              icon="refresh"
+              label={t('upload.retry', { name })}
+              onPress={() => retry(id)}
+            />
+          )}
+          <Button
+            bare
+            iconOnly
+            icon="close"
+            label={t(removal, { name })}
+            onPress={() => remove(id)}
+          />
+        </>
+      }
+    >
+      {state === 'waiting' && <Detail>{t('upload.waiting')}</Detail>}
+      {state === 'sending' && (
+        <>
+          <Detail>{t('upload.sending', { percent })}</Detail>
+          <Track role="progressbar" aria-label={name} aria-valuenow={percent}>
+            <Sent style={{ width: `${percent}%` }} />
+          </Track>
+        </>
+      )}
+      {error && (
+        <Detail $tone="danger" role="alert">
+          {error.message}
+        </Detail>
+      )}
+    </FileLine>
+  );
+});
+
+/** The progress of `useUploads`, with cancel and retry: `<UploadList {...uploads} />`. */
+export function UploadList({
+  uploads,
+  retry,
+  remove,
+}: Handlers & Pick<Uploads, 'uploads'>): ReactNode {
+  const { t } = useTranslation('files');
+  const failed = uploads.filter(mayPassLater);
+  if (uploads.length === 0) return null;
+  return (
+    <Stack>
+      {failed.length > 1 && (
+        <Button
+          icon="refresh"
+          label={t('upload.retryAll', { count: failed.length })}
+          onPress={() => failed.forEach(({ id }) => retry(id))}
+        />
+      )}
+      {uploads.map(upload => (
+        <UploadLine key={upload.id} upload={upload} retry={retry} remove={remove} />
+      ))}
+    </Stack>
+  );
+}

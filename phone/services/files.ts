@@ -1,0 +1,27 @@
+import BlobUtil from 'react-native-blob-util';
+import Share from 'react-native-share';
+import type { DeviceFiles } from '../../app/services/device-files.ts';
+import { folderCache, removePath } from './file-cache.ts';
+import { filePickers } from './file-pickers.ts';
+
+const { fs } = BlobUtil;
+// On Android, other apps can be handed only what lies under the cache folder.
+const PASSING = `${fs.dirs.CacheDir}/passing`;
+/** File systems take 255 bytes, and a letter may need three. */
+const NAME_LENGTH = 85;
+
+export const phoneFiles: DeviceFiles = {
+  ...filePickers,
+  kept: folderCache(`${fs.dirs.DocumentDir}/kept`),
+  passing: { ...folderCache(`${PASSING}/files`), clear: () => removePath(PASSING) },
+
+  async save(uri, { name, mime }) {
+    // The share sheet shows a file under its name on disk.
+    const folder = `${PASSING}/shared-${Date.now()}`;
+    const fileName = [...name.replaceAll('/', '-')].slice(-NAME_LENGTH).join('');
+    await fs.mkdir(folder);
+    await fs.cp(decodeURI(uri.replace('file://', '')), `${folder}/${fileName}`);
+    const url = `file://${encodeURI(folder)}/${encodeURIComponent(fileName)}`;
+    await Share.open({ url, type: mime, failOnCancel: false });
+  },
+};

@@ -1,0 +1,10 @@
+import { useEffect, useEffectEvent, useState, type ComponentType, type ReactNode } from 'react';
+import type { PdfViewProps } from '../../../app/services/device-files.ts';
+
+/** Fetches pdf.js, which is larger than the rest of the app, when a PDF is first opened. */
+export function PdfView(props: PdfViewProps): ReactNode {
+  const [module, setModule] = useState<{ PdfPages: ComponentType<PdfViewProps> }>();
+  const fail = useEffectEvent(() => props.onFail('unavailable'));
+  useEffect(() => void import('./PdfPages.tsx').then(setModule, () => fail()), []);
+  return module && <module.PdfPages {...props} />;
+}
