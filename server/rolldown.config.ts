@@ -9,7 +9,11 @@ const isBundled = (id: string): boolean =>
   /^@(ripieno\/contract|oxc-project)/.test(id);
 
 export default defineConfig({
-  input: { main: 'server/src/main.ts', host: 'server/src/host/main.ts' },
+  input: {
+    main: 'server/src/main.ts',
+    host: 'server/src/host/main.ts',
+    'pdf-worker': 'server/src/pdf/worker.ts',
+  },
   platform: 'node',
   tsconfig: 'server/tsconfig.json',
   external: id => !isBundled(id),

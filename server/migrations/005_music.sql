@@ -85,9 +85,12 @@ CREATE INDEX ON parts (ensemble_id, role_id);
 CREATE INDEX ON parts (file_key);
 
 -- The only statement of who sees a part: those whose role it has, and organizers.
--- The own part of an organizer without a role, as a conductor is, is the score.
+-- A score counts as the own part of an organizer whose role has none, as a conductor's has not.
 CREATE VIEW visible_parts AS
-SELECT m.user_id, p.role_id IS NOT DISTINCT FROM m.role_id AS is_own, p.*
+SELECT m.user_id, p.*,
+       CASE WHEN p.role_id IS NOT NULL THEN (p.role_id = m.role_id) IS TRUE
+            ELSE NOT EXISTS (SELECT FROM parts WHERE ensemble_id = m.ensemble_id AND role_id = m.role_id OFFSET 0)
+       END AS is_own
 FROM parts p
 JOIN active_members m ON m.ensemble_id = p.ensemble_id AND (m.role_id = p.role_id OR m.organizes);
 

@@ -2,6 +2,7 @@ import { AccountsModule } from './accounts/accounts.module.ts';
 import { AnnouncementsModule } from './announcements/announcements.module.ts';
 import { AnswersModule } from './answers/answers.module.ts';
 import { CalendarModule } from './calendar/calendar.module.ts';
+import { CatalogModule } from './catalog/catalog.module.ts';
 import { EnsemblesModule } from './ensembles/ensembles.module.ts';
 import { EventsModule } from './events/events.module.ts';
 import { FilesModule } from './files/files.module.ts';
@@ -13,6 +14,8 @@ import { MapModule } from './map/map.module.ts';
 import { PositionsModule } from './positions/positions.module.ts';
 import { ProfilesModule } from './profiles/profiles.module.ts';
 import { NotificationsModule } from './notifications/notifications.module.ts';
+import { PartsModule } from './parts/parts.module.ts';
+import { ProgramModule } from './program/program.module.ts';
 import { ProjectsModule } from './projects/projects.module.ts';
 import { RemindersModule } from './reminders/reminders.module.ts';
 import { RequestsModule } from './requests/requests.module.ts';
@@ -31,6 +34,9 @@ export const AREAS = [
   AnswersModule,
   RemindersModule,
   CalendarModule,
+  CatalogModule,
+  ProgramModule,
+  PartsModule,
   HomeModule,
   ProfilesModule,
   AnnouncementsModule,

@@ -1,3 +1,4 @@
+import { fork } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
@@ -50,6 +51,9 @@ export class TestServer {
           this.beforeMail?.(mail);
           this.mails.push(mail);
         },
+      },
+      pdfWorker: {
+        start: () => fork('server/src/pdf/worker.ts', { execArgv: ['--import', 'tsx'] }),
       },
       push: { send: async (token, payload) => void this.pushes.push({ token, ...payload }) },
       ...ports,

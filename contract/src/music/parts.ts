@@ -42,10 +42,9 @@ export const myPartsSchema = z.object({ folders: z.array(folderSchema) });
 export type MyParts = z.infer<typeof myPartsSchema>;
 
 export const partGridSchema = z.object({
-  roles: z.array(z.object({ id, name: z.string(), section: z.string(), players: z.int() })),
+  roles: z.array(z.object({ id, name: z.string(), players: z.int() })),
   pieces: z.array(
     pieceSchema.extend({
-      hasScore: z.boolean(),
       /** What each of `roles` plays from. */
       cells: z.array(z.enum(['own', 'borrowed', 'none'])),
     }),

@@ -7,5 +7,9 @@ export const MUSIC_REFUSALS = {
   piece_in_program: 409,
   parts_clash: 409,
   no_parts: 409,
+  folder_too_large: 409,
+  pdf_damaged: 400,
+  pdf_locked: 400,
+  pdf_too_heavy: 400,
   too_many_submissions: 429,
 } as const;

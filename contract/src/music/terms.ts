@@ -4,5 +4,6 @@ export const MUSIC_LIMITS = {
   piecesPerProgram: 200,
   submissionsPerDay: 200,
   recordingsAtOnce: 20,
+  folderMegabytes: 200,
   rolesPerPart: 500,
 } as const;

@@ -50,6 +50,11 @@ export const EXPORT_LIST: Record<`${string}.${string}`, ExportEntry> = {
   ),
 
   // Music
+  'library_pieces.submitted_by': exported(
+    'piecesSubmitted',
+    `SELECT p.title, p.composer, p.arranger, p.state, p.rejection_reason
+     FROM library_pieces l JOIN pieces p USING (id) WHERE l.submitted_by = $1`,
+  ),
 
   // Filing
 

@@ -13,7 +13,7 @@ import { Links } from './links.ts';
 import { Letters } from './notices/letters.ts';
 import { Mailer } from './notices/mailer.ts';
 import { Notices } from './notices/notices.ts';
-import { Clock, FileStore, MailTransport, PushSender, type Ports } from './ports.ts';
+import { Clock, FileStore, MailTransport, PdfWorker, PushSender, type Ports } from './ports.ts';
 import { Realtime } from './realtime/realtime.ts';
 import { Sockets } from './realtime/sockets.ts';
 import { SETTINGS, type Settings } from './settings.ts';
@@ -29,6 +29,7 @@ export class PlatformModule {
       { provide: Clock, useValue: ports.clock },
       { provide: MailTransport, useValue: ports.mail },
       { provide: FileStore, useValue: ports.files },
+      { provide: PdfWorker, useValue: ports.pdfWorker },
       { provide: PushSender, useValue: ports.push ?? null },
       Allowances,
       Callers,

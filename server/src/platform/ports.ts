@@ -1,3 +1,4 @@
+import type { ChildProcess } from 'node:child_process';
 import type { PushPayload } from '@ripieno/contract/notifications';
 import type { SendMailOptions } from 'nodemailer';
 
@@ -36,11 +37,17 @@ export abstract class FileStore {
   abstract discardStaged(before: Date): Promise<void>;
 }
 
+/** Starts pdf/worker.ts, which only the entry knows where to find: in its bundle, or as source. */
+export abstract class PdfWorker {
+  abstract start(): ChildProcess;
+}
+
 /** All that the server needs from the world outside PostgreSQL. */
 export interface Ports {
   clock: Clock;
   mail: MailTransport;
   files: FileStore;
+  pdfWorker: PdfWorker;
   push?: PushSender;
 }
 

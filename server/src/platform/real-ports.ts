@@ -1,3 +1,4 @@
+import { fork } from 'node:child_process';
 import { createTransport } from 'nodemailer';
 import { folderStore } from './folder-store.ts';
 import type { Ports } from './ports.ts';
@@ -8,5 +9,11 @@ export function realPorts(settings: Settings): Ports {
     clock: { now: () => new Date() },
     files: folderStore(settings.FILES_DIR),
     mail: createTransport(settings.SMTP_URL),
+    pdfWorker: {
+      start: () =>
+        fork(new URL('pdf-worker.js', import.meta.url), {
+          execArgv: ['--max-old-space-size=1024'],
+        }),
+    },
   };
 }

@@ -1,10 +1,10 @@
 import type { Recording } from '@ripieno/contract/music/parts';
-import type { Sql } from '../platform/database.ts';
+import { anyId, type Sql } from '../platform/database.ts';
 
 export function listRecordings(sql: Sql, pieceIds: string[]): Promise<Recording[]> {
   return sql.rows(
     `SELECT id, piece_id, file_info(file_key) AS file FROM recordings
-     WHERE piece_id = ANY($1) ORDER BY position`,
+     WHERE piece_id = ${anyId('$1')} ORDER BY position`,
     [pieceIds],
   );
 }

@@ -1,0 +1,33 @@
+import type { MyParts, PartGrid, PartInput } from '@ripieno/contract/music/parts';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useApi } from '../contexts/session.tsx';
+import { useMusicChange, type MusicChange } from './music-change.ts';
+
+/** The user's folders in all their ensembles. */
+export function useMyParts(): UseQueryResult<MyParts> {
+  const api = useApi();
+  return useQuery({ queryKey: ['music', 'mine'], queryFn: () => api.get<MyParts>('/parts') });
+}
+
+export function usePartGrid(projectId: string): UseQueryResult<PartGrid> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['music', 'grid', projectId],
+    queryFn: () => api.get<PartGrid>(`/projects/${projectId}/part-grid`),
+  });
+}
+
+/** With a `partId`, changes that part's file for every role that it serves. */
+export function useSavePart(pieceId: string, partId?: string): MusicChange<PartInput> {
+  return useMusicChange((api, part) =>
+    partId ? api.put(`/parts/${partId}`, part) : api.post(`/pieces/${pieceId}/parts`, part),
+  );
+}
+
+export function useRemovePart(): MusicChange<string> {
+  return useMusicChange((api, partId) => api.delete(`/parts/${partId}`));
+}
+
+export function useLendPart(roleId: string): MusicChange<string> {
+  return useMusicChange((api, partId) => api.post(`/parts/${partId}/lend`, { roleId }));
+}

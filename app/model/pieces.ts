@@ -1,0 +1,36 @@
+import type { PieceDetail } from '@ripieno/contract/music/parts';
+import type { PieceList } from '@ripieno/contract/music/pieces';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useApi } from '../contexts/session.tsx';
+import { useMusicChange, type MusicChange } from './music-change.ts';
+
+export function useLibrary(ensembleId: string): UseQueryResult<PieceList> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['music', 'library', ensembleId],
+    queryFn: () => api.get<PieceList>(`/ensembles/${ensembleId}/pieces`),
+  });
+}
+
+/** A piece with its recordings and the parts that the user may see. Waits without an id. */
+export function usePiece(pieceId: string | undefined): UseQueryResult<PieceDetail> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['music', 'piece', pieceId],
+    queryFn: pieceId
+      ? () => api.get<PieceDetail>(`/pieces/${encodeURIComponent(pieceId)}`)
+      : skipToken,
+  });
+}
+
+export function useRemovePiece(): MusicChange<string> {
+  return useMusicChange((api, pieceId) => api.delete(`/pieces/${pieceId}`));
+}
+
+export function useAddRecordings(pieceId: string): MusicChange<string[]> {
+  return useMusicChange((api, fileKeys) => api.post(`/pieces/${pieceId}/recordings`, { fileKeys }));
+}
+
+export function useRemoveRecording(): MusicChange<string> {
+  return useMusicChange((api, id) => api.delete(`/recordings/${id}`));
+}

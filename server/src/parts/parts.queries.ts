@@ -1,0 +1,97 @@
+import type { Folder, Part, PartGrid } from '@ripieno/contract/music/parts';
+import type { Piece } from '@ripieno/contract/music/pieces';
+import { anyId, type Sql } from '../platform/database.ts';
+
+const LOOSE_PIECES = 20;
+
+/** In score order. `own` leaves out what the user sees only as an organizer. */
+export function listParts(
+  sql: Sql,
+  userId: string,
+  pieceIds: string[],
+  scope: 'own' | 'visible',
+): Promise<Part[]> {
+  return sql.rows(
+    `SELECT p.id, p.piece_id, p.role_id, p.label, p.pages, p.file_key, file_info(p.file_key) AS file,
+            p.is_borrowed, p.uploaded_at
+     FROM visible_parts p
+     LEFT JOIN roles r ON r.id = p.role_id LEFT JOIN sections s ON s.id = r.section_id
+     WHERE p.user_id = $1 AND p.piece_id = ${anyId('$2')} ${scope === 'own' ? 'AND p.is_own' : ''}
+     ORDER BY s.position NULLS FIRST, r.position, NOT starts_with(p.label, r.name), p.label`,
+    [userId, pieceIds],
+  );
+}
+
+export type FolderPiece = Piece & Pick<Folder, 'projectId' | 'theme'>;
+
+/** The programs of the user's projects that have not ended, the one that ends first at the top. */
+export function listProgrammed(sql: Sql, userId: string, now: Date): Promise<FolderPiece[]> {
+  return sql.rows(
+    `SELECT p.*, j.id AS project_id, j.theme
+     FROM active_members m
+     JOIN ensembles e ON e.id = m.ensemble_id
+     JOIN projects j ON j.ensemble_id = e.id AND j.end_date >= ($2 AT TIME ZONE e.time_zone)::date
+     JOIN program_items i ON i.project_id = j.id
+     JOIN pieces p ON p.id = i.piece_id
+     WHERE m.user_id = $1 ORDER BY j.end_date, j.id, i.position`,
+    [userId, now],
+  );
+}
+
+/** Other pieces in which the user has a part, the latest first. The library has them all. */
+export function listLoose(sql: Sql, userId: string, exceptIds: string[]): Promise<FolderPiece[]> {
+  return sql.rows(
+    `SELECT p.*, NULL AS project_id, NULL AS theme FROM (
+       SELECT piece_id, max(uploaded_at) AS latest FROM visible_parts
+       WHERE user_id = $1 AND is_own AND NOT piece_id = ${anyId('$2')}
+       GROUP BY piece_id ORDER BY latest DESC, piece_id LIMIT ${LOOSE_PIECES}) own
+     JOIN pieces p ON p.id = own.piece_id ORDER BY latest DESC, p.title`,
+    [userId, exceptIds],
+  );
+}
+
+export type StaffedRole = PartGrid['roles'][number] & { allOrganize: boolean };
+
+export function listRoles(sql: Sql, ensembleId: string): Promise<StaffedRole[]> {
+  return sql.rows(
+    `SELECT r.id, r.name, coalesce(m.players, 0) AS players, m.organize IS TRUE AS all_organize
+     FROM roles r JOIN sections s ON s.id = r.section_id AND s.ensemble_id = $1
+     LEFT JOIN (SELECT role_id, count(*) AS players, bool_and(organizes) AS organize FROM active_members
+                WHERE ensemble_id = $1 GROUP BY role_id) m ON m.role_id = r.id
+     WHERE r.ensemble_id = $1 ORDER BY s.position, r.position`,
+    [ensembleId],
+  );
+}
+
+interface Coverage {
+  pieceId: string;
+  /** Role ids, and null for the score. */
+  own: (string | null)[] | null;
+  borrowed: (string | null)[] | null;
+}
+
+export function listCoverage(sql: Sql, pieceIds: string[]): Promise<Coverage[]> {
+  return sql.rows(
+    `SELECT piece_id, json_agg(role_id) FILTER (WHERE NOT is_borrowed) AS own,
+            json_agg(role_id) FILTER (WHERE is_borrowed) AS borrowed
+     FROM parts WHERE piece_id = ${anyId('$1')} GROUP BY piece_id`,
+    [pieceIds],
+  );
+}
+
+export function readPart(
+  sql: Sql,
+  id: string,
+): Promise<Pick<Part, 'pieceId' | 'fileKey' | 'pages'>> {
+  return sql.one('SELECT piece_id, file_key, pages FROM parts WHERE id = $1', [id]);
+}
+
+/** A borrowed part goes alone. Any other takes its file from every role that plays from it. */
+export async function deletePart(tx: Sql, id: string): Promise<void> {
+  await tx.run(
+    `DELETE FROM parts p USING parts chosen
+     WHERE chosen.id = $1 AND p.piece_id = chosen.piece_id AND p.file_key = chosen.file_key
+       AND (p.id = chosen.id OR NOT chosen.is_borrowed)`,
+    [id],
+  );
+}
