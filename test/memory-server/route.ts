@@ -1,4 +1,5 @@
 import type { Language } from '@ripieno/contract/languages';
+import type { IncomingMessage } from 'node:http';
 import type * as z from 'zod';
 import type { Account, SignIn } from './areas/accounts.ts';
 import type { World } from './world.ts';
@@ -8,6 +9,8 @@ type Address = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
 interface OpenCall<Body> {
   world: World;
   body: Body;
+  /** For a body that is not JSON. */
+  request: IncomingMessage;
   params: Record<string, string>;
   query: URLSearchParams;
   language: Language;

@@ -3,6 +3,7 @@ import { authRoutes } from './areas/auth.ts';
 import { calendarRoutes } from './areas/calendar.ts';
 import { ensembleRoutes } from './areas/ensembles.ts';
 import { eventRoutes } from './areas/events.ts';
+import { fileRoutes } from './areas/files.ts';
 import { homeRoutes } from './areas/home.ts';
 import { invitationRoutes } from './areas/invitations.ts';
 import { projectRoutes } from './areas/projects.ts';
@@ -14,6 +15,7 @@ export const routes = [
   ...projectRoutes,
   ...eventRoutes,
   ...answerRoutes,
+  ...fileRoutes,
   ...homeRoutes,
   ...calendarRoutes,
 ];

@@ -54,7 +54,7 @@ export async function startMemoryServer() {
       route.input &&
       validate(route.input, await json(request).catch(() => refuse('unreadable_request')));
     const language = pickLanguage(request.headers['accept-language']?.split(',') ?? []);
-    return route.handle({ world, body, params, query, language, ...caller } as Call);
+    return route.handle({ world, request, body, params, query, language, ...caller } as Call);
   }
 
   const http = createServer(async (request, response) => {

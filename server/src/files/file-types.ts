@@ -45,7 +45,12 @@ const BY_CONTAINER: Record<string, Record<string, string>> = {
     key: 'application/vnd.apple.keynote',
   },
   xml: { musicxml: 'application/octet-stream' },
-  text: { txt: 'text/plain', csv: 'text/csv', tsv: 'text/tab-separated-values' },
+};
+
+const TEXTS: Record<string, string> = {
+  txt: 'text/plain',
+  csv: 'text/csv',
+  tsv: 'text/tab-separated-values',
 };
 
 function typeOf({ ext, mime }: FileTypeResult, name: string): FileType | undefined {
@@ -69,21 +74,25 @@ async function readHead(path: string): Promise<Buffer> {
   return buffer.subarray(0, bytesRead);
 }
 
+/** Only UTF-16, which starts with a byte order mark, has zero bytes in text. */
+const isText = (head: Buffer): boolean =>
+  !head.includes(0) || ['fffe', 'feff'].includes(head.toString('hex', 0, 2));
+
 /** Judges a file by its content. Nothing for a type that is not allowed, such as HTML or SVG. */
 export async function judgeType(path: string, name: string): Promise<FileType | undefined> {
-  const detected = await fileTypeFromFile(path).catch(() => undefined);
-  const known = detected && typeOf(detected, name);
-  if (known) return known;
-
   const extension = extensionOf(name);
-  const head = await readHead(path);
-  // Some scanners write a few bytes before the header, which every PDF reader skips.
-  if (!detected && extension === 'pdf' && head.includes('%PDF-'))
-    return { kind: 'pdf', mime: 'application/pdf', extensions: ['pdf'] };
+  const asDocument = (mime?: string): FileType | undefined =>
+    mime ? { kind: 'document', mime, extensions: [extension] } : undefined;
+  // First, since a list that starts with "BMW" has the signature of a bitmap.
+  if (TEXTS[extension] && isText(await readHead(path))) return asDocument(TEXTS[extension]);
 
-  const isText = !head.includes(0) || ['fffe', 'feff'].includes(head.toString('hex', 0, 2));
-  const mime = BY_CONTAINER[detected?.ext ?? (isText ? 'text' : '')]?.[extension];
-  return mime ? { kind: 'document', mime, extensions: [extension] } : undefined;
+  const detected = await fileTypeFromFile(path).catch(() => undefined);
+  if (detected)
+    return typeOf(detected, name) ?? asDocument(BY_CONTAINER[detected.ext]?.[extension]);
+
+  // Some scanners write a few bytes before the header, which every PDF reader skips.
+  const isPdf = extension === 'pdf' && (await readHead(path)).includes('%PDF-');
+  return isPdf ? { kind: 'pdf', mime: 'application/pdf', extensions: ['pdf'] } : undefined;
 }
 
 /** So that a saved file opens as what it is, and `photo.html` never opens as a page. */

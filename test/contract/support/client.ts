@@ -41,7 +41,12 @@ export class Client {
     return (await this.refusal(request, body)).code;
   }
 
-  private async expectReply<Reply>(status: number, schema: z.ZodType<Reply>, request: string, body?: object) {
+  private async expectReply<Reply>(
+    status: number,
+    schema: z.ZodType<Reply>,
+    request: string,
+    body?: object,
+  ) {
     const response = await this.send(request, body);
     const text = await response.text();
     assert.equal(response.status, status, `${request}: ${response.status} ${text}`);
@@ -54,13 +59,15 @@ export class Client {
   private send(request: string, body: object = {}): Promise<Response> {
     const [method, path] = request.split(' ');
     const hasBody = method !== 'GET' && method !== 'DELETE';
+    const isJson = hasBody && !(body instanceof FormData);
+    const sent = isJson ? JSON.stringify(body) : body;
     return fetch(this.url + path, {
       method,
       headers: {
-        ...(hasBody && { 'content-type': 'application/json' }),
+        ...(isJson && { 'content-type': 'application/json' }),
         ...(this.accessToken && { authorization: `Bearer ${this.accessToken}` }),
       },
-      body: hasBody ? JSON.stringify(body) : undefined,
+      body: hasBody ? sent : undefined,
     });
   }
 }
