@@ -35,6 +35,11 @@ export function useKeptFile(fileKey: string): UseQueryResult<string> {
   return useQuery(useKeptQuery()(fileKey));
 }
 
+/** Fetches the file that is likely to be opened next. A failure shows only once it is. */
+export function useFetchAhead(fileKey: string | undefined): void {
+  useQuery({ ...useKeptQuery()(fileKey ?? ''), enabled: !!fileKey });
+}
+
 /** What can be read offline; each `key` is a file key. */
 export function useKeptFiles(): UseQueryResult<CachedFile[]> {
   const { kept } = useDevice().files;

@@ -5,6 +5,8 @@ import type { Folder, Part, PieceDetail } from '@ripieno/contract/music/parts';
 export interface Sheet {
   /** Stands for the others: they share its file. */
   part: Part;
+  /** Empty where each role knows it by the role's own name. */
+  label: string;
   /** The roles that it was filed under. None for a score. */
   roleIds: string[];
   loans: Part[];
@@ -14,7 +16,8 @@ export function sheetsOf(parts: readonly Part[]): Sheet[] {
   const sheets = new Map<string, Sheet>();
   const loansLast = [...parts].sort((a, b) => Number(a.isBorrowed) - Number(b.isBorrowed));
   for (const part of loansLast) {
-    const sheet = sheets.get(part.fileKey) ?? { part, roleIds: [], loans: [] };
+    const sheet = sheets.get(part.fileKey) ?? { part, label: part.label, roleIds: [], loans: [] };
+    if (!part.isBorrowed && part.label !== sheet.label) sheet.label = '';
     if (part.isBorrowed) sheet.loans.push(part);
     else if (part.roleId) sheet.roleIds.push(part.roleId);
     sheets.set(part.fileKey, sheet);

@@ -12,7 +12,7 @@ export interface Place {
   /** On a phone, all but tabs are in the main menu. `foot` is the bottom of the sidebar. */
   spot: 'tab' | 'side' | 'foot';
   /** Shown to this kind of account alone. */
-  only?: User['kind'];
+  only?: User['kind'] | 'moderator';
   /** A hook giving the number of things that wait there. */
   useBadge?(): number;
 }
@@ -21,13 +21,18 @@ export interface Place {
 const PLACES: readonly Place[] = [
   { name: 'Home', icon: 'calendar-month', spot: 'tab' },
   { name: 'Projects', icon: 'folder-music-outline', spot: 'tab', only: 'musician' },
+  { name: 'Parts', icon: 'music-clef-treble', spot: 'tab', only: 'musician' },
   { name: 'Network', icon: 'map-marker-radius-outline', spot: 'tab', only: 'musician' },
   { name: 'Members', icon: 'account-group-outline', spot: 'side', only: 'musician' },
+  { name: 'Library', icon: 'bookshelf', spot: 'side', only: 'musician' },
+  { name: 'Moderation', icon: 'shield-check-outline', spot: 'side', only: 'moderator' },
   { name: 'Account', icon: 'account-circle-outline', spot: 'foot' },
 ];
 
 function placesOf(user: User | null): Place[] {
-  return PLACES.filter(({ only }) => !only || only === user?.kind);
+  return PLACES.filter(
+    ({ only }) => !only || only === user?.kind || (only === 'moderator' && user?.isModerator),
+  );
 }
 
 export function tabsOf(user: User | null): Place[] {

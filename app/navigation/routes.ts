@@ -5,6 +5,7 @@ import { eventRoutes } from '../screens/events/routes.ts';
 import { fileRoutes } from '../screens/files/routes.ts';
 import { homeRoutes } from '../screens/home/routes.ts';
 import { networkRoutes } from '../screens/network/routes.ts';
+import { musicRoutes } from '../screens/program/routes.ts';
 import { projectRoutes } from '../screens/projects/routes.ts';
 import type { RouteTable } from './route-table.ts';
 
@@ -15,6 +16,7 @@ export const ROUTES: Required<RouteTable> = {
   ...fileRoutes,
   ...homeRoutes,
   ...projectRoutes,
+  ...musicRoutes,
   ...eventRoutes,
   ...calendarRoutes,
   ...networkRoutes,

@@ -1,4 +1,5 @@
 import {
+  CommonActions,
   type LinkingOptions,
   type NavigationContainerRef,
   type ParamListBase,
@@ -38,7 +39,7 @@ export function useLinks(
     if (!ready) return undefined;
     return notifier.onOpen(path => {
       const target = admit(path);
-      if (target) navigation.navigate(target.name, target.params);
+      if (target) navigation.dispatch(CommonActions.navigate(target.name, target.params));
     });
   }, [admit, navigation, notifier, ready]);
 

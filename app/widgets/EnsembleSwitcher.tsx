@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { useEnsembleChoice } from '../contexts/ensemble-choice.tsx';
+import { joinFacts } from '../formatters/facts.ts';
 import { TOUCH_TARGET } from '../theme/measures.ts';
 import { Title } from '../theme/primitives.ts';
 import { Icon } from './Icon.tsx';
@@ -16,6 +17,8 @@ interface EnsembleSwitcherProps {
   allowAll?: boolean;
   /** The sidebar's look, in place of a screen title's. */
   boxed?: boolean;
+  /** Shown in place of the ensemble's name, on a screen that names it below. */
+  title?: string;
 }
 
 const TitleButton = styled(Touchable)`
@@ -26,7 +29,7 @@ const TitleButton = styled(Touchable)`
   min-height: ${TOUCH_TARGET}px;
 `;
 
-export function EnsembleSwitcher({ allowAll, boxed }: EnsembleSwitcherProps): ReactNode {
+export function EnsembleSwitcher({ allowAll, boxed, title }: EnsembleSwitcherProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { ensembles, chosen, current, choose } = useEnsembleChoice();
@@ -35,7 +38,7 @@ export function EnsembleSwitcher({ allowAll, boxed }: EnsembleSwitcherProps): Re
   const offersAll = allowAll && ensembles.length > 1;
   const shown = offersAll ? chosen : current;
   const name = shown?.name ?? t('switcher.all');
-  const spokenLabel = t('switcher.label', { name });
+  const spokenLabel = joinFacts(title, t('switcher.label', { name }));
   const items: MenuItem[] = [
     ...(offersAll
       ? [{ label: t('switcher.all'), chosen: !shown, onPress: () => choose(null) }]
@@ -58,7 +61,7 @@ export function EnsembleSwitcher({ allowAll, boxed }: EnsembleSwitcherProps): Re
     ) : (
       <View role="heading" aria-level={1}>
         <TitleButton feedback="fade" aria-label={spokenLabel} aria-haspopup="menu" onPress={open}>
-          <Title numberOfLines={1}>{name}</Title>
+          <Title numberOfLines={1}>{title ?? name}</Title>
           <Icon name="menu-down" />
         </TitleButton>
       </View>

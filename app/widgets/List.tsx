@@ -9,6 +9,8 @@ export interface ListProps<Item> {
   renderItem(item: Item): ReactNode;
   /** A heading is drawn wherever this differs from the item before. */
   groupOf?(item: Item): string | undefined;
+  /** Drawn beside a heading, which is above this item. */
+  groupActionOf?(item: Item): ReactNode;
   header?: ReactNode;
   footer?: ReactNode;
   empty?: ReactNode;
@@ -21,6 +23,7 @@ export function List<Item>({
   keyOf,
   renderItem,
   groupOf,
+  groupActionOf,
   header,
   footer,
   empty,
@@ -41,7 +44,7 @@ export function List<Item>({
       keyExtractor={entry => keyOf(entry.item)}
       renderItem={({ item: { item, heading } }) => (
         <>
-          {!!heading && <GroupHeading>{heading}</GroupHeading>}
+          {!!heading && <GroupHeading action={groupActionOf?.(item)}>{heading}</GroupHeading>}
           {renderItem(item)}
         </>
       )}

@@ -8,6 +8,7 @@ import { Icon } from './Icon.tsx';
 interface SearchBoxProps {
   label: string;
   value: string;
+  autoFocus?: boolean;
   onChange(value: string): void;
 }
 
@@ -15,7 +16,7 @@ const Box = styled(InputBox)`
   padding-left: 12px;
 `;
 
-export function SearchBox({ label, value, onChange }: SearchBoxProps): ReactNode {
+export function SearchBox({ label, value, autoFocus, onChange }: SearchBoxProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Box>
@@ -25,6 +26,7 @@ export function SearchBox({ label, value, onChange }: SearchBoxProps): ReactNode
         aria-label={label}
         placeholder={label}
         value={value}
+        autoFocus={autoFocus}
         onChangeText={onChange}
         autoCapitalize="none"
         autoCorrect={false}

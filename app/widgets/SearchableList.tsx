@@ -20,7 +20,8 @@ interface SearchableListProps<Item> extends ListProps<Item> {
   sorts?: readonly { label: string; compare(a: Item, b: Item): number }[];
 }
 
-const Tools = styled(Inline)`
+/** Continues a screen's panel with a search box. */
+export const Tools = styled(Inline)`
   padding: 2px ${GUTTER}px 12px;
   background-color: ${({ theme }) => theme.panel};
 `;

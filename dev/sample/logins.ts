@@ -3,7 +3,7 @@ export const LOGINS = {
   admin: {
     name: 'Ada Allegro',
     email: 'admin@example.org',
-    about: 'admin of the wind band, on Clarinet 1',
+    about: 'admin of the wind band, on Clarinet 1, and a moderator',
   },
   organizer: {
     name: 'Otto Ostinato',

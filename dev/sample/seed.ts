@@ -2,6 +2,7 @@ import type { INestApplicationContext } from '@nestjs/common';
 import { hash } from '@node-rs/argon2';
 import { Database } from '../../server/src/platform/database.ts';
 import { seedEnsembles } from './ensembles.ts';
+import { seedMusic } from './music.ts';
 import { PEOPLE, PLAYERS, seedPeople } from './people.ts';
 import type { Sample } from './sample.ts';
 import { seedSchedule } from './schedule.ts';
@@ -11,6 +12,7 @@ const AREAS: Record<string, (sample: Sample) => Promise<void>> = {
   people: seedPeople,
   ensembles: seedEnsembles,
   schedule: seedSchedule,
+  music: seedMusic,
 };
 
 /** Seeds each area that this database has not had yet, and gives the sample people `password`. */

@@ -6,6 +6,7 @@ import { eventRoutes } from './areas/events.ts';
 import { fileRoutes } from './areas/files.ts';
 import { homeRoutes } from './areas/home.ts';
 import { invitationRoutes } from './areas/invitations.ts';
+import { musicRoutes } from './areas/music.ts';
 import { projectRoutes } from './areas/projects.ts';
 
 export const routes = [
@@ -13,6 +14,7 @@ export const routes = [
   ...ensembleRoutes,
   ...invitationRoutes,
   ...projectRoutes,
+  ...musicRoutes,
   ...eventRoutes,
   ...answerRoutes,
   ...fileRoutes,

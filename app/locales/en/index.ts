@@ -4,6 +4,7 @@ import accounts from './accounts.json';
 import ensembles from './ensembles.json';
 import files from './files.json';
 import places from './places.json';
+import music from './music.json';
 import schedule from './schedule.json';
 
 /** One namespace for each area. English also gives the keys their types. */
@@ -14,5 +15,6 @@ export const texts = {
   ensembles,
   files,
   places,
+  music,
   schedule,
 };

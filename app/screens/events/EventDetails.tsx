@@ -10,6 +10,7 @@ import { useProject } from '../../model/projects.ts';
 import { Body, Detail, Hairline, Padded, Strong } from '../../theme/primitives.ts';
 import { Notice } from '../../widgets/Notice.tsx';
 import { Row } from '../../widgets/Row.tsx';
+import { EventProgram } from '../program/EventProgram.tsx';
 import { OwnAnswer } from './answer/OwnAnswer.tsx';
 import { CancelEventButton } from './CancelEventButton.tsx';
 import { involvedNames, mayChange, type EventSubject } from './event-subject.ts';
@@ -60,6 +61,7 @@ export function EventDetails(subject: EventSubject): ReactNode {
         )}
       </Padded>
       <ProjectLink event={event} />
+      <EventProgram projectId={event.projectId} />
       {mayChange(subject) && !roomy && (
         <Padded>
           <CancelEventButton event={event} />

@@ -1,19 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProjectEvents } from '../../model/events.ts';
-import type { ScreenTab } from '../../widgets/TabbedScreen.tsx';
-import type { ProjectSubject } from './project-subject.ts';
+import { useMusicTabs } from '../program/music-tabs.tsx';
+import type { ProjectSubject, ProjectTab } from './project-subject.ts';
 import { ProjectEvents } from './ProjectEvents.tsx';
 import { SelectedEvent } from './SelectedEvent.tsx';
-
-interface ProjectTab extends ScreenTab {
-  /** Fills the rest of a wide window. Without it, the tab's content takes the whole width. */
-  beside?: ReactNode;
-}
 
 export function useProjectTabs(subject: ProjectSubject): ProjectTab[] {
   const { t } = useTranslation('schedule');
   const isEmpty = useProjectEvents(subject.project.id).data?.events.length === 0;
+  const musicTabs = useMusicTabs(subject);
   return [
     {
       value: 'events',
@@ -21,5 +17,6 @@ export function useProjectTabs(subject: ProjectSubject): ProjectTab[] {
       content: <ProjectEvents {...subject} />,
       beside: !isEmpty && <SelectedEvent {...subject} />,
     },
+    ...musicTabs,
   ];
 }

@@ -3,7 +3,7 @@ import type { RouteTable } from '../../navigation/route-table.ts';
 declare module '../../navigation/route-table.ts' {
   interface ScreenParams {
     Projects: undefined;
-    Project: { projectId: string; tab?: string; event?: string; view?: string };
+    Project: { projectId: string; tab?: string; event?: string; piece?: string; view?: string };
     NewProject: { ensembleId: string };
     EditProject: { projectId: string };
   }

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { fileInfoSchema, fileKey } from '../files/schemas.ts';
+import { FILE_LIMITS } from '../files/terms.ts';
 import { id, instant, shortText } from '../values.ts';
 import { pieceSchema } from './pieces.ts';
 import { MUSIC_LIMITS } from './terms.ts';
@@ -64,6 +65,6 @@ export const lendInput = z.object({ roleId: id });
 export type LendInput = z.infer<typeof lendInput>;
 
 export const recordingsInput = z.object({
-  fileKeys: z.array(fileKey).min(1).max(MUSIC_LIMITS.recordingsAtOnce),
+  fileKeys: z.array(fileKey).min(1).max(FILE_LIMITS.batch),
 });
 export type RecordingsInput = z.infer<typeof recordingsInput>;

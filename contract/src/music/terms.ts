@@ -3,7 +3,6 @@ export const PIECE_STATES = ['pending', 'approved', 'rejected'] as const;
 export const MUSIC_LIMITS = {
   piecesPerProgram: 200,
   submissionsPerDay: 200,
-  recordingsAtOnce: 20,
   folderMegabytes: 200,
   rolesPerPart: 500,
 } as const;

@@ -1,0 +1,90 @@
+import { permits } from '@ripieno/contract/ensembles/terms';
+import type { Folder } from '@ripieno/contract/music/parts';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEnsembleChoice } from '../../contexts/ensemble-choice.tsx';
+import { joinFacts } from '../../formatters/facts.ts';
+import { useKeepFiles } from '../../model/kept-files.ts';
+import { useMyParts } from '../../model/parts.ts';
+import type { ScreenProps } from '../../navigation/route-table.ts';
+import { useWide } from '../../theme/use-wide.ts';
+import { Button } from '../../widgets/Button.tsx';
+import { EmptyState } from '../../widgets/EmptyState.tsx';
+import { EnsembleSwitcher } from '../../widgets/EnsembleSwitcher.tsx';
+import { QueryView } from '../../widgets/QueryView.tsx';
+import { Screen } from '../../widgets/Screen.tsx';
+import { NoEnsemble } from '../home/NoEnsemble.tsx';
+import { FolderList } from './FolderList.tsx';
+import { useSavedKeys } from './use-saved-keys.ts';
+
+export default function MyPartsScreen({ navigation }: ScreenProps<'Parts'>): ReactNode {
+  const { t } = useTranslation('music');
+  const wide = useWide();
+  const { current, ensembles, query: choice } = useEnsembleChoice();
+  const query = useMyParts();
+  const folders = useMemo(
+    () => query.data?.folders.filter(({ ensembleId }) => ensembleId === current?.id) ?? [],
+    [query.data, current],
+  );
+  const organizes = !!current && permits(current.permission, 'organizer');
+  const title = t('mine.title');
+
+  const empty = (
+    <EmptyState
+      icon="music-clef-treble"
+      title={t('mine.empty.title')}
+      text={t(organizes ? 'mine.empty.organizer' : 'mine.empty.member')}
+      action={
+        organizes
+          ? { label: t('mine.empty.action'), onPress: () => navigation.navigate('Projects') }
+          : undefined
+      }
+    />
+  );
+
+  return (
+    <Screen
+      layout="fill"
+      title={title}
+      heading={!wide && ensembles.length > 1 ? <EnsembleSwitcher title={title} /> : undefined}
+      subtitle={joinFacts(current?.name, current?.roleName)}
+      actions={<SaveAllButton folders={folders} />}
+    >
+      {current ? (
+        <QueryView query={query}>
+          {() => (
+            <FolderList
+              ensemble={current}
+              folders={folders}
+              empty={empty}
+              onRefresh={query.refetch}
+            />
+          )}
+        </QueryView>
+      ) : (
+        <QueryView query={choice}>{() => <NoEnsemble />}</QueryView>
+      )}
+    </Screen>
+  );
+}
+
+function SaveAllButton({ folders }: { folders: readonly Folder[] }): ReactNode {
+  const { t } = useTranslation('music');
+  const saved = useSavedKeys();
+  const keep = useKeepFiles();
+  const keys = folders.flatMap(({ pieces }) =>
+    pieces.flatMap(({ parts }) => parts.map(({ fileKey }) => fileKey)),
+  );
+  const missing = keys.filter(key => !saved.has(key));
+  const done = missing.length === 0;
+  if (keys.length === 0) return null;
+  return (
+    <Button
+      icon={done ? 'check' : 'download'}
+      label={t(done ? 'mine.allSaved' : 'mine.saveAll')}
+      quiet={done}
+      busy={keep.isPending}
+      onPress={() => keep.mutate(missing)}
+    />
+  );
+}

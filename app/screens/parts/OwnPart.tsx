@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { DAY } from '@ripieno/contract/durations';
+import type { Part } from '@ripieno/contract/music/parts';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { joinFacts } from '../../formatters/facts.ts';
+import { useDates } from '../../formatters/use-dates.ts';
+import { todayIn, toWallClock } from '../../formatters/zones.ts';
+import { Detail, Inline, Stack } from '../../theme/primitives.ts';
+import { Button } from '../../widgets/Button.tsx';
+import { useSaveActions } from '../../widgets/files/SaveButton.tsx';
+import { Readable } from './Readable.ts';
+import { useSavedKeys } from './use-saved-keys.ts';
+
+interface OwnPartProps {
+  part: Part;
+  zone: string;
+  /** The program that the viewer goes on through. */
+  projectId?: string;
+}
+
+function Fact({ name, children }: { name: string; children: string }): ReactNode {
+  return (
+    <Detail>
+      {name} <Detail $tone="ink">{children}</Detail>
+    </Detail>
+  );
+}
+
+export function OwnPart({ part, zone, projectId }: OwnPartProps): ReactNode {
+  const { t } = useTranslation('music');
+  const navigation = useNavigation();
+  const dates = useDates();
+  const [saving, printing] = useSaveActions(part.file);
+  const isSaved = useSavedKeys().has(part.fileKey);
+  const label = part.label || t('score');
+  const { date } = toWallClock(part.uploadedAt, zone);
+  const daysAgo = (Date.parse(todayIn(zone)) - Date.parse(date)) / DAY;
+  const day = [t('mine.today'), t('mine.yesterday')][daysAgo] ?? dates.date(date);
+
+  return (
+    <Readable>
+      <Stack $gap={0}>
+        <Fact name={t('part.title')}>{joinFacts(label, t('pages', { count: part.pages }))}</Fact>
+        <Fact name={t('mine.updated')}>{isSaved ? t('mine.updatedAndSaved', { day }) : day}</Fact>
+      </Stack>
+      <Inline>
+        <Button
+          grow
+          icon="book-open-page-variant-outline"
+          label={t('part.open')}
+          spokenLabel={t('part.openNamed', { label })}
+          onPress={() =>
+            navigation.navigate('Part', { pieceId: part.pieceId, partId: part.id, projectId })
+          }
+        />
+        <Button grow {...saving} />
+        {printing && <Button iconOnly {...printing} />}
+      </Inline>
+    </Readable>
+  );
+}
