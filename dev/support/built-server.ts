@@ -16,6 +16,7 @@ const SECRET = randomBytes(32).toString('hex');
 export interface BuiltServer {
   url: string;
   pid: number;
+  filesFolder: string;
   stop(): Promise<void>;
 }
 
@@ -58,6 +59,7 @@ export async function startBuiltServer(
   return {
     url,
     pid: child.pid!,
+    filesFolder: settings.FILES_DIR ?? files,
     stop() {
       kill();
       return ended;
