@@ -76,6 +76,13 @@ SELECT m.id, m.ensemble_id, m.user_id, u.name, m.role_id, m.request_note AS note
 FROM memberships m JOIN users u ON u.id = m.user_id
 WHERE m.state = 'requested' AND u.state = 'active';
 
+CREATE EXTENSION IF NOT EXISTS unaccent;
+
+-- The words of a name, without case or accents, for finding people by how those words begin.
+CREATE FUNCTION name_words(name text) RETURNS tsvector LANGUAGE sql IMMUTABLE
+  RETURN to_tsvector('simple', regexp_replace(unaccent('unaccent', name), '[[:punct:]]', ' ', 'g'));
+CREATE INDEX ON users USING gin (name_words(name));
+
 CREATE TABLE invitations (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   ensemble_id uuid NOT NULL REFERENCES ensembles ON DELETE CASCADE,

@@ -19,6 +19,7 @@ import { ProgramModule } from './program/program.module.ts';
 import { ProjectsModule } from './projects/projects.module.ts';
 import { RemindersModule } from './reminders/reminders.module.ts';
 import { RequestsModule } from './requests/requests.module.ts';
+import { RosterImportModule } from './roster-import/roster-import.module.ts';
 
 export const AREAS = [
   AccountsModule,
@@ -28,6 +29,7 @@ export const AREAS = [
   MembersModule,
   InvitationsModule,
   RequestsModule,
+  RosterImportModule,
   FilesModule,
   ProjectsModule,
   EventsModule,

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { profileInstrumentSchema } from '../places/profiles.ts';
 import { id, instant, text, token } from '../values.ts';
 import { receivedInvitationSchema, sectionSchema } from './schemas.ts';
 import { ENSEMBLE_TYPES, MEMBER_STATUSES } from './terms.ts';
@@ -38,7 +39,7 @@ const joinRequestSchema = z.object({
   id,
   userId: id,
   name: z.string(),
-  instruments: z.array(z.object({ instrument: z.string(), years: z.int() })),
+  instruments: z.array(profileInstrumentSchema),
   note: z.string(),
   roleId: id.nullable(),
   requestedAt: instant,

@@ -38,6 +38,7 @@ export const PEOPLE_LIMITS = {
   roles: 500,
   daysAfterRejection: 30,
   requestsPerDay: 10,
+  searchLetters: 2,
   listMegabytes: 5,
   listRows: 2000,
 } as const;

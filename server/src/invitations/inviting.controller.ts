@@ -1,14 +1,22 @@
-import { Body, Controller, Delete, Get, Post } from '@nestjs/common';
+import { Body, Controller, Delete, Get, Post, Query } from '@nestjs/common';
 import type { User } from '@ripieno/contract/accounts/schemas';
+import {
+  candidateListSchema,
+  candidateQuery,
+  type CandidateList,
+  type CandidateQuery,
+} from '@ripieno/contract/ensembles/candidates';
 import {
   inviteInput,
   inviteListInput,
+  inviteUserInput,
   resendInput,
   sentCountSchema,
   sentInvitationListSchema,
   sentInvitationSchema,
   type InviteInput,
   type InviteListInput,
+  type InviteUserInput,
   type ResendInput,
   type SentCount,
   type SentInvitation,
@@ -37,6 +45,27 @@ export class InvitingController {
     @Body({ schema: inviteInput }) input: InviteInput,
   ): Promise<SentInvitation> {
     return this.inviting.inviteAddress(me, ensembleId, input);
+  }
+
+  @Get('ensembles/:id/candidates')
+  @Replies(candidateListSchema)
+  candidates(
+    @Me() me: User,
+    @Id() ensembleId: string,
+    @Query({ schema: candidateQuery }) query: CandidateQuery,
+  ): Promise<CandidateList> {
+    return this.inviting.candidates(me, ensembleId, query.q);
+  }
+
+  @Post('ensembles/:id/invitations/user')
+  @ConfirmedOnly()
+  @Creates(sentInvitationSchema)
+  inviteUser(
+    @Me() me: User,
+    @Id() ensembleId: string,
+    @Body({ schema: inviteUserInput }) input: InviteUserInput,
+  ): Promise<SentInvitation> {
+    return this.inviting.inviteUser(me, ensembleId, input);
   }
 
   @Post('ensembles/:id/invitations/list')

@@ -1,3 +1,4 @@
+import type { Candidate } from '@ripieno/contract/ensembles/candidates';
 import type { InviteInput, SentInvitation } from '@ripieno/contract/ensembles/schemas';
 import type { Sql } from '../platform/database.ts';
 import { hashToken } from '../platform/tokens.ts';
@@ -27,6 +28,35 @@ export function readInvitees(sql: Sql, ensembleId: string, ids: string[]): Promi
     `SELECT email, name, role_id, status, permission, invitee_id FROM invitations
      WHERE ensemble_id = $1 AND id = ANY($2) AND accepted_at IS NULL`,
     [ensembleId, ids],
+  );
+}
+
+export function findCandidates(
+  sql: Sql,
+  viewerId: string,
+  ensembleId: string,
+  typed: string,
+): Promise<Candidate[]> {
+  return sql.rows(
+    `SELECT u.id AS user_id, u.name, instruments_of(u.id) AS instruments
+     FROM users u JOIN visible_profiles v ON v.user_id = u.id AND v.viewer_id = $1
+     WHERE name_words(u.name) @@ (
+         SELECT string_agg(quote_literal(lexeme) || ':*', ' & ')::tsquery FROM unnest(name_words($3)))
+       AND NOT EXISTS (SELECT FROM active_members WHERE user_id = u.id AND ensemble_id = $2)
+     ORDER BY u.name LIMIT 20`,
+    [viewerId, ensembleId, typed],
+  );
+}
+
+export function readCandidateAddress(
+  sql: Sql,
+  viewerId: string,
+  userId: string,
+): Promise<{ email: string }> {
+  return sql.one(
+    `SELECT u.email FROM users u JOIN visible_profiles v ON v.user_id = u.id
+     WHERE v.viewer_id = $1 AND u.id = $2`,
+    [viewerId, userId],
   );
 }
 

@@ -1,8 +1,10 @@
 import { Inject, Injectable } from '@nestjs/common';
 import type { User } from '@ripieno/contract/accounts/schemas';
 import { DAY } from '@ripieno/contract/durations';
+import type { CandidateList } from '@ripieno/contract/ensembles/candidates';
 import type {
   InviteInput,
+  InviteUserInput,
   SentCount,
   SentInvitation,
   SentInvitationList,
@@ -46,6 +48,22 @@ export class InvitingService {
 
   inviteAddress(me: User, ensembleId: string, input: InviteInput): Promise<SentInvitation> {
     return this.asAdmin(me, ensembleId, tx => this.issueOne(tx, me, ensembleId, input));
+  }
+
+  async candidates(me: User, ensembleId: string, typed: string): Promise<CandidateList> {
+    await requireStanding(this.db, me.id, 'ensembles', ensembleId, 'admin');
+    return { candidates: await queries.findCandidates(this.db, me.id, ensembleId, typed) };
+  }
+
+  inviteUser(
+    me: User,
+    ensembleId: string,
+    { userId, ...place }: InviteUserInput,
+  ): Promise<SentInvitation> {
+    return this.asAdmin(me, ensembleId, async tx => {
+      const { email } = await queries.readCandidateAddress(tx, me.id, userId);
+      return this.issueOne(tx, me, ensembleId, { ...place, email, inviteeId: userId });
+    });
   }
 
   /** Leaves out everyone who is a member or was ever invited, so that a list can be sent twice. */

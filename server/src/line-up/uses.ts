@@ -31,7 +31,7 @@ function moved(table: string, column: Column, kind: UseKind, counted = 'true'): 
 }
 
 /** For a join table, in which the `owner` may be linked to the successor already. */
-function merged(table: string, column: Column, kind: UseKind, owner: string): Required<Use> {
+function merged(table: string, column: Column, kind: UseKind, owner: string): Use {
   const count = `SELECT count(DISTINCT ${owner}) ${rowsOf(table, column)}`;
   const dropTwins = `
     DELETE FROM ${table} link WHERE ensemble_id = $1 AND ${column} = $2
@@ -40,15 +40,32 @@ function merged(table: string, column: Column, kind: UseKind, owner: string): Re
 }
 
 /** The rows are never pointed elsewhere: their foreign key cascades or sets null. */
-export function leftBehind(table: string, column: Column, kind?: UseKind): Use {
+function leftBehind(table: string, column: Column, kind?: UseKind): Use {
   return { table, told: kind && { kind, count: `SELECT count(*) ${rowsOf(table, column)}` } };
 }
+
+/** The successor ends up with every file of both roles, once. */
+const PARTS: Use = {
+  ...moved('parts', 'role_id', 'parts'),
+  move: [
+    `DELETE FROM parts p USING parts twin
+     WHERE p.ensemble_id = $1 AND p.role_id IN ($2, $3) AND twin.role_id IN ($2, $3)
+       AND twin.role_id <> p.role_id AND twin.piece_id = p.piece_id AND twin.file_key = p.file_key
+       AND (p.is_borrowed, p.role_id = $2) > (twin.is_borrowed, twin.role_id = $2)`,
+    `UPDATE parts p SET label = CASE p.label WHEN '' THEN r.name ELSE p.label || ' (' || r.name || ')' END
+     FROM roles r WHERE r.id = $2 AND p.ensemble_id = $1 AND p.role_id = $2
+       AND EXISTS (SELECT FROM parts WHERE piece_id = p.piece_id AND role_id = $3 AND lower(label) = lower(p.label))`,
+    repoint('parts', 'role_id'),
+  ],
+};
 
 // A test fails when a foreign key to sections or roles is missing from these lists.
 
 export const ROLE_USES: Use[] = [
   moved('memberships', 'role_id', 'members', `state = 'active'`),
   moved('invitations', 'role_id', 'invitations', 'accepted_at IS NULL AND NOT declined'),
+  PARTS,
+  leftBehind('open_positions', 'role_id', 'positions'),
 ];
 
 export const SECTION_USES: Use[] = [

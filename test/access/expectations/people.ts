@@ -1,4 +1,5 @@
 import { ok } from '../../server/client.ts';
+import { fileForm } from '../../server/files.ts';
 import { newAddress } from '../../server/test-server.ts';
 import {
   ADMINS,
@@ -57,6 +58,23 @@ export default {
     call: world => secondAdmin(world).then(() => onBand()(world)),
   },
 
+  'GET /ensembles/{id}/candidates': {
+    allowed: ADMINS,
+    call: world => ({ ...onBand()(world), query: { q: 'sam' } }),
+  },
+  'POST /ensembles/{id}/invitations/user': {
+    allowed: ADMINS,
+    call: async world =>
+      onBand({ userId: (await world.server.person({ isPrivate: false })).id })(world),
+  },
+  'POST /ensembles/{id}/member-list/text': {
+    allowed: ADMINS,
+    call: onBand({ text: newAddress() }),
+  },
+  'POST /ensembles/{id}/member-list/file': {
+    allowed: ADMINS,
+    call: onBand(fileForm('band.csv', newAddress())),
+  },
   'POST /ensembles/{id}/invitations/list': {
     allowed: ADMINS,
     call: onBand({ people: [{ email: newAddress() }] }),

@@ -1,0 +1,68 @@
+import { holdsAddress, readMailbox } from '@ripieno/contract/roster-import/cells';
+import { readHeader } from '@ripieno/contract/roster-import/words';
+
+const SAMPLE_LENGTH = 5000;
+const FIELD_NAME = /^\s*(to|cc|bcc|cci|à|an|aan|para)\s?:/i;
+/** Up to the next comma or semicolon outside quotes, with that separator. */
+const PIECE = /((?:"[^"]{0,300}"|[^,;]){1,300})([,;]?)/g;
+
+/** Whether the text lists recipients, as a mail's To line or a typed note does, and is no table. */
+export function isAddressList(text: string): boolean {
+  const lines = text
+    .slice(0, SAMPLE_LENGTH)
+    .trim()
+    .split(/[\r\n]+/);
+  const piecesOf = (line: string): string[] =>
+    line
+      .replace(/"[^"@]*"\s*</g, '<')
+      .split(/[,;|\t]/)
+      .filter(piece => piece.trim());
+  if (lines.some(line => piecesOf(line).some(piece => readHeader(piece) === 'email'))) return false;
+  const addressed = lines.filter(holdsAddress);
+  const listing = addressed.filter(line => {
+    const pieces = piecesOf(line);
+    const isMailboxes =
+      !line.trim().includes('\t') && /[^,;\s]\s*<[^<>]+>\s*([,;]?\s*$|[,;].*@)/.test(line);
+    return isMailboxes || pieces.filter(holdsAddress).length > 0.7 * pieces.length;
+  });
+  return listing.length > addressed.length / 2;
+}
+
+/** Name, address and whatever follows it. */
+function toCells(entry: string): string[] {
+  const mailbox = readMailbox(entry);
+  if (/[<([]\S+@/.test(entry))
+    return [mailbox.name, mailbox.email, entry.replace(/^.*@\S*[>)\]]/, '')];
+  const words = entry.split(/\s+/).filter(word => !/^[-–—•*:]$/.test(word));
+  const at = words.findIndex(holdsAddress);
+  if (at < 0) return [entry];
+  const address = words[at]?.replace(/^"(.*)"$/, '$1') ?? '';
+  return [words.slice(0, at).join(' ').replace(/:$/, ''), address, words.slice(at + 1).join(' ')];
+}
+
+function* entriesOf(line: string): Iterable<string> {
+  // Outlook leaves "Surname, First name <address>" unquoted.
+  let surname = '';
+  for (const [, piece = '', separator] of line.replace(FIELD_NAME, '').matchAll(PIECE)) {
+    const isGivenName = surname && /^\s*[^"<\s][^<]*</.test(piece);
+    if (surname && !isGivenName) yield surname;
+    const entry = (isGivenName ? `${surname},${piece}` : piece).trim();
+    surname = separator === ',' && !/[@<]/.test(entry) ? entry : '';
+    const words = entry.split(/\s+/);
+    if (!surname) yield* !entry.includes('<') && words.every(holdsAddress) ? words : [entry];
+  }
+  if (surname) yield surname;
+}
+
+export function splitAddressList(text: string, maxRows: number): string[][] {
+  const rows: string[][] = [];
+  // A mail program may have wrapped the line on either side of a bracket.
+  for (const line of text
+    .replace(/<\r?\n/g, '<')
+    .replace(/([^>,;\s] ?)\r?\n ?</g, '$1 <')
+    .split(/\r\n?|\n/, maxRows)) {
+    for (const entry of line.trim() ? entriesOf(line) : [''])
+      if (rows.push(toCells(entry)) >= maxRows) return rows;
+  }
+  return rows;
+}

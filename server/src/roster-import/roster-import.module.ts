@@ -1,0 +1,11 @@
+import { Module } from '@nestjs/common';
+import { InvitationsModule } from '../invitations/invitations.module.ts';
+import { RosterImportController } from './roster-import.controller.ts';
+import { RosterImportService } from './roster-import.service.ts';
+
+@Module({
+  imports: [InvitationsModule],
+  controllers: [RosterImportController],
+  providers: [RosterImportService],
+})
+export class RosterImportModule {}
