@@ -114,7 +114,11 @@ export function findLayout(rows: readonly ListRow[], lineUp: LineUpReader): Layo
   const besides = (...taken: unknown[]): Column[] =>
     columns.filter(column => !taken.includes(column));
   const email = findEmail(columns);
-  const role = findRole(besides(email), lineUp);
+  // An address that ends in .org would read as an organ.
+  const role = findRole(
+    columns.filter(column => share(column, holdsAddress) < 0.5),
+    lineUp,
+  );
   const part = besides(role).find(
     column => column.header === 'part' && share(column, cell => PART_NUMBER.test(cell)) > 0.5,
   );
