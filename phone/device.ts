@@ -8,10 +8,12 @@ import type { Device } from '../app/services/device.ts';
 import { phoneDisplay } from './services/display.ts';
 import { phoneFiles } from './services/files.ts';
 import { keychainVault } from './services/keychain-vault.ts';
+import { locate } from './services/locate.ts';
 import { notifier } from './services/notifier.ts';
 import { Gradient } from './views/Gradient.tsx';
 import { MediaView } from './views/MediaView.tsx';
 import { DateInput, TimeInput } from './views/MomentInput.tsx';
+import { PhoneMap } from './views/PhoneMap.tsx';
 import { PdfView } from './views/PdfView.tsx';
 
 const HAPTICS = {
@@ -29,10 +31,19 @@ export function phoneDevice(serverUrl: string): Device {
     openUrl: url => Linking.openURL(url),
     languages: () => getLocales().map(locale => locale.languageTag),
     timeZone: getTimeZone,
+    locate,
     hideSplash: () => void BootSplash.hide({ fade: true }),
     notifier,
     files: phoneFiles,
     display: phoneDisplay,
-    views: { Glyph: MaterialDesignIcons, DateInput, TimeInput, Gradient, MediaView, PdfView },
+    views: {
+      Glyph: MaterialDesignIcons,
+      DateInput,
+      TimeInput,
+      Gradient,
+      MapView: PhoneMap,
+      MediaView,
+      PdfView,
+    },
   };
 }

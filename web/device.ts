@@ -1,3 +1,5 @@
+import { lazy } from 'react';
+import { askPosition } from '../app/services/ask-position.ts';
 import type { Device, SessionVault, Tokens } from '../app/services/device.ts';
 import { browserDisplay } from './display.ts';
 import { browserFiles } from './files/index.ts';
@@ -7,6 +9,8 @@ import { Gradient } from './views/Gradient.tsx';
 import { MediaView } from './views/MediaView.tsx';
 import { DateInput, TimeInput } from './views/MomentInput.tsx';
 import { PdfView } from './views/pdf/PdfView.tsx';
+
+const MapView = lazy(() => import('./views/map/WebMap.tsx'));
 
 /** The access token lives only in memory; after a reload, the cookie gets a new one. */
 function memoryVault(): SessionVault {
@@ -29,10 +33,11 @@ export const browserDevice: Device = {
   notifier: browserNotifier,
   files: browserFiles,
   display: browserDisplay,
-  views: { Glyph, DateInput, TimeInput, Gradient, MediaView, PdfView },
+  views: { Glyph, DateInput, TimeInput, Gradient, MapView, MediaView, PdfView },
   copyText: async text => navigator.clipboard.writeText(text),
   languages: () => navigator.languages,
   timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+  locate: () => askPosition(navigator.geolocation),
   reload: () => location.reload(),
 
   // A browser has neither.

@@ -1,5 +1,6 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
+import { basemap } from './tools/basemap.mts';
 import { fonts } from './tools/fonts.mts';
 import { pdfAssets } from './tools/pdf-assets.mts';
 import { precompress } from './tools/precompress.mts';
@@ -15,7 +16,7 @@ export default defineConfig(({ mode }) => {
     root: import.meta.dirname,
     base: '/app/',
     define,
-    plugins: [react(), worklets(), fonts(), pdfAssets(), precompress()],
+    plugins: [react(), worklets(), fonts(), basemap(), pdfAssets(), precompress()],
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
     optimizeDeps: {
       rolldownOptions: { resolve: { extensions }, transform: { define }, moduleTypes },

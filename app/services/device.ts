@@ -1,9 +1,11 @@
 import type glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 import type { PushPayload } from '@ripieno/contract/notifications';
+import type { Point } from '@ripieno/contract/places/points';
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { Palette } from '../theme/palettes.ts';
 import type { DeviceFiles, Display, FileViews } from './device-files.ts';
+import type { MapViewProps } from './map-view.ts';
 import type { PushGateway } from './push-gateway.ts';
 
 export interface Tokens {
@@ -55,6 +57,8 @@ export interface NativeViews extends FileViews {
   DateInput: ComponentType<MomentInputProps>;
   TimeInput: ComponentType<MomentInputProps>;
   Gradient: ComponentType<GradientProps>;
+  /** May suspend while it loads. An Android build without a map key has none. */
+  MapView?: ComponentType<MapViewProps>;
 }
 
 export interface Notifier {
@@ -78,6 +82,8 @@ export interface Device {
   languages(): readonly string[];
   /** An IANA name such as `Europe/Paris`. */
   timeZone(): string;
+  /** Asks for permission if need be. Gives the rounded place, or null if there is none to give. */
+  locate(): Promise<Point | null>;
   hideSplash(): void;
   /** Has a browser ask before its tab closes, until the returned function is called. */
   warnBeforeClose?(): () => void;

@@ -3,10 +3,10 @@ import type { QueryClient } from '@tanstack/react-query';
 
 /** The first element of a query key. */
 export type Topic =
-  'home' | 'notifications' | 'ensembles' | 'members' | 'music' | 'projects' | 'events';
+  'home' | 'notifications' | 'ensembles' | 'members' | 'music' | 'network' | 'projects' | 'events';
 
 const SCHEDULE: readonly Topic[] = ['home', 'projects', 'events'];
-const MEMBERSHIP: readonly Topic[] = ['ensembles', 'music', 'members', ...SCHEDULE];
+const MEMBERSHIP: readonly Topic[] = ['ensembles', 'music', 'members', 'network', ...SCHEDULE];
 
 const STALE_AFTER: Record<LiveEvent['type'], readonly Topic[]> = {
   'notification.new': ['home', 'notifications'],

@@ -17,8 +17,9 @@ export interface Viewport extends Camera, Bounds {
 }
 
 export interface MapMarker extends Point {
-  /** Changes whenever the face does, since a phone draws each face once. */
   key: string;
+  /** Changes whenever the face does, since a phone draws each face only once. */
+  look?: string;
   label: string;
   face: ReactNode;
   onPress?(): void;
@@ -33,6 +34,8 @@ export interface MapViewProps {
   camera: Camera;
   markers: readonly MapMarker[];
   circle?: Point & { radiusKm: number };
+  /** It is part of a page that scrolls, so a mouse wheel zooms it only once it has the focus. */
+  inPage?: boolean;
   /** For a browser. A phone draws its own system's map. */
   tiles: MapSettings['tiles'];
   /** The map has first been drawn, or has come to rest. */

@@ -4,6 +4,7 @@ import { Database } from '../../server/src/platform/database.ts';
 import { seedEnsembles } from './ensembles.ts';
 import { seedMusic } from './music.ts';
 import { PEOPLE, PLAYERS, seedPeople } from './people.ts';
+import { NETWORK_MUSICIANS, seedPlaces } from './places.ts';
 import type { Sample } from './sample.ts';
 import { seedSchedule } from './schedule.ts';
 
@@ -12,6 +13,7 @@ const AREAS: Record<string, (sample: Sample) => Promise<void>> = {
   people: seedPeople,
   ensembles: seedEnsembles,
   schedule: seedSchedule,
+  places: seedPlaces,
   music: seedMusic,
 };
 
@@ -30,7 +32,7 @@ export async function seedSample(app: INestApplicationContext, password: string)
     // At every start, since another clone may have seeded this database with its own password.
     await tx.run(`UPDATE users SET password_hash = $1 WHERE id = ANY($2) AND state <> 'deleted'`, [
       passwordHash,
-      [...Object.values(PEOPLE), ...PLAYERS],
+      [...Object.values(PEOPLE), ...PLAYERS, ...NETWORK_MUSICIANS],
     ]);
   });
 }

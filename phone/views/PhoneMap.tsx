@@ -70,7 +70,7 @@ export function PhoneMap({
         />
       )}
       {markers.map(marker => (
-        <FaceMarker key={marker.key} marker={marker} />
+        <FaceMarker key={[marker.key, marker.look, theme.isDark].join()} marker={marker} />
       ))}
     </MapView>
   );

@@ -10,6 +10,7 @@ import { HomeModule } from './home/home.module.ts';
 import { InvitationsModule } from './invitations/invitations.module.ts';
 import { LineUpModule } from './line-up/line-up.module.ts';
 import { MembersModule } from './members/members.module.ts';
+import { ListingsModule } from './listings/listings.module.ts';
 import { MapModule } from './map/map.module.ts';
 import { PositionsModule } from './positions/positions.module.ts';
 import { ProfilesModule } from './profiles/profiles.module.ts';
@@ -43,5 +44,6 @@ export const AREAS = [
   ProfilesModule,
   AnnouncementsModule,
   PositionsModule,
+  ListingsModule,
   MapModule,
 ];

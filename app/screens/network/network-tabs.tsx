@@ -1,7 +1,14 @@
+import { lazy } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenTab } from '../../widgets/TabbedScreen.tsx';
 
+const MapTab = lazy(() => import('../map/MapTab.tsx'));
+const OwnProfileTab = lazy(() => import('../profiles/OwnProfileTab.tsx'));
+
 export function useNetworkTabs(): ScreenTab[] {
   const { t } = useTranslation('places');
-  return [{ value: 'map', label: t('map.title'), content: null }];
+  return [
+    { value: 'map', label: t('map.title'), content: <MapTab /> },
+    { value: 'profile', label: t('profile.title'), content: <OwnProfileTab /> },
+  ];
 }

@@ -15,11 +15,7 @@ export type ListedPosition = z.infer<typeof listedPositionSchema>;
 export const positionSchema = listedPositionSchema.extend({ ensembleId: id, open: z.boolean() });
 export type Position = z.infer<typeof positionSchema>;
 
-export const positionListSchema = z.object({
-  positions: z.array(positionSchema),
-  /** Whether the ensemble has been placed on the map. */
-  hasPin: z.boolean(),
-});
+export const positionListSchema = z.object({ positions: z.array(positionSchema) });
 export type PositionList = z.infer<typeof positionListSchema>;
 
 /** What is left out stays as it is. */

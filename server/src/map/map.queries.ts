@@ -89,7 +89,7 @@ export function listNearby(
     `SELECT CASE WHEN listed.name IS NULL THEN ${LISTED_ANNOUNCEMENT} ELSE ${NEARBY_ENSEMBLE} END
      FROM (
        SELECT *, distance_km($12, $13, lat, lng) AS distance FROM (
-         SELECT id, name, city, lat, lng, coalesce(distance_km($12, $13, lat, lng), ${NEARBY_KM}) AS rank
+         SELECT id, name, city, lat, lng, coalesce(distance_km($12, $13, lat, lng), ${NEARBY_KM + 0.5}) AS rank
          FROM ${FOUND} WHERE $11 OR ${IN_BOUNDS}
          ORDER BY rank, name, id OFFSET $14 LIMIT $15) page) listed
      ORDER BY rank, name, id`,

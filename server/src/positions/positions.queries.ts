@@ -12,10 +12,6 @@ export function listPositions(sql: Sql, ensembleId: string): Promise<Position[]>
   );
 }
 
-export function readPinState(sql: Sql, ensembleId: string): Promise<{ hasPin: boolean }> {
-  return sql.one('SELECT lat IS NOT NULL AS has_pin FROM ensembles WHERE id = $1', [ensembleId]);
-}
-
 export function readRoleName(
   sql: Sql,
   ensembleId: string,

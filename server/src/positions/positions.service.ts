@@ -16,7 +16,6 @@ import {
   deletePosition,
   insertPosition,
   listPositions,
-  readPinState,
   readRoleName,
   updatePosition,
 } from './positions.queries.ts';
@@ -30,8 +29,7 @@ export class PositionsService {
 
   async list(me: User, ensembleId: string): Promise<PositionList> {
     await requireStanding(this.db, me.id, 'ensembles', ensembleId, 'admin');
-    const positions = await listPositions(this.db, ensembleId);
-    return { positions, ...(await readPinState(this.db, ensembleId)) };
+    return { positions: await listPositions(this.db, ensembleId) };
   }
 
   async create(me: User, ensembleId: string, input: PositionInput): Promise<Position> {

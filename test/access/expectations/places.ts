@@ -37,6 +37,8 @@ export default {
   'POST /announcements/{id}/renew': { allowed: ['member'], call: on(announcement) },
   'DELETE /announcements/{id}': { allowed: ['member'], call: on(announcement) },
 
+  'GET /ensembles/{id}/listing': { allowed: ADMINS, call: onBand() },
+  'PUT /ensembles/{id}/listing': { allowed: ADMINS, call: onBand({ description: 'Since 1901' }) },
   'GET /ensembles/{id}/positions': { allowed: ADMINS, call: onBand() },
   'POST /ensembles/{id}/positions': {
     allowed: ADMINS,

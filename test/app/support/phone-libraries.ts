@@ -11,6 +11,16 @@ jest.mock('react-native-localize', () => ({
   getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
 }));
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
+jest.mock('@react-native-community/geolocation', () => ({
+  setRNConfiguration: jest.fn(),
+  getCurrentPosition: jest.fn((_found, denied) => denied()),
+}));
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  Marker: 'Marker',
+  Circle: 'Circle',
+}));
 jest.mock('react-native-bootsplash', () => ({ hide: jest.fn() }));
 jest.mock('react-native-blob-util', () => jest.requireActual('./blob-util.ts').blobUtil);
 jest.mock('react-native-pdf', () => 'Pdf');

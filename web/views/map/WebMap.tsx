@@ -64,6 +64,10 @@ export default function WebMap(props: MapViewProps): ReactNode {
       if (!(originalEvent.target as Element).closest('.map-pin'))
         latest.current.onPress?.({ lat, lng });
     });
+    if (latest.current.inPage) {
+      const wheel = created.scrollWheelZoom.disable();
+      created.on('focus', () => wheel.enable()).on('blur', () => wheel.disable());
+    }
     setMap(created);
     return () => void created.remove();
   }, []);

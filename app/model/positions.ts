@@ -1,0 +1,47 @@
+import type { Listing } from '@ripieno/contract/places/listings';
+import type {
+  PositionChange,
+  PositionInput,
+  PositionList,
+} from '@ripieno/contract/places/positions';
+import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useApi } from '../contexts/session.tsx';
+import { useNetworkChange } from './network-change.ts';
+
+export function usePositions(ensembleId: string): UseQueryResult<PositionList> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['network', 'positions', ensembleId],
+    queryFn: () => api.get<PositionList>(`/ensembles/${encodeURIComponent(ensembleId)}/positions`),
+  });
+}
+
+/** Creates the position when there is no `id` yet. */
+export function useSavePosition(
+  ensembleId: string,
+  id?: string,
+): UseMutationResult<void, Error, PositionInput | PositionChange> {
+  return useNetworkChange((api, input: PositionChange) =>
+    id
+      ? api.patch(`/positions/${id}`, input)
+      : api.post(`/ensembles/${ensembleId}/positions`, input),
+  );
+}
+
+export function useDeletePosition(id: string): UseMutationResult<void, Error, void> {
+  return useNetworkChange(api => api.delete(`/positions/${id}`));
+}
+
+export function useListing(ensembleId: string): UseQueryResult<Listing> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['network', 'listing', ensembleId],
+    queryFn: () => api.get<Listing>(`/ensembles/${encodeURIComponent(ensembleId)}/listing`),
+  });
+}
+
+export function useSaveListing(ensembleId: string): UseMutationResult<void, Error, Listing> {
+  return useNetworkChange((api, listing: Listing) =>
+    api.put(`/ensembles/${ensembleId}/listing`, listing),
+  );
+}

@@ -1,0 +1,72 @@
+import type { EnsembleSummary } from '@ripieno/contract/ensembles/schemas';
+import { listingSchema, type Listing } from '@ripieno/contract/places/listings';
+import { pointOf, type Point } from '@ripieno/contract/places/points';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Toast from 'react-native-toast-message';
+import { useEnsemble } from '../../model/ensembles.ts';
+import { useListing, useSaveListing } from '../../model/positions.ts';
+import { useOwnProfile } from '../../model/profiles.ts';
+import type { ScreenProps } from '../../navigation/route-table.ts';
+import { Form } from '../../widgets/fields/Form.tsx';
+import { MultilineField } from '../../widgets/fields/MultilineField.tsx';
+import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
+import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
+import { PlaceField } from '../../widgets/map/PlaceField.tsx';
+import { Screen } from '../../widgets/Screen.tsx';
+import { useGoBack } from '../../widgets/use-go-back.ts';
+import { WaitingScreen } from '../../widgets/WaitingScreen.tsx';
+import { ConfirmBanner } from '../accounts/ConfirmBanner.tsx';
+import { PrivateEnsembleNotice } from './PrivateEnsembleNotice.tsx';
+
+interface ListingEditorProps {
+  ensemble: EnsembleSummary;
+  saved: Listing;
+  near: Point | undefined;
+}
+
+export default function EditListingScreen({ route }: ScreenProps<'EditListing'>): ReactNode {
+  const { t } = useTranslation('places');
+  const ensemble = useEnsemble(route.params.ensembleId);
+  const listing = useListing(route.params.ensembleId);
+  const profile = useOwnProfile();
+  if (!ensemble.data || !listing.data || !profile.data)
+    return <WaitingScreen title={t('listing.title')} queries={[ensemble, listing, profile]} />;
+  return (
+    <ListingEditor ensemble={ensemble.data} saved={listing.data} near={pointOf(profile.data)} />
+  );
+}
+
+function ListingEditor({ ensemble, saved, near }: ListingEditorProps): ReactNode {
+  const { t } = useTranslation(['places', 'common']);
+  const goBack = useGoBack();
+  const save = useSaveListing(ensemble.id);
+  const form = useSchemaForm({
+    schema: listingSchema,
+    defaultValues: saved,
+    async onSubmit(listing) {
+      await save.mutateAsync(listing);
+      Toast.show({ type: 'success', text1: t('listing.saved') });
+      goBack();
+    },
+  });
+  return (
+    <Screen
+      layout="form"
+      title={t('listing.title')}
+      subtitle={ensemble.name}
+      header={<ConfirmBanner />}
+      footer={<SubmitButton form={form} label={t('common:save')} />}
+    >
+      <PrivateEnsembleNotice ensemble={ensemble} />
+      <Form form={form}>
+        <MultilineField
+          name="description"
+          label={t('listing.description')}
+          hint={t('listing.descriptionHint')}
+        />
+        <PlaceField exact near={near} label={t('listing.place')} hint={t('listing.placeHint')} />
+      </Form>
+    </Screen>
+  );
+}

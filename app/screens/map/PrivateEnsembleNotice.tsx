@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import type { EnsembleSummary } from '@ripieno/contract/ensembles/schemas';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEnsembleChoice } from '../../contexts/ensemble-choice.tsx';
+import { Notice } from '../../widgets/Notice.tsx';
+
+/** Tells an admin why nobody outside can see what they are editing. */
+export function PrivateEnsembleNotice({ ensemble }: { ensemble: EnsembleSummary }): ReactNode {
+  const { t } = useTranslation('places');
+  const navigation = useNavigation();
+  const { choose } = useEnsembleChoice();
+
+  function openSettings(): void {
+    choose(ensemble.id);
+    navigation.navigate('EnsembleSettings', undefined, { pop: true });
+  }
+
+  if (ensemble.isPublic) return null;
+  return (
+    <Notice
+      tone="late"
+      icon="lock-outline"
+      action={{ label: t('listing.settings'), onPress: openSettings }}
+    >
+      {t('listing.private')}
+    </Notice>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '../../contexts/session.tsx';
+import { useProfile } from '../../model/profiles.ts';
+import type { ScreenProps } from '../../navigation/route-table.ts';
+import { EmptyState } from '../../widgets/EmptyState.tsx';
+import { QueryView } from '../../widgets/QueryView.tsx';
+import { Remark } from '../../widgets/Remark.tsx';
+import { Screen } from '../../widgets/Screen.tsx';
+import { AnnouncementsBy } from '../announcements/AnnouncementsBy.tsx';
+import OwnProfileTab from './OwnProfileTab.tsx';
+import { ProfileView } from './ProfileView.tsx';
+
+export default function ProfileScreen({ route }: ScreenProps<'Profile'>): ReactNode {
+  const { t } = useTranslation('places');
+  const { userId } = route.params;
+  const isOwn = useUser().id === userId;
+  return (
+    <Screen layout="fill" title={t('profile.title')}>
+      {isOwn ? <OwnProfileTab /> : <OtherProfile userId={userId} />}
+    </Screen>
+  );
+}
+
+function OtherProfile({ userId }: { userId: string }): ReactNode {
+  const { t } = useTranslation('places');
+  return (
+    <QueryView query={useProfile(userId)}>
+      {profile =>
+        profile ? (
+          <ProfileView
+            profile={profile}
+            remarks={
+              profile.restricted && <Remark icon="lock-outline">{t('profile.restricted')}</Remark>
+            }
+            announcements={<AnnouncementsBy userId={profile.id} />}
+          />
+        ) : (
+          <EmptyState
+            icon="lock-outline"
+            title={t('profile.unseen.title')}
+            text={t('profile.unseen.text')}
+          />
+        )
+      }
+    </QueryView>
+  );
+}

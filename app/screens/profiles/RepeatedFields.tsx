@@ -1,0 +1,67 @@
+import { Fragment, type ReactNode } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
+import { Grow, Hairline, Inline, RowTitle, Stack } from '../../theme/primitives.ts';
+import { Button } from '../../widgets/Button.tsx';
+
+interface RepeatedFieldsProps {
+  name: string;
+  heading: string;
+  addLabel: string;
+  /** The values of a new item. */
+  blank: object;
+  /** An item's main field, and the two that share the line below it. */
+  children(itemName: string): { main: ReactNode; left: ReactNode; right: ReactNode };
+}
+
+// Level with the input beside it, which has a label above.
+const BelowLabel = styled.View`
+  padding-top: 25px;
+`;
+
+/** A list in a form, to which items can be added. */
+export function RepeatedFields({
+  name,
+  heading,
+  addLabel,
+  blank,
+  children,
+}: RepeatedFieldsProps): ReactNode {
+  const { t } = useTranslation('places');
+  const { fields, append, remove } = useFieldArray({ name });
+  return (
+    <Stack $gap={12} role="group" aria-label={heading}>
+      <RowTitle role="heading" aria-level={2}>
+        {heading}
+      </RowTitle>
+      {fields.map(({ id }, index) => {
+        const { main, left, right } = children(`${name}.${index}`);
+        return (
+          <Fragment key={id}>
+            <Inline $top>
+              <Grow>{main}</Grow>
+              <BelowLabel>
+                <Button
+                  quiet
+                  iconOnly
+                  icon="delete-outline"
+                  label={t('profileEditor.remove', { number: index + 1 })}
+                  onPress={() => remove(index)}
+                />
+              </BelowLabel>
+            </Inline>
+            <Inline $top>
+              <Grow>{left}</Grow>
+              <Grow>{right}</Grow>
+            </Inline>
+            <Hairline />
+          </Fragment>
+        );
+      })}
+      <Inline>
+        <Button icon="plus" label={addLabel} onPress={() => append(blank)} />
+      </Inline>
+    </Stack>
+  );
+}
