@@ -12,6 +12,7 @@ const STALE_AFTER: Record<LiveEvent['type'], readonly Topic[]> = {
   'notification.new': ['home', 'notifications'],
   'rsvp.changed': SCHEDULE,
   'music.changed': ['music'],
+  'seating.changed': ['projects', 'events'],
   'event.cancelled': SCHEDULE,
   'schedule.changed': SCHEDULE,
   'members.changed': MEMBERSHIP,

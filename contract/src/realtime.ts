@@ -9,6 +9,7 @@ export type LiveEvent =
   | { type: 'notification.new'; userId: string; notificationId: string }
   | { type: 'rsvp.changed'; ensembleId: string; eventId: string; userId: string }
   | { type: 'music.changed'; ensembleId: string }
+  | { type: 'seating.changed'; ensembleId: string }
   | { type: 'event.cancelled'; ensembleId: string; eventId: string }
   | { type: 'schedule.changed'; ensembleId: string; eventIds?: string[] }
   | { type: 'standing.changed'; ensembleId: string; userId: string }

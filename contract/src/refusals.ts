@@ -4,6 +4,7 @@ import { FILE_REFUSALS } from './files/refusals.ts';
 import { MUSIC_REFUSALS } from './music/refusals.ts';
 import { PLACE_REFUSALS } from './places/refusals.ts';
 import { SCHEDULE_REFUSALS } from './schedule/refusals.ts';
+import { SEATING_REFUSALS } from './seating/refusals.ts';
 
 /** Every reason the server can give, with its HTTP status. */
 export const REFUSAL_STATUS = {
@@ -23,6 +24,7 @@ export const REFUSAL_STATUS = {
   ...MUSIC_REFUSALS,
   ...PLACE_REFUSALS,
   ...SCHEDULE_REFUSALS,
+  ...SEATING_REFUSALS,
 } as const;
 
 export type RefusalCode = keyof typeof REFUSAL_STATUS;

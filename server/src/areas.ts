@@ -21,6 +21,7 @@ import { ProjectsModule } from './projects/projects.module.ts';
 import { RemindersModule } from './reminders/reminders.module.ts';
 import { RequestsModule } from './requests/requests.module.ts';
 import { RosterImportModule } from './roster-import/roster-import.module.ts';
+import { SeatingModule } from './seating/seating.module.ts';
 
 export const AREAS = [
   AccountsModule,
@@ -46,4 +47,5 @@ export const AREAS = [
   PositionsModule,
   ListingsModule,
   MapModule,
+  SeatingModule,
 ];

@@ -65,12 +65,14 @@ export const ROLE_USES: Use[] = [
   moved('memberships', 'role_id', 'members', `state = 'active'`),
   moved('invitations', 'role_id', 'invitations', 'accepted_at IS NULL AND NOT declined'),
   PARTS,
+  leftBehind('seats', 'role_id'),
   leftBehind('open_positions', 'role_id', 'positions'),
 ];
 
 export const SECTION_USES: Use[] = [
   // Past events pass on too: the players who move keep their history, and no list is left empty.
   merged('event_sections', 'section_id', 'events', 'event_id'),
+  moved('seats', 'section_id', 'seats'),
   {
     table: 'roles',
     move: [

@@ -1,5 +1,6 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { PDFDocument } from '@cantoo/pdf-lib';
+import type { ChartSheet } from '../seating/draw-chart.ts';
 
 // The empty password opens a publisher's file that only restricts editing.
 const load = async (path: string): Promise<PDFDocument> =>
@@ -22,6 +23,9 @@ export const TASKS = {
     }
     await writeFile(into, await joined.save());
   },
+
+  drawChart: async (sheet: ChartSheet): Promise<string> =>
+    (await import('../seating/draw-chart.ts')).drawChart(sheet),
 };
 
 export type Tasks = typeof TASKS;

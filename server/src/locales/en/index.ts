@@ -6,5 +6,16 @@ import files from './files.json';
 import music from './music.json';
 import places from './places.json';
 import schedule from './schedule.json';
+import seating from './seating.json';
 
-export const en = { accounts, common, ensembles, files, music, places, problems, schedule };
+export const en = {
+  accounts,
+  common,
+  ensembles,
+  files,
+  music,
+  places,
+  problems,
+  schedule,
+  seating,
+};

@@ -1,0 +1,16 @@
+import type { EventChart } from '@ripieno/contract/seating/schemas';
+import type { Sql } from '../platform/database.ts';
+import { findPlan } from './plans.queries.ts';
+import { listEventPlayers, requireChartReader } from './players.queries.ts';
+
+/** Who sits where at one event, as this user may see it. The screen and the print both draw this. */
+export async function readEventChart(
+  sql: Sql,
+  userId: string,
+  eventId: string,
+): Promise<EventChart> {
+  const reader = await requireChartReader(sql, userId, eventId);
+  const plan = await findPlan(sql, reader.ensembleId, reader.projectId);
+  const players = plan ? await listEventPlayers(sql, reader) : [];
+  return { plan, players, ownId: reader.membershipId };
+}
