@@ -20,6 +20,7 @@ function choose(accept: string, multiple: boolean): Promise<LocalFile[]> {
       resolve(Array.from(input.files ?? [], local));
       input.remove();
     };
+    input.click();
   });
 }
 

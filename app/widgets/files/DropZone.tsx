@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
+import useLatestCallback from 'use-latest-callback';
 import { useDevice } from '../../contexts/device.tsx';
 import type { LocalFile } from '../../services/device-files.ts';
 import { RADIUS } from '../../theme/measures.ts';
@@ -39,11 +40,11 @@ export function DropZone({ onFiles, fill, children }: DropZoneProps): ReactNode 
   const { watchDrops } = useDevice().files;
   const focused = useIsFocused();
   const [hovering, setHovering] = useState(false);
-  const take = useEffectEvent(onFiles);
+  const take = useLatestCallback(onFiles);
 
   useEffect(() => {
-    if (focused) return watchDrops?.({ onHover: setHovering, onFiles: files => take(files) });
-  }, [focused, watchDrops]);
+    if (focused) return watchDrops?.({ onHover: setHovering, onFiles: take });
+  }, [focused, take, watchDrops]);
 
   return (
     <Frame $fill={fill}>

@@ -1,5 +1,6 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { styled } from 'styled-components/native';
+import useLatestCallback from 'use-latest-callback';
 import { useDevice } from '../../contexts/device.tsx';
 import { Inline, Strong } from '../../theme/primitives.ts';
 import { Button } from '../Button.tsx';
@@ -12,10 +13,10 @@ export const ToolBar = styled(Inline)`
 /** Turns by arrow and page keys, on a device that has them. */
 export function usePageKeys(onTurn: (step: 1 | -1) => void, enabled = true): void {
   const { watchPageKeys } = useDevice().display;
-  const turn = useEffectEvent(onTurn);
+  const turn = useLatestCallback(onTurn);
   useEffect(() => {
-    if (enabled) return watchPageKeys?.(step => turn(step));
-  }, [enabled, watchPageKeys]);
+    if (enabled) return watchPageKeys?.(turn);
+  }, [enabled, turn, watchPageKeys]);
 }
 
 interface PagerProps {

@@ -1,6 +1,7 @@
-import { useContext, useEffect, useEffectEvent } from 'react';
+import { useContext, useEffect } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import { useUploads, type UploadOptions, type Uploads } from '../../model/uploads.ts';
 import { FormScopeContext } from '../fields/Form.tsx';
 
@@ -18,7 +19,7 @@ export function useFieldUploads(
   const hold = useContext(FormScopeContext)?.hold;
   const batch = useUploads(options);
   const { uploads, busy, handOver } = batch;
-  const arrive = useEffectEvent(onArrive);
+  const arrive = useLatestCallback(onArrive);
 
   useEffect(() => {
     const pending = uploads.findIndex(({ file }) => !file);
@@ -26,7 +27,7 @@ export function useFieldUploads(
     if (ready.length === 0) return;
     arrive(ready.flatMap(({ file }) => file?.fileKey ?? []));
     handOver(ready.map(({ id }) => id));
-  }, [uploads, handOver]);
+  }, [arrive, handOver, uploads]);
 
   const reason = uploads.length > 0 && t(busy ? 'field.stillSending' : 'field.someFailed');
   useEffect(() => {

@@ -1,11 +1,5 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import type { PdfViewProps } from '../../../app/services/device-files.ts';
 import { watchGestures, type PageGesture } from './page-gestures.ts';
 import { PagePainter, type Box } from './page-painter.ts';
@@ -35,18 +29,18 @@ export function PdfPages(props: PdfViewProps): ReactNode {
   const size = useSize(frame);
   const lastZoom = useRef(zoom);
 
-  const loaded = useEffectEvent((pages: number) => props.onLoad(pages));
-  const isShown = useEffectEvent(() => shown?.page === page);
-  const failed = useEffectEvent(({ name }: Error) =>
+  const loaded = useLatestCallback((pages: number) => props.onLoad(pages));
+  const isShown = useLatestCallback(() => shown?.page === page);
+  const failed = useLatestCallback(({ name }: Error) =>
     props.onFail(name === 'PasswordException' ? 'locked' : 'damaged'),
   );
-  const follow = useEffectEvent((gesture: PageGesture) => {
+  const follow = useLatestCallback((gesture: PageGesture) => {
     if (gesture.type === 'tap') props.onTap(gesture.across);
     else if (gesture.type === 'swipe') props.onSwipeTo(page + gesture.step);
     else props.onZoom(zoom * gesture.factor);
   });
 
-  useEffect(() => (frame ? watchGestures(frame, gesture => follow(gesture)) : undefined), [frame]);
+  useEffect(() => (frame ? watchGestures(frame, follow) : undefined), [follow, frame]);
 
   useEffect(() => {
     const opened = new PagePainter(uri);
@@ -63,7 +57,7 @@ export function PdfPages(props: PdfViewProps): ReactNode {
       current = false;
       opened.close();
     };
-  }, [uri]);
+  }, [failed, loaded, uri]);
 
   useEffect(() => {
     if (!painter || !size) return;
@@ -78,7 +72,7 @@ export function PdfPages(props: PdfViewProps): ReactNode {
       current = false;
       clearTimeout(timer);
     };
-  }, [painter, page, size, zoom]);
+  }, [failed, isShown, painter, page, size, zoom]);
 
   useLayoutEffect(() => void frame?.scrollTo({ top: 0 }), [frame, shown?.page]);
 
