@@ -1,6 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, type ReactNode } from 'react';
 import { GroupHeading } from './GroupHeading.tsx';
+import { MoreButton } from './MoreButton.tsx';
 import { usePullToRefresh, type Refresh } from './use-pull-to-refresh.ts';
 
 export interface ListProps<Item> {
@@ -15,6 +17,8 @@ export interface ListProps<Item> {
   footer?: ReactNode;
   empty?: ReactNode;
   onRefresh?: Refresh;
+  /** The query that the items come from. Its next page is fetched as the end comes near. */
+  pages?: UseInfiniteQueryResult;
 }
 
 /** Draws only the rows in view. It scrolls itself, so its screen has `layout="fill"`. */
@@ -28,6 +32,7 @@ export function List<Item>({
   footer,
   empty,
   onRefresh,
+  pages,
 }: ListProps<Item>): ReactNode {
   const pull = usePullToRefresh(onRefresh);
   const entries = useMemo(() => {
@@ -37,6 +42,10 @@ export function List<Item>({
       heading: groups[index] === groups[index - 1] ? undefined : groups[index],
     }));
   }, [items, groupOf]);
+
+  function fetchMore(): void {
+    if (pages?.hasNextPage && !pages.isFetching && !pages.isError) void pages.fetchNextPage();
+  }
 
   return (
     <FlashList
@@ -49,7 +58,13 @@ export function List<Item>({
         </>
       )}
       ListHeaderComponent={<>{header}</>}
-      ListFooterComponent={<>{footer}</>}
+      ListFooterComponent={
+        <>
+          {pages && <MoreButton pages={pages} />}
+          {footer}
+        </>
+      }
+      onEndReached={pages && fetchMore}
       ListEmptyComponent={<>{empty}</>}
       // Left on, it would hide a row that is added at the top.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,6 +1,7 @@
 import problems from '@ripieno/contract/locales/en.json';
 import common from './common.json';
 import accounts from './accounts.json';
+import comments from './comments.json';
 import ensembles from './ensembles.json';
 import files from './files.json';
 import places from './places.json';
@@ -12,6 +13,7 @@ export const texts = {
   common,
   problems,
   accounts,
+  comments,
   ensembles,
   files,
   places,
