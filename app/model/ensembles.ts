@@ -1,4 +1,8 @@
-import type { CreateEnsembleInput, Ensemble } from '@ripieno/contract/ensembles/schemas';
+import type {
+  CreateEnsembleInput,
+  Ensemble,
+  EnsembleChanges,
+} from '@ripieno/contract/ensembles/schemas';
 import {
   skipToken,
   useMutation,
@@ -10,6 +14,7 @@ import {
 import { useEnsembleChoice } from '../contexts/ensemble-choice.tsx';
 import { useApi } from '../contexts/session.tsx';
 import { refetchTopics } from '../services/live-topics.ts';
+import { usePeopleChange, type PeopleChange } from './people-change.ts';
 
 /** An ensemble with its sections and roles. Waits while the id is not known. */
 export function useEnsemble(ensembleId: string | undefined): UseQueryResult<Ensemble> {
@@ -34,4 +39,16 @@ export function useCreateEnsemble(): UseMutationResult<Ensemble, Error, CreateEn
       choose(ensemble.id);
     },
   });
+}
+
+export function useChangeEnsemble(ensembleId: string): PeopleChange<EnsembleChanges> {
+  return usePeopleChange((api, changes) => api.patch(`/ensembles/${ensembleId}`, changes));
+}
+
+export function useDeleteEnsemble(ensembleId: string): PeopleChange {
+  return usePeopleChange(api => api.delete(`/ensembles/${ensembleId}`));
+}
+
+export function useLeaveEnsemble(ensembleId: string): PeopleChange {
+  return usePeopleChange(api => api.post(`/ensembles/${ensembleId}/leave`));
 }

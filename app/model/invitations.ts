@@ -1,13 +1,8 @@
 import type {
   AcceptInvitationInput,
-  EnsembleSummary,
   InvitationLink,
-  InviteInput,
   ReceivedInvitation,
-  SentInvitation,
-  SentInvitationList,
 } from '@ripieno/contract/ensembles/schemas';
-import { permits } from '@ripieno/contract/ensembles/terms';
 import {
   useMutation,
   type UseMutationResult,
@@ -19,28 +14,6 @@ import { useEnsembleChoice } from '../contexts/ensemble-choice.tsx';
 import { useApi, useSession } from '../contexts/session.tsx';
 import { isRefusal } from '../services/failures.ts';
 import { refetchTopics } from '../services/live-topics.ts';
-
-/** Has data for the ensemble's admins only. */
-export function useSentInvitations(ensemble: EnsembleSummary): UseQueryResult<SentInvitationList> {
-  const api = useApi();
-  return useQuery({
-    queryKey: ['members', ensemble.id, 'invitations', ensemble.permission],
-    queryFn: () => api.get<SentInvitationList>(`/ensembles/${ensemble.id}/invitations`),
-    enabled: permits(ensemble.permission, 'admin'),
-  });
-}
-
-export function useInvite(
-  ensembleId: string,
-): UseMutationResult<SentInvitation, Error, InviteInput> {
-  const api = useApi();
-  const client = useQueryClient();
-  return useMutation({
-    mutationFn: (input: InviteInput) =>
-      api.post<SentInvitation>(`/ensembles/${ensembleId}/invitations`, input),
-    onSuccess: () => void refetchTopics(client, ['members', 'home']),
-  });
-}
 
 export function useInvitationLink(token: string): UseQueryResult<InvitationLink> {
   const { openApi } = useSession();

@@ -1,6 +1,6 @@
 import { startingLineUp } from '@ripieno/contract/ensembles/line-ups';
 import { createEnsembleInput } from '@ripieno/contract/ensembles/schemas';
-import { ENSEMBLE_TYPES, type EnsembleType } from '@ripieno/contract/ensembles/terms';
+import type { EnsembleType } from '@ripieno/contract/ensembles/terms';
 import { pickLanguage } from '@ripieno/contract/languages';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,14 +9,12 @@ import { useUser } from '../../contexts/session.tsx';
 import { useCreateEnsemble } from '../../model/ensembles.ts';
 import { timeZoneOptions } from '../../model/time-zones.ts';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
-import { ChoiceField } from '../../widgets/fields/ChoiceField.tsx';
 import { Form } from '../../widgets/fields/Form.tsx';
-import { SelectField } from '../../widgets/fields/SelectField.tsx';
 import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
-import { TextField } from '../../widgets/fields/TextField.tsx';
 import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
 import { Screen } from '../../widgets/Screen.tsx';
 import { useGoBack } from '../../widgets/use-go-back.ts';
+import { EnsembleFields } from './EnsembleFields.tsx';
 
 function useTypeHint(type: EnsembleType | undefined): string {
   const { t, i18n } = useTranslation('ensembles');
@@ -43,20 +41,7 @@ function EnsembleForm(): ReactNode {
 
   return (
     <Form form={form}>
-      <TextField name="name" label={t('create.name')} autoCapitalize="words" />
-      <ChoiceField
-        name="type"
-        label={t('create.type')}
-        hint={typeHint}
-        options={ENSEMBLE_TYPES.map(value => ({ value, label: t(`types.${value}`) }))}
-      />
-      <TextField name="city" label={t('create.city')} autoCapitalize="words" />
-      <SelectField
-        name="timeZone"
-        label={t('create.timeZone')}
-        hint={t('create.timeZoneHint')}
-        options={zones}
-      />
+      <EnsembleFields zones={zones} typeHint={typeHint} zoneHint={t('create.timeZoneHint')} />
       <SubmitButton label={t('create.submit')} />
     </Form>
   );

@@ -3,33 +3,25 @@ import type { EnsembleSummary } from '@ripieno/contract/ensembles/schemas';
 import { permits } from '@ripieno/contract/ensembles/terms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { styled } from 'styled-components/native';
-import { useEnsembleChoice } from '../../contexts/ensemble-choice.tsx';
-import { useUser } from '../../contexts/session.tsx';
 import { joinFacts } from '../../formatters/facts.ts';
 import { useEnsemble } from '../../model/ensembles.ts';
-import { useSentInvitations } from '../../model/invitations.ts';
+import { useSentInvitations } from '../../model/inviting.ts';
 import { useMembers } from '../../model/members.ts';
-import { Padded } from '../../theme/primitives.ts';
 import { useWide } from '../../theme/use-wide.ts';
-import { Banner } from '../../widgets/Banner.tsx';
-import { Button } from '../../widgets/Button.tsx';
+import { Button, type Action } from '../../widgets/Button.tsx';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
-import { EnsembleSwitcher } from '../../widgets/EnsembleSwitcher.tsx';
+import { useSaveActions } from '../../widgets/files/SaveButton.tsx';
+import { Menu } from '../../widgets/Menu.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
-import { Roster } from './Roster.tsx';
-
-const SwitcherRow = styled(Padded)`
-  padding-top: 0px;
-  padding-bottom: 6px;
-`;
+import { CurrentEnsemble, PhoneSwitcher } from '../ensembles/CurrentEnsemble.tsx';
+import { useGroupInvitations } from '../invitations/use-group-invitations.ts';
+import { RosterNotices } from './RosterNotices.tsx';
 
 function EnsembleMembers({ summary }: { summary: EnsembleSummary }): ReactNode {
-  const { t } = useTranslation(['ensembles', 'common']);
+  const { t } = useTranslation('ensembles');
   const navigation = useNavigation();
   const wide = useWide();
-  const { ensembles } = useEnsembleChoice();
   const ensembleQuery = useEnsemble(summary.id);
   const membersQuery = useMembers(summary.id);
   const invitationsQuery = useSentInvitations(summary);
@@ -37,8 +29,21 @@ function EnsembleMembers({ summary }: { summary: EnsembleSummary }): ReactNode {
   const invitations = invitationsQuery.data?.invitations;
   const memberCount = membersQuery.data?.members.length ?? 0;
   const invitedCount = invitations?.length ?? 0;
-
-  const invite = (): void => navigation.navigate('Invite', { ensembleId: summary.id });
+  const { importList, joinLink } = useGroupInvitations(summary.id);
+  const [save] = useSaveActions({
+    path: `/ensembles/${summary.id}/members.csv`,
+    name: `${t('members.exportName', { name: summary.name })}.csv`,
+    mime: 'text/csv',
+  });
+  const invite: Action = {
+    icon: 'account-plus-outline',
+    label: t('members.invite'),
+    onPress: () => navigation.navigate('Invite', { ensembleId: summary.id }),
+  };
+  const more = [
+    ...(isAdmin ? [importList, joinLink] : []),
+    ...(permits(summary.permission, 'organizer') ? [{ ...save, label: t('members.export') }] : []),
+  ];
   const refresh = (): Promise<unknown> =>
     Promise.all([
       ensembleQuery.refetch(),
@@ -46,18 +51,15 @@ function EnsembleMembers({ summary }: { summary: EnsembleSummary }): ReactNode {
       isAdmin && invitationsQuery.refetch(),
     ]);
 
-  const invitationsFailure = invitationsQuery.isLoadingError && (
-    <Banner action={{ label: t('common:retry'), onPress: () => void refresh() }}>
-      {t('members.invitationsFailed')}
-    </Banner>
-  );
   const firstStep = memberCount === 1 && invitations?.length === 0 && (
     <EmptyState
       icon="account-group-outline"
       title={t('members.alone')}
       text={t('members.aloneText')}
-      action={{ label: t('members.inviteFirst'), icon: 'account-plus-outline', onPress: invite }}
-    />
+      action={importList}
+    >
+      <Button {...invite} label={t('members.inviteFirst')} />
+    </EmptyState>
   );
 
   return (
@@ -69,18 +71,12 @@ function EnsembleMembers({ summary }: { summary: EnsembleSummary }): ReactNode {
         invitedCount > 0 && t('members.invitedCount', { count: invitedCount }),
       )}
       actions={
-        isAdmin && (
-          <Button icon="account-plus-outline" label={t('members.invite')} onPress={invite} />
-        )
+        <>
+          {isAdmin && <Button {...invite} iconOnly={!wide} />}
+          <Menu label={t('members.more')} items={more} />
+        </>
       }
-      header={
-        !wide &&
-        ensembles.length > 1 && (
-          <SwitcherRow>
-            <EnsembleSwitcher boxed />
-          </SwitcherRow>
-        )
-      }
+      header={<PhoneSwitcher />}
       layout="fill"
     >
       <QueryView query={ensembleQuery}>
@@ -91,7 +87,7 @@ function EnsembleMembers({ summary }: { summary: EnsembleSummary }): ReactNode {
                 ensemble={ensemble}
                 members={members}
                 invitations={invitations}
-                header={invitationsFailure}
+                header={isAdmin && <RosterNotices ensemble={summary} />}
                 footer={firstStep}
                 onRefresh={refresh}
               />
@@ -105,29 +101,9 @@ function EnsembleMembers({ summary }: { summary: EnsembleSummary }): ReactNode {
 
 export default function MembersScreen(): ReactNode {
   const { t } = useTranslation('ensembles');
-  const navigation = useNavigation();
-  const { email, kind } = useUser();
-  const { current, query } = useEnsembleChoice();
-  if (current) return <EnsembleMembers key={current.id} summary={current} />;
-
-  const create = {
-    label: t('members.create'),
-    onPress: () => navigation.navigate('CreateEnsemble'),
-  };
   return (
-    <Screen title={t('members.title')}>
-      <QueryView query={query}>
-        {() => (
-          <EmptyState
-            icon="account-group-outline"
-            title={t('members.none')}
-            text={t(kind === 'musician' ? 'members.noneText' : 'members.noneAudienceText', {
-              email,
-            })}
-            action={kind === 'musician' ? create : undefined}
-          />
-        )}
-      </QueryView>
-    </Screen>
+    <CurrentEnsemble title={t('members.title')}>
+      {ensemble => <EnsembleMembers key={ensemble.id} summary={ensemble} />}
+    </CurrentEnsemble>
   );
 }

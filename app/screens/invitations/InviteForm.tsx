@@ -1,20 +1,18 @@
-import { type Ensemble, inviteInput } from '@ripieno/contract/ensembles/schemas';
-import { MEMBER_STATUSES, PERMISSIONS } from '@ripieno/contract/ensembles/terms';
+import { inviteInput, type Ensemble } from '@ripieno/contract/ensembles/schemas';
 import { LIMITS } from '@ripieno/contract/limits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useInvite } from '../../model/invitations.ts';
+import { useInvite } from '../../model/inviting.ts';
 import { Inline } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
-import { ChoiceField } from '../../widgets/fields/ChoiceField.tsx';
 import { EmailField } from '../../widgets/fields/EmailField.tsx';
 import { Form } from '../../widgets/fields/Form.tsx';
-import { SelectField } from '../../widgets/fields/SelectField.tsx';
 import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
 import { TextField } from '../../widgets/fields/TextField.tsx';
 import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
 import { Notice } from '../../widgets/Notice.tsx';
 import { useGoBack } from '../../widgets/use-go-back.ts';
+import { PlaceFields } from '../members/PlaceFields.tsx';
 
 const NEXT_PERSON = { email: '', name: '', permission: 'member' } as const;
 
@@ -32,9 +30,6 @@ export function InviteForm({ ensemble }: { ensemble: Ensemble }): ReactNode {
       form.reset({ ...values, ...NEXT_PERSON }, { keepFieldsRef: true });
     },
   });
-  const roles = ensemble.sections.flatMap(section =>
-    section.roles.map(role => ({ value: role.id, label: role.name, group: section.name })),
-  );
 
   return (
     <Form form={form}>
@@ -46,23 +41,7 @@ export function InviteForm({ ensemble }: { ensemble: Ensemble }): ReactNode {
         autoComplete="off"
       />
       <TextField name="name" label={t('invite.name')} autoCapitalize="words" autoComplete="off" />
-      <SelectField
-        name="roleId"
-        label={t('invite.role')}
-        hint={t('invite.roleHint')}
-        options={[{ value: null, label: t('noRole') }, ...roles]}
-      />
-      <ChoiceField
-        name="status"
-        label={t('invite.status')}
-        options={MEMBER_STATUSES.map(value => ({ value, label: t(`statuses.${value}`) }))}
-      />
-      <ChoiceField
-        name="permission"
-        label={t('invite.permission')}
-        hint={t(`permissionHints.${form.watch('permission') ?? 'member'}`)}
-        options={PERMISSIONS.map(value => ({ value, label: t(`permissions.${value}`) }))}
-      />
+      <PlaceFields sections={ensemble.sections} />
       <Inline>
         <SubmitButton grow icon="email-fast-outline" label={t('invite.submit')} />
         {invite.isSuccess && <Button label={t('invite.done')} onPress={goBack} />}

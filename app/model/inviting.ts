@@ -1,0 +1,56 @@
+import type { CandidateList } from '@ripieno/contract/ensembles/candidates';
+import type {
+  EnsembleSummary,
+  InviteInput,
+  InviteListInput,
+  InviteUserInput,
+  SentCount,
+  SentInvitation,
+  SentInvitationList,
+} from '@ripieno/contract/ensembles/schemas';
+import { permits } from '@ripieno/contract/ensembles/terms';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useApi } from '../contexts/session.tsx';
+import { usePeopleChange, type PeopleChange } from './people-change.ts';
+
+const invitationsOf = (ensembleId: string): string => `/ensembles/${ensembleId}/invitations`;
+
+/** Has data for the ensemble's admins only. */
+export function useSentInvitations(ensemble: EnsembleSummary): UseQueryResult<SentInvitationList> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['members', ensemble.id, 'invitations', ensemble.permission],
+    queryFn: () => api.get<SentInvitationList>(invitationsOf(ensemble.id)),
+    enabled: permits(ensemble.permission, 'admin'),
+  });
+}
+
+export function useCandidates(ensembleId: string, typed: string): UseQueryResult<CandidateList> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['members', ensembleId, 'candidates', typed],
+    queryFn: () =>
+      api.get<CandidateList>(`/ensembles/${ensembleId}/candidates?q=${encodeURIComponent(typed)}`),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useInvite(ensembleId: string): PeopleChange<InviteInput, SentInvitation> {
+  return usePeopleChange((api, input) => api.post(invitationsOf(ensembleId), input));
+}
+
+export function useInviteUser(ensembleId: string): PeopleChange<InviteUserInput> {
+  return usePeopleChange((api, input) => api.post(`${invitationsOf(ensembleId)}/user`, input));
+}
+
+export function useInviteList(ensembleId: string): PeopleChange<InviteListInput, SentCount> {
+  return usePeopleChange((api, input) => api.post(`${invitationsOf(ensembleId)}/list`, input));
+}
+
+export function useResend(ensembleId: string): PeopleChange<string[], SentCount> {
+  return usePeopleChange((api, ids) => api.post(`${invitationsOf(ensembleId)}/resend`, { ids }));
+}
+
+export function useRevoke(): PeopleChange<string> {
+  return usePeopleChange((api, invitationId) => api.delete(`/invitations/${invitationId}`));
+}

@@ -1,0 +1,31 @@
+import type { RoleChanges, UseList } from '@ripieno/contract/ensembles/line-up-edits';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useApi } from '../contexts/session.tsx';
+import { usePeopleChange, type PeopleChange } from './people-change.ts';
+
+export type Level = 'sections' | 'roles';
+
+export function useAddToLineUp(ensembleId: string, level: Level): PeopleChange<RoleChanges> {
+  return usePeopleChange((api, input) => api.post(`/ensembles/${ensembleId}/${level}`, input));
+}
+
+export function useChangeLineUp(level: Level): PeopleChange<RoleChanges & { id: string }> {
+  return usePeopleChange((api, { id, ...changes }) => api.patch(`/${level}/${id}`, changes));
+}
+
+/** Takes the section or role that takes over, if any. */
+export function useRemoveFromLineUp(level: Level, id: string): PeopleChange<string | null> {
+  return usePeopleChange((api, moveTo) =>
+    api.delete(`/${level}/${id}${moveTo ? `?moveTo=${moveTo}` : ''}`),
+  );
+}
+
+/** Read anew for each question, and not after the deletion that follows it. */
+export function useUses(level: Level, id: string): UseQueryResult<UseList> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['uses', id],
+    queryFn: () => api.get<UseList>(`/${level}/${id}/uses`),
+    gcTime: 0,
+  });
+}

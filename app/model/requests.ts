@@ -1,0 +1,70 @@
+import type {
+  ApprovalInput,
+  JoinLink,
+  JoinOffer,
+  JoinRequestInput,
+  JoinRequestList,
+  JoinTarget,
+} from '@ripieno/contract/ensembles/requests';
+import type { EnsembleSummary } from '@ripieno/contract/ensembles/schemas';
+import { permits } from '@ripieno/contract/ensembles/terms';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useApi, useSession } from '../contexts/session.tsx';
+import { usePeopleChange, type PeopleChange } from './people-change.ts';
+
+export function useJoinTarget(token: string): UseQueryResult<JoinTarget> {
+  const { openApi } = useSession();
+  return useQuery({
+    queryKey: ['join-target', token],
+    queryFn: () => openApi.get<JoinTarget>(`/join-links/${encodeURIComponent(token)}`),
+  });
+}
+
+export function useJoinOffer(ensembleId: string, joinToken?: string): UseQueryResult<JoinOffer> {
+  const api = useApi();
+  const query = joinToken ? `?joinToken=${encodeURIComponent(joinToken)}` : '';
+  return useQuery({
+    queryKey: ['members', ensembleId, 'joining', joinToken],
+    queryFn: () =>
+      api.get<JoinOffer>(`/ensembles/${encodeURIComponent(ensembleId)}/joining${query}`),
+  });
+}
+
+export function useAskToJoin(ensembleId: string): PeopleChange<JoinRequestInput> {
+  return usePeopleChange((api, input) => api.post(`/ensembles/${ensembleId}/requests`, input));
+}
+
+export function useWithdrawRequest(requestId: string): PeopleChange {
+  return usePeopleChange(api => api.delete(`/requests/${requestId}`));
+}
+
+/** Has data for the ensemble's admins only. */
+export function useRequests(ensemble: EnsembleSummary): UseQueryResult<JoinRequestList> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['members', ensemble.id, 'requests', ensemble.permission],
+    queryFn: () => api.get<JoinRequestList>(`/ensembles/${ensemble.id}/requests`),
+    enabled: permits(ensemble.permission, 'admin'),
+  });
+}
+
+export function useApprove(requestId: string): PeopleChange<ApprovalInput> {
+  return usePeopleChange((api, input) => api.post(`/requests/${requestId}/approve`, input));
+}
+
+export function useReject(requestId: string): PeopleChange {
+  return usePeopleChange(api => api.post(`/requests/${requestId}/reject`));
+}
+
+export function useJoinLink(ensembleId: string): UseQueryResult<JoinLink> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['members', ensembleId, 'join-link'],
+    queryFn: () => api.get<JoinLink>(`/ensembles/${ensembleId}/join-link`),
+  });
+}
+
+export function useSetJoinLink(ensembleId: string): PeopleChange<'renew' | 'revoke'> {
+  const path = `/ensembles/${ensembleId}/join-link`;
+  return usePeopleChange((api, wish) => (wish === 'renew' ? api.post(path) : api.delete(path)));
+}

@@ -1,0 +1,96 @@
+import type { Ensemble } from '@ripieno/contract/ensembles/schemas';
+import { findLayout, type Column, type Mapping } from '@ripieno/contract/roster-import/columns';
+import { createLineUpReader } from '@ripieno/contract/roster-import/line-up-reader';
+import {
+  checkAddresses,
+  readPeople,
+  type ListedPerson,
+} from '@ripieno/contract/roster-import/people';
+import type { OpenedList, PastedListInput } from '@ripieno/contract/roster-import/schemas';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+import { useApi } from '../contexts/session.tsx';
+import type { LocalFile } from '../services/device-files.ts';
+
+type Source = PastedListInput | { file: LocalFile };
+
+export function useOpenList(ensembleId: string): UseMutationResult<OpenedList, Error, Source> {
+  const api = useApi();
+  const path = `/ensembles/${ensembleId}/member-list`;
+  return useMutation({
+    mutationFn: (source: Source) =>
+      'file' in source
+        ? api.upload<OpenedList>(`${path}/file`, source.file)
+        : api.post<OpenedList>(`${path}/text`, source),
+    meta: { shownInPlace: true },
+  });
+}
+
+/** A text in the role column that names no role, or several. */
+interface UnclearRole {
+  text: string;
+  count: number;
+  /** Undefined until the admin has chosen. */
+  roleId: string | null | undefined;
+}
+
+export interface ImportDraft {
+  columns: Column[];
+  mapping: Mapping;
+  people: ListedPerson[];
+  unclearRoles: UnclearRole[];
+  isCorrected: boolean;
+  setMapping(mapping: Mapping): void;
+  /** For all rows with this text. */
+  chooseRole(text: string, roleId: string | null): void;
+  correct(line: number, changes: Partial<ListedPerson>): void;
+}
+
+/** The people in one sheet, with the admin's corrections laid over them. */
+export function useImportDraft(
+  { sections, type }: Ensemble,
+  list: OpenedList,
+  sheet: number,
+): ImportDraft {
+  const lineUp = useMemo(() => createLineUpReader(sections, type), [sections, type]);
+  const [{ body, columns, mapping: found }] = useState(() =>
+    findLayout(list.sheets[sheet]?.rows ?? [], lineUp),
+  );
+  const [mapping, setMapping] = useState(found);
+  const [roles, setRoles] = useState(new Map<string, string | null>());
+  const [edits, setEdits] = useState(new Map<number, Partial<ListedPerson>>());
+  const asRead = useMemo(() => readPeople(body, mapping, lineUp), [body, mapping, lineUp]);
+
+  const corrected = useMemo(() => {
+    const people = checkAddresses(
+      asRead.map(person => ({
+        ...person,
+        roleId: person.roleId ?? roles.get(person.roleText.toLowerCase()) ?? null,
+        ...edits.get(person.line),
+      })),
+      list.known,
+    );
+    const unclear = new Map<string, UnclearRole>();
+    asRead.forEach(({ roleText: text, roleId }, index) => {
+      const key = text.toLowerCase();
+      if (text && !roleId && !people[index]?.obstacle)
+        unclear.set(key, {
+          text,
+          count: (unclear.get(key)?.count ?? 0) + 1,
+          roleId: roles.get(key),
+        });
+    });
+    return { people, unclearRoles: [...unclear.values()].sort((a, b) => b.count - a.count) };
+  }, [asRead, roles, edits, list.known]);
+
+  return {
+    ...corrected,
+    columns,
+    mapping,
+    isCorrected: mapping !== found || roles.size + edits.size > 0,
+    setMapping,
+    chooseRole: (text, roleId) => setRoles(new Map(roles).set(text.toLowerCase(), roleId)),
+    correct: (line, changes) =>
+      setEdits(new Map(edits).set(line, { ...edits.get(line), ...changes })),
+  };
+}

@@ -1,0 +1,64 @@
+import { ensembleChanges, type Ensemble } from '@ripieno/contract/ensembles/schemas';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useChangeEnsemble } from '../../model/ensembles.ts';
+import { timeZoneOptions } from '../../model/time-zones.ts';
+import type { ScreenProps } from '../../navigation/route-table.ts';
+import { editedOnly } from '../../widgets/fields/edited-only.ts';
+import { Form } from '../../widgets/fields/Form.tsx';
+import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
+import { SwitchField } from '../../widgets/fields/SwitchField.tsx';
+import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
+import { Screen } from '../../widgets/Screen.tsx';
+import { useGoBack } from '../../widgets/use-go-back.ts';
+import { AdminsOnly } from './AdminsOnly.tsx';
+import { EnsembleFields } from './EnsembleFields.tsx';
+
+function DetailsForm({ ensemble }: { ensemble: Ensemble }): ReactNode {
+  const { t } = useTranslation(['ensembles', 'common']);
+  const goBack = useGoBack();
+  const change = useChangeEnsemble(ensemble.id);
+  const { name, type, city, timeZone, isPublic } = ensemble;
+  const [zones] = useState(() => {
+    const [own, ...others] = timeZoneOptions(timeZone);
+    return [{ ...own, value: timeZone }, ...others];
+  });
+  const form = useSchemaForm({
+    schema: ensembleChanges,
+    defaultValues: { name, type, city, timeZone, isPublic },
+    async onSubmit(values): Promise<void> {
+      await change.mutateAsync(editedOnly(values, form.formState.defaultValues));
+      goBack();
+    },
+  });
+
+  return (
+    <Form form={form}>
+      <EnsembleFields
+        zones={zones}
+        typeHint={t('settings.typeHint')}
+        zoneHint={t('settings.timeZoneHint')}
+      />
+      <SwitchField
+        name="isPublic"
+        label={t('settings.isPublic')}
+        hint={t('settings.isPublicHint')}
+      />
+      <SubmitButton label={t('common:save')} />
+    </Form>
+  );
+}
+
+export default function EditEnsembleScreen({ route }: ScreenProps<'EditEnsemble'>): ReactNode {
+  const { t } = useTranslation('ensembles');
+  const title = t('settings.details');
+  return (
+    <AdminsOnly ensembleId={route.params.ensembleId} title={title}>
+      {ensemble => (
+        <Screen title={title} subtitle={ensemble.name} layout="form">
+          <DetailsForm ensemble={ensemble} />
+        </Screen>
+      )}
+    </AdminsOnly>
+  );
+}

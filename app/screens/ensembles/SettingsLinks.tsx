@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import type { EnsembleSummary } from '@ripieno/contract/ensembles/schemas';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Row } from '../../widgets/Row.tsx';
+
+/** What an admin can set up. */
+export function SettingsLinks({ ensemble }: { ensemble: EnsembleSummary }): ReactNode {
+  const { t } = useTranslation('ensembles');
+  const navigation = useNavigation();
+  const params = { ensembleId: ensemble.id };
+  return (
+    <>
+      <Row
+        icon="file-tree-outline"
+        title={t('lineUp.title')}
+        detail={t('settings.lineUpDetail')}
+        onPress={() => navigation.navigate('LineUp', params)}
+      />
+      <Row
+        icon="qrcode"
+        title={t('joinLink.title')}
+        detail={t('settings.joinLinkDetail')}
+        onPress={() => navigation.navigate('JoinLink', params)}
+      />
+      <Row
+        icon="account-clock-outline"
+        title={t('requests.title')}
+        detail={t('settings.requestsDetail')}
+        onPress={() => navigation.navigate('Requests', params)}
+      />
+    </>
+  );
+}

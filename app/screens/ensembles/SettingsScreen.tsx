@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import type { EnsembleSummary } from '@ripieno/contract/ensembles/schemas';
+import { permits } from '@ripieno/contract/ensembles/terms';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { joinFacts } from '../../formatters/facts.ts';
+import { useLeaveEnsemble } from '../../model/ensembles.ts';
+import { Inline, Padded } from '../../theme/primitives.ts';
+import { GroupHeading } from '../../widgets/GroupHeading.tsx';
+import { HoldButton } from '../../widgets/HoldButton.tsx';
+import { Row } from '../../widgets/Row.tsx';
+import { Screen } from '../../widgets/Screen.tsx';
+import { CurrentEnsemble, PhoneSwitcher } from './CurrentEnsemble.tsx';
+import { DeleteEnsembleButton } from './DeleteEnsembleButton.tsx';
+import { SettingsLinks } from './SettingsLinks.tsx';
+
+function Settings({ ensemble }: { ensemble: EnsembleSummary }): ReactNode {
+  const { t } = useTranslation('ensembles');
+  const navigation = useNavigation();
+  const leave = useLeaveEnsemble(ensemble.id);
+  const isAdmin = permits(ensemble.permission, 'admin');
+  const edit = (): void => navigation.navigate('EditEnsemble', { ensembleId: ensemble.id });
+
+  return (
+    <Screen title={t('settings.title')} header={<PhoneSwitcher />}>
+      <Row
+        icon={isAdmin ? 'pencil-outline' : 'account-group-outline'}
+        title={ensemble.name}
+        detail={joinFacts(
+          t(`types.${ensemble.type}`),
+          ensemble.city,
+          t(ensemble.isPublic ? 'settings.public' : 'settings.private'),
+        )}
+        onPress={isAdmin ? edit : undefined}
+      />
+      {isAdmin && <SettingsLinks ensemble={ensemble} />}
+      <GroupHeading>{t('settings.yourPlace')}</GroupHeading>
+      <Row
+        icon="account-music-outline"
+        title={ensemble.roleName ?? t('noRole')}
+        detail={t(`permissions.${ensemble.permission}`)}
+      />
+      <Padded>
+        <Inline $wrap $top $gap={16}>
+          <HoldButton
+            icon="exit-to-app"
+            label={t('settings.leave')}
+            warning={t('settings.leaveWarning', { name: ensemble.name })}
+            busy={leave.isPending}
+            onConfirm={() => leave.mutate()}
+          />
+          {isAdmin && <DeleteEnsembleButton ensemble={ensemble} />}
+        </Inline>
+      </Padded>
+    </Screen>
+  );
+}
+
+export default function SettingsScreen(): ReactNode {
+  const { t } = useTranslation('ensembles');
+  return (
+    <CurrentEnsemble title={t('settings.title')}>
+      {ensemble => <Settings key={ensemble.id} ensemble={ensemble} />}
+    </CurrentEnsemble>
+  );
+}

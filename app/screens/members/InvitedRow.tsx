@@ -1,0 +1,63 @@
+import type { EnsembleSummary } from '@ripieno/contract/ensembles/schemas';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDates } from '../../formatters/use-dates.ts';
+import { toWallClock } from '../../formatters/zones.ts';
+import { useRevoke } from '../../model/inviting.ts';
+import type { RosterInvitation } from '../../model/roster.ts';
+import { Inline } from '../../theme/primitives.ts';
+import { Button } from '../../widgets/Button.tsx';
+import { ExpandingRow } from '../../widgets/ExpandingRow.tsx';
+import { HoldButton } from '../../widgets/HoldButton.tsx';
+import { Remark } from '../../widgets/Remark.tsx';
+import { Facts } from './Facts.tsx';
+import { useResendAction } from './use-resend-action.ts';
+
+interface InvitedRowProps {
+  invitation: RosterInvitation;
+  ensemble: EnsembleSummary;
+}
+
+const LOOKS = {
+  open: { icon: 'email-outline', tone: 'muted' },
+  undelivered: { icon: 'email-alert-outline', tone: 'danger' },
+  expired: { icon: 'clock-alert-outline', tone: 'late' },
+  declined: { icon: 'close', tone: 'muted' },
+} as const;
+
+function InvitationActions({ invitation, ensemble }: InvitedRowProps): ReactNode {
+  const { t } = useTranslation('ensembles');
+  const resend = useResendAction(ensemble.id, [invitation]);
+  const revoke = useRevoke();
+  return (
+    <Inline $wrap $top>
+      <Button {...resend} />
+      <HoldButton
+        icon="email-remove-outline"
+        label={t('members.revoke')}
+        warning={t('members.revokeWarning')}
+        busy={revoke.isPending}
+        onConfirm={() => revoke.mutate(invitation.id)}
+      />
+    </Inline>
+  );
+}
+
+export function InvitedRow({ invitation, ensemble }: InvitedRowProps): ReactNode {
+  const { t } = useTranslation('ensembles');
+  const date = useDates().date(toWallClock(invitation.expiresAt, ensemble.timeZone).date);
+  const { state } = invitation;
+  return (
+    <ExpandingRow
+      id={invitation.id}
+      title={invitation.name || (invitation.email ?? '')}
+      detail={invitation.roleName ?? t('noRole')}
+      summary={
+        <Remark {...LOOKS[state]}>{t(`members.invitationStates.${state}`, { date })}</Remark>
+      }
+    >
+      <Facts entry={invitation} />
+      <InvitationActions invitation={invitation} ensemble={ensemble} />
+    </ExpandingRow>
+  );
+}

@@ -1,0 +1,72 @@
+import type { Member } from '@ripieno/contract/ensembles/schemas';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '../../contexts/session.tsx';
+import { joinFacts } from '../../formatters/facts.ts';
+import { useRemoveMember } from '../../model/members.ts';
+import type { RosterMember } from '../../model/roster.ts';
+import { Detail, Inline } from '../../theme/primitives.ts';
+import { Button } from '../../widgets/Button.tsx';
+import { ExpandingRow } from '../../widgets/ExpandingRow.tsx';
+import { HoldButton } from '../../widgets/HoldButton.tsx';
+import { Remark } from '../../widgets/Remark.tsx';
+import { Facts } from './Facts.tsx';
+
+interface MemberRowProps {
+  member: RosterMember;
+  /** Given for admins. */
+  onEdit?(member: Member): void;
+}
+
+function MemberActions({ member, onEdit }: MemberRowProps): ReactNode {
+  const { t } = useTranslation('ensembles');
+  const isMe = useUser().id === member.userId;
+  const remove = useRemoveMember();
+  return (
+    <Inline $wrap $top>
+      {onEdit && (
+        <Button icon="pencil-outline" label={t('members.edit')} onPress={() => onEdit(member)} />
+      )}
+      {onEdit && !isMe && (
+        <HoldButton
+          icon="account-remove-outline"
+          label={t('members.remove')}
+          warning={t('members.removeWarning', { name: member.name })}
+          busy={remove.isPending}
+          onConfirm={() => remove.mutate(member.id)}
+        />
+      )}
+    </Inline>
+  );
+}
+
+export function MemberRow({ member, onEdit }: MemberRowProps): ReactNode {
+  const { t } = useTranslation('ensembles');
+  const user = useUser();
+  const detail = joinFacts(
+    member.roleName,
+    member.isLeader && t('members.leader'),
+    member.status !== 'permanent' && t(`statuses.${member.status}`),
+    member.boardPosition,
+    member.permission !== 'member' && t(`permissions.${member.permission}`),
+  );
+  return (
+    <ExpandingRow
+      id={member.id}
+      title={member.name}
+      detail={detail}
+      summary={
+        !member.roleName && (
+          <Remark icon="alert-outline" tone="late">
+            {t('noRole')}
+          </Remark>
+        )
+      }
+      trailing={member.userId === user.id && <Detail>{t('members.you')}</Detail>}
+    >
+      <Facts entry={member} />
+      {!member.roleName && <Detail>{t('members.withoutRoleEffect')}</Detail>}
+      <MemberActions member={member} onEdit={onEdit} />
+    </ExpandingRow>
+  );
+}

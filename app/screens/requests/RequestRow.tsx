@@ -1,0 +1,102 @@
+import { approvalInput, type JoinRequest } from '@ripieno/contract/ensembles/requests';
+import type { Ensemble } from '@ripieno/contract/ensembles/schemas';
+import { PEOPLE_LIMITS } from '@ripieno/contract/ensembles/terms';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Toast from 'react-native-toast-message';
+import { styled } from 'styled-components/native';
+import { useDates } from '../../formatters/use-dates.ts';
+import { toWallClock } from '../../formatters/zones.ts';
+import { useApprove, useReject } from '../../model/requests.ts';
+import { FORM_WIDTH } from '../../theme/measures.ts';
+import { Body, Detail, Inline, Stack } from '../../theme/primitives.ts';
+import { Button } from '../../widgets/Button.tsx';
+import { useConfirm } from '../../widgets/confirm.tsx';
+import { ExpandingRow } from '../../widgets/ExpandingRow.tsx';
+import { Form } from '../../widgets/fields/Form.tsx';
+import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
+import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
+import { useInstrumentsLine } from '../invitations/use-instruments-line.ts';
+import { RoleField, StatusField } from '../members/PlaceFields.tsx';
+
+interface RequestRowProps {
+  request: JoinRequest;
+  ensemble: Ensemble;
+}
+
+const Narrow = styled(Stack)`
+  max-width: ${FORM_WIDTH}px;
+`;
+
+function Decision({ request: { id, name, roleId }, ensemble }: RequestRowProps): ReactNode {
+  const { t } = useTranslation('ensembles');
+  const confirm = useConfirm();
+  const approve = useApprove(id);
+  const reject = useReject(id);
+  const form = useSchemaForm({
+    schema: approvalInput,
+    defaultValues: { roleId, status: 'permanent' },
+    async onSubmit(values) {
+      await approve.mutateAsync(values);
+      Toast.show({ type: 'success', text1: t('requests.approved', { name }) });
+    },
+    guard: false,
+  });
+
+  async function askFirst(): Promise<void> {
+    const agreed = await confirm({
+      title: t('requests.rejectNamed', { name }),
+      text: t('requests.rejectWarning', { days: PEOPLE_LIMITS.daysAfterRejection }),
+      confirmLabel: t('requests.reject'),
+      danger: true,
+    });
+    if (agreed) reject.mutate();
+  }
+
+  return (
+    <Form form={form}>
+      <RoleField sections={ensemble.sections} />
+      <StatusField />
+      <Inline>
+        <SubmitButton
+          grow
+          icon="check"
+          label={t('requests.approve')}
+          spokenLabel={t('requests.approveNamed', { name })}
+        />
+        <Button
+          grow
+          icon="close"
+          label={t('requests.reject')}
+          spokenLabel={t('requests.rejectNamed', { name })}
+          busy={reject.isPending}
+          onPress={() => void askFirst()}
+        />
+      </Inline>
+    </Form>
+  );
+}
+
+export function RequestRow({
+  startsOpen,
+  ...props
+}: RequestRowProps & { startsOpen: boolean }): ReactNode {
+  const { t } = useTranslation('ensembles');
+  const instrumentsLine = useInstrumentsLine();
+  const { request, ensemble } = props;
+  const date = useDates().date(toWallClock(request.requestedAt, ensemble.timeZone).date);
+  return (
+    <ExpandingRow
+      startsOpen={startsOpen}
+      id={request.id}
+      title={request.name}
+      detail={instrumentsLine(request.instruments)}
+      summary={<Detail>{t('requests.askedOn', { date })}</Detail>}
+    >
+      <Narrow $gap={16}>
+        {!!request.note && <Body selectable>{request.note}</Body>}
+        <Decision key={request.id} {...props} />
+      </Narrow>
+    </ExpandingRow>
+  );
+}
