@@ -26,6 +26,7 @@ const PLACES: readonly Place[] = [
   { name: 'Members', icon: 'account-group-outline', spot: 'side', only: 'musician' },
   { name: 'Library', icon: 'bookshelf', spot: 'side', only: 'musician' },
   { name: 'Moderation', icon: 'shield-check-outline', spot: 'side', only: 'moderator' },
+  { name: 'Settings', icon: 'cog-outline', spot: 'side', only: 'musician' },
   { name: 'Account', icon: 'account-circle-outline', spot: 'foot' },
 ];
 

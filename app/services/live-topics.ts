@@ -6,7 +6,13 @@ export type Topic =
   'home' | 'notifications' | 'ensembles' | 'members' | 'music' | 'network' | 'projects' | 'events';
 
 const SCHEDULE: readonly Topic[] = ['home', 'projects', 'events'];
-const MEMBERSHIP: readonly Topic[] = ['ensembles', 'music', 'members', 'network', ...SCHEDULE];
+export const MEMBERSHIP: readonly Topic[] = [
+  'ensembles',
+  'music',
+  'members',
+  'network',
+  ...SCHEDULE,
+];
 
 const STALE_AFTER: Record<LiveEvent['type'], readonly Topic[]> = {
   'notification.new': ['home', 'notifications'],

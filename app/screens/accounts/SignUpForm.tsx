@@ -20,10 +20,17 @@ interface SignUpFormProps {
   submitLabel: string;
   /** An invitation's link fixes the address, and signs up a musician. */
   invited?: { token: string; email: string; name: string };
+  /** Does not offer an audience account. */
+  asMusician?: boolean;
   onSignedUp?(): void;
 }
 
-export function SignUpForm({ submitLabel, invited, onSignedUp }: SignUpFormProps): ReactNode {
+export function SignUpForm({
+  submitLabel,
+  invited,
+  asMusician,
+  onSignedUp,
+}: SignUpFormProps): ReactNode {
   const { t } = useTranslation('accounts');
   const signUp = useSignUp();
   const form = useSchemaForm({
@@ -52,7 +59,7 @@ export function SignUpForm({ submitLabel, invited, onSignedUp }: SignUpFormProps
         readOnly={!!invited}
       />
       <NewPasswordField label={t('password')} />
-      {!invited && (
+      {!invited && !asMusician && (
         <ChoiceField
           name="kind"
           label={t('signUp.kind')}

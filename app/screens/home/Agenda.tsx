@@ -56,7 +56,8 @@ export function Agenda({
   }
 
   const unfinished = ensembles.filter(ensemble => ensemble.nextSteps.length > 0);
-  const isBlank = unfinished.length === 0 && home.invitations.length === 0;
+  const isBlank =
+    unfinished.length === 0 && home.invitations.length + home.ownRequests.length === 0;
   return (
     <List
       items={events}

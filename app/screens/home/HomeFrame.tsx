@@ -5,6 +5,7 @@ import type { Action } from '../../widgets/Button.tsx';
 import { EnsembleSwitcher } from '../../widgets/EnsembleSwitcher.tsx';
 import { MainMenu } from '../../widgets/MainMenu.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
+import { HomeCounts } from './HomeCounts.tsx';
 
 /** Home's panel: the switcher and the actions. */
 export function HomeFrame({ children }: { children: ReactNode }): ReactNode {
@@ -20,6 +21,7 @@ export function HomeFrame({ children }: { children: ReactNode }): ReactNode {
       layout="fill"
       title={t('home.title')}
       heading={<EnsembleSwitcher allowAll />}
+      header={<HomeCounts />}
       actions={<MainMenu items={[calendarFeed]} />}
     >
       {children}

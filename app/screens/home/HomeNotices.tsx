@@ -1,7 +1,8 @@
 import type { Home } from '@ripieno/contract/schedule/home';
 import type { ReactNode } from 'react';
 import { ConfirmBanner } from '../accounts/ConfirmBanner.tsx';
-import { ReceivedInvitations } from '../ensembles/ReceivedInvitations.tsx';
+import { ReceivedInvitations } from '../invitations/ReceivedInvitations.tsx';
+import { OwnRequests } from '../requests/OwnRequests.tsx';
 
 /** What waits for the user, above their events. */
 export function HomeNotices({ home }: { home: Home }): ReactNode {
@@ -9,6 +10,7 @@ export function HomeNotices({ home }: { home: Home }): ReactNode {
     <>
       <ConfirmBanner />
       <ReceivedInvitations invitations={home.invitations} />
+      <OwnRequests requests={home.ownRequests} />
     </>
   );
 }

@@ -13,7 +13,7 @@ export function PrivateEnsembleNotice({ ensemble }: { ensemble: EnsembleSummary 
 
   function openSettings(): void {
     choose(ensemble.id);
-    navigation.navigate('EnsembleSettings', undefined, { pop: true });
+    navigation.navigate('Settings', undefined, { pop: true });
   }
 
   if (ensemble.isPublic) return null;

@@ -16,6 +16,7 @@ import { QueryView } from '../../widgets/QueryView.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { CurrentEnsemble, PhoneSwitcher } from '../ensembles/CurrentEnsemble.tsx';
 import { useGroupInvitations } from '../invitations/use-group-invitations.ts';
+import { Roster } from './Roster.tsx';
 import { RosterNotices } from './RosterNotices.tsx';
 
 function EnsembleMembers({ summary }: { summary: EnsembleSummary }): ReactNode {

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
+import { useHome } from '../../model/home.ts';
+import { GUTTER, TOUCH_TARGET } from '../../theme/measures.ts';
+import { Detail, Inline } from '../../theme/primitives.ts';
+import type { Action } from '../../widgets/Button.tsx';
+import { Icon } from '../../widgets/Icon.tsx';
+import { Touchable } from '../../widgets/Touchable.tsx';
+
+const Line = styled(Inline)`
+  padding: 0px ${GUTTER / 2}px;
+`;
+
+const CountFrame = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  gap: 6px;
+  max-width: 100%;
+  min-height: ${TOUCH_TARGET}px;
+  padding: 0px ${GUTTER / 2}px;
+`;
+
+function Count({ label, icon, tone, onPress }: Action): ReactNode {
+  return (
+    <CountFrame onPress={onPress}>
+      {icon && <Icon name={icon} tone={tone} size={20} />}
+      <Detail $tone="ink">{label}</Detail>
+    </CountFrame>
+  );
+}
+
+/** What waits for the user in any of their ensembles, below Home's title. */
+export function HomeCounts(): ReactNode {
+  const { t } = useTranslation('ensembles');
+  const navigation = useNavigation();
+  const ensembles = useHome().data?.ensembles ?? [];
+  return (
+    <Line $wrap $gap={0}>
+      {ensembles
+        .filter(({ requestCount }) => requestCount > 0)
+        .map(({ id, name, requestCount: count }) => (
+          <Count
+            key={id}
+            icon="account-plus-outline"
+            tone="late"
+            label={t(ensembles.length > 1 ? 'requests.countIn' : 'requests.count', { count, name })}
+            onPress={() => navigation.navigate('Requests', { ensembleId: id })}
+          />
+        ))}
+    </Line>
+  );
+}
