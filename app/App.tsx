@@ -2,7 +2,8 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { DataProviders } from './contexts/DataProviders.tsx';
-import { DeviceProvider } from './contexts/device.tsx';
+import { DeviceProvider, useDevice } from './contexts/device.tsx';
+import { useSession } from './contexts/session.tsx';
 import { speakLanguage } from './locales/i18n.ts';
 import { Navigation } from './navigation/Navigation.tsx';
 import type { Device } from './services/device.ts';
@@ -10,19 +11,30 @@ import { ThemeChoiceProvider } from './theme/theme-choice.tsx';
 
 const toastFailure = (message: string): void => Toast.show({ type: 'error', text1: message });
 
-export function App({ device }: { device: Device }): ReactNode {
+/** Waits for the texts in the account's language or, before a sign-in, the device's. */
+function InLanguage({ children }: { children: ReactNode }): ReactNode {
+  const device = useDevice();
+  const chosen = useSession().user?.language;
   const [hasLanguage, setHasLanguage] = useState(false);
 
   useEffect(() => {
     // If a translation cannot be fetched, the app still starts, in English.
-    void speakLanguage(device.languages()).finally(() => setHasLanguage(true));
-  }, [device]);
+    void speakLanguage(chosen ? [chosen] : device.languages()).finally(() => setHasLanguage(true));
+  }, [chosen, device]);
 
+  return hasLanguage && children;
+}
+
+export function App({ device }: { device: Device }): ReactNode {
   return (
     <DeviceProvider device={device}>
       <SafeAreaProvider>
         <ThemeChoiceProvider>
-          <DataProviders onFailure={toastFailure}>{hasLanguage && <Navigation />}</DataProviders>
+          <DataProviders onFailure={toastFailure}>
+            <InLanguage>
+              <Navigation />
+            </InLanguage>
+          </DataProviders>
         </ThemeChoiceProvider>
       </SafeAreaProvider>
     </DeviceProvider>

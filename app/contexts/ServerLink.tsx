@@ -1,8 +1,9 @@
 import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
+import { createAlerts } from '../services/alerts.ts';
 import { openLiveSocket } from '../services/live-socket.ts';
-import { createLiveRefetcher } from '../services/live-topics.ts';
+import { createLiveRefetcher, refetchTopics } from '../services/live-topics.ts';
 import { registerForPush } from '../services/push-registration.ts';
 import type { SessionKeeper } from '../services/session-keeper.ts';
 import { useDevice } from './device.tsx';
@@ -14,6 +15,7 @@ export function ServerLink({ keeper }: { keeper: SessionKeeper }): null {
   const api = useApi();
   const client = useQueryClient();
   const userId = useAdmittedUserId();
+  const alerts = useMemo(() => createAlerts(notifier, api), [api, notifier]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', state => {
@@ -30,7 +32,13 @@ export function ServerLink({ keeper }: { keeper: SessionKeeper }): null {
     const socket = openLiveSocket({
       serverUrl,
       session: keeper,
-      onEvent: refetcher.notice,
+      onEvent(event) {
+        refetcher.notice(event);
+        if (event.type === 'notification.new') alerts.fetchAndShow(event.notificationId);
+        // The user's own answer takes its question off the list.
+        if (event.type === 'rsvp.changed' && event.userId === userId)
+          void refetchTopics(client, ['notifications']);
+      },
       onGap: () => void client.invalidateQueries(),
     });
     const wakeIf = (isBack: boolean): void => {
@@ -43,11 +51,11 @@ export function ServerLink({ keeper }: { keeper: SessionKeeper }): null {
       refetcher.stop,
     ];
     return () => endings.forEach(end => end());
-  }, [client, keeper, serverUrl, userId]);
+  }, [alerts, client, keeper, serverUrl, userId]);
 
   useEffect(() => {
-    if (userId !== null && push) return registerForPush(push, notifier, api);
-  }, [api, notifier, push, userId]);
+    if (userId !== null && push) return registerForPush(push, alerts, api);
+  }, [alerts, api, push, userId]);
 
   return null;
 }

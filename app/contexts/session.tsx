@@ -6,11 +6,12 @@ import { useRequiredContext } from './required-context.ts';
 
 interface SessionActions {
   api: Api;
-  /** For the routes that need no sign-in. It sends no token and never refreshes one. */
+  /** For the routes that need no sign-in. The only token it sends is a suspended account's ticket. */
   openApi: Api;
   begin(session: Session): Promise<void>;
   setUser(user: User): void;
   signOut(): Promise<void>;
+  closeAsDeleted(): Promise<void>;
 }
 
 const SessionContext = createContext<(SessionState & SessionActions) | null>(null);
@@ -23,8 +24,15 @@ interface Props {
 export function SessionProvider({ keeper, children }: Props): ReactNode {
   const state = useSyncExternalStore(keeper.subscribe, keeper.snapshot);
   const actions = useMemo((): SessionActions => {
-    const { send, sendOpen, begin, setUser, signOut } = keeper;
-    return { api: createApi(send), openApi: createApi(sendOpen), begin, setUser, signOut };
+    const { send, sendOpen, begin, setUser, signOut, closeAsDeleted } = keeper;
+    return {
+      api: createApi(send),
+      openApi: createApi(sendOpen),
+      begin,
+      setUser,
+      signOut,
+      closeAsDeleted,
+    };
   }, [keeper]);
   const session = useMemo(() => ({ ...state, ...actions }), [state, actions]);
   return <SessionContext value={session}>{children}</SessionContext>;

@@ -1,5 +1,6 @@
 import type {
   AddressInput,
+  AddressProof,
   ConfirmEmailInput,
   ResetPasswordInput,
   Session,
@@ -7,6 +8,7 @@ import type {
   SignUpInput,
   User,
 } from '@ripieno/contract/accounts/schemas';
+import type { ReactivateInput } from '@ripieno/contract/accounts/settings';
 import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import { useApi, useSession } from '../contexts/session.tsx';
 
@@ -15,6 +17,7 @@ function useSessionStart<Input>(path: string): UseMutationResult<Session, Error,
   return useMutation({
     mutationFn: (input: Input) => openApi.post<Session>(path, input),
     onSuccess: begin,
+    meta: { shownInPlace: ['account_suspended'] },
     // The input holds a password, which the cache must not keep.
     gcTime: 0,
   });
@@ -32,10 +35,21 @@ export function useResetPassword(): UseMutationResult<Session, Error, ResetPassw
   return useSessionStart('/auth/reset');
 }
 
-export function useRequestResetCode(): UseMutationResult<void, Error, AddressInput> {
+export function useSignInByCode(): UseMutationResult<Session, Error, AddressProof> {
+  return useSessionStart('/auth/code');
+}
+
+export function useReactivate(): UseMutationResult<Session, Error, ReactivateInput> {
+  return useSessionStart('/auth/reactivate');
+}
+
+export function useRequestCode(
+  use: 'reset' | 'signIn',
+): UseMutationResult<void, Error, AddressInput> {
+  const path = use === 'reset' ? '/auth/reset/request' : '/auth/code/request';
   const { openApi } = useSession();
   return useMutation({
-    mutationFn: (input: AddressInput) => openApi.post('/auth/reset/request', input),
+    mutationFn: (input: AddressInput) => openApi.post(path, input),
   });
 }
 

@@ -17,6 +17,7 @@ import { Toasts } from '../widgets/Toasts.tsx';
 import { isTab, TABS } from './access.ts';
 import { RootStack } from './RootStack.tsx';
 import { useLinks } from './use-links.ts';
+import { useReadOnVisit } from './use-read-on-visit.ts';
 
 export function Navigation(): ReactNode {
   const { t } = useTranslation();
@@ -26,6 +27,7 @@ export function Navigation(): ReactNode {
   const navigation = useNavigationContainerRef<ParamListBase>();
   const [ready, setReady] = useState(false);
   const linking = useLinks(navigation, ready, user);
+  const readOnVisit = useReadOnVisit();
 
   const theme = useMemo(
     () => ({
@@ -56,6 +58,7 @@ export function Navigation(): ReactNode {
               formatter: options =>
                 [...new Set([options?.title, t('appName')])].filter(Boolean).join(' · '),
             }}
+            onStateChange={readOnVisit}
             onUnhandledAction={openTab}
             onReady={() => {
               setReady(true);

@@ -6,12 +6,14 @@ import { fileRoutes } from '../screens/files/routes.ts';
 import { homeRoutes } from '../screens/home/routes.ts';
 import { networkRoutes } from '../screens/network/routes.ts';
 import { musicRoutes } from '../screens/program/routes.ts';
+import { notificationRoutes } from '../screens/notifications/routes.ts';
 import { projectRoutes } from '../screens/projects/routes.ts';
 import type { RouteTable } from './route-table.ts';
 
 /** Every screen of the app. A screen that is declared but not listed is a type error. */
 export const ROUTES: Required<RouteTable> = {
   ...accountRoutes,
+  ...notificationRoutes,
   ...ensembleRoutes,
   ...fileRoutes,
   ...homeRoutes,

@@ -61,9 +61,14 @@ export interface NativeViews extends FileViews {
   MapView?: ComponentType<MapViewProps>;
 }
 
+export type NotifierPermission = 'granted' | 'denied' | 'undecided' | 'unsupported';
+
 export interface Notifier {
-  /** Asks the user the first time, and says whether notifications may be shown. */
-  requestPermission(): Promise<boolean>;
+  permission(): Promise<NotifierPermission>;
+  /** Call it from a tap: browsers ignore it otherwise. */
+  requestPermission(): Promise<void>;
+  /** Leads to where a refusal can be undone, if the device allows that. */
+  openSettings?(): void;
   /** Does nothing without permission. */
   show(payload: PushPayload): Promise<void>;
   /** Reports the `path` of a tapped notification. Returns the function that stops it. */

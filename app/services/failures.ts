@@ -7,11 +7,13 @@ export class Refusal extends Error {
   override readonly name = 'Refusal';
   readonly code: RefusalCode;
   readonly fields: Record<string, string>;
+  readonly ticket?: string;
 
   constructor(body: RefusalBody) {
     super(body.message);
     this.code = body.code;
     this.fields = body.fields ?? {};
+    this.ticket = body.ticket;
   }
 }
 

@@ -72,12 +72,12 @@ export function createHttp(options: HttpOptions): Send {
   });
 
   function failureOf(response?: { status: number; data: unknown }): Error {
-    const { code, message, fields } = (response?.data ?? {}) as Partial<RefusalBody>;
+    const { code, message, ...details } = (response?.data ?? {}) as Partial<RefusalBody>;
     // A 4xx without our body comes from a proxy or a Wi-Fi portal, and refuses nothing.
     if (!response || !code || !message) return new Unreachable(options.unreachableMessage());
     return response.status >= 500
       ? new Unreachable(message)
-      : new Refusal({ code, message, fields });
+      : new Refusal({ code, message, ...details });
   }
 
   client.interceptors.response.use(undefined, (error: unknown) => {

@@ -22,7 +22,7 @@ const STALE_AFTER: Record<LiveEvent['type'], readonly Topic[]> = {
   'event.cancelled': SCHEDULE,
   'schedule.changed': SCHEDULE,
   'members.changed': MEMBERSHIP,
-  'standing.changed': MEMBERSHIP,
+  'standing.changed': ['notifications', ...MEMBERSHIP],
   'request.new': ['home', 'members'],
 };
 

@@ -1,7 +1,8 @@
 import type { DeviceTokenInput } from '@ripieno/contract/accounts/schemas';
 import { SECOND } from '@ripieno/contract/durations';
+import type { Alerts } from './alerts.ts';
 import type { Api } from './api.ts';
-import type { Device, Notifier } from './device.ts';
+import type { Device } from './device.ts';
 import { Unreachable } from './failures.ts';
 
 const RETRY_AFTER = 30 * SECOND;
@@ -12,7 +13,7 @@ const RETRY_AFTER = 30 * SECOND;
  */
 export function registerForPush(
   push: NonNullable<Device['push']>,
-  notifier: Notifier,
+  alerts: Alerts,
   api: Api,
 ): () => void {
   let ended = false;
@@ -34,12 +35,10 @@ export function registerForPush(
     if (ended) return;
     await push.gateway.register(token);
     if (ended) return;
-    await Promise.all([tellServer({ token }), notifier.requestPermission()]);
+    await tellServer({ token });
   }
 
-  const stopReceiving = push.gateway.onReceive(payload => {
-    notifier.show(payload).catch(console.warn);
-  });
+  const stopReceiving = push.gateway.onReceive(alerts.show);
   register().catch(console.warn);
 
   return () => {

@@ -7,7 +7,12 @@ import { recallSignIn, rememberSignIn } from './remembered-sign-in.ts';
 export type SessionState =
   | { state: 'loading' | 'signedOut'; user: null }
   | { state: 'signedIn'; user: User }
-  | { state: 'barred'; user: null; reason: 'account_suspended' | 'account_deleted' };
+  | {
+      state: 'barred';
+      user: null;
+      reason: 'account_suspended' | 'account_deleted';
+      ticket?: string;
+    };
 
 const SIGNED_OUT: SessionState = { state: 'signedOut', user: null };
 
@@ -54,9 +59,11 @@ export class SessionKeeper {
   readonly sendOpen: Send = async <Reply>(call: Call): Promise<Reply> => {
     // The reply to a sign-out clears the cookie, so it must not arrive after a new sign-in's.
     if (this.vault.usesCookie) await this.loggingOut;
+    const ticket = this.current.state === 'barred' ? this.current.ticket : undefined;
     try {
-      return await this.http<Reply>(call);
+      return await this.http<Reply>({ ...call, accessToken: ticket });
     } catch (error) {
+      if (ticket && isRefusal(error, 'not_signed_in')) await this.close(SIGNED_OUT);
       await this.closeIfBarred(error);
       throw error;
     }
@@ -71,7 +78,9 @@ export class SessionKeeper {
     try {
       const used = await this.accessToken();
       const reply = await sendWith(used).catch(async (error: unknown) => {
-        if (!isRefusal(error, 'not_signed_in') || turn !== this.turn) throw error;
+        // For a suspended account, the refusal of a refresh brings the ticket to reactivate it.
+        if (!isRefusal(error, 'not_signed_in', 'account_suspended') || turn !== this.turn)
+          throw error;
         const alreadyRenewed = this.tokens?.accessToken !== used;
         return sendWith(await (alreadyRenewed ? this.accessToken() : this.refresh()));
       });
@@ -108,10 +117,15 @@ export class SessionKeeper {
     this.setUser(await this.send<User>({ method: 'get', path: '/me' }));
   };
 
+  readonly signOut = (): Promise<void> => this.logOut(SIGNED_OUT);
+
+  readonly closeAsDeleted = (): Promise<void> =>
+    this.logOut({ state: 'barred', user: null, reason: 'account_deleted' });
+
   /** Always signs out here. A server that cannot be told now is told at the next start. */
-  readonly signOut = async (): Promise<void> => {
+  private async logOut(next: SessionState): Promise<void> {
     const body = { refreshToken: this.tokens?.refreshToken };
-    await this.close(SIGNED_OUT, this.vault.usesCookie);
+    await this.close(next, this.vault.usesCookie);
     const turn = this.turn;
     const told = this.http({ method: 'post', path: '/auth/logout', body }).then(
       () => true,
@@ -119,7 +133,7 @@ export class SessionKeeper {
     );
     this.loggingOut = told;
     if ((await told) && turn === this.turn) await rememberSignIn({});
-  };
+  }
 
   private async exchangeRefreshToken(): Promise<string> {
     const { turn, current } = this;
@@ -149,7 +163,7 @@ export class SessionKeeper {
   private async closeIfBarred(error: unknown): Promise<void> {
     if (!(error instanceof Refusal)) return;
     if (error.code === 'account_suspended' || error.code === 'account_deleted') {
-      await this.close({ state: 'barred', user: null, reason: error.code });
+      await this.close({ state: 'barred', user: null, reason: error.code, ticket: error.ticket });
     }
   }
 

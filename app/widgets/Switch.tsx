@@ -6,6 +6,8 @@ import { Touchable } from './Touchable.tsx';
 
 interface SwitchProps {
   label: string;
+  /** What screen readers hear, where the label needs its context. */
+  spokenLabel?: string;
   value: boolean;
   onChange(value: boolean): void;
 }
@@ -36,11 +38,11 @@ const Thumb = styled.View<{ $on: boolean }>`
 `;
 
 /** On or off. The whole line is one control, so the label can be pressed too. */
-export function Switch({ label, value, onChange }: SwitchProps): ReactNode {
+export function Switch({ label, spokenLabel = label, value, onChange }: SwitchProps): ReactNode {
   return (
     <Line
       role="switch"
-      aria-label={label}
+      aria-label={spokenLabel}
       aria-checked={value}
       feedback="fade"
       onPress={() => onChange(!value)}

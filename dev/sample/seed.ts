@@ -3,6 +3,7 @@ import { hash } from '@node-rs/argon2';
 import { Database } from '../../server/src/platform/database.ts';
 import { seedEnsembles } from './ensembles.ts';
 import { seedMusic } from './music.ts';
+import { seedNotifications } from './notifications.ts';
 import { PEOPLE, PLAYERS, seedPeople } from './people.ts';
 import { NETWORK_MUSICIANS, seedPlaces } from './places.ts';
 import type { Sample } from './sample.ts';
@@ -13,6 +14,7 @@ const AREAS: Record<string, (sample: Sample) => Promise<void>> = {
   people: seedPeople,
   ensembles: seedEnsembles,
   schedule: seedSchedule,
+  notifications: seedNotifications,
   places: seedPlaces,
   music: seedMusic,
 };

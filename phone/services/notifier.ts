@@ -6,11 +6,14 @@ import notifee, {
   type Notification,
   type NotificationSettings,
 } from '@notifee/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import escapeHtml from 'escape-html';
 import { getI18n } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import type { Notifier } from '../../app/services/device.ts';
 import { LIGHT } from '../../app/theme/palettes.ts';
+
+const ASKED = 'notification-permission-asked';
 
 const handlers = new Set<(path: string) => void>();
 /** A tap that starts the app arrives before the navigator listens. */
@@ -44,9 +47,20 @@ export function listenForNotificationTaps(): void {
 }
 
 export const notifier: Notifier = {
-  requestPermission: async () => isAllowed(await notifee.requestPermission()),
+  async permission() {
+    if (isAllowed(await notifee.getNotificationSettings())) return 'granted';
+    // Android reports a refusal even before it has asked.
+    return (await AsyncStorage.getItem(ASKED)) ? 'denied' : 'undecided';
+  },
 
-  async show({ category, title, body, path }) {
+  async requestPermission() {
+    await notifee.requestPermission();
+    await AsyncStorage.setItem(ASKED, 'yes');
+  },
+
+  openSettings: () => void Linking.openSettings().catch(console.warn),
+
+  async show({ id, category, title, body, path }) {
     if (!isAllowed(await notifee.getNotificationSettings())) return;
     const channelId = await notifee.createChannel({
       id: category,
@@ -54,6 +68,7 @@ export const notifier: Notifier = {
       importance: AndroidImportance.HIGH,
     });
     await notifee.displayNotification({
+      id,
       title: asPlainText(title),
       body: asPlainText(body),
       data: { path },

@@ -21,7 +21,8 @@ test('a push from the local gateway is shown, and a tap on it opens its event', 
   await waitFor(() => expect(server.statuses('PUT /me/device-token')).toEqual([204]));
 
   const words = { title: 'Rehearsal tomorrow', body: 'Are you coming?' };
-  server.push(player.user.id, {
+  server.notify(player.user.id, {
+    id: event.id,
     ...words,
     category: 'attendance',
     path: screenPath.event(event.id),

@@ -137,7 +137,7 @@ test.describe('an invitation', () => {
     await page.goto(link);
     await expect(text(page, 'Ada Admin invites you to join as Horn 1.')).toBeVisible();
     await expect(field(page, 'Email address')).toHaveValue(email);
-    await field(page, 'Password').fill(PASSWORD);
+    await field(page, 'Password (optional)').fill(PASSWORD);
     await button(page, 'Create account and join').click();
     await expect(switcher(page, band.name)).toBeVisible();
     await expect(button(page, 'Enter the code')).toBeHidden();

@@ -7,10 +7,12 @@ import { fileRoutes } from './areas/files.ts';
 import { homeRoutes } from './areas/home.ts';
 import { invitationRoutes } from './areas/invitations.ts';
 import { musicRoutes } from './areas/music.ts';
+import { notificationRoutes } from './areas/notifications.ts';
 import { projectRoutes } from './areas/projects.ts';
 
 export const routes = [
   ...authRoutes,
+  ...notificationRoutes,
   ...ensembleRoutes,
   ...invitationRoutes,
   ...projectRoutes,

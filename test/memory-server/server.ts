@@ -5,7 +5,8 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { PUSH_ROUTE } from '../../dev/push-route.ts';
-import { expireAccessTokens, findSignIn, push, requireCaller } from './areas/accounts.ts';
+import { expireAccessTokens, findSignIn, requireCaller } from './areas/accounts.ts';
+import { notify } from './areas/notifications.ts';
 import { Faults } from './faults.ts';
 import { Refusal, refuse, validate } from './refusal.ts';
 import { Created, matchRoute, type Call } from './route.ts';
@@ -79,7 +80,7 @@ export async function startMemoryServer() {
     mailedInviteToken: lastMailed,
     setTime: (instant: string) => world.setTime(instant),
     expireAccessTokens: () => expireAccessTokens(world),
-    push: (userId: string, payload: PushPayload) => push(world, userId, payload),
+    notify: (userId: string, payload: PushPayload) => notify(world, userId, payload),
     /** Of each request to a route so far; undefined for one that still waits. */
     statuses: (address: string) =>
       log.filter(logged => logged.address === address).map(logged => logged.status),

@@ -1,6 +1,7 @@
 import problems from '@ripieno/contract/locales/en.json';
 import common from './common.json';
 import accounts from './accounts.json';
+import notifications from './notifications.json';
 import comments from './comments.json';
 import ensembles from './ensembles.json';
 import files from './files.json';
@@ -13,6 +14,7 @@ export const texts = {
   common,
   problems,
   accounts,
+  notifications,
   comments,
   ensembles,
   files,

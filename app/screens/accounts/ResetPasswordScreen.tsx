@@ -2,7 +2,7 @@ import { addressInput, resetPasswordInput } from '@ripieno/contract/accounts/sch
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
-import { useRequestResetCode, useResetPassword } from '../../model/accounts.ts';
+import { useRequestCode, useResetPassword } from '../../model/accounts.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { Body, Detail, Stack } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
@@ -18,7 +18,7 @@ import { NewPasswordField } from './NewPasswordField.tsx';
 
 function AddressStep({ email, onSent }: { email: string; onSent(email: string): void }): ReactNode {
   const { t } = useTranslation('accounts');
-  const request = useRequestResetCode();
+  const request = useRequestCode('reset');
   const form = useSchemaForm({
     schema: addressInput,
     defaultValues: { email },
@@ -39,7 +39,7 @@ function AddressStep({ email, onSent }: { email: string; onSent(email: string): 
 
 function PasswordStep({ email, onBack }: { email: string; onBack(): void }): ReactNode {
   const { t } = useTranslation('accounts');
-  const request = useRequestResetCode();
+  const request = useRequestCode('reset');
   const reset = useResetPassword();
   const form = useSchemaForm({
     schema: resetPasswordInput,

@@ -16,6 +16,14 @@ const signUpForm = signUpInput
   .omit({ isPrivate: true, inviteToken: true })
   .extend({ isPublic: z.boolean() });
 
+const invitedForm = signUpForm.extend({
+  password: z
+    .string()
+    .transform(typed => typed || undefined)
+    .optional()
+    .pipe(signUpInput.shape.password),
+});
+
 interface SignUpFormProps {
   submitLabel: string;
   /** An invitation's link fixes the address, and signs up a musician. */
@@ -34,7 +42,7 @@ export function SignUpForm({
   const { t } = useTranslation('accounts');
   const signUp = useSignUp();
   const form = useSchemaForm({
-    schema: signUpForm,
+    schema: invited ? invitedForm : signUpForm,
     defaultValues: {
       name: invited?.name ?? '',
       email: invited?.email ?? '',
@@ -58,7 +66,10 @@ export function SignUpForm({
         hint={invited && t('signUp.invitedAddress')}
         readOnly={!!invited}
       />
-      <NewPasswordField label={t('password')} />
+      <NewPasswordField
+        label={t(invited ? 'signUp.optionalPassword' : 'password')}
+        optional={!!invited}
+      />
       {!invited && !asMusician && (
         <ChoiceField
           name="kind"

@@ -1,16 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHome } from '../../model/home.ts';
 import type { Action } from '../../widgets/Button.tsx';
 import { EnsembleSwitcher } from '../../widgets/EnsembleSwitcher.tsx';
 import { MainMenu } from '../../widgets/MainMenu.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
+import { NotificationBell } from '../notifications/NotificationBell.tsx';
 import { HomeCounts } from './HomeCounts.tsx';
 
 /** Home's panel: the switcher and the actions. */
 export function HomeFrame({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation('schedule');
   const navigation = useNavigation();
+  const unread = useHome().data?.unreadNotifications ?? 0;
   const calendarFeed: Action = {
     label: t('calendar.title'),
     icon: 'calendar-sync-outline',
@@ -22,7 +25,12 @@ export function HomeFrame({ children }: { children: ReactNode }): ReactNode {
       title={t('home.title')}
       heading={<EnsembleSwitcher allowAll />}
       header={<HomeCounts />}
-      actions={<MainMenu items={[calendarFeed]} />}
+      actions={
+        <>
+          <NotificationBell atMost={unread} />
+          <MainMenu items={[calendarFeed]} />
+        </>
+      }
     >
       {children}
     </Screen>

@@ -61,6 +61,39 @@ export const EXPORT_LIST: Record<`${string}.${string}`, ExportEntry> = {
   // Seating
 
   // Profiles and the map
+  'profiles.user_id': exported('profile', 'SELECT * FROM profiles WHERE user_id = $1'),
+  'profile_instruments.user_id': exported(
+    'instruments',
+    'SELECT instrument, years, level FROM profile_instruments WHERE user_id = $1 ORDER BY position',
+  ),
+  'profile_entries.user_id': exported(
+    'experienceAndEducation',
+    'SELECT type, title, from_date, to_date FROM profile_entries WHERE user_id = $1',
+  ),
+  'announcements.user_id': exported(
+    'announcements',
+    'SELECT * FROM announcements WHERE user_id = $1',
+  ),
+  'open_positions.created_by': exported(
+    'positionsOpened',
+    'SELECT * FROM open_positions WHERE created_by = $1',
+  ),
+  'follows.follower_id': exported(
+    'following',
+    `SELECT coalesce(u.name, e.name) AS name, f.approved, f.created_at
+     FROM follows f LEFT JOIN users u ON u.id = f.user_id LEFT JOIN ensembles e ON e.id = f.ensemble_id
+     WHERE f.follower_id = $1`,
+  ),
+  'follows.user_id': exported(
+    'followers',
+    `SELECT u.name, f.approved, f.created_at
+     FROM follows f JOIN users u ON u.id = f.follower_id WHERE f.user_id = $1`,
+  ),
+  'blocks.blocker_id': exported(
+    'blocked',
+    'SELECT u.name, b.created_at FROM blocks b JOIN users u ON u.id = b.blocked_id WHERE b.blocker_id = $1',
+  ),
+  'blocks.blocked_id': leftOut('Nobody learns who has blocked them.'),
 
   // Feed
 

@@ -6,10 +6,9 @@ import type { Account } from './users.queries.ts';
 
 export function updateAccount(sql: Sql, userId: string, changes: AccountChanges): Promise<User> {
   return sql.one(
-    `UPDATE users u SET name = coalesce($2, name), is_private = coalesce($3, is_private),
-                        language = coalesce($4, language)
+    `UPDATE users u SET name = coalesce($2, name), language = coalesce($3, language)
      WHERE id = $1 AND state = 'active' RETURNING ${USER_COLUMNS}`,
-    [userId, changes.name, changes.isPrivate, changes.language],
+    [userId, changes.name, changes.language],
   );
 }
 

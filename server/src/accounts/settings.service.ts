@@ -12,6 +12,7 @@ import { Database } from '../platform/database.ts';
 import { Notices } from '../platform/notices/notices.ts';
 import { Clock } from '../platform/ports.ts';
 import { Refusal } from '../platform/refusal.ts';
+import { setPrivate } from '../profiles/profiles.queries.ts';
 import { accountChangeNotice } from './account-change.notice.ts';
 import { CodesService } from './codes.service.ts';
 import { EXPORT_LIST } from './export-list.ts';
@@ -31,7 +32,10 @@ export class SettingsService {
   ) {}
 
   change(me: User, changes: AccountChanges): Promise<User> {
-    return queries.updateAccount(this.db, me.id, changes);
+    return this.db.transaction(async tx => {
+      if (changes.isPrivate !== undefined) await setPrivate(tx, me.id, changes.isPrivate);
+      return queries.updateAccount(tx, me.id, changes);
+    });
   }
 
   /** Ends every other sign-in. */

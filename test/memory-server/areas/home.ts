@@ -4,6 +4,7 @@ import { route } from '../route.ts';
 import type { World } from '../world.ts';
 import { membershipsOf, membersOf, summarizeEnsemble, type Membership } from './ensembles.ts';
 import { describeReceived, invitationsTo, openInvitations } from './invitations.ts';
+import { notificationsOf } from './notifications.ts';
 import { events, maySee, projects, soonestFirst, summarizeEvent } from './schedule.ts';
 
 function nextSteps(world: World, { ensemble, permission }: Membership) {
@@ -34,7 +35,7 @@ export const homeRoutes = [
       })),
       ownRequests: [],
       events: places.flatMap(member => comingEvents(world, member)).sort(soonestFirst),
-      unreadNotifications: 0,
+      unreadNotifications: notificationsOf(world, user.id).filter(({ isRead }) => !isRead).length,
       invitations: user.emailConfirmed
         ? invitationsTo(world, user.email).map(describeReceived)
         : [],

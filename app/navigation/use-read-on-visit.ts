@@ -1,0 +1,19 @@
+import type { NavigationState } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { cachedUnread, useMarkRead } from '../model/notifications.ts';
+import { focusedTarget, pathOf, targetOf, type Target } from './links.ts';
+
+const addressOf = (target?: Target): string | undefined => target && pathOf(target);
+
+/** Opening a screen by any way marks the notifications that lead to it as read. */
+export function useReadOnVisit(): (state?: NavigationState) => void {
+  const client = useQueryClient();
+  const markRead = useMarkRead();
+  return state => {
+    const unread = cachedUnread(client);
+    if (!state || unread.length === 0) return;
+    const here = addressOf(focusedTarget(state));
+    const ids = unread.filter(({ path }) => addressOf(targetOf(path)) === here).map(({ id }) => id);
+    if (ids.length > 0) markRead({ ids });
+  };
+}
