@@ -13,6 +13,9 @@ BEGIN
       WHERE r.file_key = wanted AND m.user_id = viewer)
 
     -- Files being filed or split
+    OR EXISTS (
+      SELECT FROM filing_files d JOIN active_members m USING (ensemble_id)
+      WHERE d.file_key = wanted AND m.user_id = viewer AND m.organizes)
 
     -- Profile pictures
     OR EXISTS (

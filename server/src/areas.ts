@@ -6,6 +6,7 @@ import { CatalogModule } from './catalog/catalog.module.ts';
 import { EnsemblesModule } from './ensembles/ensembles.module.ts';
 import { EventsModule } from './events/events.module.ts';
 import { FilesModule } from './files/files.module.ts';
+import { FilingModule } from './filing/filing.module.ts';
 import { HomeModule } from './home/home.module.ts';
 import { InvitationsModule } from './invitations/invitations.module.ts';
 import { LineUpModule } from './line-up/line-up.module.ts';
@@ -41,6 +42,7 @@ export const AREAS = [
   CatalogModule,
   ProgramModule,
   PartsModule,
+  FilingModule,
   HomeModule,
   ProfilesModule,
   AnnouncementsModule,

@@ -65,6 +65,7 @@ export const ROLE_USES: Use[] = [
   moved('memberships', 'role_id', 'members', `state = 'active'`),
   moved('invitations', 'role_id', 'invitations', 'accepted_at IS NULL AND NOT declined'),
   PARTS,
+  leftBehind('filing_roles', 'role_id'),
   leftBehind('seats', 'role_id'),
   leftBehind('open_positions', 'role_id', 'positions'),
 ];

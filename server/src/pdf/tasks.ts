@@ -1,29 +1,19 @@
-import { readFile, writeFile } from 'node:fs/promises';
-import { PDFDocument } from '@cantoo/pdf-lib';
+import type { PageSigns } from '@ripieno/contract/filing/page-signs';
 import type { ChartSheet } from '../seating/draw-chart.ts';
-
-// The empty password opens a publisher's file that only restricts editing.
-const load = async (path: string): Promise<PDFDocument> =>
-  PDFDocument.load(await readFile(path), { password: '', updateMetadata: false });
+import { countPages, join, split } from './copying.ts';
+import type { PageAddress } from './documents.ts';
+import type { PageRequest } from './pages.ts';
 
 /** What the PDF process can do. Arguments and results cross between processes, so they are plain. */
 export const TASKS = {
-  async countPages(path: string): Promise<number> {
-    const pages = (await load(path)).getPageCount();
-    if (pages === 0) throw new Error('The file has no pages.');
-    return pages;
-  },
-
-  async join({ paths, into }: { paths: string[]; into: string }): Promise<void> {
-    const joined = await PDFDocument.create();
-    for (const path of paths) {
-      const source = await load(path);
-      for (const page of await joined.copyPages(source, source.getPageIndices()))
-        joined.addPage(page);
-    }
-    await writeFile(into, await joined.save());
-  },
-
+  countPages,
+  join,
+  split,
+  // On demand, so that counting pages does not wait for pdf.js to load.
+  readPage: async (request: PageRequest): Promise<PageSigns> =>
+    (await import('./pages.ts')).readPage(request),
+  previewPage: async (address: PageAddress): Promise<string> =>
+    (await import('./pages.ts')).previewPage(address),
   drawChart: async (sheet: ChartSheet): Promise<string> =>
     (await import('../seating/draw-chart.ts')).drawChart(sheet),
 };

@@ -3,6 +3,7 @@ import accounts from './accounts.json';
 import common from './common.json';
 import ensembles from './ensembles.json';
 import files from './files.json';
+import filing from './filing.json';
 import music from './music.json';
 import places from './places.json';
 import schedule from './schedule.json';
@@ -13,6 +14,7 @@ export const en = {
   common,
   ensembles,
   files,
+  filing,
   music,
   places,
   problems,
