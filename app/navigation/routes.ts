@@ -8,6 +8,7 @@ import { networkRoutes } from '../screens/network/routes.ts';
 import { musicRoutes } from '../screens/program/routes.ts';
 import { notificationRoutes } from '../screens/notifications/routes.ts';
 import { projectRoutes } from '../screens/projects/routes.ts';
+import { seatingRoutes } from '../screens/seating/routes.ts';
 import type { RouteTable } from './route-table.ts';
 
 /** Every screen of the app. A screen that is declared but not listed is a type error. */
@@ -20,6 +21,7 @@ export const ROUTES: Required<RouteTable> = {
   ...projectRoutes,
   ...musicRoutes,
   ...eventRoutes,
+  ...seatingRoutes,
   ...calendarRoutes,
   ...networkRoutes,
   NotFound: { path: '*', access: 'open', load: () => import('./NotFoundScreen.tsx') },

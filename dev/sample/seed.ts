@@ -8,12 +8,14 @@ import { PEOPLE, PLAYERS, seedPeople } from './people.ts';
 import { NETWORK_MUSICIANS, seedPlaces } from './places.ts';
 import type { Sample } from './sample.ts';
 import { seedSchedule } from './schedule.ts';
+import { seedSeating } from './seating.ts';
 
 /** In order: an area may refer to the rows of those before it. */
 const AREAS: Record<string, (sample: Sample) => Promise<void>> = {
   people: seedPeople,
   ensembles: seedEnsembles,
   schedule: seedSchedule,
+  seating: seedSeating,
   notifications: seedNotifications,
   places: seedPlaces,
   music: seedMusic,

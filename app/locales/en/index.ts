@@ -8,6 +8,7 @@ import files from './files.json';
 import places from './places.json';
 import music from './music.json';
 import schedule from './schedule.json';
+import seating from './seating.json';
 
 /** One namespace for each area. English also gives the keys their types. */
 export const texts = {
@@ -21,4 +22,5 @@ export const texts = {
   places,
   music,
   schedule,
+  seating,
 };

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProjectEvents } from '../../model/events.ts';
 import { useMusicTabs } from '../program/music-tabs.tsx';
+import { useProjectSeatingTab } from '../seating/seating-tabs.tsx';
 import type { ProjectSubject, ProjectTab } from './project-subject.ts';
 import { ProjectEvents } from './ProjectEvents.tsx';
 import { SelectedEvent } from './SelectedEvent.tsx';
@@ -10,6 +11,7 @@ export function useProjectTabs(subject: ProjectSubject): ProjectTab[] {
   const { t } = useTranslation('schedule');
   const isEmpty = useProjectEvents(subject.project.id).data?.events.length === 0;
   const musicTabs = useMusicTabs(subject);
+  const seatingTab = useProjectSeatingTab(subject);
   return [
     {
       value: 'events',
@@ -18,5 +20,6 @@ export function useProjectTabs(subject: ProjectSubject): ProjectTab[] {
       beside: !isEmpty && <SelectedEvent {...subject} />,
     },
     ...musicTabs,
+    seatingTab,
   ];
 }

@@ -55,3 +55,14 @@ export function resize(seats: readonly Seat[], lengths: readonly number[]): Seat
   const kept = new Map(seats.map(seat => [standAt(seat), seat]));
   return withoutLoneStands(emptySeats(lengths).map(seat => kept.get(standAt(seat)) ?? seat));
 }
+
+/** Clears each member, section and role that is not among these ids. */
+export function forgetOthers(seats: readonly Seat[], ids: ReadonlySet<string>): Seat[] {
+  const kept = (id: string | null): string | null => (id && ids.has(id) ? id : null);
+  return seats.map(seat => ({
+    ...seat,
+    sectionId: kept(seat.sectionId),
+    roleId: kept(seat.roleId),
+    membershipId: kept(seat.membershipId),
+  }));
+}

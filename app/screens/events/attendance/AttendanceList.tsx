@@ -12,7 +12,12 @@ import { AnswerTotals } from './AnswerTotals.tsx';
 import { RemindButton } from './RemindButton.tsx';
 import { SectionRow } from './SectionRow.tsx';
 
-export function AttendanceList({ event, ensemble }: EventSubject): ReactNode {
+/** `children` go between the totals and the sections. */
+export function AttendanceList({
+  event,
+  ensemble,
+  children,
+}: EventSubject & { children?: ReactNode }): ReactNode {
   const { t } = useTranslation('schedule');
   const attendance = useAttendance(event.id);
   const roomy = useRoomyHeader();
@@ -21,6 +26,7 @@ export function AttendanceList({ event, ensemble }: EventSubject): ReactNode {
       {({ counts, attendees }) => (
         <ScrollView>
           <AnswerTotals counts={counts} />
+          {children}
           {attendees.length === 0 && (
             <EmptyState
               icon="account-group-outline"

@@ -1,0 +1,85 @@
+import type {
+  EventChart,
+  NewPlanInput,
+  Plan,
+  PlanList,
+  ProjectSeating,
+} from '@ripieno/contract/seating/schemas';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useApi } from '../contexts/session.tsx';
+
+export const seatingKeys = {
+  project: (projectId: string) => ['projects', 'seating', projectId] as const,
+  plans: ['projects', 'plans'] as const,
+  charts: ['events', 'seating'] as const,
+};
+
+export function useProjectSeating(projectId: string): UseQueryResult<ProjectSeating> {
+  const api = useApi();
+  return useQuery({
+    queryKey: seatingKeys.project(projectId),
+    queryFn: () => api.get<ProjectSeating>(`/projects/${encodeURIComponent(projectId)}/seating`),
+  });
+}
+
+export function useEventChart(eventId: string): UseQueryResult<EventChart> {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...seatingKeys.charts, eventId],
+    queryFn: () => api.get<EventChart>(`/events/${eventId}/seating`),
+  });
+}
+
+export function usePlans(ensembleId: string): UseQueryResult<PlanList> {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...seatingKeys.plans, ensembleId],
+    queryFn: () => api.get<PlanList>(`/ensembles/${ensembleId}/seating`),
+  });
+}
+
+export function storePlan(client: QueryClient, projectId: string, plan: Plan | null): void {
+  client.setQueryData<ProjectSeating>(
+    seatingKeys.project(projectId),
+    seating => seating && { ...seating, plan },
+  );
+  for (const queryKey of [seatingKeys.plans, seatingKeys.charts])
+    void client.invalidateQueries({ queryKey });
+}
+
+export function useCreatePlan(
+  projectId: string,
+  onCreated: () => void,
+): UseMutationResult<Plan, Error, NewPlanInput> {
+  const api = useApi();
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: input => api.post<Plan>(`/projects/${projectId}/seating`, input),
+    onSuccess(plan) {
+      storePlan(client, projectId, plan);
+      onCreated();
+    },
+  });
+}
+
+export function useDeletePlan(
+  plan: Plan,
+  onDeleted: () => void,
+): UseMutationResult<void, Error, void> {
+  const api = useApi();
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: () => api.delete(`/seating/${plan.id}`),
+    onSuccess() {
+      onDeleted();
+      storePlan(client, plan.projectId, null);
+    },
+  });
+}
