@@ -3,10 +3,23 @@ import type { QueryClient } from '@tanstack/react-query';
 
 /** The first element of a query key. */
 export type Topic =
-  'home' | 'notifications' | 'ensembles' | 'members' | 'music' | 'network' | 'projects' | 'events';
+  | 'home'
+  | 'notifications'
+  | 'inbox'
+  | 'threads'
+  | 'conversations'
+  | 'ensembles'
+  | 'members'
+  | 'music'
+  | 'network'
+  | 'projects'
+  | 'events';
 
 const SCHEDULE: readonly Topic[] = ['home', 'projects', 'events'];
+const MESSAGES: readonly Topic[] = ['home', 'inbox', 'threads'];
 export const MEMBERSHIP: readonly Topic[] = [
+  ...MESSAGES,
+  'conversations',
   'ensembles',
   'music',
   'members',
@@ -16,6 +29,13 @@ export const MEMBERSHIP: readonly Topic[] = [
 
 const STALE_AFTER: Record<LiveEvent['type'], readonly Topic[]> = {
   'notification.new': ['home', 'notifications'],
+  'message.new': ['home', 'inbox'],
+  'comment.new': MESSAGES,
+  'message.changed': MESSAGES,
+  'poll.changed': ['threads'],
+  'dm.new': ['home', 'conversations'],
+  'dm.changed': ['home', 'conversations'],
+  'inbox.changed': [...MESSAGES, 'conversations', 'notifications'],
   'rsvp.changed': SCHEDULE,
   'music.changed': ['music'],
   'seating.changed': ['projects', 'events'],

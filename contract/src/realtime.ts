@@ -7,6 +7,11 @@ export const SOCKET_SIGNED_OUT = 4401;
 /** What /ws delivers. Ids only: the client refetches through routes that check access. */
 export type LiveEvent =
   | { type: 'notification.new'; userId: string; notificationId: string }
+  | { type: 'message.new'; ensembleId: string; messageId: string }
+  | { type: 'comment.new'; messageId: string; commentId: string }
+  | { type: 'message.changed' | 'poll.changed'; messageId: string }
+  | { type: 'dm.new' | 'dm.changed'; conversationId: string }
+  | { type: 'inbox.changed'; userId: string }
   | { type: 'rsvp.changed'; ensembleId: string; eventId: string; userId: string }
   | { type: 'music.changed'; ensembleId: string }
   | { type: 'seating.changed'; ensembleId: string }

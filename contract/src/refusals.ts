@@ -1,6 +1,7 @@
 import { ACCOUNT_REFUSALS } from './accounts/refusals.ts';
 import { ENSEMBLE_REFUSALS } from './ensembles/refusals.ts';
 import { FILE_REFUSALS } from './files/refusals.ts';
+import { MESSAGE_REFUSALS } from './messages/refusals.ts';
 import { FILING_REFUSALS } from './filing/refusals.ts';
 import { MUSIC_REFUSALS } from './music/refusals.ts';
 import { PLACE_REFUSALS } from './places/refusals.ts';
@@ -22,6 +23,7 @@ export const REFUSAL_STATUS = {
   ...ACCOUNT_REFUSALS,
   ...ENSEMBLE_REFUSALS,
   ...FILE_REFUSALS,
+  ...MESSAGE_REFUSALS,
   ...FILING_REFUSALS,
   ...MUSIC_REFUSALS,
   ...PLACE_REFUSALS,

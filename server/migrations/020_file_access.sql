@@ -25,5 +25,8 @@ BEGIN
     -- Posts
 
     -- Messages
+    OR EXISTS (
+      SELECT FROM attachments a JOIN readable_messages g ON g.id = a.message_id
+      WHERE a.file_key = wanted AND g.user_id = viewer)
   );
 END $$;

@@ -2,6 +2,7 @@ import { AccountsModule } from './accounts/accounts.module.ts';
 import { AnnouncementsModule } from './announcements/announcements.module.ts';
 import { AnswersModule } from './answers/answers.module.ts';
 import { CalendarModule } from './calendar/calendar.module.ts';
+import { ConversationsModule } from './conversations/conversations.module.ts';
 import { CatalogModule } from './catalog/catalog.module.ts';
 import { EnsemblesModule } from './ensembles/ensembles.module.ts';
 import { EventsModule } from './events/events.module.ts';
@@ -13,6 +14,8 @@ import { LineUpModule } from './line-up/line-up.module.ts';
 import { MembersModule } from './members/members.module.ts';
 import { ListingsModule } from './listings/listings.module.ts';
 import { MapModule } from './map/map.module.ts';
+import { MessagesModule } from './messages/messages.module.ts';
+import { PollsModule } from './polls/polls.module.ts';
 import { PositionsModule } from './positions/positions.module.ts';
 import { ProfilesModule } from './profiles/profiles.module.ts';
 import { NotificationsModule } from './notifications/notifications.module.ts';
@@ -44,6 +47,9 @@ export const AREAS = [
   PartsModule,
   FilingModule,
   HomeModule,
+  MessagesModule,
+  PollsModule,
+  ConversationsModule,
   ProfilesModule,
   AnnouncementsModule,
   PositionsModule,

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { ownRequestSchema } from '../ensembles/requests.ts';
 import { ensembleSummarySchema, receivedInvitationSchema } from '../ensembles/schemas.ts';
+import { unreadCountsSchema } from '../messages/inbox.ts';
 import { eventSummarySchema } from './events.ts';
 
 const homeEnsembleSchema = ensembleSummarySchema.extend({
@@ -18,6 +19,7 @@ export const homeSchema = z.object({
   invitations: z.array(receivedInvitationSchema),
   /** At most this many: reading the list drops those that no longer hold. */
   unreadNotifications: z.int(),
+  ...unreadCountsSchema.shape,
   ownRequests: z.array(ownRequestSchema),
 });
 export type Home = z.infer<typeof homeSchema>;

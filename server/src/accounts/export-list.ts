@@ -98,4 +98,26 @@ export const EXPORT_LIST: Record<`${string}.${string}`, ExportEntry> = {
   // Feed
 
   // Messages
+  'messages.author_id': exported(
+    'messages',
+    'SELECT body, created_at, edited_at FROM messages WHERE author_id = $1 ORDER BY serial',
+  ),
+  'message_comments.author_id': exported(
+    'messageComments',
+    'SELECT message_id, body, created_at FROM message_comments WHERE author_id = $1 ORDER BY serial',
+  ),
+  'message_reads.user_id': exported(
+    'messagesRead',
+    'SELECT message_id, first_read_at FROM message_reads WHERE user_id = $1',
+  ),
+  'votes.user_id': exported(
+    'votes',
+    'SELECT p.message_id, p.options[v.option + 1] AS option FROM votes v JOIN polls p ON p.id = v.poll_id WHERE v.user_id = $1',
+  ),
+  'direct_messages.from_id': exported(
+    'privateMessages',
+    'SELECT conversation_id, body, created_at FROM direct_messages WHERE from_id = $1 ORDER BY serial',
+  ),
+  'conversation_sides.user_id': leftOut('How far a conversation has been read.'),
+  'conversation_sides.other_id': leftOut('How far the other person has read.'),
 };

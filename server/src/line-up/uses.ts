@@ -68,11 +68,13 @@ export const ROLE_USES: Use[] = [
   leftBehind('filing_roles', 'role_id'),
   leftBehind('seats', 'role_id'),
   leftBehind('open_positions', 'role_id', 'positions'),
+  leftBehind('message_targets', 'role_id', 'messages'),
 ];
 
 export const SECTION_USES: Use[] = [
   // Past events pass on too: the players who move keep their history, and no list is left empty.
   merged('event_sections', 'section_id', 'events', 'event_id'),
+  leftBehind('message_targets', 'section_id', 'messages'),
   moved('seats', 'section_id', 'seats'),
   {
     table: 'roles',

@@ -55,6 +55,20 @@ export async function markRead(sql: Sql, userId: string, which: MarkReadInput): 
   );
 }
 
+/** For when the user has read the thing itself: those whose payload has this id, or any, as `key`. */
+export async function markReadAbout(
+  sql: Sql,
+  userId: string,
+  key: string,
+  id?: string,
+): Promise<void> {
+  await sql.run(
+    `UPDATE notifications SET is_read = true
+     WHERE user_id = $1 AND NOT is_read AND payload ->> $2 = coalesce($3, payload ->> $2)`,
+    [userId, key, id],
+  );
+}
+
 export async function deleteNotifications(sql: Sql, ids: string[]): Promise<void> {
   await sql.run('DELETE FROM notifications WHERE id = ANY($1)', [ids]);
 }

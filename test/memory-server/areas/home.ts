@@ -36,6 +36,8 @@ export const homeRoutes = [
       ownRequests: [],
       events: places.flatMap(member => comingEvents(world, member)).sort(soonestFirst),
       unreadNotifications: notificationsOf(world, user.id).filter(({ isRead }) => !isRead).length,
+      unreadMessages: 0,
+      unreadConversations: 0,
       invitations: user.emailConfirmed
         ? invitationsTo(world, user.email).map(describeReceived)
         : [],

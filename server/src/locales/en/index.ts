@@ -3,6 +3,7 @@ import accounts from './accounts.json';
 import common from './common.json';
 import ensembles from './ensembles.json';
 import files from './files.json';
+import messages from './messages.json';
 import filing from './filing.json';
 import music from './music.json';
 import places from './places.json';
@@ -15,6 +16,7 @@ export const en = {
   ensembles,
   files,
   filing,
+  messages,
   music,
   places,
   problems,

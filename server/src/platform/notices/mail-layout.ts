@@ -1,6 +1,6 @@
 import type { Language } from '@ripieno/contract/languages';
 import { markup, type Markup } from '../html.ts';
-import type { Letter, LetterButton } from './notice.ts';
+import type { Letter, LetterButton, LetterFact } from './notice.ts';
 
 // The light palette, inline and in tables, since mail programs drop style sheets.
 const COLORS = {
@@ -18,11 +18,14 @@ function withLineBreaks(text: string): Markup[] {
   return text.split(/\r?\n/).map((line, index) => markup`${index > 0 && markup`<br>`}${line}`);
 }
 
-function factRow({ label, value }: { label: string; value: string }): Markup {
+function factRow({ label, value, url }: LetterFact): Markup {
+  const content = url
+    ? markup`<a href="${url}" style="color:${COLORS.accent}">${value}</a>`
+    : withLineBreaks(value);
   const cell = `padding:8px 0;border-top:1px solid ${COLORS.line};vertical-align:top`;
   return markup`<tr>
 <td style="${cell};padding-right:16px;width:25%;color:${COLORS.muted};word-break:normal">${label}</td>
-<td style="${cell}">${withLineBreaks(value)}</td></tr>`;
+<td style="${cell}">${content}</td></tr>`;
 }
 
 function buttonCell({ label, url, tone }: LetterButton, index: number): Markup {
@@ -58,7 +61,9 @@ export function letterAsText(letter: Letter, unsubscribe?: LetterButton): string
   const blocks = [
     letter.heading,
     ...letter.paragraphs,
-    letter.facts?.map(({ label, value }) => `${label}: ${value}`).join('\n'),
+    letter.facts
+      ?.map(({ label, value, url }) => `${label}: ${value}${url ? ` ${url}` : ''}`)
+      .join('\n'),
     letter.code,
     letter.buttons?.map(linkLine).join('\n'),
     letter.footnote,

@@ -11,12 +11,19 @@ export interface LetterButton {
   tone?: 'yes' | 'late' | 'no';
 }
 
+export type LetterFact = {
+  label: string;
+  value: string;
+  /** Makes the value a link. */
+  url?: string;
+};
+
 /** What a notice says, in plain text. Mail and push each lay it out in their own way. */
 export interface Letter {
   subject: string;
   heading: string;
   paragraphs: string[];
-  facts?: { label: string; value: string }[];
+  facts?: LetterFact[];
   /** A code to type, set large. */
   code?: string;
   buttons?: LetterButton[];

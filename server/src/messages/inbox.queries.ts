@@ -1,0 +1,84 @@
+import type {
+  InboxEntry,
+  InboxPage,
+  InboxQuery,
+  ReceivedFile,
+  ReceivedFilePage,
+  ReceivedFilesQuery,
+} from '@ripieno/contract/messages/inbox';
+import type { Sql } from '../platform/database.ts';
+import { HEAD_COLUMNS } from './messages.queries.ts';
+import { EXCERPT_LENGTH, toPage } from './paging.ts';
+import { likeAll, patternsOf } from './search.ts';
+import { IS_UNREAD, MY_INBOXES } from './unread.queries.ts';
+
+const PAGE_SIZE = 20;
+
+const MY_THREADS = 'readable_messages g WHERE g.user_id = $1 AND g.ensemble_id = mine.ensemble_id';
+
+const ENTRY_COLUMNS = `${HEAD_COLUMNS}, left(g.body, ${EXCERPT_LENGTH}) AS body, g.is_unread,
+  (SELECT count(*) FROM attachments WHERE message_id = g.id) AS attachment_count,
+  (SELECT CASE WHEN p.is_closed THEN 'closed'
+               WHEN EXISTS (SELECT FROM votes WHERE poll_id = p.id AND user_id = $1) THEN 'voted'
+               ELSE 'open' END
+   FROM polls p WHERE p.message_id = g.id) AS poll_state,
+  (SELECT json_build_object('authorName', (SELECT nullif(name, '') FROM users WHERE id = c.author_id),
+                            'body', left(c.body, ${EXCERPT_LENGTH}), 'createdAt', c.created_at)
+   FROM comments_for($1, g.id) c WHERE g.activity > g.serial ORDER BY c.serial DESC LIMIT 1) AS last_comment`;
+
+const PINNED = `SELECT g.* FROM mine, LATERAL (
+  SELECT g.*, ${IS_UNREAD} AS is_unread FROM ${MY_THREADS} AND g.is_pinned) g`;
+
+const IS_FOUND = `g.id IN (
+  SELECT t.message_id FROM message_texts t
+  WHERE t.ensemble_id = mine.ensemble_id AND t.folded LIKE fold_text(($3::text[])[1]) AND t.folded ${likeAll('$3')}
+    AND (t.comment_id IS NULL OR EXISTS (SELECT FROM comments_for($1, t.message_id) WHERE id = t.comment_id)))`;
+
+// Each ensemble gives its own latest page from the index, so the size of the history costs nothing.
+const latestWhere = (conditions: string[]): string => `
+  SELECT g.* FROM mine, LATERAL (
+    SELECT g.*, ${IS_UNREAD} AS is_unread FROM ${MY_THREADS} AND g.activity < $2 AND ${conditions.join(' AND ')}
+    ORDER BY g.activity DESC LIMIT ${PAGE_SIZE + 1}) g
+  ORDER BY g.activity DESC LIMIT ${PAGE_SIZE + 1}`;
+
+export async function listInbox(
+  sql: Sql,
+  userId: string,
+  { before, q, unread }: InboxQuery,
+): Promise<InboxPage> {
+  const filters = [q && IS_FOUND, unread && IS_UNREAD].flatMap(filter => filter || []);
+  const latest = latestWhere(filters.length > 0 ? filters : ['NOT g.is_pinned']);
+  const pinsLead = filters.length === 0 && before === Number.MAX_SAFE_INTEGER;
+  const rows = await sql.rows<InboxEntry>(
+    `WITH ${MY_INBOXES} SELECT ${ENTRY_COLUMNS}
+     FROM (${pinsLead ? `${PINNED} UNION ALL (${latest})` : latest}) g ORDER BY g.activity DESC`,
+    q ? [userId, before, patternsOf(q)] : [userId, before],
+  );
+  const leading = rows.filter(row => pinsLead && row.isPinned);
+  const others = rows.filter(row => !leading.includes(row));
+  const [page, next] = toPage(others, PAGE_SIZE, row => row.activity);
+  return { messages: [...leading, ...page], next };
+}
+
+export async function listReceivedFiles(
+  sql: Sql,
+  userId: string,
+  { before, q, kind }: ReceivedFilesQuery,
+): Promise<ReceivedFilePage> {
+  const isWanted = `(
+    SELECT kind = coalesce($3, kind) AND fold_text(name) ${likeAll('$4')} FROM files WHERE key = a.file_key)`;
+  const rows = await sql.rows<ReceivedFile>(
+    `SELECT a.serial, file_info(a.file_key) AS file, a.message_id, a.created_at AS sent_at,
+            (SELECT nullif(name, '') FROM users WHERE id = a.author_id) AS author_name
+     FROM inboxes mine, LATERAL (
+       SELECT a.*, g.author_id, g.created_at
+       FROM attachments a JOIN readable_messages g ON g.id = a.message_id AND g.ensemble_id = a.ensemble_id
+       WHERE g.user_id = $1 AND a.ensemble_id = mine.ensemble_id AND a.serial < $2
+         AND ${q || kind ? isWanted : 'true'}
+       ORDER BY a.serial DESC LIMIT ${PAGE_SIZE + 1}) a
+     WHERE mine.user_id = $1 ORDER BY a.serial DESC LIMIT ${PAGE_SIZE + 1}`,
+    q || kind ? [userId, before, kind, patternsOf(q)] : [userId, before],
+  );
+  const [files, next] = toPage(rows, PAGE_SIZE, row => row.serial);
+  return { files, next };
+}
