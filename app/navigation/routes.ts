@@ -3,6 +3,7 @@ import { calendarRoutes } from '../screens/calendar/routes.ts';
 import { ensembleRoutes } from '../screens/ensembles/routes.ts';
 import { eventRoutes } from '../screens/events/routes.ts';
 import { fileRoutes } from '../screens/files/routes.ts';
+import { filingRoutes } from '../screens/filing/routes.ts';
 import { homeRoutes } from '../screens/home/routes.ts';
 import { networkRoutes } from '../screens/network/routes.ts';
 import { musicRoutes } from '../screens/program/routes.ts';
@@ -20,6 +21,7 @@ export const ROUTES: Required<RouteTable> = {
   ...homeRoutes,
   ...projectRoutes,
   ...musicRoutes,
+  ...filingRoutes,
   ...eventRoutes,
   ...seatingRoutes,
   ...calendarRoutes,

@@ -15,6 +15,8 @@ export interface RowProps {
   selected?: boolean;
   expanded?: boolean;
   struck?: boolean;
+  /** As high as the row beside it, in a `TileList`. */
+  fill?: boolean;
   onPress?(): void;
   /** More lines below the detail. */
   children?: ReactNode;
@@ -24,7 +26,8 @@ export interface RowProps {
   footer?: ReactNode;
 }
 
-const Frame = styled.View<{ $raised?: boolean }>`
+const Frame = styled.View<{ $raised?: boolean; $fill?: boolean }>`
+  flex-grow: ${({ $fill }) => ($fill ? 1 : 0)};
   border-bottom-width: 1px;
   border-color: ${({ theme }) => theme.line};
   background-color: ${({ theme, $raised }) => ($raised ? theme.panel : 'transparent')};
@@ -71,7 +74,7 @@ export function Row(props: RowProps): ReactNode {
     </>
   );
   return (
-    <Frame $raised={selected || props.expanded}>
+    <Frame $fill={props.fill} $raised={selected || props.expanded}>
       {onPress ? (
         <PressableFace
           aria-current={selected}

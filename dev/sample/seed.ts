@@ -2,6 +2,7 @@ import type { INestApplicationContext } from '@nestjs/common';
 import { hash } from '@node-rs/argon2';
 import { Database } from '../../server/src/platform/database.ts';
 import { seedEnsembles } from './ensembles.ts';
+import { seedFiling } from './filing.ts';
 import { seedMusic } from './music.ts';
 import { seedNotifications } from './notifications.ts';
 import { PEOPLE, PLAYERS, seedPeople } from './people.ts';
@@ -19,6 +20,7 @@ const AREAS: Record<string, (sample: Sample) => Promise<void>> = {
   notifications: seedNotifications,
   places: seedPlaces,
   music: seedMusic,
+  filing: seedFiling,
 };
 
 /** Seeds each area that this database has not had yet, and gives the sample people `password`. */

@@ -5,6 +5,7 @@ import notifications from './notifications.json';
 import comments from './comments.json';
 import ensembles from './ensembles.json';
 import files from './files.json';
+import filing from './filing.json';
 import places from './places.json';
 import music from './music.json';
 import schedule from './schedule.json';
@@ -19,6 +20,7 @@ export const texts = {
   comments,
   ensembles,
   files,
+  filing,
   places,
   music,
   schedule,

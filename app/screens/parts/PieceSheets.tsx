@@ -7,6 +7,7 @@ import { Body, Hairline, Inline, Padded } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { Dialog } from '../../widgets/Dialog.tsx';
 import { Shimmer } from '../../widgets/Shimmer.tsx';
+import { FilePartsButton } from '../filing/FilePartsButton.tsx';
 import { Readable } from './Readable.ts';
 import { SheetRow } from './SheetRow.tsx';
 
@@ -30,6 +31,7 @@ export function PieceSheets({
         <Readable $gap={16}>
           {sheets.length === 0 && <Body $tone="muted">{t('piece.noParts')}</Body>}
           <Inline $wrap>
+            <FilePartsButton pieceId={piece.id} />
             <Button icon="plus" label={t('piece.addOne')} onPress={() => setEditing({})} />
           </Inline>
         </Readable>

@@ -1,25 +1,14 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { styled } from 'styled-components/native';
 import type { Uploads } from '../../model/uploads.ts';
 import { isRefusal } from '../../services/failures.ts';
 import type { Upload } from '../../services/upload-queue.ts';
 import { Detail, Stack } from '../../theme/primitives.ts';
 import { Button } from '../Button.tsx';
+import { ProgressBar } from '../ProgressBar.tsx';
 import { FileLine } from './FileLine.tsx';
 
 type Handlers = Pick<Uploads, 'retry' | 'remove'>;
-
-const Track = styled.View`
-  height: 4px;
-  margin-top: 2px;
-  background-color: ${({ theme }) => theme.line};
-`;
-
-const Sent = styled.View`
-  height: 100%;
-  background-color: ${({ theme }) => theme.accent};
-`;
 
 const mayPassLater = ({ error }: Upload): boolean =>
   !!error &&
@@ -64,9 +53,7 @@ const UploadLine = memo(function UploadLine({
       {state === 'sending' && (
         <>
           <Detail>{t('upload.sending', { percent })}</Detail>
-          <Track role="progressbar" aria-label={name} aria-valuenow={percent}>
-            <Sent style={{ width: `${percent}%` }} />
-          </Track>
+          <ProgressBar label={name} percent={percent} />
         </>
       )}
       {error && (

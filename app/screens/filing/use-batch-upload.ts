@@ -1,0 +1,44 @@
+import type { PieceDetail } from '@ripieno/contract/music/parts';
+import { useEffect, useEffectEvent } from 'react';
+import { useAddToFiling } from '../../model/filing.ts';
+import { useUploads, type Uploads } from '../../model/uploads.ts';
+import { useUnsavedGuard } from '../../widgets/fields/use-unsaved-guard.ts';
+
+export interface BatchUpload extends Uploads {
+  /** Some files are on their way to the review. */
+  isUnfinished: boolean;
+  /** Why those that arrived did not get into it. */
+  failure: Error | null;
+  retryHandIn(): void;
+}
+
+/** Hands files in together once all have arrived, since their names are read as a batch. */
+export function useBatchUpload({ id, ensembleId }: PieceDetail): BatchUpload {
+  const uploads = useUploads({ ensembleId, kinds: ['pdf'] });
+  const adding = useAddToFiling(id);
+  const arrived = uploads.uploads.filter(upload => upload.file);
+  const isUnfinished = uploads.busy || arrived.length > 0;
+  useUnsavedGuard(isUnfinished);
+
+  const handIn = useEffectEvent(() =>
+    adding.mutate(
+      arrived.flatMap(({ file }) => file?.fileKey ?? []),
+      {
+        onSuccess() {
+          uploads.handOver(arrived.map(upload => upload.id));
+          adding.reset();
+        },
+      },
+    ),
+  );
+  const due = !uploads.busy && adding.isIdle ? arrived.length : 0;
+  useEffect(() => {
+    if (due > 0) handIn();
+  }, [due]);
+
+  const add: Uploads['add'] = files => {
+    if (adding.isError) adding.reset();
+    uploads.add(files);
+  };
+  return { ...uploads, add, isUnfinished, failure: adding.error, retryHandIn: adding.reset };
+}

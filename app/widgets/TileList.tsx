@@ -1,0 +1,47 @@
+import { useState, type ReactNode } from 'react';
+import { styled } from 'styled-components/native';
+import { Grow } from '../theme/primitives.ts';
+import { List, type ListProps } from './List.tsx';
+
+const Line = styled.View`
+  flex-direction: row;
+`;
+
+/** A `List` with as many items side by side as fit. Each group starts a new line. */
+export function TileList<Item>({
+  items,
+  keyOf,
+  renderItem,
+  groupOf,
+  tileWidth,
+  ...rest
+}: Omit<ListProps<Item>, 'groupActionOf'> & { tileWidth: number }): ReactNode {
+  const [width, setWidth] = useState(0);
+  const columns = Math.max(1, Math.floor(width / tileWidth));
+  const lines: [Item, ...Item[]][] = [];
+  for (const item of items) {
+    const line = lines.at(-1);
+    if (line && line.length < columns && groupOf?.(line[0]) === groupOf?.(item)) line.push(item);
+    else lines.push([item]);
+  }
+
+  return (
+    <Grow onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
+      {width > 0 && (
+        <List
+          {...rest}
+          items={lines}
+          keyOf={([first]) => keyOf(first)}
+          groupOf={([first]) => groupOf?.(first)}
+          renderItem={line => (
+            <Line>
+              {Array.from({ length: columns }, (_, column) => (
+                <Grow key={column}>{line[column] && renderItem(line[column])}</Grow>
+              ))}
+            </Line>
+          )}
+        />
+      )}
+    </Grow>
+  );
+}
