@@ -124,7 +124,7 @@ const INVITATIONS = [
   { ensembleId: CHOIR, ...LOGINS.member, role: 'Alto 2' },
 ];
 
-async function roleId(tx: Sql, ensembleId: string, role: string): Promise<string> {
+export async function roleId(tx: Sql, ensembleId: string, role: string): Promise<string> {
   const [id] = await tx.column('SELECT id FROM roles WHERE ensemble_id = $1 AND name = $2', [
     ensembleId,
     role,

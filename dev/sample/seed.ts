@@ -7,6 +7,7 @@ import { seedMusic } from './music.ts';
 import { seedNotifications } from './notifications.ts';
 import { PEOPLE, PLAYERS, seedPeople } from './people.ts';
 import { NETWORK_MUSICIANS, seedPlaces } from './places.ts';
+import { seedRequests } from './requests.ts';
 import type { Sample } from './sample.ts';
 import { seedSchedule } from './schedule.ts';
 import { seedSeating } from './seating.ts';
@@ -19,6 +20,7 @@ const AREAS: Record<string, (sample: Sample) => Promise<void>> = {
   seating: seedSeating,
   notifications: seedNotifications,
   places: seedPlaces,
+  requests: seedRequests,
   music: seedMusic,
   filing: seedFiling,
 };

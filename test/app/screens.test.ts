@@ -19,6 +19,10 @@ test.each([
   ['/events/:event/edit', 'Starts'],
   ['/members', 'Ben Flute'],
   ['/ensembles/:ensemble/invite', 'Email address'],
+  ['/ensembles/:ensemble/import', 'Choose a file'],
+  ['/ensembles/:ensemble/line-up', 'Flutes'],
+  ['/ensembles/:ensemble/edit', 'Public ensemble'],
+  ['/settings', 'Delete ensemble'],
   ['/ensembles/new', 'Time zone'],
 ])('%s draws on a phone', async (path, text) => {
   const { admin, ensemble, project, plan } = await foundBand(server);

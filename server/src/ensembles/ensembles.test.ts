@@ -3,6 +3,7 @@ import { ensembleSchema } from '@ripieno/contract/ensembles/schemas';
 import { ENSEMBLE_TYPES } from '@ripieno/contract/ensembles/terms';
 import { expect, it } from 'vitest';
 import { ok, outcome } from '../../../test/server/client.ts';
+import { bandWithMusic } from '../../../test/server/music.ts';
 import { testServer } from '../../../test/server/test-server.ts';
 
 const server = testServer();
@@ -45,4 +46,30 @@ it('shows addresses to organizers and not to members', async () => {
     (await ok(person.get(`/ensembles/${band.id}/members`))).members.map(({ email }) => email);
   expect(await addressesFor(organizer)).toContain(member.email);
   expect(await addressesFor(member)).toEqual([null, null, null]);
+});
+
+it('changes the settings that are given, and keeps the line-up', async () => {
+  const { admin, id, sections } = await server.band({ city: 'Lille' });
+  const changes = { name: 'Hill Choir', type: 'choir', timeZone: 'Europe/London', isPublic: true };
+  expect(await ok(admin.patch(`/ensembles/${id}`, changes))).toMatchObject({
+    ...changes,
+    city: 'Lille',
+    sections,
+  });
+  await server.db.run('UPDATE users SET email_confirmed = false WHERE id = $1', [admin.id]);
+  expect(await outcome(admin.patch(`/ensembles/${id}`, changes))).toBe('403 email_unconfirmed');
+});
+
+it('deletes an ensemble with all that it holds, and no other', async () => {
+  const [band, other] = [await bandWithMusic(server), await server.band()];
+  const player = await band.join({ person: other.admin, role: 'Tuba' });
+  const [event] = await band.plan({ sectionIds: [band.sectionIdOf('Tuba')] });
+  await ok(player.post(`/events/${event.id}/rsvp`, { answer: 'yes' }));
+  const { fileKey } = await band.handOut(await band.program(), ['Tuba']);
+  await ok(band.admin.delete(`/ensembles/${band.id}`));
+  expect(await ok(player.get('/home'))).toMatchObject({
+    ensembles: [{ id: other.id }],
+    events: [],
+  });
+  expect(await outcome(player.get(`/files/${fileKey}`))).toBe('404 not_found');
 });

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { ok, outcome } from '../../../test/server/client.ts';
+import { bandWithMusic } from '../../../test/server/music.ts';
 import { bandWithProject } from '../../../test/server/schedule.ts';
 import { newAddress, testServer } from '../../../test/server/test-server.ts';
 import { ROLE_USES, SECTION_USES } from './uses.ts';
@@ -78,6 +79,20 @@ describe('deleting', () => {
     expect((await ok(admin.get(`/ensembles/${id}/invitations`))).invitations).toMatchObject([
       { roleId: successor },
     ]);
+  });
+
+  it('leaves the successor each file of both roles, once', async () => {
+    const { admin, program, handOut, roleId } = await bandWithMusic(server);
+    const piece = await program();
+    const files = [
+      await handOut(piece, ['Horn 2']),
+      await handOut(piece, ['Horn 4']),
+      await handOut(piece, ['Horn 2', 'Horn 4'], { label: 'In E flat' }),
+    ];
+    await ok(admin.delete(`/roles/${roleId('Horn 4')}?moveTo=${roleId('Horn 2')}`));
+    const { parts } = await ok(admin.get(`/pieces/${piece.id}`));
+    const keysOf = list => list.map(({ fileKey }) => fileKey).sort();
+    expect(keysOf(parts.filter(part => part.roleId === roleId('Horn 2')))).toEqual(keysOf(files));
   });
 
   it('does not open an event to everyone when its only section goes', async () => {

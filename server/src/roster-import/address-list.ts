@@ -6,10 +6,13 @@ const FIELD_NAME = /^\s*(to|cc|bcc|cci|à|an|aan|para)\s?:/i;
 /** Up to the next comma or semicolon outside quotes, with that separator. */
 const PIECE = /((?:"[^"]{0,300}"|[^,;]){1,300})([,;]?)/g;
 
+// A mail program may have wrapped the line on either side of a bracket.
+const unwrap = (text: string): string =>
+  text.replace(/<\r?\n/g, '<').replace(/([^>,;\s] ?)\r?\n ?</g, '$1 <');
+
 /** Whether the text lists recipients, as a mail's To line or a typed note does, and is no table. */
 export function isAddressList(text: string): boolean {
-  const lines = text
-    .slice(0, SAMPLE_LENGTH)
+  const lines = unwrap(text.slice(0, SAMPLE_LENGTH))
     .trim()
     .split(/[\r\n]+/);
   const piecesOf = (line: string): string[] =>
@@ -56,11 +59,7 @@ function* entriesOf(line: string): Iterable<string> {
 
 export function splitAddressList(text: string, maxRows: number): string[][] {
   const rows: string[][] = [];
-  // A mail program may have wrapped the line on either side of a bracket.
-  for (const line of text
-    .replace(/<\r?\n/g, '<')
-    .replace(/([^>,;\s] ?)\r?\n ?</g, '$1 <')
-    .split(/\r\n?|\n/, maxRows)) {
+  for (const line of unwrap(text).split(/\r\n?|\n/, maxRows)) {
     for (const entry of line.trim() ? entriesOf(line) : [''])
       if (rows.push(toCells(entry)) >= maxRows) return rows;
   }
