@@ -40,7 +40,7 @@ const STALE_AFTER: Record<LiveEvent['type'], readonly Topic[]> = {
   'music.changed': ['music'],
   'seating.changed': ['projects', 'events'],
   'event.cancelled': SCHEDULE,
-  'schedule.changed': SCHEDULE,
+  'schedule.changed': ['music', ...SCHEDULE],
   'members.changed': MEMBERSHIP,
   'standing.changed': ['notifications', ...MEMBERSHIP],
   'request.new': ['home', 'members'],

@@ -7,7 +7,7 @@ import Toast from 'react-native-toast-message';
 import { joinFacts } from '../../formatters/facts.ts';
 import { useLendPart } from '../../model/parts.ts';
 import { usePiece } from '../../model/pieces.ts';
-import { lendersFor } from '../../model/sheets.ts';
+import { lendersFor, sheetsOf, type Sheet } from '../../model/sheets.ts';
 import { Caption, Inline, Stack } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { Dialog } from '../../widgets/Dialog.tsx';
@@ -30,7 +30,7 @@ export function CellDialog({ cell, ensemble, onClose }: CellDialogProps): ReactN
   const { role } = cell;
   const query = usePiece(cell.piece.id);
   const lending = useLendPart(role.id);
-  const [uploading, setUploading] = useState(false);
+  const [uploading, setUploading] = useState<{ sheet?: Sheet }>();
 
   function open({ id, pieceId }: Part): void {
     onClose();
@@ -61,10 +61,20 @@ export function CellDialog({ cell, ensemble, onClose }: CellDialogProps): ReactN
                 onPress={() => open(part)}
               />
             ))}
+          {sheetsOf(parts)
+            .filter(({ roleIds }) => roleIds.includes(role.id))
+            .map(sheet => (
+              <Button
+                key={sheet.part.id}
+                icon="pencil-outline"
+                label={t('grid.replace', { label: sheet.label || role.name })}
+                onPress={() => setUploading({ sheet })}
+              />
+            ))}
           <Button
             icon="upload"
             label={t('grid.uploadFor', { role: role.name })}
-            onPress={() => setUploading(true)}
+            onPress={() => setUploading({})}
           />
         </Stack>
         {lenders.length > 0 && (
@@ -74,7 +84,6 @@ export function CellDialog({ cell, ensemble, onClose }: CellDialogProps): ReactN
               {lenders.map(part => (
                 <Button
                   key={part.id}
-                  quiet
                   label={part.label}
                   busy={lending.isPending && lending.variables === part.id}
                   onPress={() => lend(part)}
@@ -93,7 +102,13 @@ export function CellDialog({ cell, ensemble, onClose }: CellDialogProps): ReactN
         <QueryView query={query}>
           {piece =>
             uploading ? (
-              <PartForm piece={piece} ensemble={ensemble} roleId={role.id} onSaved={onClose} />
+              <PartForm
+                piece={piece}
+                ensemble={ensemble}
+                roleId={role.id}
+                sheet={uploading.sheet}
+                onSaved={onClose}
+              />
             ) : (
               choices(piece)
             )

@@ -3,10 +3,11 @@ import { DAY } from '@ripieno/contract/durations';
 import type { Part } from '@ripieno/contract/music/parts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
 import { joinFacts } from '../../formatters/facts.ts';
 import { useDates } from '../../formatters/use-dates.ts';
 import { todayIn, toWallClock } from '../../formatters/zones.ts';
-import { Detail, Inline, Stack } from '../../theme/primitives.ts';
+import { Detail, Inline } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { useSaveActions } from '../../widgets/files/SaveButton.tsx';
 import { Readable } from './Readable.ts';
@@ -18,6 +19,11 @@ interface OwnPartProps {
   /** The program that the viewer goes on through. */
   projectId?: string;
 }
+
+/** In a program, in line with the title beside the piece's number. */
+const Facts = styled.View<{ $numbered: boolean }>`
+  padding-left: ${({ $numbered }) => ($numbered ? 26 : 0)}px;
+`;
 
 function Fact({ name, children }: { name: string; children: string }): ReactNode {
   return (
@@ -40,10 +46,10 @@ export function OwnPart({ part, zone, projectId }: OwnPartProps): ReactNode {
 
   return (
     <Readable>
-      <Stack $gap={0}>
+      <Facts $numbered={!!projectId}>
         <Fact name={t('part.title')}>{joinFacts(label, t('pages', { count: part.pages }))}</Fact>
         <Fact name={t('mine.updated')}>{isSaved ? t('mine.updatedAndSaved', { day }) : day}</Fact>
-      </Stack>
+      </Facts>
       <Inline>
         <Button
           grow

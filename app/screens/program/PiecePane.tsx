@@ -70,7 +70,11 @@ export function PiecePane({ pieceId, onRemove }: PiecePaneProps): ReactNode {
         </Padded>
       )}
       {organizes ? (
-        <PieceSheets piece={piece} ensemble={ensemble.data} />
+        <>
+          <Recordings mayChange piece={piece} />
+          <GroupHeading>{t('grid.title')}</GroupHeading>
+          <PieceSheets piece={piece} ensemble={ensemble.data} />
+        </>
       ) : (
         <>
           <GroupHeading>{t('piece.yourParts')}</GroupHeading>
@@ -80,9 +84,9 @@ export function PiecePane({ pieceId, onRemove }: PiecePaneProps): ReactNode {
             ))}
             {piece.parts.length === 0 && <Body $tone="muted">{t('piece.noOwnPart')}</Body>}
           </Padded>
+          <Recordings piece={piece} />
         </>
       )}
-      <Recordings piece={piece} mayChange={organizes} />
     </Screen>
   );
 }

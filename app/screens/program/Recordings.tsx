@@ -16,7 +16,7 @@ export function Recordings({
   mayChange,
 }: {
   piece: PieceDetail;
-  mayChange: boolean;
+  mayChange?: boolean;
 }): ReactNode {
   const { t } = useTranslation('music');
   const confirm = useConfirm();

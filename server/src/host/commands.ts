@@ -1,10 +1,12 @@
 import { appointModerator } from './appoint-moderator.ts';
 import { CommandError, type HostCommand } from './command.ts';
 import { dismissModerator } from './dismiss-moderator.ts';
+import { loadRepertoire } from './load-repertoire.ts';
 
 const COMMANDS = new Map<string, HostCommand>([
   ['appoint-moderator', appointModerator],
   ['dismiss-moderator', dismissModerator],
+  ['load-repertoire', loadRepertoire],
 ]);
 
 const USAGE = [

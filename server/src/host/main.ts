@@ -1,5 +1,7 @@
 import { Database } from '../platform/database.ts';
 import { migrate } from '../platform/migrate.ts';
+import { Refusal } from '../platform/refusal.ts';
+import { translator } from '../platform/texts.ts';
 import { CommandError } from './command.ts';
 import { findCommand } from './commands.ts';
 
@@ -21,6 +23,8 @@ async function run([name = '', ...values]: string[]): Promise<string> {
 try {
   console.log(await run(process.argv.slice(2)));
 } catch (error) {
-  console.error(error instanceof CommandError ? error.message : error);
+  if (error instanceof Refusal)
+    console.error(translator('en')(`refusals.${error.code}`, error.values));
+  else console.error(error instanceof CommandError ? error.message : error);
   process.exitCode = 1;
 }

@@ -1,9 +1,11 @@
+import { PDFDocument } from '@cantoo/pdf-lib';
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import { expect, test } from 'vitest';
 import { ok, outcome } from '../../../test/server/client.ts';
 import { tinyPdf, upload } from '../../../test/server/files.ts';
 import { bandWithMusic } from '../../../test/server/music.ts';
 import { linksIn, testServer } from '../../../test/server/test-server.ts';
+import { deleteEnsemble } from '../ensembles/stewardship.ts';
 import { PartPublisher } from './part-publisher.ts';
 
 const server = testServer();
@@ -16,6 +18,13 @@ const labelsOf = async player => (await partsOf(player)).map(({ label }) => labe
 const subjectsFor = async player =>
   (await server.takeMail(player.email)).map(({ subject }) => subject);
 const opening = (player, { fileKey }) => outcome(player.get(`/files/${fileKey}`));
+
+async function headingsIn({ bytes }) {
+  const pdf = await getDocument({ data: new Uint8Array(bytes), verbosity: 0 }).promise;
+  const read = async (_, index: number) =>
+    (await (await pdf.getPage(index + 1)).getTextContent()).items[0].str;
+  return Promise.all(Array.from({ length: pdf.numPages }, read));
+}
 
 test('a second trumpet sees only the second trumpet part, and can fetch no other by its key', async () => {
   const { join, program, handOut } = await bandWithMusic(server);
@@ -163,17 +172,31 @@ test("a folder holds the player's parts in program order, and a dropped piece st
   await ok(admin.put(`/projects/${project.id}/program/${c.id}`, { order: 0 }));
   await ok(admin.delete(`/projects/${project.id}/program/${b.id}`));
 
-  const pdf = await getDocument({
-    data: new Uint8Array((await player.get(folderPath)).bytes),
-    verbosity: 0,
-  }).promise;
-  const headings = Array.from(
-    { length: pdf.numPages },
-    async (_, index) => (await (await pdf.getPage(index + 1)).getTextContent()).items[0].str,
-  );
-  expect(await Promise.all(headings)).toEqual(['C1', 'A1', 'A2']);
+  expect(await headingsIn(await player.get(folderPath))).toEqual(['C1', 'A1', 'A2']);
   expect((await ok(player.get('/parts'))).folders).toMatchObject([
     { theme: 'Spring concert', pieces: [{ title: 'C' }, { title: 'A' }] },
     { projectId: null, pieces: [{ title: 'B', parts: [{ label: 'Horn 1' }] }] },
   ]);
+});
+
+test("a publisher's restricted PDF joins the folder intact, and a locked one is refused", async () => {
+  const { admin, project, join, program, roleId } = await bandWithMusic(server);
+  const [player, piece] = [await join({ role: 'Horn 1' }), await program()];
+  async function add(passwords) {
+    const pdf = await PDFDocument.load(await tinyPdf(['Solo']));
+    pdf.encrypt(passwords);
+    const { fileKey } = await upload(admin, 'Horn.pdf', pdf.save());
+    return admin.post(`/pieces/${piece.id}/parts`, { fileKey, roleIds: [roleId('Horn 1')] });
+  }
+  expect((await add({ userPassword: 'a', ownerPassword: 'b' })).body.code).toBe('pdf_locked');
+  await ok(add({ ownerPassword: 'b' }));
+  expect(await headingsIn(await player.get(`/projects/${project.id}/folder`))).toEqual(['Solo']);
+});
+
+test('an ensemble can be deleted with its music', async () => {
+  const { id, admin, program, handOut } = await bandWithMusic(server);
+  const part = await handOut(await program(), ['Horn 1']);
+  await server.db.transaction(tx => deleteEnsemble(tx, id));
+  expect(await server.db.run('SELECT FROM parts WHERE ensemble_id = $1', [id])).toBe(0);
+  expect(await opening(admin, part)).toBe('404 not_found');
 });

@@ -1,11 +1,12 @@
 import { pieceNameInput } from '@ripieno/contract/music/catalog';
-import type { MyParts, PieceDetail } from '@ripieno/contract/music/parts';
+import { partInput, type MyParts, type PieceDetail } from '@ripieno/contract/music/parts';
 import { pieceSchema, programItemInput } from '@ripieno/contract/music/pieces';
 import { randomUUID } from 'node:crypto';
 import { refuse } from '../refusal.ts';
 import { Created, route, type Call } from '../route.ts';
-import { table, type World } from '../world.ts';
-import { membershipsOf, requireMember, type Membership } from './ensembles.ts';
+import { isoInstant, table, type World } from '../world.ts';
+import { membershipsOf, membersOf, requireMember, roleName, type Membership } from './ensembles.ts';
+import { files } from './files.ts';
 import { projects, requireProject } from './schedule.ts';
 
 const pieces = table<PieceDetail>();
@@ -53,6 +54,38 @@ export const musicRoutes = [
     const piece = findPiece(call, call.body.pieceId);
     if (programOf(call.world, project.id).includes(piece)) refuse('already_in_program');
     programItems(call.world).push({ projectId: project.id, piece });
+  }),
+
+  route('POST /pieces/:id/parts', partInput, call => {
+    const {
+      world,
+      user,
+      body: { fileKey, ...input },
+    } = call;
+    const piece = findPiece(call, call.params.id);
+    const { ensemble } = requireMember(call, piece.ensembleId, 'organizer');
+    const file =
+      files(world).find(({ info, mayOpen }) => info.fileKey === fileKey && mayOpen(user.id)) ??
+      refuse('not_found');
+    const roleIds = input.roleIds === 'score' ? [null] : input.roleIds;
+    const sees = ({ permission, roleId }: Membership) =>
+      permission !== 'member' || (roleId && roleIds.includes(roleId));
+    file.mayOpen = userId =>
+      membersOf(world, ensemble.id).some(member => member.user.id === userId && sees(member));
+    for (const roleId of roleIds) {
+      piece.parts.push({
+        id: randomUUID(),
+        pieceId: piece.id,
+        roleId,
+        label: input.label || (roleName(ensemble, roleId) ?? ''),
+        // It opens no PDF.
+        pages: 1,
+        fileKey,
+        file: file.info,
+        isBorrowed: false,
+        uploadedAt: isoInstant(world.now()),
+      });
+    }
   }),
 
   route('GET /parts', null, ({ world, user }): MyParts => {

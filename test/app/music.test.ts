@@ -1,0 +1,38 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { bandWithPiece } from '../contract/support/music.ts';
+import { storeFile } from '../memory-server/areas/files.ts';
+import { mountApp } from './support/mount-app.tsx';
+import { serverForEachTest } from './support/server-for-each-test.ts';
+
+const server = serverForEachTest();
+
+async function bandWithPart() {
+  const band = await bandWithPiece(server);
+  const { admin, piece, ensemble } = band;
+  const { fileKey } = storeFile(server.world, admin.user.id, 'Part.pdf', Buffer.from('%PDF'));
+  const roleIds = [ensemble.sections[0].roles[0].id];
+  await admin.api.tell(`POST /pieces/${piece.id}/parts`, { fileKey, roleIds });
+  return band;
+}
+
+test('a piece in My parts unfolds to its part on a phone', async () => {
+  const { player } = await bandWithPart();
+  await mountApp(server, { as: player, at: '/parts' });
+  fireEvent.press(await screen.findByText('Finlandia'));
+  expect(await screen.findByText('Piccolo · 1 page')).toBeTruthy();
+  expect(screen.getByText('Share')).toBeTruthy();
+});
+
+test.each([
+  ['/projects/:project?tab=program', 'Waiting for a moderator'],
+  ['/library', 'Jean Sibelius'],
+  ['/pieces/:piece', 'Piccolo'],
+  ['/ensembles/:ensemble/add-piece', 'Search the catalog'],
+])('%s draws on a phone', async (path, text) => {
+  const band = await bandWithPart();
+  await mountApp(server, {
+    as: band.admin,
+    at: path.replace(/:(\w+)/, (_, name) => band[name].id),
+  });
+  await waitFor(() => expect(screen.queryAllByText(text)).not.toEqual([]));
+});
