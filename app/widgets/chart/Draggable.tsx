@@ -29,7 +29,8 @@ export function Draggable({
   const lift = useSteady(onLift);
 
   const pan = usePanGesture({
-    ...(sideways ? { activeOffsetY: ACROSS } : { activeOffsetX: ACROSS }),
+    activeOffsetX: sideways ? undefined : ACROSS,
+    activeOffsetY: sideways ? ACROSS : undefined,
     onBegin() {
       'worklet';
       scheduleOnRN(measure);
