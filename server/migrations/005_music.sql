@@ -85,14 +85,21 @@ CREATE INDEX ON parts (ensemble_id, role_id);
 CREATE INDEX ON parts (file_key);
 
 -- The only statement of who sees a part: those whose role it has, and organizers.
--- A score counts as the own part of an organizer whose role has none, as a conductor's has not.
+-- In branches, so that a player's own parts are found by index and not among the whole library's.
 CREATE VIEW visible_parts AS
-SELECT m.user_id, p.*,
-       CASE WHEN p.role_id IS NOT NULL THEN (p.role_id = m.role_id) IS TRUE
-            ELSE NOT EXISTS (SELECT FROM parts WHERE ensemble_id = m.ensemble_id AND role_id = m.role_id OFFSET 0)
-       END AS is_own
-FROM parts p
-JOIN active_members m ON m.ensemble_id = p.ensemble_id AND (m.role_id = p.role_id OR m.organizes);
+SELECT m.user_id, true AS is_own, p.*
+FROM parts p JOIN active_members m USING (ensemble_id, role_id)
+UNION ALL
+-- A score is the own part of an organizer whose role has no parts, such as the conductor.
+SELECT m.user_id,
+       NOT EXISTS (SELECT FROM parts WHERE ensemble_id = m.ensemble_id AND role_id = m.role_id OFFSET 0),
+       p.*
+FROM parts p JOIN active_members m USING (ensemble_id)
+WHERE m.organizes AND p.role_id IS NULL
+UNION ALL
+SELECT m.user_id, false, p.*
+FROM parts p JOIN active_members m USING (ensemble_id)
+WHERE m.organizes AND p.role_id IS NOT NULL AND p.role_id IS DISTINCT FROM m.role_id;
 
 CREATE TABLE recordings (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -2,7 +2,6 @@ import type { EnsembleSummary } from '@ripieno/contract/ensembles/schemas';
 import { permits } from '@ripieno/contract/ensembles/terms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEnsembleChoice } from '../../contexts/ensemble-choice.tsx';
 import { joinFacts } from '../../formatters/facts.ts';
 import { byComposer, pieceCredit } from '../../formatters/piece-credit.ts';
 import { useLibrary, useRemovePiece } from '../../model/pieces.ts';
@@ -16,17 +15,15 @@ import { Screen } from '../../widgets/Screen.tsx';
 import { SearchableList } from '../../widgets/SearchableList.tsx';
 import { Split } from '../../widgets/Split.tsx';
 import { SubmissionState } from '../catalog/SubmissionState.tsx';
-import { NoEnsemble } from '../home/NoEnsemble.tsx';
+import { CurrentEnsemble, PhoneSwitcher } from '../ensembles/CurrentEnsemble.tsx';
 import { PiecePane } from './PiecePane.tsx';
 
 export default function LibraryScreen(props: ScreenProps<'Library'>): ReactNode {
   const { t } = useTranslation('music');
-  const { current, query } = useEnsembleChoice();
-  if (current) return <Library {...props} ensemble={current} />;
   return (
-    <Screen title={t('library.title')}>
-      <QueryView query={query}>{() => <NoEnsemble />}</QueryView>
-    </Screen>
+    <CurrentEnsemble title={t('library.title')}>
+      {ensemble => <Library {...props} ensemble={ensemble} />}
+    </CurrentEnsemble>
   );
 }
 
@@ -60,6 +57,7 @@ function Library({
         ensemble.name,
         query.data && t('library.count', { count: pieces.length }),
       )}
+      header={<PhoneSwitcher />}
       actions={organizes && <Button iconOnly {...add} />}
     >
       <QueryView query={query}>
