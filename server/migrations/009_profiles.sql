@@ -105,14 +105,16 @@ ALTER TABLE ensembles
   ADD lat float8,
   ADD lng float8,
   ADD CHECK (is_point_or_none(lat, lng));
+CREATE INDEX ON ensembles (lat, lng) INCLUDE (id, type, name) WHERE is_public;
 
 -- The ensembles that outsiders may see. One whose admins are all suspended is hidden.
 CREATE VIEW public_ensembles AS
 SELECT e.id, e.name, e.type, e.time_zone, e.city, e.description, e.lat, e.lng
 FROM ensembles e
-WHERE e.is_public AND NOT EXISTS (
-  SELECT FROM active_members away JOIN users u ON u.id = away.user_id AND u.state <> 'active'
-  WHERE away.ensemble_id = e.id AND away.permission = 'admin' AND NOT EXISTS (
+WHERE e.is_public AND e.id NOT IN (
+  SELECT away.ensemble_id
+  FROM active_members away JOIN users u ON u.id = away.user_id AND u.state <> 'active'
+  WHERE away.permission = 'admin' AND NOT EXISTS (
     SELECT FROM active_members other JOIN users o ON o.id = other.user_id AND o.state = 'active'
     WHERE other.ensemble_id = away.ensemble_id AND other.permission = 'admin'));
 
@@ -156,22 +158,24 @@ CREATE TABLE announcements (
   CHECK (is_point_or_none(lat, lng))
 );
 CREATE INDEX ON announcements (user_id);
-CREATE INDEX ON announcements (lat, lng) WHERE active;
+CREATE INDEX ON announcements (lat, lng) INCLUDE (user_id, expires_at, kind, instrument) WHERE active;
 
 -- The announcements that a musician may see, without the place of those who hide theirs.
--- PostgreSQL inlines it, so it costs what a view would.
+-- PostgreSQL inlines it. NOT IN is hashed whatever the planner guesses of the size of a map view.
 CREATE FUNCTION listed_announcements(viewer uuid, moment timestamptz)
 RETURNS TABLE (id uuid, user_id uuid, instrument text, kind text, text text, radius_km int,
                created_at timestamptz, city text, lat float8, lng float8)
 LANGUAGE sql STABLE AS $$
-  WITH live AS NOT MATERIALIZED (
-    SELECT a.* FROM announcements a
-    WHERE a.active AND a.expires_at > moment
-      AND NOT EXISTS (SELECT FROM users u WHERE u.id = a.user_id AND u.state <> 'active')
-      AND NOT EXISTS (SELECT FROM blocked_pairs b WHERE b.user_id = viewer AND b.other_id = a.user_id))
-  SELECT id, user_id, instrument, kind, text, radius_km, created_at, city, lat::float8, lng::float8
-  FROM live WHERE NOT EXISTS (SELECT FROM profiles p WHERE p.user_id = live.user_id AND p.hide_location)
-  UNION ALL
-  SELECT id, user_id, instrument, kind, text, radius_km, created_at, '', NULL::float8, NULL::float8
-  FROM live WHERE EXISTS (SELECT FROM profiles p WHERE p.user_id = live.user_id AND p.hide_location)
+  SELECT id, user_id, instrument, kind, text, radius_km, created_at, shown_city, shown_lat, shown_lng
+  FROM (
+    SELECT *, city AS shown_city, lat::float8 AS shown_lat, lng::float8 AS shown_lng
+    FROM announcements WHERE user_id NOT IN (SELECT user_id FROM profiles WHERE hide_location)
+    UNION ALL
+    SELECT *, ''::text, NULL::float8, NULL::float8
+    FROM announcements WHERE user_id IN (SELECT user_id FROM profiles WHERE hide_location)) a
+  WHERE active AND expires_at > moment
+    AND user_id NOT IN (
+      SELECT id FROM users WHERE state <> 'active'
+      UNION ALL
+      SELECT other_id FROM blocked_pairs b WHERE b.user_id = viewer)
 $$;

@@ -8,6 +8,7 @@ import { homeRoutes } from './areas/home.ts';
 import { invitationRoutes } from './areas/invitations.ts';
 import { musicRoutes } from './areas/music.ts';
 import { notificationRoutes } from './areas/notifications.ts';
+import { placeRoutes } from './areas/places.ts';
 import { projectRoutes } from './areas/projects.ts';
 
 export const routes = [
@@ -22,4 +23,5 @@ export const routes = [
   ...fileRoutes,
   ...homeRoutes,
   ...calendarRoutes,
+  ...placeRoutes,
 ];

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ListedAnnouncement } from '@ripieno/contract/places/map';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,9 +5,9 @@ import { joinFacts } from '../../formatters/facts.ts';
 import { useInstrumentNames } from '../../formatters/use-instrument-names.ts';
 import { whereabouts } from '../../formatters/whereabouts.ts';
 import { Stack } from '../../theme/primitives.ts';
-import { Button } from '../../widgets/Button.tsx';
 import { ExpandingRow } from '../../widgets/ExpandingRow.tsx';
 import { Remark } from '../../widgets/Remark.tsx';
+import { ProfileButton } from '../profiles/ProfileButton.tsx';
 import { AnnouncementActions } from './AnnouncementActions.tsx';
 import { AnnouncementBody } from './AnnouncementBody.tsx';
 
@@ -20,7 +19,6 @@ interface AnnouncementRowProps {
 /** An announcement with its author, in the map's list. */
 export function AnnouncementRow({ announcement, startsOpen }: AnnouncementRowProps): ReactNode {
   const { t } = useTranslation('places');
-  const navigation = useNavigation();
   const names = useInstrumentNames();
   return (
     <ExpandingRow
@@ -43,11 +41,7 @@ export function AnnouncementRow({ announcement, startsOpen }: AnnouncementRowPro
         ))}
       </Stack>
       <AnnouncementActions announcement={announcement}>
-        <Button
-          icon="account-outline"
-          label={t('profile.title')}
-          onPress={() => navigation.navigate('Profile', { userId: announcement.userId })}
-        />
+        <ProfileButton userId={announcement.userId} />
       </AnnouncementActions>
     </ExpandingRow>
   );

@@ -6,7 +6,7 @@ import { Row } from '../../widgets/Row.tsx';
 
 /** What an admin can set up. */
 export function SettingsLinks({ ensemble }: { ensemble: EnsembleSummary }): ReactNode {
-  const { t } = useTranslation('ensembles');
+  const { t } = useTranslation(['ensembles', 'places']);
   const navigation = useNavigation();
   const params = { ensembleId: ensemble.id };
   return (
@@ -28,6 +28,18 @@ export function SettingsLinks({ ensemble }: { ensemble: EnsembleSummary }): Reac
         title={t('requests.title')}
         detail={t('settings.requestsDetail')}
         onPress={() => navigation.navigate('Requests', params)}
+      />
+      <Row
+        icon="map-marker-outline"
+        title={t('places:listing.title')}
+        detail={t('places:listing.summary')}
+        onPress={() => navigation.navigate('EditListing', params)}
+      />
+      <Row
+        icon="seat"
+        title={t('places:positions.title')}
+        detail={t('places:positions.summary')}
+        onPress={() => navigation.navigate('Positions', params)}
       />
     </>
   );

@@ -4,7 +4,6 @@ import { pointOf, type Point } from '@ripieno/contract/places/points';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
-import { useEnsemble } from '../../model/ensembles.ts';
 import { useListing, useSaveListing } from '../../model/positions.ts';
 import { useOwnProfile } from '../../model/profiles.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
@@ -16,7 +15,7 @@ import { PlaceField } from '../../widgets/map/PlaceField.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { useGoBack } from '../../widgets/use-go-back.ts';
 import { WaitingScreen } from '../../widgets/WaitingScreen.tsx';
-import { ConfirmBanner } from '../accounts/ConfirmBanner.tsx';
+import { AdminsOnly } from '../ensembles/AdminsOnly.tsx';
 import { PrivateEnsembleNotice } from './PrivateEnsembleNotice.tsx';
 
 interface ListingEditorProps {
@@ -27,14 +26,20 @@ interface ListingEditorProps {
 
 export default function EditListingScreen({ route }: ScreenProps<'EditListing'>): ReactNode {
   const { t } = useTranslation('places');
-  const ensemble = useEnsemble(route.params.ensembleId);
-  const listing = useListing(route.params.ensembleId);
-  const profile = useOwnProfile();
-  if (!ensemble.data || !listing.data || !profile.data)
-    return <WaitingScreen title={t('listing.title')} queries={[ensemble, listing, profile]} />;
   return (
-    <ListingEditor ensemble={ensemble.data} saved={listing.data} near={pointOf(profile.data)} />
+    <AdminsOnly reachesOthers {...route.params} title={t('listing.title')}>
+      {ensemble => <LoadListing ensemble={ensemble} />}
+    </AdminsOnly>
   );
+}
+
+function LoadListing({ ensemble }: { ensemble: EnsembleSummary }): ReactNode {
+  const { t } = useTranslation('places');
+  const listing = useListing(ensemble.id);
+  const profile = useOwnProfile();
+  if (!listing.data || !profile.data)
+    return <WaitingScreen title={t('listing.title')} queries={[listing, profile]} />;
+  return <ListingEditor ensemble={ensemble} saved={listing.data} near={pointOf(profile.data)} />;
 }
 
 function ListingEditor({ ensemble, saved, near }: ListingEditorProps): ReactNode {
@@ -55,7 +60,6 @@ function ListingEditor({ ensemble, saved, near }: ListingEditorProps): ReactNode
       layout="form"
       title={t('listing.title')}
       subtitle={ensemble.name}
-      header={<ConfirmBanner />}
       footer={<SubmitButton form={form} label={t('common:save')} />}
     >
       <PrivateEnsembleNotice ensemble={ensemble} />

@@ -4,8 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../contexts/session.tsx';
 import { useNearby } from '../../model/map.ts';
-import { Padded } from '../../theme/primitives.ts';
-import { Button } from '../../widgets/Button.tsx';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { List } from '../../widgets/List.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
@@ -46,15 +44,6 @@ export function NearbyList({ query, nearHeading, onShowAll }: NearbyListProps): 
       action={kind === 'musician' ? announce : undefined}
     />
   );
-  const more = nearby.hasNextPage && (
-    <Padded>
-      <Button
-        label={t('nearby.more')}
-        busy={nearby.isFetchingNextPage}
-        onPress={() => void nearby.fetchNextPage()}
-      />
-    </Padded>
-  );
 
   return (
     <QueryView query={nearby}>
@@ -72,7 +61,7 @@ export function NearbyList({ query, nearHeading, onShowAll }: NearbyListProps): 
             )
           }
           empty={empty}
-          footer={more}
+          pages={nearby}
           onRefresh={nearby.refetch}
         />
       )}

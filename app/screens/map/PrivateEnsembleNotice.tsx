@@ -2,20 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { EnsembleSummary } from '@ripieno/contract/ensembles/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEnsembleChoice } from '../../contexts/ensemble-choice.tsx';
 import { Notice } from '../../widgets/Notice.tsx';
 
 /** Tells an admin why nobody outside can see what they are editing. */
 export function PrivateEnsembleNotice({ ensemble }: { ensemble: EnsembleSummary }): ReactNode {
   const { t } = useTranslation('places');
   const navigation = useNavigation();
-  const { choose } = useEnsembleChoice();
-
-  function openSettings(): void {
-    choose(ensemble.id);
-    navigation.navigate('Settings', undefined, { pop: true });
-  }
-
+  const openSettings = (): void => navigation.navigate('EditEnsemble', { ensembleId: ensemble.id });
   if (ensemble.isPublic) return null;
   return (
     <Notice

@@ -9,6 +9,7 @@ import { SelectField } from '../../widgets/fields/SelectField.tsx';
 import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
 import { useInstrumentOptions } from '../../widgets/fields/use-instrument-options.ts';
 import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
+import { roleOptions } from '../line-up/options.ts';
 
 interface PositionFormProps {
   ensemble: Ensemble;
@@ -27,11 +28,8 @@ export function PositionForm({ ensemble, positions, saved, onDone }: PositionFor
     defaultValues: saved ?? { roleId: '', instrument: null, text: '' },
     onSubmit: input => save.mutateAsync(input).then(onDone),
   });
-  const taken = new Set(positions.map(position => position.roleId));
-  const freeRoles = ensemble.sections.flatMap(section =>
-    section.roles
-      .filter(role => !taken.has(role.id))
-      .map(role => ({ value: role.id, label: role.name, group: section.name })),
+  const freeRoles = roleOptions(ensemble.sections).filter(
+    role => !positions.some(({ roleId }) => roleId === role.value),
   );
   const fromRole = { value: null, label: t('positions.instrumentOfRole') };
 

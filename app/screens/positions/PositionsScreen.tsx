@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Ensemble } from '@ripieno/contract/ensembles/schemas';
 import type { Position } from '@ripieno/contract/places/positions';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEnsemble } from '../../model/ensembles.ts';
 import { useListing, usePositions } from '../../model/positions.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { Padded } from '../../theme/primitives.ts';
@@ -12,24 +13,29 @@ import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { Notice } from '../../widgets/Notice.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { WaitingScreen } from '../../widgets/WaitingScreen.tsx';
-import { ConfirmBanner } from '../accounts/ConfirmBanner.tsx';
+import { AdminsOnly } from '../ensembles/AdminsOnly.tsx';
 import { PrivateEnsembleNotice } from '../map/PrivateEnsembleNotice.tsx';
 import { PositionForm } from './PositionForm.tsx';
 import { PositionRow } from './PositionRow.tsx';
 
-export default function PositionsScreen({
-  route,
-  navigation,
-}: ScreenProps<'Positions'>): ReactNode {
-  const { ensembleId } = route.params;
+export default function PositionsScreen({ route }: ScreenProps<'Positions'>): ReactNode {
+  const { t } = useTranslation('places');
+  return (
+    <AdminsOnly reachesOthers {...route.params} title={t('positions.title')}>
+      {ensemble => <Positions ensemble={ensemble} />}
+    </AdminsOnly>
+  );
+}
+
+function Positions({ ensemble }: { ensemble: Ensemble }): ReactNode {
+  const ensembleId = ensemble.id;
+  const navigation = useNavigation();
   const { t } = useTranslation('places');
   const wide = useWide();
-  const ensemble = useEnsemble(ensembleId);
   const query = usePositions(ensembleId);
   const listing = useListing(ensembleId);
   const [editor, setEditor] = useState<{ open: boolean; saved?: Position }>({ open: false });
-  if (!ensemble.data || !query.data)
-    return <WaitingScreen title={t('positions.title')} queries={[ensemble, query]} />;
+  if (!query.data) return <WaitingScreen title={t('positions.title')} queries={[query]} />;
 
   const { positions } = query.data;
   const add: Action = {
@@ -47,14 +53,13 @@ export default function PositionsScreen({
   return (
     <Screen
       title={t('positions.title')}
-      subtitle={ensemble.data.name}
+      subtitle={ensemble.name}
       actions={<Button iconOnly={!wide} {...add} />}
-      header={<ConfirmBanner />}
       onRefresh={query.refetch}
     >
-      {(lacksPin || !ensemble.data.isPublic) && (
+      {(lacksPin || !ensemble.isPublic) && (
         <Padded>
-          <PrivateEnsembleNotice ensemble={ensemble.data} />
+          <PrivateEnsembleNotice ensemble={ensemble} />
           {lacksPin && (
             <Notice icon="map-marker-question-outline" action={placePin}>
               {t('positions.noPin')}
@@ -84,7 +89,7 @@ export default function PositionsScreen({
       >
         <PositionForm
           key={editor.saved?.id}
-          ensemble={ensemble.data}
+          ensemble={ensemble}
           positions={positions}
           saved={editor.saved}
           onDone={close}

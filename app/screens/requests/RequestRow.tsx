@@ -18,6 +18,7 @@ import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
 import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
 import { useInstrumentsLine } from '../invitations/use-instruments-line.ts';
 import { RoleField, StatusField } from '../members/PlaceFields.tsx';
+import { ProfileButton } from '../profiles/ProfileButton.tsx';
 
 interface RequestRowProps {
   request: JoinRequest;
@@ -95,6 +96,9 @@ export function RequestRow({
     >
       <Narrow $gap={16}>
         {!!request.note && <Body selectable>{request.note}</Body>}
+        <Inline $wrap>
+          <ProfileButton userId={request.userId} />
+        </Inline>
         <Decision key={request.id} {...props} />
       </Narrow>
     </ExpandingRow>

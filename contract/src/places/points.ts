@@ -39,3 +39,16 @@ export function roundedPointOf(placed: MaybePlaced): Point | undefined {
 
 /** The side, in degrees, of the squares in which pins gather: 64 px wide at that zoom. */
 export const clusterDegrees = (zoom: number): number => 90 / 2 ** zoom;
+
+const KM_PER_DEGREE = 111;
+
+/** Holds every point within this distance. Near a pole or the date line it circles the world. */
+export function boundsAround({ lat, lng }: Point, km: number): Bounds {
+  const upwards = km / KM_PER_DEGREE;
+  const across = upwards / Math.cos((Math.min(90, Math.abs(lat) + upwards) * Math.PI) / 180);
+  return {
+    ...(Math.abs(lng) + across > 180 ? WORLD : { west: lng - across, east: lng + across }),
+    south: lat - upwards,
+    north: lat + upwards,
+  };
+}

@@ -12,6 +12,6 @@ export const pointFields = { lat: latitude.nullish(), lng: longitude.nullish() }
 
 /** Both coordinates, or neither. */
 export const wholePoint = z.refine<{ lat?: number | null; lng?: number | null }>(
-  ({ lat, lng }) => (typeof lat === 'number') === (typeof lng === 'number'),
+  ({ lat, lng }) => typeof lat === typeof lng,
   { path: ['lat'], error: 'halfPoint' },
 );

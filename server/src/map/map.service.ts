@@ -6,13 +6,15 @@ import type {
   MapSettings,
   NearbyPage,
   NearbyQuery,
+  NearbyResult,
 } from '@ripieno/contract/places/map';
-import { PLACE_LIMITS } from '@ripieno/contract/places/terms';
+import { boundsAround, roundedPointOf } from '@ripieno/contract/places/points';
+import { NEARBY_KM, PLACE_LIMITS } from '@ripieno/contract/places/terms';
 import { Database } from '../platform/database.ts';
 import { Clock } from '../platform/ports.ts';
 import { Refusal } from '../platform/refusal.ts';
 import { SETTINGS, type Settings } from '../platform/settings.ts';
-import { gatherPins, listNearby } from './map.queries.ts';
+import { gatherPins, isBounded, listNearby } from './map.queries.ts';
 
 @Injectable()
 export class MapService {
@@ -24,14 +26,16 @@ export class MapService {
 
   async pins(me: User, query: MapQuery): Promise<MapPins> {
     const limit = PLACE_LIMITS.pins;
-    const pins = await gatherPins(this.db, me, query, this.clock.now(), limit + 1);
+    const pins = await gatherPins(this.db, me, query, this.clock.now());
     if (pins.length > limit) throw new Refusal('too_many_pins', { limit });
     return { pins };
   }
 
   async nearby(me: User, query: NearbyQuery): Promise<NearbyPage> {
     const length = PLACE_LIMITS.pageLength;
-    const found = await listNearby(this.db, me, query, this.clock.now(), length + 1);
+    const found =
+      (await this.pageCloseBy(me, query)) ??
+      (await listNearby(this.db, me, query, this.clock.now()));
     return {
       results: found.slice(0, length),
       nextOffset: found.length > length ? (query.offset ?? 0) + length : null,
@@ -41,5 +45,15 @@ export class MapService {
   readSettings(): MapSettings {
     const { MAP_TILES_URL: url, MAP_TILES_CREDIT: credit } = this.settings;
     return { tiles: url ? { url, credit } : null };
+  }
+
+  /** Where the surroundings alone fill the page, the rest of the world need not be measured. */
+  private async pageCloseBy(me: User, query: NearbyQuery): Promise<NearbyResult[] | undefined> {
+    const from = roundedPointOf(query);
+    if (!from || isBounded(query)) return undefined;
+    const around = { ...query, ...boundsAround(from, NEARBY_KM) };
+    const found = await listNearby(this.db, me, around, this.clock.now());
+    const furthest = found[PLACE_LIMITS.pageLength]?.distanceKm ?? Infinity;
+    return furthest < NEARBY_KM ? found : undefined;
   }
 }

@@ -17,7 +17,9 @@ timeoutManager.setTimeoutProvider({
   clearInterval,
 });
 
-function registeredBy(entryFile: string): ComponentType<{ serverUrl: string }> {
+function registeredBy(
+  entryFile: string,
+): ComponentType<{ serverUrl: string; lacksMapKey?: boolean }> {
   const register = jest.spyOn(AppRegistry, 'registerComponent');
   jest.requireActual(entryFile);
   return register.mock.lastCall[1]();
@@ -35,10 +37,14 @@ interface Launch {
   at?: string;
   /** A debug build has the local push gateway. */
   build?: keyof typeof ROOTS;
+  lacksMapKey?: boolean;
 }
 
 /** Starts the app from its real entry file, as a phone would. */
-export async function mountApp(server: MemoryServer, { as, at, build = 'release' }: Launch = {}) {
+export async function mountApp(
+  server: MemoryServer,
+  { as, at, build = 'release', lacksMapKey }: Launch = {},
+) {
   if (as) {
     const { accessToken, refreshToken, user } = as;
     await keychainVault(server.url).write({ accessToken, refreshToken });
@@ -46,5 +52,5 @@ export async function mountApp(server: MemoryServer, { as, at, build = 'release'
   }
   jest.mocked(Linking.getInitialURL).mockResolvedValue(at ? `ripieno:/${at}` : null);
   const Root = ROOTS[build];
-  await renderAsync(<Root serverUrl={server.url} />);
+  await renderAsync(<Root serverUrl={server.url} lacksMapKey={lacksMapKey} />);
 }

@@ -1,3 +1,4 @@
+import type { Point } from '@ripieno/contract/places/points';
 import { useQuery } from '@tanstack/react-query';
 import * as L from 'leaflet';
 import { useEffect } from 'react';
@@ -8,8 +9,8 @@ import { townNames } from './town-names.ts';
 const NAMES_PANE = 'townNames';
 
 /** Borders and town names from files of our own, so that the map asks no other host. */
-export function Basemap({ map }: { map: L.Map }): null {
-  const { ground, panel, muted, isDark } = useTheme();
+export function Basemap({ map, pins }: { map: L.Map; pins: readonly Point[] }): null {
+  const { ground, muted } = useTheme();
   const { data: countries } = useQuery({
     queryKey: ['basemap', 'countries'],
     queryFn: loadCountries,
@@ -24,7 +25,7 @@ export function Basemap({ map }: { map: L.Map }): null {
   useEffect(() => {
     if (!countries) return;
     const style = {
-      fillColor: isDark ? panel : ground,
+      fillColor: ground,
       fillOpacity: 1,
       color: muted,
       opacity: 0.6,
@@ -32,7 +33,7 @@ export function Basemap({ map }: { map: L.Map }): null {
     };
     const land = L.geoJSON(countries, { style, interactive: false }).addTo(map).bringToBack();
     return () => void land.remove();
-  }, [map, countries, ground, panel, muted, isDark]);
+  }, [map, countries, ground, muted]);
 
   useEffect(() => {
     if (!towns) return;
@@ -41,7 +42,7 @@ export function Basemap({ map }: { map: L.Map }): null {
     const names = L.layerGroup().addTo(map);
     const redraw = (): void => {
       names.clearLayers();
-      for (const name of townNames(map, towns, NAMES_PANE)) names.addLayer(name);
+      for (const name of townNames(map, towns, pins, NAMES_PANE)) names.addLayer(name);
     };
     redraw();
     map.on('moveend', redraw);
@@ -49,7 +50,7 @@ export function Basemap({ map }: { map: L.Map }): null {
       map.off('moveend', redraw);
       names.remove();
     };
-  }, [map, towns]);
+  }, [map, towns, pins]);
 
   return null;
 }

@@ -76,14 +76,14 @@ export default function WebMap(props: MapViewProps): ReactNode {
   useEffect(() => void map?.invalidateSize(), [map, width, height]);
   useEffect(() => void map?.setView(camera, camera.zoom), [map, camera]);
 
-  const colours = { '--sea': theme.isDark ? theme.ground : theme.line, '--muted': theme.muted };
+  const colours = { '--sea': theme.line, '--muted': theme.muted };
   return (
     <div className="map" style={colours as CSSProperties}>
       <div ref={attach} role="group" aria-label={label} style={{ width, height }} />
       <div className="map-credit">{tiles ? tiles.credit : BASEMAP_CREDIT}</div>
       {map && (
         <>
-          {tiles ? <Tiles map={map} url={tiles.url} /> : <Basemap map={map} />}
+          {tiles ? <Tiles map={map} url={tiles.url} /> : <Basemap map={map} pins={markers} />}
           {circle && <Circle map={map} {...circle} />}
           {markers.map(marker => (
             <Marker key={marker.key} map={map} marker={marker} />

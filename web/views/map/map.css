@@ -35,8 +35,6 @@
 
 .map-town span {
   position: absolute;
-  top: -7px;
-  left: 9px;
   white-space: nowrap;
 }
 
