@@ -10,6 +10,7 @@ import { musicRoutes } from './areas/music.ts';
 import { notificationRoutes } from './areas/notifications.ts';
 import { placeRoutes } from './areas/places.ts';
 import { projectRoutes } from './areas/projects.ts';
+import { seatingRoutes } from './areas/seating.ts';
 
 export const routes = [
   ...authRoutes,
@@ -24,4 +25,5 @@ export const routes = [
   ...homeRoutes,
   ...calendarRoutes,
   ...placeRoutes,
+  ...seatingRoutes,
 ];

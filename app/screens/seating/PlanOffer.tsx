@@ -43,7 +43,6 @@ export function PlanOffer({ projectId, ensemble, players, onCreated }: PlanOffer
             {t('offer.title', { count: offered.seats.length })}
           </RowTitle>
           <Body $tone="muted">{t('offer.text')}</Body>
-          <LayoutChoice value={offered.layout} onChange={setLayout} />
         </Padded>
         <ChartView
           key={offered.layout}
@@ -52,6 +51,10 @@ export function PlanOffer({ projectId, ensemble, players, onCreated }: PlanOffer
           players={NOBODY}
           showing="blocks"
         />
+        <Padded>
+          {' '}
+          <LayoutChoice value={offered.layout} onChange={setLayout} />
+        </Padded>{' '}
       </ScrollView>
       <Hairline />
       <Padded>

@@ -53,7 +53,7 @@ function wording({ name, role, icon }: SeatFace, scale: number): { mark: string;
   const [first = '', ...rest] = name.split(' ');
   if (scale < ONE_LINE_FROM) {
     const initials = [first, rest.at(-1) ?? ''].map(word => [...word][0]).join('');
-    return { mark: scale < INITIALS_FROM ? '' : initials, lines: [] };
+    return { mark: scale < INITIALS_FROM ? '' : initials || role.slice(0, 3).trim(), lines: [] };
   }
   if (scale < TWO_LINES_FROM) return { mark: role, lines: [(icon && role) || first] };
   return { mark: role, lines: [first, icon ? role : rest.join(' ')] };
@@ -68,9 +68,10 @@ export const SeatDisc = memo(function SeatDisc(props: SeatDiscProps): ReactNode 
   const ink = filled ? theme.ground : colour;
   const { mark, lines } = wording(props, scale);
   const markLines = mark.length > 4 ? mark.split(' ', 2).map(word => word.slice(0, 7)) : [mark];
-  const markSize =
-    disc *
-    Math.min(0.5, 1.65 / Math.max(mark.length > 4 ? 4 : 1, ...markLines.map(line => line.length)));
+  // A disc is narrower above its middle, where the first of two lines is.
+  const letters =
+    Math.max(...markLines.map(line => line.length)) + (markLines.length > 1 ? 1.2 : 0);
+  const markSize = disc * Math.min(0.5, 1.7 / letters);
   const fontSize = Math.min(15, lines.length > 1 ? 0.15 * scale : 6 + 0.1 * scale);
 
   return (

@@ -25,7 +25,7 @@ export const USUAL_PODIUM: Point = { x: 0, y: 0 };
 const FRONT_ROW = 1.6;
 const ROW_GAP = 1.1;
 /** A short row gathers in the middle rather than spread thinner than this. */
-const WIDEST_GAP = 1.5;
+const WIDEST_GAP = 1.7;
 const GATHERED_GAP = 1.15;
 const PODIUM_CLEARANCE = 1;
 const MARGIN = 0.7;
