@@ -12,7 +12,7 @@ import { weeklySeries, type WeeklySeries } from '@ripieno/contract/schedule/seri
 import { EVENT_TYPES, SERIES_SCOPES } from '@ripieno/contract/schedule/terms';
 import { plainDate } from '@ripieno/contract/values';
 import * as z from 'zod';
-import { toWallClock } from '../formatters/zones.ts';
+import { readAsUtc, toWallClock } from '../formatters/zones.ts';
 import { toInstants, toTypedTimes } from './event-times.ts';
 
 const clockTime = z.iso.time({ precision: -1, error: 'time' });
@@ -161,6 +161,17 @@ export function newEventValues(
     skipDates: [],
     scope: 'this',
   };
+}
+
+/** Moves a new event to the day and time that a link asks for. It keeps its length. */
+export function startingAt(
+  values: EventValues,
+  { date = '', time = values.startTime }: { date?: string; time?: string },
+): EventValues {
+  if (!isDate(date) || !clockTime.safeParse(time).success) return values;
+  const at = (clock: string): number => readAsUtc({ date, time: clock });
+  const end = toWallClock(at(time) + at(values.endTime) - at(values.startTime), 'UTC');
+  return { ...values, date, startTime: time, endTime: end.time };
 }
 
 export function savedEventValues(event: EventDetail, zone: string): EventValues {

@@ -1,4 +1,5 @@
 import {
+  keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
@@ -14,14 +15,21 @@ export type Pages<Page> = UseInfiniteQueryResult<InfiniteData<Page>>;
 export function usePages<Page extends { next: Cursor }>(
   queryKey: QueryKey,
   path: string,
+  /** The last pages stay on screen while those for other filters load. */
+  filters?: Record<string, string | boolean | undefined>,
 ): Pages<Page> {
   const api = useApi();
-  const pathOf = (cursor: Cursor): string =>
-    cursor === null
-      ? path
-      : `${path}${path.includes('?') ? '&' : '?'}before=${encodeURIComponent(cursor)}`;
+  function pathOf(before: Cursor): string {
+    const query = Object.entries({ ...filters, before })
+      .flatMap(([name, value]) =>
+        value || value === 0 ? `${name}=${encodeURIComponent(value)}` : [],
+      )
+      .join('&');
+    return query ? `${path}${path.includes('?') ? '&' : '?'}${query}` : path;
+  }
   return useInfiniteQuery({
-    queryKey,
+    queryKey: filters ? [...queryKey, filters] : queryKey,
+    placeholderData: filters && keepPreviousData,
     queryFn: ({ pageParam }) => api.get<Page>(pathOf(pageParam)),
     initialPageParam: null as Cursor,
     getNextPageParam: page => page.next,

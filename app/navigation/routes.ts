@@ -1,10 +1,12 @@
 import { accountRoutes } from '../screens/accounts/routes.ts';
 import { calendarRoutes } from '../screens/calendar/routes.ts';
+import { conversationRoutes } from '../screens/conversations/routes.ts';
 import { ensembleRoutes } from '../screens/ensembles/routes.ts';
 import { eventRoutes } from '../screens/events/routes.ts';
 import { fileRoutes } from '../screens/files/routes.ts';
 import { filingRoutes } from '../screens/filing/routes.ts';
 import { homeRoutes } from '../screens/home/routes.ts';
+import { inboxRoutes } from '../screens/inbox/routes.ts';
 import { networkRoutes } from '../screens/network/routes.ts';
 import { musicRoutes } from '../screens/program/routes.ts';
 import { notificationRoutes } from '../screens/notifications/routes.ts';
@@ -25,6 +27,8 @@ export const ROUTES: Required<RouteTable> = {
   ...eventRoutes,
   ...seatingRoutes,
   ...calendarRoutes,
+  ...inboxRoutes,
+  ...conversationRoutes,
   ...networkRoutes,
   NotFound: { path: '*', access: 'open', load: () => import('./NotFoundScreen.tsx') },
 };

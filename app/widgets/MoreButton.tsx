@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Detail, Padded } from '../theme/primitives.ts';
 import { Button } from './Button.tsx';
 
-/** Fetches a query's next page, while it has one. */
-export function MoreButton({
-  pages,
-  label,
-}: {
+interface MoreButtonProps {
   pages: UseInfiniteQueryResult;
   label?: string;
-}): ReactNode {
+  onPress?(): void;
+}
+
+/** Fetches a query's next page, while it has one. */
+export function MoreButton({ pages, label, onPress }: MoreButtonProps): ReactNode {
   const { t } = useTranslation();
   if (!pages.hasNextPage) return null;
   return (
@@ -25,7 +25,10 @@ export function MoreButton({
         quiet
         label={label ?? t('list.more')}
         busy={pages.isFetchingNextPage}
-        onPress={() => void pages.fetchNextPage()}
+        onPress={() => {
+          onPress?.();
+          void pages.fetchNextPage();
+        }}
       />
     </Padded>
   );

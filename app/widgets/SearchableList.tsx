@@ -1,13 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { styled } from 'styled-components/native';
-import { GUTTER } from '../theme/measures.ts';
-import { Grow, Inline } from '../theme/primitives.ts';
-import { Button } from './Button.tsx';
-import { EmptyState } from './EmptyState.tsx';
+import { Grow } from '../theme/primitives.ts';
 import { List, type ListProps } from './List.tsx';
 import { Menu, type MenuItem } from './Menu.tsx';
-import { SearchBox } from './SearchBox.tsx';
+import { FilterMenu, NoMatch, SearchTools } from './SearchTools.tsx';
 import { useSearch } from './use-search.ts';
 
 interface SearchableListProps<Item> extends ListProps<Item> {
@@ -19,12 +15,6 @@ interface SearchableListProps<Item> extends ListProps<Item> {
   /** The first is the order at the start, and the only one with group headings. */
   sorts?: readonly { label: string; compare(a: Item, b: Item): number }[];
 }
-
-/** Continues a screen's panel with a search box. */
-export const Tools = styled(Inline)`
-  padding: 2px ${GUTTER}px 12px;
-  background-color: ${({ theme }) => theme.panel};
-`;
 
 function choices(
   options: readonly { label: string }[],
@@ -62,35 +52,16 @@ export function SearchableList<Item>({
     setFilterIndex(0);
   }
 
-  const noMatch = (
-    <EmptyState
-      icon="magnify"
-      title={t('list.noMatch')}
-      text={hits ? t('list.noMatchText') : undefined}
-      action={{ label: t('list.showAll'), onPress: showAll }}
-    />
-  );
+  const noMatch = <NoMatch searched={!!hits} onShowAll={showAll} />;
 
   return (
     <Grow>
       {list.items.length > 0 && (
-        <Tools>
-          <Grow>
-            <SearchBox label={searchLabel} value={text} onChange={setText} />
-          </Grow>
+        <SearchTools label={searchLabel} value={text} onChange={setText}>
           {filters.length > 0 && (
-            <Menu
-              label={t('list.filter')}
+            <FilterMenu
               items={choices([{ label: t('list.all') }, ...filters], filterIndex, setFilterIndex)}
-              trigger={open => (
-                <Button
-                  iconOnly
-                  icon="filter-variant"
-                  label={t('list.filter')}
-                  chosen={!!filter}
-                  onPress={open}
-                />
-              )}
+              isOn={!!filter}
             />
           )}
           {sorts.length > 1 && (
@@ -100,7 +71,7 @@ export function SearchableList<Item>({
               items={choices(sorts, sortIndex, setSortIndex)}
             />
           )}
-        </Tools>
+        </SearchTools>
       )}
       <List
         {...list}

@@ -2,16 +2,19 @@ import type { ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 import { TOUCH_TARGET } from '../theme/measures.ts';
 import { Body, Inline } from '../theme/primitives.ts';
+import { Badge } from './Badge.tsx';
 import { Touchable } from './Touchable.tsx';
 
 interface TabsProps<Value extends string> {
-  tabs: readonly { value: Value; label: string }[];
+  tabs: readonly { value: Value; label: string; badge?: number }[];
   value: Value;
   onChange(value: NoInfer<Value>): void;
 }
 
 const Tab = styled(Touchable)<{ $current: boolean }>`
   flex: 1 1 auto;
+  flex-direction: row;
+  gap: 6px;
   align-items: center;
   justify-content: center;
   min-height: ${TOUCH_TARGET}px;
@@ -37,6 +40,7 @@ export function Tabs<Value extends string>({ tabs, value, onChange }: TabsProps<
             <Body $strong={current} $tone={current ? 'ink' : 'muted'} numberOfLines={1}>
               {tab.label}
             </Body>
+            <Badge count={tab.badge ?? 0} />
           </Tab>
         );
       })}

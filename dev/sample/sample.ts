@@ -10,7 +10,16 @@ export interface Sample {
   timeZone: string;
 }
 
-const KINDS = { user: 1, ensemble: 2, project: 3, event: 4, series: 5, piece: 20 };
+const KINDS = {
+  user: 1,
+  ensemble: 2,
+  project: 3,
+  event: 4,
+  series: 5,
+  message: 11,
+  conversation: 12,
+  piece: 20,
+};
 
 /** A fixed id, by which one area refers to the rows of another, and a bookmark survives a reset. */
 export function sampleId(kind: keyof typeof KINDS, number: number): string {

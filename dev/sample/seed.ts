@@ -2,6 +2,7 @@ import type { INestApplicationContext } from '@nestjs/common';
 import { hash } from '@node-rs/argon2';
 import { Database } from '../../server/src/platform/database.ts';
 import { seedEnsembles } from './ensembles.ts';
+import { seedMessages } from './messages.ts';
 import { seedFiling } from './filing.ts';
 import { seedMusic } from './music.ts';
 import { seedNotifications } from './notifications.ts';
@@ -22,6 +23,7 @@ const AREAS: Record<string, (sample: Sample) => Promise<void>> = {
   places: seedPlaces,
   requests: seedRequests,
   music: seedMusic,
+  messages: seedMessages,
   filing: seedFiling,
 };
 

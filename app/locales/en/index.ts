@@ -5,6 +5,7 @@ import notifications from './notifications.json';
 import comments from './comments.json';
 import ensembles from './ensembles.json';
 import files from './files.json';
+import messages from './messages.json';
 import filing from './filing.json';
 import places from './places.json';
 import music from './music.json';
@@ -20,6 +21,7 @@ export const texts = {
   comments,
   ensembles,
   files,
+  messages,
   filing,
   places,
   music,

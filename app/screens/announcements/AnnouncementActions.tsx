@@ -1,6 +1,8 @@
 import type { ListedAnnouncement } from '@ripieno/contract/places/map';
 import type { ReactNode } from 'react';
+import { useUser } from '../../contexts/session.tsx';
 import { Inline } from '../../theme/primitives.ts';
+import { MessageButton } from '../conversations/MessageButton.tsx';
 
 interface AnnouncementActionsProps {
   announcement: ListedAnnouncement;
@@ -13,8 +15,10 @@ export function AnnouncementActions({
   announcement,
   children,
 }: AnnouncementActionsProps): ReactNode {
+  const isOwn = useUser().id === announcement.userId;
   return (
     <Inline $wrap role="group" aria-label={announcement.name}>
+      {!isOwn && <MessageButton to="announcement" id={announcement.id} name={announcement.name} />}
       {children}
     </Inline>
   );

@@ -6,15 +6,14 @@ import { useEnsemble } from '../../model/ensembles.ts';
 import { useLibrary } from '../../model/pieces.ts';
 import { useProject } from '../../model/projects.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
-import { Grow, Padded } from '../../theme/primitives.ts';
+import { Padded } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { Dialog } from '../../widgets/Dialog.tsx';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { List } from '../../widgets/List.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
-import { Tools } from '../../widgets/SearchableList.tsx';
-import { SearchBox } from '../../widgets/SearchBox.tsx';
+import { SearchTools } from '../../widgets/SearchTools.tsx';
 import { useGoBack } from '../../widgets/use-go-back.ts';
 import { WaitingScreen } from '../../widgets/WaitingScreen.tsx';
 import { OrganizersOnly } from '../projects/OrganizersOnly.tsx';
@@ -58,13 +57,7 @@ function PieceFinder({
       title={t('add.title')}
       subtitle={projectId ? project?.theme : t('library.title')}
       actions={<Button label={t('common:done')} onPress={goBack} />}
-      header={
-        <Tools>
-          <Grow>
-            <SearchBox autoFocus label={t('search')} value={typed} onChange={setTyped} />
-          </Grow>
-        </Tools>
-      }
+      header={<SearchTools autoFocus label={t('search')} value={typed} onChange={setTyped} />}
     >
       {text ? (
         <Matches text={text} adding={adding} onSubmitNew={() => setSubmitting(true)} />

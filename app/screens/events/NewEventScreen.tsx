@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 import { useEnsemble } from '../../model/ensembles.ts';
-import { newEventValues, type EventInput } from '../../model/event-form.ts';
+import { newEventValues, startingAt, type EventInput } from '../../model/event-form.ts';
 import { useCreateEvents, useProjectEvents } from '../../model/events.ts';
 import { useProject } from '../../model/projects.ts';
 import { useNow } from '../../model/use-now.ts';
@@ -37,7 +37,7 @@ export default function NewEventScreen({ route }: ScreenProps<'NewEvent'>): Reac
       <EventEditor
         project={project.data}
         ensemble={ensemble.data}
-        defaultValues={newEventValues(setting, planned.data.events, now)}
+        defaultValues={startingAt(newEventValues(setting, planned.data.events, now), route.params)}
         onSubmit={save}
       />
     </OrganizersOnly>

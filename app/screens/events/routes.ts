@@ -3,7 +3,7 @@ import type { RouteTable } from '../../navigation/route-table.ts';
 declare module '../../navigation/route-table.ts' {
   interface ScreenParams {
     Event: { eventId: string; view?: string };
-    NewEvent: { projectId: string };
+    NewEvent: { projectId: string; date?: string; time?: string };
     EditEvent: { eventId: string };
   }
 }

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { MESSAGE_LIMITS } from '@ripieno/contract/messages/terms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { useHome } from '../../model/home.ts';
+import { useUnreadCount } from '../../model/unread.ts';
 import { GUTTER, TOUCH_TARGET } from '../../theme/measures.ts';
 import { Detail, Inline } from '../../theme/primitives.ts';
 import type { Action } from '../../widgets/Button.tsx';
@@ -31,6 +33,22 @@ function Count({ label, icon, tone, onPress }: Action): ReactNode {
   );
 }
 
+function UnreadCount(): ReactNode {
+  const { t } = useTranslation('messages');
+  const navigation = useNavigation();
+  const count = useUnreadCount();
+  const tab = useHome().data?.unreadMessages ? 'messages' : 'private';
+  if (count === 0) return null;
+  return (
+    <Count
+      icon="email-outline"
+      tone="accent"
+      label={count < MESSAGE_LIMITS.unread ? t('unreadCount', { count }) : t('manyUnread')}
+      onPress={() => navigation.navigate('Inbox', { tab })}
+    />
+  );
+}
+
 /** What waits for the user in any of their ensembles, below Home's title. */
 export function HomeCounts(): ReactNode {
   const { t } = useTranslation('ensembles');
@@ -38,6 +56,7 @@ export function HomeCounts(): ReactNode {
   const ensembles = useHome().data?.ensembles ?? [];
   return (
     <Line $wrap $gap={0}>
+      <UnreadCount />
       {ensembles
         .filter(({ requestCount }) => requestCount > 0)
         .map(({ id, name, requestCount: count }) => (

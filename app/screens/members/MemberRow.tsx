@@ -10,6 +10,7 @@ import { Button } from '../../widgets/Button.tsx';
 import { ExpandingRow } from '../../widgets/ExpandingRow.tsx';
 import { HoldButton } from '../../widgets/HoldButton.tsx';
 import { Remark } from '../../widgets/Remark.tsx';
+import { MessageButton } from '../conversations/MessageButton.tsx';
 import { ProfileButton } from '../profiles/ProfileButton.tsx';
 import { Facts } from './Facts.tsx';
 
@@ -25,6 +26,7 @@ function MemberActions({ member, onEdit }: MemberRowProps): ReactNode {
   const remove = useRemoveMember();
   return (
     <Inline $wrap $top>
+      {!isMe && <MessageButton to="member" id={member.userId} name={member.name} />}
       <ProfileButton userId={member.userId} />
       {onEdit && (
         <Button icon="pencil-outline" label={t('members.edit')} onPress={() => onEdit(member)} />

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Body, Grow, Inline, Stack, Strong } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { MessageButton } from '../conversations/MessageButton.tsx';
 
 interface PositionOfferProps {
   ensembleId: string;
@@ -22,6 +23,7 @@ export function PositionOffer({ ensembleId, position, mayApply }: PositionOfferP
         <Grow>
           <Strong>{roleName}</Strong>
         </Grow>
+        {mayApply && <MessageButton to="position" id={position.id} name={roleName} />}
         {mayApply && (
           <Button
             label={t('positions.apply')}

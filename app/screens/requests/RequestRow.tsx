@@ -16,6 +16,7 @@ import { ExpandingRow } from '../../widgets/ExpandingRow.tsx';
 import { Form } from '../../widgets/fields/Form.tsx';
 import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
 import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
+import { MessageButton } from '../conversations/MessageButton.tsx';
 import { useInstrumentsLine } from '../invitations/use-instruments-line.ts';
 import { RoleField, StatusField } from '../members/PlaceFields.tsx';
 import { ProfileButton } from '../profiles/ProfileButton.tsx';
@@ -96,6 +97,9 @@ export function RequestRow({
     >
       <Narrow $gap={16}>
         {!!request.note && <Body selectable>{request.note}</Body>}
+        <Inline>
+          <MessageButton to="request" id={request.id} name={request.name} />
+        </Inline>
         <Inline $wrap>
           <ProfileButton userId={request.userId} />
         </Inline>

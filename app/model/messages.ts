@@ -1,0 +1,84 @@
+import type { FileKind } from '@ripieno/contract/files/terms';
+import type { InboxPage, ReceivedFilePage } from '@ripieno/contract/messages/inbox';
+import type {
+  CommentPage,
+  Message,
+  MessageChanges,
+  MessageInput,
+  RecipientList,
+  TargetInput,
+} from '@ripieno/contract/messages/messages';
+import {
+  keepPreviousData,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useApi } from '../contexts/session.tsx';
+import { useInboxChange, type InboxChange } from './inbox-change.ts';
+import { usePages, type Pages } from './pages.ts';
+
+export const messagePath = (id: string): string => `/messages/${encodeURIComponent(id)}`;
+export const messageKey = (id: string): string[] => ['threads', id];
+
+export function useInbox(filters: { q: string; unread: boolean }): Pages<InboxPage> {
+  return usePages(['inbox', 'messages'], '/messages', filters);
+}
+
+export function useReceivedFiles(filters: { q: string; kind?: FileKind }): Pages<ReceivedFilePage> {
+  return usePages(['inbox', 'files'], '/messages/files', filters);
+}
+
+export function useMessage(id: string): UseQueryResult<Message> {
+  const api = useApi();
+  return useQuery({ queryKey: messageKey(id), queryFn: () => api.get<Message>(messagePath(id)) });
+}
+
+export function useMessageComments(id: string): Pages<CommentPage> {
+  return usePages([...messageKey(id), 'comments'], `${messagePath(id)}/comments`);
+}
+
+export function useRecipients(id: string): UseQueryResult<RecipientList> {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...messageKey(id), 'recipients'],
+    queryFn: () => api.get<RecipientList>(`${messagePath(id)}/recipients`),
+    // No live event tells of a reading.
+    staleTime: 0,
+  });
+}
+
+export function useRecipientPreview(target: TargetInput): UseQueryResult<RecipientList> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['members', 'addressed', target],
+    queryFn: () => api.post<RecipientList>('/messages/recipients', target),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useSendMessage(): InboxChange<MessageInput> {
+  return useInboxChange((api, input) => api.post('/messages', input), { topics: ['inbox'] });
+}
+
+export function useEditMessage(id: string): InboxChange<MessageChanges> {
+  return useInboxChange((api, changes) => api.patch(messagePath(id), changes));
+}
+
+export function usePinMessage(id: string): InboxChange<boolean> {
+  return useInboxChange((api, isPinned) => api.put(`${messagePath(id)}/pin`, { isPinned }));
+}
+
+export function useDeleteMessage(id: string, onDeleted: () => void): InboxChange<void> {
+  const client = useQueryClient();
+  return useInboxChange(async api => {
+    await api.delete(messagePath(id));
+    // Its screen is still open, and a refetch for it would be refused with a toast.
+    client.removeQueries({ queryKey: messageKey(id) });
+    onDeleted();
+  });
+}
+
+export function useMarkAllRead(): InboxChange<number> {
+  return useInboxChange((api, upTo) => api.post('/messages/read', { upTo }));
+}

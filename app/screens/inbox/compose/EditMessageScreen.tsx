@@ -1,0 +1,57 @@
+import { messageChanges, type Message } from '@ripieno/contract/messages/messages';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '../../../contexts/session.tsx';
+import { useEditMessage, useMessage } from '../../../model/messages.ts';
+import type { ScreenProps } from '../../../navigation/route-table.ts';
+import { Detail } from '../../../theme/primitives.ts';
+import { EmptyState } from '../../../widgets/EmptyState.tsx';
+import { Form } from '../../../widgets/fields/Form.tsx';
+import { SubmitButton } from '../../../widgets/fields/SubmitButton.tsx';
+import { useSchemaForm } from '../../../widgets/fields/use-schema-form.ts';
+import { Screen } from '../../../widgets/Screen.tsx';
+import { useGoBack } from '../../../widgets/use-go-back.ts';
+import { WaitingScreen } from '../../../widgets/WaitingScreen.tsx';
+import { useTargetWords } from '../use-target-words.ts';
+import { ContentFields } from './ContentFields.tsx';
+
+function Editor({ message }: { message: Message }): ReactNode {
+  const { t } = useTranslation(['messages', 'common']);
+  const goBack = useGoBack();
+  const target = useTargetWords(message);
+  const edit = useEditMessage(message.id);
+  const form = useSchemaForm({
+    schema: messageChanges,
+    defaultValues: { body: message.body, fileKeys: message.attachments.map(file => file.fileKey) },
+    async onSubmit(changes) {
+      if (form.unsaved) await edit.mutateAsync(changes);
+      goBack();
+    },
+  });
+  return (
+    <Screen
+      layout="form"
+      title={t('edit.title')}
+      subtitle={target}
+      footer={<SubmitButton form={form} label={t('common:save')} />}
+    >
+      <Form form={form}>
+        <ContentFields ensembleId={message.ensembleId} />
+        <Detail>{t('edit.effect')}</Detail>
+      </Form>
+    </Screen>
+  );
+}
+
+export default function EditMessageScreen({ route }: ScreenProps<'EditMessage'>): ReactNode {
+  const { t } = useTranslation('messages');
+  const user = useUser();
+  const message = useMessage(route.params.messageId);
+  if (!message.data) return <WaitingScreen title={t('edit.title')} queries={[message]} />;
+  if (message.data.authorId === user.id) return <Editor message={message.data} />;
+  return (
+    <Screen title={t('edit.title')}>
+      <EmptyState icon="lock-outline" title={t('edit.authorOnly')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { MESSAGE_LIMITS, POLL_KINDS } from '@ripieno/contract/messages/terms';
+import type { ReactNode } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
+import { BLANK_OPTION, type MessageValues } from '../../../model/message-form.ts';
+import { Grow, Inline } from '../../../theme/primitives.ts';
+import { Button } from '../../../widgets/Button.tsx';
+import { ChoiceField } from '../../../widgets/fields/ChoiceField.tsx';
+import { DateField } from '../../../widgets/fields/DateField.tsx';
+import { TextField } from '../../../widgets/fields/TextField.tsx';
+import { TimeField } from '../../../widgets/fields/TimeField.tsx';
+
+const Wider = styled(Grow)`
+  flex: 1.4;
+`;
+
+const BelowLabels = styled.View`
+  padding-top: 25px;
+`;
+
+export function PollFields({ kind }: { kind: MessageValues['pollKind'] }): ReactNode {
+  const { t } = useTranslation('messages');
+  const { fields, append, remove } = useFieldArray<MessageValues>({ name: 'options' });
+
+  function drawRow({ id }: { id: string }, index: number): ReactNode {
+    const number = index + 1;
+    const label = t(`compose.option.${kind}`, { number });
+    return (
+      <Inline key={id} $top $gap={4}>
+        <Wider>
+          {kind === 'date' ? (
+            <DateField name={`options.${index}.date`} label={label} />
+          ) : (
+            <TextField name={`options.${index}.text`} label={label} onSubmitEditing={undefined} />
+          )}
+        </Wider>
+        {kind === 'date' && (
+          <Grow>
+            <TimeField
+              name={`options.${index}.time`}
+              label={t('compose.option.time', { number })}
+            />
+          </Grow>
+        )}
+        {fields.length > 2 && (
+          <BelowLabels>
+            <Button
+              bare
+              iconOnly
+              icon="close"
+              label={t('compose.removeOption', { label })}
+              onPress={() => remove(index)}
+            />
+          </BelowLabels>
+        )}
+      </Inline>
+    );
+  }
+
+  return (
+    <>
+      <ChoiceField
+        name="pollKind"
+        label={t('compose.pollOn')}
+        hint={kind === 'date' ? t('compose.timeHint') : undefined}
+        options={POLL_KINDS.map(value => ({ value, label: t(`compose.pollKinds.${value}`) }))}
+      />
+      {fields.map(drawRow)}
+      {fields.length < MESSAGE_LIMITS.pollOptions && (
+        <Inline>
+          <Button icon="plus" label={t('compose.addOption')} onPress={() => append(BLANK_OPTION)} />
+        </Inline>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import type { Comment } from '@ripieno/contract/comments';
+import type { CommentPage, Message } from '@ripieno/contract/messages/messages';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { joinFacts } from '../../../formatters/facts.ts';
+import { usePersonName } from '../../../formatters/use-person-name.ts';
+import { useSentAt } from '../../../formatters/use-sent-at.ts';
+import { useMarkRead } from '../../../model/inbox-change.ts';
+import { messagePath } from '../../../model/messages.ts';
+import type { Pages } from '../../../model/pages.ts';
+import { useReplying } from '../../../model/replies.ts';
+import { Hairline, Inline, Padded } from '../../../theme/primitives.ts';
+import { Button } from '../../../widgets/Button.tsx';
+import { CommentList } from '../../../widgets/comments/CommentList.tsx';
+import { Composer } from '../../../widgets/comments/Composer.tsx';
+import { AttachmentList } from '../../../widgets/files/AttachmentList.tsx';
+import { GroupHeading } from '../../../widgets/GroupHeading.tsx';
+import { LinkedText } from '../../../widgets/LinkedText.tsx';
+import type { MenuItem } from '../../../widgets/Menu.tsx';
+import { MoreButton } from '../../../widgets/MoreButton.tsx';
+import { QueryView } from '../../../widgets/QueryView.tsx';
+import { Remark } from '../../../widgets/Remark.tsx';
+import { Screen } from '../../../widgets/Screen.tsx';
+import { ConfirmBanner } from '../../accounts/ConfirmBanner.tsx';
+import { usePrivateReply } from '../../conversations/use-private-reply.ts';
+import { useFollowingScroll } from '../use-following-scroll.ts';
+import { useTargetWords } from '../use-target-words.ts';
+import { MessageMenu } from './MessageMenu.tsx';
+import { PollView } from './PollView.tsx';
+import { ReadersButton } from './ReadersButton.tsx';
+
+interface ThreadProps {
+  message: Message;
+  comments: Pages<CommentPage>;
+  onDeleted(): void;
+}
+
+export function Thread({ message, comments, onDeleted }: ThreadProps): ReactNode {
+  const { id, body, poll, organizes, activity, commentCount } = message;
+  const { t } = useTranslation(['messages', 'comments']);
+  const author = usePersonName()(message.authorName);
+  const sentAt = useSentAt().full(message.createdAt);
+  const target = useTargetWords(message);
+  const privateReplyTo = usePrivateReply();
+  const { scrollProps, follow } = useFollowingScroll(false);
+  const { send, ...changing } = useReplying(`${messagePath(id)}/comments`, '/message-comments');
+  useMarkRead(messagePath(id), comments.data && activity > message.readUpTo ? activity : undefined);
+
+  const [replyToAuthor] = privateReplyTo(message.authorId);
+  const moreItems = (comment: Comment): MenuItem[] => privateReplyTo(comment.authorId);
+
+  return (
+    <Screen
+      layout="fill"
+      title={author}
+      subtitle={joinFacts(
+        sentAt,
+        message.editedAt && t('comments:edited'),
+        message.isPinned && t('pinned'),
+      )}
+      actions={<MessageMenu message={message} onDeleted={onDeleted} />}
+      footer={
+        <Composer
+          draftName={`thread:${id}`}
+          label={t('comments:write')}
+          onSend={input => send(input).then(follow)}
+        />
+      }
+    >
+      <ConfirmBanner />
+      <ScrollView {...scrollProps}>
+        <Padded $gap={16}>
+          <Remark icon="account-group-outline">{target}</Remark>
+          {!!body && <LinkedText>{body}</LinkedText>}
+          <AttachmentList files={message.attachments} />
+          {poll && <PollView message={message} poll={poll} />}
+          <Inline $wrap>
+            {replyToAuthor && <Button quiet {...replyToAuthor} />}
+            {organizes && <ReadersButton messageId={id} />}
+          </Inline>
+        </Padded>
+        <Hairline />
+        {commentCount > 0 && (
+          <GroupHeading>{t('comments:count', { count: commentCount })}</GroupHeading>
+        )}
+        <MoreButton pages={comments} label={t('comments:earlier')} />
+        <QueryView query={comments}>
+          {({ pages }) => (
+            <CommentList
+              comments={pages.flatMap(page => page.comments).reverse()}
+              moderates={organizes}
+              moreItems={moreItems}
+              {...changing}
+            />
+          )}
+        </QueryView>
+      </ScrollView>
+    </Screen>
+  );
+}
