@@ -31,6 +31,11 @@ export const EXPORT_LIST: Record<`${string}.${string}`, ExportEntry> = {
      FROM memberships m JOIN ensembles e ON e.id = m.ensemble_id LEFT JOIN roles r ON r.id = m.role_id
      WHERE m.user_id = $1`,
   ),
+  'invitations.invitee_id': exported(
+    'invitationsReceived',
+    `SELECT e.name AS ensemble, i.name, i.email, i.accepted_at, i.declined
+     FROM invitations i JOIN ensembles e ON e.id = i.ensemble_id WHERE i.invitee_id = $1`,
+  ),
   'invitations.invited_by': leftOut("Other people's names and addresses."),
 
   // Schedule
