@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { css, styled } from 'styled-components/native';
 import { GUTTER, TOUCH_TARGET } from '../theme/measures.ts';
-import { Body, Grow, Inline, RowTitle, Stack } from '../theme/primitives.ts';
+import { Body, Grow, Inline, RowTitle, Stack, Strong } from '../theme/primitives.ts';
 import { Icon, type IconName } from './Icon.tsx';
 import { Touchable } from './Touchable.tsx';
 
@@ -15,6 +15,8 @@ export interface RowProps {
   selected?: boolean;
   expanded?: boolean;
   struck?: boolean;
+  /** The title is a whole sentence, so it is set smaller. */
+  wordy?: boolean;
   /** As high as the row beside it, in a `TileList`. */
   fill?: boolean;
   onPress?(): void;
@@ -56,15 +58,16 @@ const Footer = styled(Stack)`
 export function Row(props: RowProps): ReactNode {
   const { title, detail, icon, leading, selected, struck, onPress, children, footer } = props;
   const { trailing = onPress && <Icon name="chevron-right" tone="muted" /> } = props;
+  const Heading = props.wordy ? Strong : RowTitle;
   const content = (
     <>
       <Inline $gap={12}>
         {icon && <Icon name={icon} tone="accent" />}
         {!!leading && <Leading>{leading}</Leading>}
         <Grow>
-          <RowTitle $struck={struck} $tone={struck ? 'muted' : 'ink'} numberOfLines={2}>
+          <Heading $struck={struck} $tone={struck ? 'muted' : 'ink'} numberOfLines={2}>
             {title}
-          </RowTitle>
+          </Heading>
           {!!detail && <Body $tone="muted">{detail}</Body>}
           {children}
         </Grow>

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../contexts/device.tsx';
 import { useDates } from '../../formatters/use-dates.ts';
-import { Body, Detail, Inline } from '../../theme/primitives.ts';
+import { Detail, Inline } from '../../theme/primitives.ts';
 import { Icon, type IconName } from '../../widgets/Icon.tsx';
 import { Row } from '../../widgets/Row.tsx';
 
@@ -30,15 +30,12 @@ export function NotificationRow({
   const { title, body, category, path, createdAt } = notification;
   return (
     <Row
+      wordy
       title={title}
       leading={<Icon name={ICONS[category]} tone={isNew ? 'accent' : 'muted'} />}
       onPress={() => linkTo(path)}
     >
-      {!!body && (
-        <Body $tone="muted" numberOfLines={3}>
-          {body}
-        </Body>
-      )}
+      {!!body && <Detail numberOfLines={3}>{body}</Detail>}
       <Inline>
         {isNew && (
           <Detail $strong $tone="accent">
