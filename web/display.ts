@@ -44,7 +44,15 @@ export const browserDisplay: Display = {
     function onKey(event: KeyboardEvent): void {
       const step = STEPS[event.key];
       const isTaken = (event.target as Element).closest?.('input, textarea, select, [role=menu]');
-      if (!step || isTaken || event.altKey || event.ctrlKey || event.metaKey) return;
+      if (
+        !step ||
+        isTaken ||
+        event.defaultPrevented ||
+        event.altKey ||
+        event.ctrlKey ||
+        event.metaKey
+      )
+        return;
       event.preventDefault();
       // A foot that rests on the pedal must not run through the piece.
       if (!event.repeat) onTurn(step);

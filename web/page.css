@@ -61,3 +61,39 @@ input {
   width: 1em;
   font: 1em/1 MaterialDesignIcons;
 }
+
+/* The pages of a PDF that is being printed. */
+#printed {
+  display: none;
+}
+
+@page sheet {
+  margin: 0;
+}
+
+@media print {
+  :has(#printed) {
+    display: block;
+    height: auto;
+    overflow: visible;
+    background: none;
+    color-scheme: light !important;
+  }
+
+  body:has(#printed) > :not(#printed) {
+    display: none;
+  }
+
+  #printed {
+    display: block;
+    page: sheet;
+  }
+
+  #printed img {
+    display: block;
+    width: 100vw;
+    height: 100vh;
+    object-fit: contain;
+    break-inside: avoid;
+  }
+}

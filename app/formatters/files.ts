@@ -3,7 +3,7 @@ import { MEGABYTE } from '@ripieno/contract/files/terms';
 import type { TFunction } from 'i18next';
 import { joinFacts } from './facts.ts';
 
-export function fileSize(bytes: number, t: TFunction<'files'>): string {
+function fileSize(bytes: number, t: TFunction<'files'>): string {
   return bytes < MEGABYTE
     ? t('size.kilobytes', { size: Math.ceil(bytes / 1024) })
     : t('size.megabytes', { size: Math.round((10 * bytes) / MEGABYTE) / 10 });

@@ -5,6 +5,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { useDevice } from '../contexts/device.tsx';
 import { useApi } from '../contexts/session.tsx';
 import { fetchInto } from '../services/fetch-into.ts';
@@ -56,6 +57,7 @@ export interface FileActions {
 
 export function useFileActions(): FileActions {
   const api = useApi();
+  const { t } = useTranslation('files');
   const { kept, passing, save, print } = useDevice().files;
 
   async function uriOf(file: Download): Promise<string> {
@@ -64,11 +66,15 @@ export function useFileActions(): FileActions {
     return (await kept.find(fileKey)) ?? fetchInto(passing, fileKey, api, `/files/${fileKey}`);
   }
 
+  function inWords(cause: unknown): never {
+    throw new Error(t('deviceFailed'), { cause });
+  }
+
   const saving = useMutation({
-    mutationFn: async (file: Download) => save(await uriOf(file), file),
+    mutationFn: async (file: Download) => save(await uriOf(file), file).catch(inWords),
   });
   const printing = useMutation({
-    mutationFn: async (file: Download) => print?.(await uriOf(file)),
+    mutationFn: async (file: Download) => print?.(await uriOf(file)).catch(inWords),
   });
   return {
     save: saving.mutate,

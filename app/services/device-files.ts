@@ -45,7 +45,7 @@ export interface DeviceFiles {
   passing: FileCache;
   /** A download in a browser; the share sheet, which also saves and prints, on a phone. */
   save(uri: string, file: { name: string; mime: string }): Promise<void>;
-  /** Prints a PDF, in a browser that can. */
+  /** Prints a PDF, in a browser. */
   print?(uri: string): Promise<void>;
 }
 

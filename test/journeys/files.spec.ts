@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
+import { PDFDocument } from '@cantoo/pdf-lib';
 import type { Page } from '@playwright/test';
-import { silence, tinyPdf, upload } from '../server/files.ts';
+import { silence, tinyPdf, tinyPng, upload } from '../server/files.ts';
 import { openFaultyLink } from './support/faulty-link.ts';
 import { expect, PHONE, test } from './support/fixtures.ts';
 import { scannedPdf, SCANS } from './support/scans.ts';
@@ -24,7 +25,10 @@ async function slide(page: Page, ...fingers: [from: number, to: number][]) {
   await browser.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-test('scans compressed with JBIG2, CCITT and JPEG 2000 are drawn', async ({ stage, open }) => {
+test('scans compressed with JBIG2, CCITT and JPEG 2000 are drawn and printed', async ({
+  stage,
+  open,
+}) => {
   const me = await stage.person();
   const { fileKey } = await upload(me, 'Scans.pdf', scannedPdf());
   const page = await open(me, `/app/files/${fileKey}`);
@@ -41,6 +45,13 @@ test('scans compressed with JBIG2, CCITT and JPEG 2000 are drawn', async ({ stag
     expect(greys, Filter).toEqual([255, 0]);
     await page.keyboard.press('PageDown');
   }
+
+  const asked = page.evaluate(() => new Promise(resolve => (window.print = resolve)));
+  await page.getByRole('button', { name: 'More' }).click();
+  await page.getByRole('menuitem', { name: 'Print' }).click();
+  await asked;
+  const paper = await PDFDocument.load(await page.pdf());
+  expect(paper.getPageCount()).toBe(3);
 });
 
 test("a ten-page part is played through in a phone's browser", async ({ stage, open }) => {
@@ -78,7 +89,7 @@ test("a ten-page part is played through in a phone's browser", async ({ stage, o
   expect(await readFile(await download.path())).toEqual(bytes);
 });
 
-test('a download cut short is fetched again, and a whole one is not', async ({
+test('a download cut short is fetched again, and a whole one is kept until signing out', async ({
   stage,
   open,
   site,
@@ -98,6 +109,10 @@ test('a download cut short is fetched again, and a whole one is not', async ({
   link.cutsShort = true;
   await page.reload();
   await expect(drawnPage(page, 'Page 1 of 1')).toBeVisible();
+
+  await page.getByRole('link', { name: 'Account' }).click();
+  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
+  await expect.poll(() => page.evaluate(() => caches.has('ripieno-files'))).toBe(false);
 });
 
 test('a recording plays and seeks', async ({ stage, open }) => {
@@ -111,4 +126,27 @@ test('a recording plays and seeks', async ({ stage, open }) => {
   await expect.poll(position).toBeGreaterThan(0);
   await player.evaluate((audio: HTMLAudioElement) => (audio.currentTime = 500));
   await expect.poll(position).toBeGreaterThan(500);
+});
+
+test('an upload that failed holds its form back until it is tried again', async ({
+  stage,
+  open,
+}) => {
+  const page = await open(await stage.person(), '/app/profile/edit');
+  const choosing = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose a picture' }).click();
+  await page.context().setOffline(true);
+  await (
+    await choosing
+  ).setFiles({ name: 'Me.png', mimeType: 'image/png', buffer: await tinyPng() });
+
+  const retry = page.getByRole('button', { name: 'Try Me.png again' });
+  await expect(retry).toBeVisible();
+  await page.context().setOffline(false);
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('A file did not upload.')).toBeVisible();
+
+  await retry.click();
+  await expect(page.getByRole('button', { name: 'Change picture' })).toBeVisible();
+  await expect(page.getByText('A file did not upload.')).toBeHidden();
 });

@@ -1,7 +1,8 @@
 import { FILE_KINDS, FILE_LIMITS, MEGABYTE } from '@ripieno/contract/files/terms';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
+import useLatestCallback from 'use-latest-callback';
 import { useDevice } from '../../contexts/device.tsx';
 import { useFileInfo } from '../../model/files.ts';
 import type { UploadOptions } from '../../model/uploads.ts';
@@ -21,12 +22,23 @@ interface AttachmentsFieldProps extends FieldProps, UploadOptions {
   max?: number;
 }
 
-function Attached({ fileKey, onRemove }: { fileKey: string; onRemove(): void }): ReactNode {
+interface AttachedProps {
+  fileKey: string;
+  onRemove(fileKey: string): void;
+}
+
+const Attached = memo(function Attached({ fileKey, onRemove }: AttachedProps): ReactNode {
   const { t } = useTranslation('files');
   const { data: file, error } = useFileInfo(fileKey);
   const name = file?.name ?? t('file');
   const remove = (
-    <Button bare iconOnly icon="close" label={t('upload.remove', { name })} onPress={onRemove} />
+    <Button
+      bare
+      iconOnly
+      icon="close"
+      label={t('upload.remove', { name })}
+      onPress={() => onRemove(fileKey)}
+    />
   );
   return (
     <FileLine file={file} name={name} trailing={remove}>
@@ -36,7 +48,7 @@ function Attached({ fileKey, onRemove }: { fileKey: string; onRemove(): void }):
       )}
     </FileLine>
   );
-}
+});
 
 /** Files that upload as soon as they are chosen. The field's value is the list of their keys. */
 export function AttachmentsField(props: AttachmentsFieldProps): ReactNode {
@@ -57,17 +69,17 @@ export function AttachmentsField(props: AttachmentsFieldProps): ReactNode {
     else Toast.show({ type: 'error', text1: t('upload.tooMany', { count: max }) });
   }
 
-  function remove(fileKey: string): void {
+  const remove = useLatestCallback((fileKey: string) => {
     onChange(value.filter(key => key !== fileKey));
     batch.withdraw(fileKey);
-  }
+  });
 
   return (
     <DropZone onFiles={add}>
       <FieldFrame label={label} hint={hint} error={error}>
         <Stack>
           {value.map(fileKey => (
-            <Attached key={fileKey} fileKey={fileKey} onRemove={() => remove(fileKey)} />
+            <Attached key={fileKey} fileKey={fileKey} onRemove={remove} />
           ))}
           <UploadList {...batch} />
           <Inline $wrap>

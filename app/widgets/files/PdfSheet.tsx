@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { styled, useTheme } from 'styled-components/native';
 import { useDevice } from '../../contexts/device.tsx';
 import { useForgetFiles, useKeptFile } from '../../model/kept-files.ts';
 import { Grow } from '../../theme/primitives.ts';
@@ -11,6 +11,11 @@ import type { Reading } from './use-reading.ts';
 
 /** A tap on this much of the width, at either side, turns the page. */
 const TURNING_EDGE = 0.35;
+
+// A white page needs something darker around it to have edges.
+const Stand = styled(Grow)`
+  background-color: ${({ theme }) => (theme.isDark ? theme.ground : theme.line)};
+`;
 
 interface PdfSheetProps {
   reading: Reading;
@@ -50,7 +55,7 @@ export function PdfSheet({ reading, onTapMiddle }: PdfSheetProps): ReactNode {
     <Grow>
       <QueryView query={file}>
         {uri => (
-          <>
+          <Stand>
             {pages === 0 && (
               <ActivityIndicator
                 size="large"
@@ -71,7 +76,7 @@ export function PdfSheet({ reading, onTapMiddle }: PdfSheetProps): ReactNode {
               onZoom={reading.zoomTo}
               onTap={onTap}
             />
-          </>
+          </Stand>
         )}
       </QueryView>
     </Grow>

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import { styled } from 'styled-components/native';
 import { usePictureUri } from '../../model/files.ts';
+import { MAX_ZOOM } from '../../services/device-files.ts';
 import { Grow } from '../../theme/primitives.ts';
 import { Failure } from '../Failure.tsx';
 
@@ -49,6 +50,7 @@ export function Slides({ pictures, index, onIndexChange }: SlidesProps): ReactNo
             data={pictures}
             initialIndex={index}
             windowSize={3}
+            maxScale={MAX_ZOOM}
             keyExtractor={({ fileKey }) => fileKey}
             renderItem={picture => <Slide picture={picture} room={room} />}
             onIndexChange={reached => {

@@ -62,8 +62,9 @@ export function PdfPages(props: PdfViewProps): ReactNode {
   useEffect(() => {
     if (!painter || !size) return;
     let current = true;
+    const density = zoom * devicePixelRatio;
     const paint = (): void =>
-      void painter.paint(page, { width: size.width * zoom, height: size.height * zoom }).then(
+      void painter.paint(page, { width: size.width * density, height: size.height * density }).then(
         canvas => current && setShown({ page, canvas }),
         (error: Error) => current && failed(error),
       );

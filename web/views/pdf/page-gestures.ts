@@ -1,4 +1,10 @@
 const SWIPE_PIXELS = 50;
+const SCROLLING_KEYS: Record<string, number> = {
+  ArrowDown: 1,
+  PageDown: 1,
+  ArrowUp: -1,
+  PageUp: -1,
+};
 
 export type PageGesture =
   | { type: 'tap'; across: number }
@@ -54,6 +60,16 @@ export function watchGestures(
     report({ type: 'zoom', factor: Math.exp(-event.deltaY / 300) });
   }
 
+  /** On a zoomed page, the pedal shows the rest of it before it turns. */
+  function onKey(event: KeyboardEvent): void {
+    const step = SCROLLING_KEYS[event.key];
+    if (!step || !frame.checkVisibility?.({ visibilityProperty: true })) return;
+    const before = frame.scrollTop;
+    frame.scrollBy(0, step * 0.8 * frame.clientHeight);
+    if (Math.abs(frame.scrollTop - before) > 1) event.preventDefault();
+  }
+
+  addEventListener('keydown', onKey, { ...options, capture: true });
   frame.addEventListener('pointerdown', onPointerDown, options);
   frame.addEventListener('pointerup', onPointerUp, options);
   frame.addEventListener('touchstart', event => (lastSpread = spread(event)), options);

@@ -4,6 +4,8 @@ import assets from 'virtual:pdf-assets';
 
 /** Safari on phones draws nothing on a larger canvas. */
 const MAX_PIXELS = 4096 * 4096;
+/** A4 at 300 dots an inch. */
+const PAPER = { width: 2480, height: 3508 };
 
 export interface Box {
   width: number;
@@ -35,7 +37,7 @@ export class PagePainter {
     return (await this.loading.promise).numPages;
   }
 
-  /** The page, as large as fits the box. The next and the one before are drawn after it. */
+  /** The page, as large as fits a box of pixels. The next and the one before are drawn after it. */
   async paint(page: number, box: Box): Promise<HTMLCanvasElement> {
     const pages = await this.countPages();
     const before = this.painted;
@@ -53,20 +55,27 @@ export class PagePainter {
     return wanted;
   }
 
+  /** A wide page is turned on its side. */
+  paintForPaper(page: number): Promise<HTMLCanvasElement> {
+    return this.draw(page, PAPER, 'print');
+  }
+
   close(): void {
     void this.loading.destroy();
   }
 
-  private async draw(number: number, box: Box): Promise<HTMLCanvasElement> {
+  private async draw(number: number, box: Box, intent = 'display'): Promise<HTMLCanvasElement> {
     const page = await (await this.loading.promise).getPage(number);
-    const { width, height } = page.getViewport({ scale: 1 });
-    const sharp = Math.min(box.width / width, box.height / height) * devicePixelRatio;
-    const scale = Math.min(sharp, Math.sqrt(MAX_PIXELS / (width * height)));
-    const viewport = page.getViewport({ scale });
+    const upright = page.getViewport({ scale: 1 });
+    const rotation = page.rotate + (intent === 'print' && upright.width > upright.height ? 90 : 0);
+    const { width, height } = page.getViewport({ scale: 1, rotation });
+    const fitting = Math.min(box.width / width, box.height / height);
+    const scale = Math.min(fitting, Math.sqrt(MAX_PIXELS / (width * height)));
+    const viewport = page.getViewport({ scale, rotation });
     const canvas = document.createElement('canvas');
     canvas.width = viewport.width;
     canvas.height = viewport.height;
-    await page.render({ canvas, viewport }).promise;
+    await page.render({ canvas, viewport, intent }).promise;
     // Or every scan that was ever shown would stay in memory, decoded.
     page.cleanup();
     return canvas;

@@ -8,10 +8,8 @@ export function useSecurityHeaders(app: NestFastifyApplication, settings: Settin
     contentSecurityPolicy: {
       directives: {
         'connect-src': ["'self'", 'blob:', settings.PUBLIC_URL.replace(/^http/, 'ws')],
-        // Files reach pictures, the PDF view and the print frame as blobs.
+        // Files reach pictures and the PDF view as blobs.
         'img-src': ["'self'", 'data:', 'blob:', ...tileHosts],
-        'frame-src': ['blob:'],
-        'object-src': ['blob:'],
         // pdf.js decodes JBIG2 and JPEG 2000 scans in WebAssembly.
         'script-src': ["'self'", "'wasm-unsafe-eval'"],
         'font-src': ["'self'", 'data:'],
