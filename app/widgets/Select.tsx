@@ -71,6 +71,7 @@ export function Select<Value extends string>({
         text={text}
         spokenLabel={t('field.value', { label, value: current?.label ?? text })}
         vacant={vacant}
+        lines={prompt ? 1 : undefined}
         invalid={invalid}
         onPress={() => setOpen(true)}
       />

@@ -12,6 +12,7 @@ interface SelectBoxProps {
   /** The text is a prompt, not a value. */
   vacant?: boolean;
   invalid?: boolean;
+  lines?: number;
   onPress(): void;
 }
 
@@ -26,6 +27,7 @@ export function SelectBox({
   spokenLabel,
   vacant,
   invalid,
+  lines = 2,
   onPress,
 }: SelectBoxProps): ReactNode {
   return (
@@ -38,7 +40,7 @@ export function SelectBox({
     >
       <Box $invalid={invalid}>
         <Grow>
-          <Body $tone={vacant ? 'muted' : 'ink'} numberOfLines={2}>
+          <Body $tone={vacant ? 'muted' : 'ink'} numberOfLines={lines}>
             {text}
           </Body>
         </Grow>

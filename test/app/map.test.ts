@@ -48,6 +48,7 @@ test('with location allowed, the map opens on the rounded place of the device', 
 
 test.each([
   ['/network?tab=map', 'Hanne Horn'],
+  ['/network?tab=profile', 'Announcements'],
   ['/profile/edit', 'The pin is placed.'],
   ['/announcements/new', 'The pin is placed.'],
 ])('an Android build without a map key draws %s with no map', async (at, text) => {

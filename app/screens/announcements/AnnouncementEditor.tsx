@@ -87,7 +87,7 @@ export function AnnouncementEditor({ profile, saved }: AnnouncementEditorProps):
         <PlaceField
           label={t('announcementEditor.place')}
           hint={t(profile.hideLocation ? 'announcementEditor.hidden' : 'place.rounded')}
-          radiusKm={radius}
+          radiusKm={Math.min(radius ?? 0, PLACE_LIMITS.radiusKm)}
         />
         {profile.isPrivate && (
           <SwitchField

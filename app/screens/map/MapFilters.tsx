@@ -39,12 +39,12 @@ export function MapFilters({ filter, onChange, children }: MapFiltersProps): Rea
     options.map(option => ({ ...option, group }));
   const allTypes = [
     ...grouped(t('filters.ensembles'), [
-      { value: 'ensembles', label: t('filters.ensembles') },
+      { value: 'ensembles', label: t('filters.allEnsembles') },
       { value: 'positions', label: t('positions.title') },
       ...ensembleTypes,
     ]),
     ...grouped(t('filters.musicians'), [
-      { value: 'announcements', label: t('filters.musicians') },
+      { value: 'announcements', label: t('filters.allMusicians') },
       ...ANNOUNCEMENT_KINDS.map(value => ({ value, label: t(`kinds.${value}`) })),
     ]),
   ];

@@ -74,7 +74,8 @@ export default function WebMap(props: MapViewProps): ReactNode {
 
   useEffect(() => void map?.setMaxZoom(maxZoom), [map, maxZoom]);
   useEffect(() => void map?.invalidateSize(), [map, width, height]);
-  useEffect(() => void map?.setView(camera, camera.zoom), [map, camera]);
+  // An animated move would end off centre when the map is resized meanwhile.
+  useEffect(() => void map?.setView(camera, camera.zoom, { animate: false }), [map, camera]);
 
   const colours = { '--sea': theme.line, '--muted': theme.muted };
   return (

@@ -9,6 +9,8 @@ const PIN_REACH = 20;
 /** The clear space between names. */
 const MARGIN = L.point(32, 22);
 const PIXELS_PER_NAME = 9000;
+/** Each step of zoom lets twice as many of the world's largest towns compete for a place. */
+const TOWNS_AT_ZOOM_0 = 128;
 
 function nameMarker(name: string, at: L.LatLngTuple, offset: L.Point, pane: string): L.Marker {
   const html = Object.assign(document.createElement('span'), { textContent: name });
@@ -46,13 +48,15 @@ export function townNames(
     .map(middle => L.bounds(middle.subtract(reach), middle.add(reach)));
   const markers: L.Marker[] = [];
   const named: L.Bounds[] = [];
-  for (const [index, name] of names.entries()) {
+  for (const [index, name] of names.slice(0, TOWNS_AT_ZOOM_0 * 2 ** map.getZoom()).entries()) {
     const at: L.LatLngTuple = [(lats[index] ?? 0) / 100, (lngs[index] ?? 0) / 100];
     if (!view.contains(at)) continue;
     const dot = map.latLngToContainerPoint(at);
     if (named.some(other => other.contains(dot))) continue;
-    const spot = spotsFor(name, dot).find(box => !taken.some(pin => pin.overlaps(box)));
-    if (!spot || named.some(other => other.overlaps(spot))) continue;
+    const spot = spotsFor(name, dot).find(
+      box => ![...taken, ...named].some(other => other.overlaps(box)),
+    );
+    if (!spot) continue;
     named.push(L.bounds(spot.getTopLeft().subtract(MARGIN), spot.getBottomRight().add(MARGIN)));
     if (markers.push(nameMarker(name, at, spot.getTopLeft().subtract(dot), pane)) >= most) break;
   }
