@@ -14,7 +14,7 @@ const partSchema = z.object({
   label: z.string(),
   pages: z.int(),
   fileKey,
-  file: fileInfoSchema,
+  file: fileInfoSchema.pick({ fileKey: true, name: true, mime: true, size: true }),
   isBorrowed: z.boolean(),
   uploadedAt: instant,
 });

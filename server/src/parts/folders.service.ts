@@ -39,10 +39,11 @@ export class FoldersService {
   }
 
   async mine(me: User): Promise<MyParts> {
-    const programmed = await queries.listProgrammed(this.db, me.id, this.clock.now());
-    const pieces = [...programmed, ...(await queries.listLoose(this.db, me.id, idsOf(programmed)))];
-    const parts = await queries.listParts(this.db, me.id, idsOf(pieces), 'own');
-    const recordings = await listRecordings(this.db, idsOf(pieces));
+    const pieces = await queries.listFolderPieces(this.db, me.id, this.clock.now());
+    const [parts, recordings] = await Promise.all([
+      queries.listParts(this.db, me.id, idsOf(pieces), 'own'),
+      listRecordings(this.db, idsOf(pieces)),
+    ]);
 
     const folders = new Map<string, Folder>();
     for (const { projectId, theme, ...piece } of pieces) {

@@ -12,8 +12,9 @@ export function listParts(
   scope: 'own' | 'visible',
 ): Promise<Part[]> {
   return sql.rows(
-    `SELECT p.id, p.piece_id, p.role_id, p.label, p.pages, p.file_key, file_info(p.file_key) AS file,
-            p.is_borrowed, p.uploaded_at
+    `SELECT p.id, p.piece_id, p.role_id, p.label, p.pages, p.file_key, p.is_borrowed, p.uploaded_at,
+            (SELECT json_build_object('fileKey', key, 'name', name, 'mime', mime, 'size', size)
+             FROM files WHERE key = p.file_key) AS file
      FROM visible_parts p
      LEFT JOIN roles r ON r.id = p.role_id LEFT JOIN sections s ON s.id = r.section_id
      WHERE p.user_id = $1 AND p.piece_id = ${anyId('$2')} ${scope === 'own' ? 'AND p.is_own' : ''}
@@ -24,29 +25,29 @@ export function listParts(
 
 export type FolderPiece = Piece & Pick<Folder, 'projectId' | 'theme'>;
 
-/** The programs of the user's projects that have not ended, the one that ends first at the top. */
-export function listProgrammed(sql: Sql, userId: string, now: Date): Promise<FolderPiece[]> {
+/**
+ * The programs of the user's projects that have not ended, the one that ends first at the top. Then
+ * the latest other pieces in which they have a part; the library has the rest.
+ */
+export function listFolderPieces(sql: Sql, userId: string, now: Date): Promise<FolderPiece[]> {
   return sql.rows(
-    `SELECT p.*, j.id AS project_id, j.theme
-     FROM active_members m
-     JOIN ensembles e ON e.id = m.ensemble_id
-     JOIN projects j ON j.ensemble_id = e.id AND j.end_date >= ($2 AT TIME ZONE e.time_zone)::date
-     JOIN program_items i ON i.project_id = j.id
-     JOIN pieces p ON p.id = i.piece_id
-     WHERE m.user_id = $1 ORDER BY j.end_date, j.id, i.position`,
+    `WITH programmed AS (
+       SELECT i.piece_id, i.project_id, j.theme, j.end_date, i.position
+       FROM active_members m
+       JOIN ensembles e ON e.id = m.ensemble_id
+       JOIN projects j ON j.ensemble_id = e.id AND j.end_date >= ($2 AT TIME ZONE e.time_zone)::date
+       JOIN program_items i ON i.project_id = j.id
+       WHERE m.user_id = $1
+     ), loose AS (
+       SELECT piece_id, row_number() OVER (ORDER BY max(uploaded_at) DESC, piece_id) AS position
+       FROM visible_parts
+       WHERE user_id = $1 AND is_own AND piece_id NOT IN (SELECT piece_id FROM programmed)
+       GROUP BY piece_id ORDER BY position LIMIT ${LOOSE_PIECES}
+     )
+     SELECT p.*, project_id, theme
+     FROM (TABLE programmed UNION ALL SELECT piece_id, NULL, NULL, NULL, position FROM loose) listed
+     JOIN pieces p ON p.id = listed.piece_id ORDER BY end_date, project_id, position`,
     [userId, now],
-  );
-}
-
-/** Other pieces in which the user has a part, the latest first. The library has them all. */
-export function listLoose(sql: Sql, userId: string, exceptIds: string[]): Promise<FolderPiece[]> {
-  return sql.rows(
-    `SELECT p.*, NULL AS project_id, NULL AS theme FROM (
-       SELECT piece_id, max(uploaded_at) AS latest FROM visible_parts
-       WHERE user_id = $1 AND is_own AND NOT piece_id = ${anyId('$2')}
-       GROUP BY piece_id ORDER BY latest DESC, piece_id LIMIT ${LOOSE_PIECES}) own
-     JOIN pieces p ON p.id = own.piece_id ORDER BY latest DESC, p.title`,
-    [userId, exceptIds],
   );
 }
 

@@ -81,7 +81,7 @@ export const musicRoutes = [
         // It opens no PDF.
         pages: 1,
         fileKey,
-        file: file.info,
+        file: { fileKey, name: file.info.name, mime: file.info.mime, size: file.info.size },
         isBorrowed: false,
         uploadedAt: isoInstant(world.now()),
       });
