@@ -1,5 +1,6 @@
 import type { PartName, PartReading } from '../instruments/readings.ts';
-import { isSameSpot, isSameTitle, type PageSigns } from './page-signs.ts';
+import { SMALLEST_HEADING } from './page-names.ts';
+import { isSameSpot, isSameTitle, repeatsWords, type PageSigns } from './page-signs.ts';
 
 /** A part runs from its first page, counted from 1, to the page before the next one. */
 export interface Cut {
@@ -41,9 +42,11 @@ function opensPart(pages: PageSigns[], at: number, run: Run, openings: PageSigns
   const newName = isOwnName ? undefined : name;
   const next = pages[at + 1];
 
-  const repeatsTitle = openings.some(
-    other => title && other.title && isSameTitle(title, other.title),
-  );
+  // A long name can run into the title, and the size of the two is then anyone's guess.
+  const isRunOn =
+    !name && page.hints.some(hint => run.reading && !mayBeSamePart(hint, run.reading));
+  const repeats = isRunOn ? repeatsWords : isSameTitle;
+  const repeatsTitle = openings.some(other => title && other.title && repeats(title, other.title));
   const isInNamesSpot = openings.some(
     other => newName?.phrase && other.name?.phrase && isSameSpot(newName.phrase, other.name.phrase),
   );
@@ -58,6 +61,7 @@ function opensPart(pages: PageSigns[], at: number, run: Run, openings: PageSigns
     [isInNamesSpot, 1],
     [isEchoed && run.reading, 1],
     [followsOn(page, at + 1, run), -2],
+    [page.isLaterMovement && (isOwnName || !run.reading), -3],
   ];
   return signs.reduce((sum, [seen, weight]) => sum + (seen ? weight : 0), 0) >= 3;
 }
@@ -75,13 +79,27 @@ const detailOf = (reading: PartReading): number => JSON.stringify(reading).lengt
 
 /** A part takes its name from its cover or first page, or failing those from a running header. */
 function learnName(run: Run, { name }: PageSigns): void {
-  if (!name) return;
+  if (!name || (name.place === 'staff' && (name.phrase?.size ?? 0) < SMALLEST_HEADING)) return;
   if (!run.opening) {
     const saysMore =
       !run.reading ||
       (mayBeSamePart(name.reading, run.reading) && detailOf(name.reading) > detailOf(run.reading));
     if (saysMore) run.reading = name.reading;
   } else if (name.place === 'header' || name.reading.kind !== 'part') run.reading ??= name.reading;
+}
+
+/** A hint names a part if no other part has it. One that they share comes from the title. */
+function withHints(runs: Run[]): Cut[] {
+  const hints = runs
+    .flatMap(({ opening }) => opening?.hints ?? [])
+    .map(hint => JSON.stringify(hint));
+  const isOwn = (hint: PartReading): boolean =>
+    runs.length > 1 &&
+    hints.indexOf(JSON.stringify(hint)) === hints.lastIndexOf(JSON.stringify(hint));
+  return runs.map(({ firstPage, reading, opening }) => ({
+    firstPage,
+    reading: reading ?? opening?.hints.find(isOwn) ?? { kind: 'unsure' },
+  }));
 }
 
 /** Finds the parts in one PDF. Every page belongs to one, and blank pages to the part before. */
@@ -102,5 +120,5 @@ export function findCuts(pages: PageSigns[]): Cut[] {
     learnName(run, page);
     if (page.hasMusic) run.opening ??= page;
   });
-  return runs.map(({ firstPage, reading = { kind: 'unsure' } }) => ({ firstPage, reading }));
+  return withHints(runs);
 }

@@ -23,13 +23,22 @@ const USUAL_HEADER = 0.16;
 const SCORE_SYSTEM = 8;
 /** So many names make a list of instruments. */
 const MANY_NAMES = 3;
+/** Nearly 12 points on A4. Cues are smaller. */
+export const SMALLEST_HEADING = 0.014;
 
-const PAGE_WORD = /\b(?:p|pg|pag|page|pagina|página|seite|blz)\b\.?\s*\d+(?:\s*(?:of|\/)\s*\d+)?/i;
+export const PAGE_WORD =
+  /\b(?:p|pg|pag|page|pagina|página|seite|blz)\b\.?\s*(\d+)(?:\s*(?:of|\/)\s*\d+)?/i;
 const DIVIDER = /\s[-–—|•·:]+\s|[–—•·]/;
 
-/** What OCR and music fonts make of flats, ones and Roman numerals. */
+const REMARK = /\(?\b(?:obb?ligat[oi]?|ad lib(?:itum)?|concertante|optional)\b\.?\)?/i;
+
+/** Undoes what OCR and music fonts make of flats, ones and Roman numerals. */
 const mended = (text: string): string =>
   text
+    .replace(REMARK, '')
+    .replace(/ u\. /, ' & ')
+    .replace(/\b(Horn|Trumpet|Clarinet|Cornet)in\b/i, '$1 in')
+    .trim()
     .replace(/\b([BE]) ?[♭¨›»>,)¢§hpvL6](?=\s|$)/g, '$1b')
     .replace(/\b([BE]) b\b/g, '$1b')
     .replace(/^[Il|]st\b/i, '1st')
@@ -75,10 +84,30 @@ function mostProminent(names: Found[], place: PageName['place']): PageName | und
 const areMany = (names: Found[]): boolean =>
   new Set(names.map(({ reading }) => JSON.stringify(reading))).size >= MANY_NAMES;
 
+/** Cues stand within a staff's height of it. */
+export const isClearOfMusic = (phrase: Phrase, { staff }: PageText): boolean =>
+  !staff || phrase.right < staff.left || staff.top - phrase.baseline > 1.2 * staff.height;
+
+/** A cover may quote a few bars low on the page. */
+export function hasMusic({ phrases, staff }: PageText): boolean {
+  if (staff === undefined) return phrases.some(({ baseline }) => baseline <= USUAL_HEADER);
+  return staff !== null && (staff.top < 0.5 || staff.left < 0.25);
+}
+
 /** All that stands above the music. */
-export function headerOf({ phrases, staff }: PageText): Phrase[] {
-  const end = staff === null ? 1 : (staff?.top ?? USUAL_HEADER);
-  return phrases.filter(({ baseline }) => baseline <= end);
+export function headerOf(page: PageText): Phrase[] {
+  const end = hasMusic(page) ? (page.staff?.top ?? USUAL_HEADER) : 1;
+  return page.phrases.filter(({ baseline }) => baseline <= end);
+}
+
+/** Names that run on into other words: "Violoncello col Basso continuo", but also "Clarinet Polka". */
+export function findHints(page: PageText, type: EnsembleType): PartReading[] {
+  return headerOf(page).flatMap(phrase => {
+    if (!isClearOfMusic(phrase, page) || phrase.size < SMALLEST_HEADING) return [];
+    const words = phrase.text.split(' ').slice(0, 5);
+    const starts = words.map((_, dropped) => words.slice(0, words.length - dropped).join(' '));
+    return starts.flatMap(start => readHeading(mended(start), type) ?? []).slice(0, 1);
+  });
 }
 
 /** The name that a page gives itself, leaving aside the cues and changes of instrument in its music. */
@@ -86,15 +115,12 @@ export function findPageName(page: PageText, type: EnsembleType): PageName | und
   const { staff } = page;
   const header = headerOf(page);
   const above = findNames(header, type);
-  if (staff === null) {
+  if (!hasMusic(page)) {
     const own = areMany(above) ? above.filter(({ reading }) => reading.kind === 'score') : above;
     return mostProminent(own, 'cover');
   }
 
-  const clear = above.filter(
-    ({ phrase }) =>
-      !staff || phrase.right < staff.left || staff.top - phrase.baseline > 1.25 * staff.height,
-  );
+  const clear = above.filter(({ phrase }) => isClearOfMusic(phrase, page));
   const margin = page.phrases.filter(phrase =>
     staff ? phrase.left < staff.left - 0.02 && !header.includes(phrase) : phrase.right < 0.25,
   );
@@ -107,6 +133,10 @@ export function findPageName(page: PageText, type: EnsembleType): PageName | und
       place: 'margin',
     };
   }
+  // Undrawn, a list of instruments passes for music.
+  const alike = page.phrases.filter(({ size }) => size === above[0]?.phrase.size);
+  if (!staff && areMany(findNames(alike, type))) return undefined;
+
   const firstLabels = labels.filter(
     ({ phrase }) => staff && phrase.baseline < staff.top + staff.systemHeight + staff.height,
   );

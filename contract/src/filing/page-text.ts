@@ -49,7 +49,8 @@ export function toPhrases(words: Phrase[], page: { width: number; height: number
       phrases.push({ ...word });
       continue;
     }
-    if (word.text.length > phrase.text.length) phrase.size = word.size;
+    if (word.text.length > 2)
+      phrase.size = phrase.text.length > 2 ? Math.max(phrase.size, word.size) : word.size;
     phrase.text +=
       (word.left - phrase.right > NARROWEST_SPACE * phrase.size ? ' ' : '') + word.text;
     phrase.right = word.right;

@@ -25,7 +25,7 @@ export function needsStudy(
 ): boolean {
   const { named, pages, isAlone } = file;
   const seen = skimmed.map(cut => cut.reading).filter(({ kind }) => kind !== 'unsure');
-  if (named.kind === 'unsure' || skimmed.length > 1) return true;
+  if (named.kind === 'unsure') return true;
   if (seen.length > 0) return seen.some(reading => !mayBeSamePart(reading, named));
   if (named.kind !== 'part') return named.kind === 'score' && isAlone && pages > 1;
   const [part, ...others] = named.parts;

@@ -1,8 +1,10 @@
 import { createRequire } from 'node:module';
+import { devNull } from 'node:os';
 import { dirname, join } from 'node:path';
 import { createCanvas, type Canvas } from '@napi-rs/canvas';
 import { toPhrases, type FirstStaff, type Phrase } from '@ripieno/contract/filing/page-text';
 import Tesseract from 'tesseract.js';
+import type { Ink } from './staves.ts';
 
 const LANGUAGE_DATA = dirname(createRequire(import.meta.url).resolve('@tesseract.js-data/eng'));
 /** Of the font's size. */
@@ -18,7 +20,7 @@ async function startReader(): Promise<Tesseract.Worker> {
   await worker.setParameters({
     tessedit_pageseg_mode: Tesseract.PSM.SPARSE_TEXT,
     user_defined_dpi: '200',
-    debug_file: '/dev/null',
+    debug_file: devNull,
   });
   return worker;
 }
@@ -33,24 +35,46 @@ function topStrip(page: Canvas, { top, left, height }: FirstStaff): Canvas {
   return strip;
 }
 
+/** OCR often drops or adds a stroke of a Roman numeral, so they are counted in the picture. */
+function spelling({ text, bbox }: Tesseract.Word, baseline: number, { dots, width }: Ink): string {
+  if (!/^(?=.*[Il|])[Il|1LH]{1,3}[.,]?$/.test(text)) return text;
+  const [strokes = 0, ...others] = [0.3, 0.5, 0.65].map(share => {
+    const start = Math.round(bbox.y0 + share * (baseline - bbox.y0)) * width;
+    return dots
+      .subarray(start + bbox.x0, start + bbox.x1)
+      .join('')
+      .match(/1+/g)?.length;
+  });
+  const isClear = strokes >= 1 && strokes <= 3 && others.every(count => count === strokes);
+  return isClear ? 'I'.repeat(strokes) : text;
+}
+
+function wordsOf(line: Tesseract.Line, ink: Ink): Phrase[] {
+  const baseline = (line.baseline.y0 + line.baseline.y1) / 2;
+  const heights = line.words.map(({ bbox }) => baseline - bbox.y0).sort((a, b) => a - b);
+  const size = (heights[heights.length >> 1] ?? 0) / CAPITAL_HEIGHT;
+  return line.words.map(word => ({
+    text: spelling(word, baseline, ink),
+    left: word.bbox.x0,
+    right: word.bbox.x1,
+    baseline,
+    size,
+  }));
+}
+
 /** Reads a page of music by its top strip, and any other page whole. */
-export async function recognize(page: Canvas, staff: FirstStaff | null): Promise<Phrase[]> {
+export async function recognize(
+  page: Canvas,
+  ink: Ink,
+  staff: FirstStaff | null,
+): Promise<Phrase[]> {
   const picture = await (staff ? topStrip(page, staff) : page).encode('jpeg', 92);
   const { data } = await (
     await (reader ??= startReader())
   ).recognize(picture, {}, { blocks: true, text: false });
   const lines = (data.blocks ?? []).flatMap(block => block.paragraphs).flatMap(part => part.lines);
-  const words = lines.flatMap(line => {
-    const baseline = (line.baseline.y0 + line.baseline.y1) / 2;
-    const heights = line.words.map(({ bbox }) => baseline - bbox.y0).sort((a, b) => a - b);
-    const size = (heights[heights.length >> 1] ?? 0) / CAPITAL_HEIGHT;
-    return line.words.map(({ text, bbox }) => ({
-      text,
-      left: bbox.x0,
-      right: bbox.x1,
-      baseline,
-      size,
-    }));
-  });
-  return toPhrases(words, page);
+  return toPhrases(
+    lines.flatMap(line => wordsOf(line, ink)),
+    page,
+  );
 }

@@ -42,7 +42,7 @@ export function readText({ type, closely, ...address }: PageRequest): Promise<Pa
     if (!ink.dots.includes(1) || findPageName(typeset, type) || !mayHideName(typeset))
       return typeset;
 
-    const scanned = { phrases: worthKeeping(await recognize(canvas, staff)), staff };
+    const scanned = { phrases: worthKeeping(await recognize(canvas, ink, staff)), staff };
     const tellsMore = findPageName(scanned, type) || scanned.phrases.length > 2 * phrases.length;
     return tellsMore ? scanned : typeset;
   });

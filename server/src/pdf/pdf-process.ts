@@ -40,7 +40,8 @@ export class PdfProcess implements OnApplicationShutdown {
     child.once('exit', giveUp).send(request);
     try {
       const [reply] = (await once(child, 'message', { signal: lost.signal })) as [TaskReply];
-      if ('failure' in reply) throw new Refusal(reply.failure);
+      if (reply.isSpent) this.stop();
+      if (reply.failure) throw new Refusal(reply.failure);
       return reply.result;
     } catch (error) {
       if (!lost.signal.aborted) throw error;

@@ -25,4 +25,9 @@ export interface TaskRequest {
   input: never;
 }
 
-export type TaskReply = { result?: unknown } | { failure: 'pdf_locked' | 'pdf_damaged' };
+export interface TaskReply {
+  result?: unknown;
+  failure?: 'pdf_locked' | 'pdf_damaged';
+  /** The process holds so much memory that the next file should get a new one. */
+  isSpent?: boolean;
+}

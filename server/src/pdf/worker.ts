@@ -24,6 +24,8 @@ async function perform({ name, input }: TaskRequest): Promise<TaskReply> {
 }
 
 process.on('message', (request: TaskRequest) => {
-  void perform(request).then(reply => process.send?.(reply));
+  void perform(request).then(reply =>
+    process.send?.({ ...reply, isSpent: process.memoryUsage.rss() > MEMORY_LIMIT * 0.6 }),
+  );
 });
 process.on('disconnect', () => process.exit());
