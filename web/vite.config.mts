@@ -4,7 +4,7 @@ import { basemap } from './tools/basemap.mts';
 import { fonts } from './tools/fonts.mts';
 import { pdfAssets } from './tools/pdf-assets.mts';
 import { precompress } from './tools/precompress.mts';
-import { worklets } from './tools/worklets.mts';
+import { WORKLET_LIBRARIES, worklets } from './tools/worklets.mts';
 
 // React Native libraries ship their browser code as `.web.js`, and some ship JSX in `.js`.
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
@@ -19,7 +19,12 @@ export default defineConfig(({ mode }) => {
     plugins: [react(), worklets(), fonts(), basemap(), pdfAssets(), precompress()],
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
     optimizeDeps: {
-      rolldownOptions: { resolve: { extensions }, transform: { define }, moduleTypes },
+      rolldownOptions: {
+        resolve: { extensions },
+        transform: { define },
+        moduleTypes,
+        plugins: [worklets([WORKLET_LIBRARIES])],
+      },
     },
     build: {
       assetsInlineLimit: 0,

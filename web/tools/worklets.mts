@@ -1,12 +1,15 @@
 import type { Plugin } from 'vite';
 
+const OUR_SOURCE = /^(?!.*\/node_modules\/).*\.tsx?$/;
+export const WORKLET_LIBRARIES = /\/react-native-zoom-toolkit\/.*\.js$/;
+
 /** Without this Babel plugin, gestures do nothing in a build. Babel is slow, so it sees few files. */
-export function worklets(): Plugin {
+export function worklets(files = [OUR_SOURCE, WORKLET_LIBRARIES]): Plugin {
   return {
     name: 'ripieno:worklets',
     transform: {
       filter: {
-        id: [/^(?!.*\/node_modules\/).*\.tsx?$/, /\/react-native-zoom-toolkit\/.*\.js$/],
+        id: files,
         code: /react-native-(reanimated|gesture-handler|worklets)|['"]worklet['"]/,
       },
       async handler(source, filename) {
