@@ -118,7 +118,6 @@ function LibraryOffer({ adding }: { adding: PieceAdding }): ReactNode {
         <List
           items={pieces.filter(piece => !adding.holds(piece.catalogPieceId))}
           keyOf={piece => piece.id}
-          groupOf={() => t('add.fromLibrary')}
           renderItem={piece => (
             <MatchRow
               piece={{ ...piece, id: piece.catalogPieceId, inLibrary: true }}
