@@ -9,7 +9,7 @@ import { insertRows, type Sample } from './sample.ts';
 const REQUESTS = [
   {
     userId: NETWORK_MUSICIANS[2],
-    role: 'Horn 3',
+    role: 'Oboe 2',
     note: 'I moved here this summer and miss playing in a band. May I come to a rehearsal?',
   },
   { userId: PLAYERS.at(-1), role: 'Clarinet 3', note: '' },

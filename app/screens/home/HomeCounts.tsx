@@ -53,21 +53,19 @@ function UnreadCount(): ReactNode {
 export function HomeCounts(): ReactNode {
   const { t } = useTranslation('ensembles');
   const navigation = useNavigation();
-  const ensembles = useHome().data?.ensembles ?? [];
+  const asked = useHome().data?.ensembles.filter(({ requestCount }) => requestCount > 0) ?? [];
   return (
     <Line $wrap $gap={0}>
       <UnreadCount />
-      {ensembles
-        .filter(({ requestCount }) => requestCount > 0)
-        .map(({ id, name, requestCount: count }) => (
-          <Count
-            key={id}
-            icon="account-plus-outline"
-            tone="late"
-            label={t(ensembles.length > 1 ? 'requests.countIn' : 'requests.count', { count, name })}
-            onPress={() => navigation.navigate('Requests', { ensembleId: id })}
-          />
-        ))}
+      {asked.map(({ id, name, requestCount: count }) => (
+        <Count
+          key={id}
+          icon="account-plus-outline"
+          tone="late"
+          label={t(asked.length > 1 ? 'requests.countIn' : 'requests.count', { count, name })}
+          onPress={() => navigation.navigate('Requests', { ensembleId: id })}
+        />
+      ))}
     </Line>
   );
 }

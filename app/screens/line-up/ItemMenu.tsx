@@ -53,7 +53,7 @@ export function ItemMenu({ level, item, siblings, sectionId, onTask }: ItemMenuP
             icon="pencil-outline"
             bare={level === 'roles'}
             iconOnly={level === 'roles'}
-            label={t('lineUp.section')}
+            label={t('lineUp.editSection')}
             spokenLabel={label}
             onPress={open}
           />

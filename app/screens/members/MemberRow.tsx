@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Member } from '@ripieno/contract/ensembles/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +22,6 @@ interface MemberRowProps {
 
 function MemberActions({ member, onEdit }: MemberRowProps): ReactNode {
   const { t } = useTranslation('ensembles');
-  const navigation = useNavigation();
   const isMe = useUser().id === member.userId;
   const remove = useRemoveMember();
   return (
@@ -33,11 +31,6 @@ function MemberActions({ member, onEdit }: MemberRowProps): ReactNode {
       {onEdit && (
         <Button icon="pencil-outline" label={t('members.edit')} onPress={() => onEdit(member)} />
       )}
-      <Button
-        icon="account-outline"
-        label={t('members.profile')}
-        onPress={() => navigation.navigate('Profile', { userId: member.userId })}
-      />
       {onEdit && !isMe && (
         <HoldButton
           icon="account-remove-outline"

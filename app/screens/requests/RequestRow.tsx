@@ -89,6 +89,8 @@ export function RequestRow({
   const date = useDates().date(toWallClock(request.requestedAt, ensemble.timeZone).date);
   return (
     <ExpandingRow
+      // Or a row that was opened by hand would close on becoming the first.
+      key={String(startsOpen)}
       startsOpen={startsOpen}
       id={request.id}
       title={request.name}
@@ -97,10 +99,8 @@ export function RequestRow({
     >
       <Narrow $gap={16}>
         {!!request.note && <Body selectable>{request.note}</Body>}
-        <Inline>
-          <MessageButton to="request" id={request.id} name={request.name} />
-        </Inline>
         <Inline $wrap>
+          <MessageButton to="request" id={request.id} name={request.name} />
           <ProfileButton userId={request.userId} />
         </Inline>
         <Decision key={request.id} {...props} />

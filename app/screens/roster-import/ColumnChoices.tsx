@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { joinFacts } from '../../formatters/facts.ts';
 import type { ImportDraft } from '../../model/roster-import.ts';
 import { ExpandingRow } from '../../widgets/ExpandingRow.tsx';
+import { FieldFrame } from '../../widgets/fields/FieldFrame.tsx';
 import { Select } from '../../widgets/Select.tsx';
 
 export function ColumnChoices({
@@ -30,15 +31,16 @@ export function ColumnChoices({
       detail={joinFacts(...used.map(titleOf))}
     >
       {FIELDS.map(field => (
-        <Select
-          key={field}
-          label={t(`import.fields.${field}`)}
-          options={options}
-          value={mapping[field]?.toString() ?? null}
-          onChange={index =>
-            setMapping({ ...mapping, [field]: index === null ? undefined : Number(index) })
-          }
-        />
+        <FieldFrame key={field} label={t(`import.fields.${field}`)}>
+          <Select
+            label={t(`import.fields.${field}`)}
+            options={options}
+            value={mapping[field]?.toString() ?? null}
+            onChange={index =>
+              setMapping({ ...mapping, [field]: index === null ? undefined : Number(index) })
+            }
+          />
+        </FieldFrame>
       ))}
     </ExpandingRow>
   );

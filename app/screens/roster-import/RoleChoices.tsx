@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ImportDraft } from '../../model/roster-import.ts';
 import { Dialog } from '../../widgets/Dialog.tsx';
 import { ExpandingRow } from '../../widgets/ExpandingRow.tsx';
+import { FieldFrame } from '../../widgets/fields/FieldFrame.tsx';
 import { Select } from '../../widgets/Select.tsx';
 import { NameForm } from '../line-up/NameForm.tsx';
 import { useRoleChoices } from '../members/PlaceFields.tsx';
@@ -38,15 +39,16 @@ export function RoleChoices({
           detail={t('import.unclearRolesDetail')}
         >
           {draft.unclearRoles.slice(0, MOST_SHOWN).map(({ text, count, roleId }) => (
-            <Select
-              key={text}
-              label={t('import.roleText', { text, count })}
-              options={options}
-              value={roleId}
-              onChange={chosen =>
-                chosen === NEW_ROLE ? setAdding(text) : draft.chooseRole(text, chosen)
-              }
-            />
+            <FieldFrame key={text} label={t('import.roleText', { text, count })}>
+              <Select
+                label={t('import.roleText', { text, count })}
+                options={options}
+                value={roleId}
+                onChange={chosen =>
+                  chosen === NEW_ROLE ? setAdding(text) : draft.chooseRole(text, chosen)
+                }
+              />
+            </FieldFrame>
           ))}
         </ExpandingRow>
       )}

@@ -1,4 +1,4 @@
-import { holdsAddress, readMailbox } from '@ripieno/contract/roster-import/cells';
+import { holdsAddress, readName } from '@ripieno/contract/roster-import/cells';
 import { readHeader } from '@ripieno/contract/roster-import/words';
 
 const SAMPLE_LENGTH = 5000;
@@ -20,7 +20,11 @@ export function isAddressList(text: string): boolean {
       .replace(/"[^"@]*"\s*</g, '<')
       .split(/[,;|\t]/)
       .filter(piece => piece.trim());
-  if (lines.some(line => piecesOf(line).some(piece => readHeader(piece) === 'email'))) return false;
+  const titles = lines
+    .filter(line => !holdsAddress(line))
+    .flatMap(piecesOf)
+    .map(readHeader);
+  if (titles.includes('email') || titles.filter(Boolean).length > 1) return false;
   const addressed = lines.filter(holdsAddress);
   const listing = addressed.filter(line => {
     const pieces = piecesOf(line);
@@ -31,16 +35,19 @@ export function isAddressList(text: string): boolean {
   return listing.length > addressed.length / 2;
 }
 
-/** Name, address and whatever follows it. */
-function toCells(entry: string): string[] {
-  const mailbox = readMailbox(entry);
-  if (/[<([]\S+@/.test(entry))
-    return [mailbox.name, mailbox.email, entry.replace(/^.*@\S*[>)\]]/, '')];
-  const words = entry.split(/\s+/).filter(word => !/^[-–—•*:]$/.test(word));
-  const at = words.findIndex(holdsAddress);
-  if (at < 0) return [entry];
-  const address = words[at]?.replace(/^"(.*)"$/, '$1') ?? '';
-  return [words.slice(0, at).join(' ').replace(/:$/, ''), address, words.slice(at + 1).join(' ')];
+/** Name, address and whatever else is set apart, as in "3. Ann Lee (Flute) - ann@example.org". */
+function toCells(listed: string): string[] {
+  const entry = listed.replace(/^(\d+[.)]|[-–•*])\s+/, '');
+  const address = /<([^<>]+@[^<>]+)>/.exec(entry) ?? /([^\s"()[\]]+@[^\s"()[\]]+)/.exec(entry);
+  if (!address) return [entry];
+  const piecesOf = (text: string): string[] =>
+    text
+      .split(/\s[-–—]\s|\s\s|[():[\]]/)
+      .map(piece => piece.trim())
+      .filter(piece => /[^"-]/.test(piece));
+  const [name = '', ...before] = piecesOf(entry.slice(0, address.index));
+  const after = piecesOf(entry.slice(address.index + address[0].length));
+  return [holdsAddress(name) ? '' : readName(name), address[1] ?? '', ...before, ...after];
 }
 
 function* entriesOf(line: string): Iterable<string> {

@@ -21,6 +21,8 @@ const tidy = (cell: string): string =>
   cell
     .trim()
     .slice(0, CELL_LENGTH)
+    // Quotes stay on a cell that follows a space.
+    .replace(/^"([^"]*)"$/, '$1')
     .replace(/[\0\u00ad\u200b\u200e\u200f\u202a-\u202e]/g, '')
     .replace(/\s+/g, ' ')
     .trim()

@@ -108,6 +108,8 @@ it.each([
     `Parent email,Name,Email,Role\n${lines((f, l, e, r) => `p.${e},${f} ${l},${e},${r}`)}`,
   ],
   ['name and address in one cell', lines((f, l, e, r) => `${f} ${l} <${e}>,${r}`)],
+  ['quotes after a space', lines((f, l, e, r) => `"${f} ${l}", "${e}", "${r}"`)],
+  ['a numbered note', lines((f, l, e, r) => `1. ${f} ${l} (${r}): ${e}`)],
   ['a typed note', lines((f, l, e, r) => `${f} ${l} - ${e} - ${r}`)],
   [
     'XLSX, on its second sheet',
