@@ -6,6 +6,7 @@ import { eventRoutes } from './areas/events.ts';
 import { fileRoutes } from './areas/files.ts';
 import { homeRoutes } from './areas/home.ts';
 import { invitationRoutes } from './areas/invitations.ts';
+import { messageRoutes } from './areas/messages.ts';
 import { musicRoutes } from './areas/music.ts';
 import { notificationRoutes } from './areas/notifications.ts';
 import { placeRoutes } from './areas/places.ts';
@@ -23,6 +24,7 @@ export const routes = [
   ...answerRoutes,
   ...fileRoutes,
   ...homeRoutes,
+  ...messageRoutes,
   ...calendarRoutes,
   ...placeRoutes,
   ...seatingRoutes,

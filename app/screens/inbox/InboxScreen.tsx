@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
 import { useHome } from '../../model/home.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { useWide } from '../../theme/use-wide.ts';
@@ -15,6 +16,10 @@ import { ThreadPane } from './thread/ThreadPane.tsx';
 import { WriteButton } from './WriteButton.tsx';
 
 const TABS = ['messages', 'private', 'files'] as const;
+
+const AboveSearch = styled.View`
+  padding-bottom: 10px;
+`;
 
 export default function InboxScreen({ route, navigation }: ScreenProps<'Inbox'>): ReactNode {
   const { t } = useTranslation('messages');
@@ -46,7 +51,7 @@ export default function InboxScreen({ route, navigation }: ScreenProps<'Inbox'>)
   return (
     <Split
       list={
-        <Screen layout="fill" title={t('inbox')} actions={<WriteButton />} header={tabs}>
+        <Screen layout="fill" title={t('inbox')} actions={<WriteButton />} header={<AboveSearch>{tabs}</AboveSearch>}>
           {tab === 'messages' && <MessageList selectedId={message} onOpen={openMessage} />}
           {tab === 'private' && (
             <ConversationList selectedId={conversation} onOpen={openConversation} />

@@ -4,6 +4,7 @@ import { route } from '../route.ts';
 import type { World } from '../world.ts';
 import { membershipsOf, membersOf, summarizeEnsemble, type Membership } from './ensembles.ts';
 import { describeReceived, invitationsTo, openInvitations } from './invitations.ts';
+import { countUnreadMessages } from './messages.ts';
 import { notificationsOf } from './notifications.ts';
 import { events, maySee, projects, soonestFirst, summarizeEvent } from './schedule.ts';
 
@@ -36,7 +37,7 @@ export const homeRoutes = [
       ownRequests: [],
       events: places.flatMap(member => comingEvents(world, member)).sort(soonestFirst),
       unreadNotifications: notificationsOf(world, user.id).filter(({ isRead }) => !isRead).length,
-      unreadMessages: 0,
+      unreadMessages: countUnreadMessages(world, user),
       unreadConversations: 0,
       invitations: user.emailConfirmed
         ? invitationsTo(world, user.email).map(describeReceived)

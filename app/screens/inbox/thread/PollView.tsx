@@ -36,6 +36,7 @@ export function PollView({ message, poll: saved }: { message: Message; poll: Pol
     : saved;
   const allVotes = totals.reduce((sum, total) => sum + total, 0);
   const winners = isClosed ? leadingOptions(totals) : [];
+  const winningDates = kind === 'date' ? winners.flatMap(index => readDateOption(options[index] ?? '') ?? []) : [];
   const openHint = ownVote === null ? t('poll.choose') : t('poll.changeable');
 
   function choose(index: number): void {
@@ -62,7 +63,6 @@ export function PollView({ message, poll: saved }: { message: Message; poll: Pol
           onPress={() => choose(index)}
         />
         {!!names && <Detail>{names}</Detail>}
-        {organizes && hasWon && when && <PlanEventButton ensembleId={ensembleId} {...when} />}
       </Stack>
     );
   }
@@ -79,6 +79,7 @@ export function PollView({ message, poll: saved }: { message: Message; poll: Pol
           isClosed ? t('poll.state.closed') : openHint,
         )}
       </Detail>
+{organizes && winningDates.map(when => <PlanEventButton key={when.date + when.time} ensembleId={ensembleId} {...when} />)}
       <Inline $wrap>
         {!isClosed && ownVote !== null && (
           <Button quiet label={t('poll.withdraw')} onPress={() => vote.mutate(null)} />
