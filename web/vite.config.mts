@@ -1,5 +1,5 @@
 import react from '@vitejs/plugin-react';
-import { defineConfig } from 'vite';
+import { defineConfig, mergeConfig, type ConfigEnv, type UserConfig } from 'vite';
 import { basemap } from './tools/basemap.mts';
 import { fonts } from './tools/fonts.mts';
 import { pdfAssets } from './tools/pdf-assets.mts';
@@ -10,13 +10,14 @@ import { WORKLET_LIBRARIES, worklets } from './tools/worklets.mts';
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 const moduleTypes = { '.js': 'jsx' } as const;
 
-export default defineConfig(({ mode }) => {
+/** The options shared by the release build and the development entry. */
+export function createSharedConfig({ mode }: ConfigEnv): UserConfig {
   const define = { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' };
   return {
     root: import.meta.dirname,
     base: '/app/',
     define,
-    plugins: [react(), worklets(), fonts(), basemap(), pdfAssets(), precompress()],
+    plugins: [react(), worklets(), fonts(), basemap(), pdfAssets()],
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
     optimizeDeps: {
       rolldownOptions: {
@@ -45,4 +46,8 @@ export default defineConfig(({ mode }) => {
       },
     },
   };
-});
+}
+
+export default defineConfig(env =>
+  mergeConfig(createSharedConfig(env), { plugins: [precompress()] }),
+);

@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import { createLogger, defineConfig, mergeConfig, type UserConfig } from 'vite';
-import webConfig from '../../web/vite.config.mts';
+import { createSharedConfig } from '../../web/vite.config.mts';
 import { LOOPBACK, PORTS } from '../addresses.ts';
 import { PUSH_ROUTE } from '../push-route.ts';
 
@@ -12,7 +12,7 @@ logger.error = (message, options) => {
 };
 
 export default defineConfig(env =>
-  mergeConfig(webConfig(env), {
+  mergeConfig(createSharedConfig(env), {
     root: import.meta.dirname,
     publicDir: resolve('web/public'),
     cacheDir: resolve('node_modules/.vite-dev'),
