@@ -1,56 +1,46 @@
-import type { Section } from '@ripieno/contract/ensembles/schemas';
+import type { Role, Section } from '@ripieno/contract/ensembles/schemas';
 import type { AnswerCounts, Attendee } from '@ripieno/contract/schedule/answers';
 
-export interface SectionAttendance {
-  /** Null for those who have no role. */
+export type WithRoleName<Player> = Player & { roleName: string | null };
+
+export interface SectionGroup<Player> {
+  /** Null for the players who have no role. */
   section: Section | null;
-  players: (Attendee & { roleName: string | null })[];
-  counts: AnswerCounts;
-  /** Roles whose players have all said no. */
-  uncoveredRoles: string[];
+  players: WithRoleName<Player>[];
 }
 
-function countAnswers(attendees: readonly Attendee[]): AnswerCounts {
+export function countAnswers(attendees: readonly Attendee[]): AnswerCounts {
   const counts = { yes: 0, late: 0, no: 0, pending: 0 };
   for (const { answer } of attendees) counts[answer] += 1;
   return counts;
 }
 
-/** In score order, without the sections that have nobody involved. */
-export function attendanceBySection(
-  attendees: readonly Attendee[],
+/** The roles of `sections` that `roleIds` lists, in score order. */
+export function selectRoles(sections: readonly Section[], roleIds: readonly string[]): Role[] {
+  return sections.flatMap(({ roles }) => roles).filter(({ id }) => roleIds.includes(id));
+}
+
+/** In score order, without the sections that hold none of `players`. */
+export function groupBySection<Player extends { roleId: string | null }>(
+  players: readonly Player[],
   sections: readonly Section[],
-): SectionAttendance[] {
-  const byRole = new Map<string | null, Attendee[]>(
+): SectionGroup<Player>[] {
+  const playersByRole = new Map<string | null, Player[]>(
     sections.flatMap(section => section.roles.map(role => [role.id, []])),
   );
-  const roleless: Attendee[] = [];
-  for (const attendee of attendees) (byRole.get(attendee.roleId) ?? roleless).push(attendee);
+  const playersWithoutRole: Player[] = [];
+  for (const player of players)
+    (playersByRole.get(player.roleId) ?? playersWithoutRole).push(player);
 
-  const groups = sections.map(section => {
-    const roles = section.roles.map(role => ({
-      roleName: role.name,
-      holders: byRole.get(role.id) ?? [],
-    }));
-    return {
-      section,
-      players: roles.flatMap(({ roleName, holders }) =>
-        holders.map(holder => ({ ...holder, roleName })),
-      ),
-      uncoveredRoles: roles
-        .filter(
-          ({ holders }) => holders.length > 0 && holders.every(({ answer }) => answer === 'no'),
-        )
-        .map(({ roleName }) => roleName),
-    };
-  });
-  const rest = {
+  const groups: SectionGroup<Player>[] = sections.map(section => ({
+    section,
+    players: section.roles.flatMap(role =>
+      (playersByRole.get(role.id) ?? []).map(player => ({ ...player, roleName: role.name })),
+    ),
+  }));
+  groups.push({
     section: null,
-    players: roleless.map(player => ({ ...player, roleName: null })),
-    uncoveredRoles: [],
-  };
-
-  return [...groups, rest]
-    .filter(group => group.players.length > 0)
-    .map(group => ({ ...group, counts: countAnswers(group.players) }));
+    players: playersWithoutRole.map(player => ({ ...player, roleName: null })),
+  });
+  return groups.filter(group => group.players.length > 0);
 }

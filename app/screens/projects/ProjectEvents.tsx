@@ -44,6 +44,7 @@ export function ProjectEvents({ project, ensemble, params }: ProjectSubject): Re
             <ProjectEventRow
               event={event}
               zone={zone}
+              sections={ensemble.sections}
               selected={event.id === selectedId}
               onOpen={open}
             />

@@ -36,10 +36,14 @@ const attendeeSchema = rsvpSchema.omit({ eventId: true }).extend({
 });
 export type Attendee = z.infer<typeof attendeeSchema>;
 
-export const attendanceSchema = z.object({
+const answerSummarySchema = z.object({
   counts: answerCountsSchema,
-  attendees: z.array(attendeeSchema),
+  /** Roles whose involved players have all answered no. */
+  missingRoleIds: z.array(id),
 });
+export type AnswerSummary = z.infer<typeof answerSummarySchema>;
+
+export const attendanceSchema = answerSummarySchema.extend({ attendees: z.array(attendeeSchema) });
 export type Attendance = z.infer<typeof attendanceSchema>;
 
 export const askedSchema = z.object({ asked: z.int() });

@@ -39,8 +39,9 @@ export const eventListSchema = z.object({ events: z.array(eventSchema) });
 export type EventList = z.infer<typeof eventListSchema>;
 
 const projectEventSchema = eventSummarySchema.extend({
-  /** Only for organizers and admins. */
+  /** Both are null unless the caller is an organizer or admin. */
   counts: answerCountsSchema.nullable(),
+  missingRoleIds: z.array(id).nullable(),
 });
 export type ProjectEvent = z.infer<typeof projectEventSchema>;
 

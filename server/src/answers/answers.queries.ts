@@ -1,4 +1,4 @@
-import type { Attendee, Rsvp, RsvpInput } from '@ripieno/contract/schedule/answers';
+import type { AnswerSummary, Attendee, Rsvp, RsvpInput } from '@ripieno/contract/schedule/answers';
 import type { Sql } from '../platform/database.ts';
 
 /** From `rsvps r`, which may be the empty side of a join. */
@@ -31,6 +31,10 @@ export function readRsvp(sql: Sql, eventId: string, userId: string): Promise<Rsv
      WHERE event_id = $1 AND user_id = $2`,
     [eventId, userId],
   );
+}
+
+export function readAnswerSummary(sql: Sql, eventId: string): Promise<AnswerSummary> {
+  return sql.one('SELECT counts, missing_role_ids FROM summarize_answers($1)', [eventId]);
 }
 
 export function listAttendees(sql: Sql, eventId: string): Promise<Attendee[]> {

@@ -6,7 +6,7 @@ import { requireOrganizedEvent } from '../events/access.ts';
 import { Database } from '../platform/database.ts';
 import { Clock } from '../platform/ports.ts';
 import { Realtime } from '../platform/realtime/realtime.ts';
-import { listAttendees } from './answers.queries.ts';
+import { listAttendees, readAnswerSummary } from './answers.queries.ts';
 import { recordAnswer } from './record-answer.ts';
 
 @Injectable()
@@ -30,9 +30,10 @@ export class AnswersService {
 
   async attendance(me: User, eventId: string): Promise<Attendance> {
     await requireOrganizedEvent(this.db, me.id, eventId);
-    const attendees = await listAttendees(this.db, eventId);
-    const counts = { yes: 0, late: 0, no: 0, pending: 0 };
-    for (const { answer } of attendees) counts[answer] += 1;
-    return { counts, attendees };
+    const [summary, attendees] = await Promise.all([
+      readAnswerSummary(this.db, eventId),
+      listAttendees(this.db, eventId),
+    ]);
+    return { ...summary, attendees };
   }
 }

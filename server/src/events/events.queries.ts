@@ -58,23 +58,18 @@ export function listComingEvents(sql: Sql, userId: string, now: Date): Promise<E
   ]);
 }
 
-/** The counts are a left join in effect. Written as a full one, it reads an event's answers in one scan. */
+/** `OFFSET 0` keeps the `organizes` filter inside the subquery, so no summary is computed for a member. */
 export function listProjectEvents(
   sql: Sql,
   userId: string,
   projectId: string,
 ): Promise<ProjectEvent[]> {
   return sql.rows(
-    `SELECT ${SUMMARY_COLUMNS}, CASE WHEN e.organizes THEN (
-       SELECT json_build_object(
-         'yes', count(*) FILTER (WHERE r.answer = 'yes'),
-         'late', count(*) FILTER (WHERE r.answer = 'late'),
-         'no', count(*) FILTER (WHERE r.answer = 'no'),
-         'pending', count(*) FILTER (WHERE r.answer IS NULL))
-       FROM (SELECT user_id FROM involvements WHERE event_id = e.id) i
-       FULL JOIN (SELECT user_id, answer FROM rsvps WHERE event_id = e.id) r USING (user_id)
-       WHERE num_nulls(i.user_id) = 0) END AS counts
-     ${MY_EVENTS} AND e.project_id = $2 ${SOONEST_FIRST}`,
+    `SELECT ${SUMMARY_COLUMNS}, summary.counts, summary.missing_role_ids
+     FROM visible_events e
+     LEFT JOIN rsvps own ON own.event_id = e.id AND own.user_id = e.user_id
+     LEFT JOIN LATERAL (SELECT * FROM summarize_answers(e.id) WHERE e.organizes OFFSET 0) summary ON true
+     WHERE e.user_id = $1 AND e.project_id = $2 ${SOONEST_FIRST}`,
     [userId, projectId],
   );
 }

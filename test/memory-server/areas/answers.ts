@@ -3,7 +3,17 @@ import { refuse } from '../refusal.ts';
 import { route } from '../route.ts';
 import { isoInstant, removeWhere } from '../world.ts';
 import { announce } from './ensembles.ts';
-import { countAnswers, involvedIn, involves, isScheduled, readersOf, requireEvent, rsvpOf, rsvps } from './schedule.ts';
+import {
+  countAnswers,
+  involvedIn,
+  involves,
+  isScheduled,
+  listMissingRoleIds,
+  readersOf,
+  requireEvent,
+  rsvpOf,
+  rsvps,
+} from './schedule.ts';
 
 export const answerRoutes = [
   route('POST /events/:id/rsvp', rsvpInput, call => {
@@ -29,6 +39,7 @@ export const answerRoutes = [
     const { event } = requireEvent(call, 'organizer');
     return attendanceSchema.parse({
       counts: countAnswers(call.world, event),
+      missingRoleIds: listMissingRoleIds(call.world, event),
       attendees: involvedIn(call.world, event).map(({ id, user, roleId }) => ({
         ...rsvpOf(call.world, event.id, user.id),
         membershipId: id,

@@ -17,6 +17,7 @@ import {
   events,
   following,
   isScheduled,
+  listMissingRoleIds,
   readersOf,
   requireEvent,
   requireProject,
@@ -62,10 +63,12 @@ function planEvents(input: CreateEventsInput, project: ProjectRow, zone: string)
 export const eventRoutes = [
   route('GET /projects/:id/events', null, call => {
     const { project, member } = requireProject(call);
+    const isOrganizer = permits(member.permission, 'organizer');
     return {
       events: visibleEvents(call.world, project, member).map(event => ({
         ...summarizeEvent(call.world, event, member),
-        counts: permits(member.permission, 'organizer') ? countAnswers(call.world, event) : null,
+        counts: isOrganizer ? countAnswers(call.world, event) : null,
+        missingRoleIds: isOrganizer ? listMissingRoleIds(call.world, event) : null,
       })),
     };
   }),

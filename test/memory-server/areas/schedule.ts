@@ -70,6 +70,15 @@ export function countAnswers(world: World, event: EventRow): AnswerCounts {
   return counts;
 }
 
+export function listMissingRoleIds(world: World, event: EventRow): string[] {
+  const members = involvedIn(world, event).filter(({ roleId }) => roleId);
+  const roleIds = new Set(members.map(({ roleId }) => roleId));
+  for (const { user, roleId } of members) {
+    if (rsvpOf(world, event.id, user.id).answer !== 'no') roleIds.delete(roleId);
+  }
+  return [...roleIds];
+}
+
 export function describeEvent(world: World, event: EventRow, reader: Membership): EventDetail {
   const { answer, note } = rsvpOf(world, event.id, reader.user.id);
   return {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { attendanceBySection } from '../../../model/attendance-sections.ts';
+import { groupBySection } from '../../../model/attendance-sections.ts';
 import { useAttendance } from '../../../model/attendance.ts';
 import { Padded } from '../../../theme/primitives.ts';
 import { EmptyState } from '../../../widgets/EmptyState.tsx';
@@ -9,6 +9,7 @@ import { QueryView } from '../../../widgets/QueryView.tsx';
 import type { EventSubject } from '../event-subject.ts';
 import { useRoomyHeader } from '../use-roomy-header.ts';
 import { AnswerTotals } from './AnswerTotals.tsx';
+import { MissingRoles } from './MissingRoles.tsx';
 import { RemindButton } from './RemindButton.tsx';
 import { SectionRow } from './SectionRow.tsx';
 
@@ -19,23 +20,28 @@ export function AttendanceList({
   children,
 }: EventSubject & { children?: ReactNode }): ReactNode {
   const { t } = useTranslation('schedule');
-  const attendance = useAttendance(event.id);
+  const query = useAttendance(event.id);
   const roomy = useRoomyHeader();
   return (
-    <QueryView query={attendance}>
-      {({ counts, attendees }) => (
+    <QueryView query={query}>
+      {attendance => (
         <ScrollView>
-          <AnswerTotals counts={counts} />
+          <AnswerTotals counts={attendance.counts} />
           {children}
-          {attendees.length === 0 && (
+          <MissingRoles event={event} ensemble={ensemble} attendance={attendance} />
+          {attendance.attendees.length === 0 && (
             <EmptyState
               icon="account-group-outline"
               title={t('attendance.empty.title')}
               text={t('attendance.empty.text')}
             />
           )}
-          {attendanceBySection(attendees, ensemble.sections).map(group => (
-            <SectionRow key={group.section?.id ?? 'none'} {...group} />
+          {groupBySection(attendance.attendees, ensemble.sections).map(group => (
+            <SectionRow
+              key={group.section?.id ?? 'none'}
+              {...group}
+              missingRoleIds={attendance.missingRoleIds}
+            />
           ))}
           {!roomy && (
             <Padded>

@@ -1,8 +1,13 @@
+import type { Attendee } from '@ripieno/contract/schedule/answers';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { joinFacts } from '../../../formatters/facts.ts';
-import type { SectionAttendance } from '../../../model/attendance-sections.ts';
+import {
+  countAnswers,
+  type SectionGroup,
+  type WithRoleName,
+} from '../../../model/attendance-sections.ts';
 import { GUTTER } from '../../../theme/measures.ts';
 import { Body, Detail, Grow, Hairline, Inline, Padded, Strong } from '../../../theme/primitives.ts';
 import { AnswersBar } from '../../../widgets/AnswersBar.tsx';
@@ -10,6 +15,11 @@ import { Icon } from '../../../widgets/Icon.tsx';
 import { Remark } from '../../../widgets/Remark.tsx';
 import { Touchable } from '../../../widgets/Touchable.tsx';
 import { ANSWER_LOOKS } from '../answer/answer-looks.ts';
+import { MissingRolesRemark } from './MissingRolesRemark.tsx';
+
+interface SectionRowProps extends SectionGroup<Attendee> {
+  missingRoleIds: readonly string[];
+}
 
 const Summary = styled(Touchable)`
   gap: 2px;
@@ -21,15 +31,11 @@ const Players = styled(Padded)`
 `;
 
 /** The bar spans the whole row, so that sections can be compared at a glance. */
-export function SectionRow({
-  section,
-  players,
-  counts,
-  uncoveredRoles,
-}: SectionAttendance): ReactNode {
+export function SectionRow({ section, players, missingRoleIds }: SectionRowProps): ReactNode {
   const { t } = useTranslation('schedule');
   const [open, setOpen] = useState(false);
-  const notes = players.filter(player => player.note).length;
+  const counts = countAnswers(players);
+  const noteCount = players.filter(player => player.note).length;
   return (
     <>
       <Summary aria-expanded={open} onPress={() => setOpen(!open)}>
@@ -37,12 +43,12 @@ export function SectionRow({
           <Grow>
             <Strong>{section?.name ?? t('attendance.noRole')}</Strong>
           </Grow>
-          {notes > 0 && (
+          {noteCount > 0 && (
             <Icon
               name="note-text-outline"
               tone="muted"
               size={18}
-              label={t('attendance.notes', { count: notes })}
+              label={t('attendance.notes', { count: noteCount })}
             />
           )}
           <Body $tone="muted">
@@ -51,11 +57,7 @@ export function SectionRow({
           <Icon name={open ? 'chevron-up' : 'chevron-down'} tone="muted" />
         </Inline>
         <AnswersBar counts={counts} />
-        {uncoveredRoles.length > 0 && (
-          <Remark icon="alert-outline" tone="no">
-            {t('attendance.uncovered', { roles: uncoveredRoles.join(', ') })}
-          </Remark>
-        )}
+        {section && <MissingRolesRemark sections={[section]} missingRoleIds={missingRoleIds} />}
       </Summary>
       {open && (
         <Players role="list">
@@ -69,13 +71,7 @@ export function SectionRow({
   );
 }
 
-function PlayerAnswer({
-  name,
-  roleName,
-  answer,
-  note,
-  via,
-}: SectionAttendance['players'][number]): ReactNode {
+function PlayerAnswer({ name, roleName, answer, note, via }: WithRoleName<Attendee>): ReactNode {
   const { t } = useTranslation('schedule');
   const { icon, tone } = ANSWER_LOOKS[answer];
   const facts = joinFacts(roleName, via === 'email' && t('attendance.viaEmail'));

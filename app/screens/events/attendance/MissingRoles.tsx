@@ -1,0 +1,43 @@
+import type { Attendance } from '@ripieno/contract/schedule/answers';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { selectRoles } from '../../../model/attendance-sections.ts';
+import { GroupHeading } from '../../../widgets/GroupHeading.tsx';
+import { Icon } from '../../../widgets/Icon.tsx';
+import { Row } from '../../../widgets/Row.tsx';
+import type { EventSubject } from '../event-subject.ts';
+
+interface MissingRolesProps extends EventSubject {
+  attendance: Attendance;
+}
+
+/** One row for each role whose players have all answered no. */
+export function MissingRoles({ ensemble, attendance }: MissingRolesProps): ReactNode {
+  const { t } = useTranslation('schedule');
+  const roles = selectRoles(ensemble.sections, attendance.missingRoleIds);
+  if (roles.length === 0) return null;
+
+  function formatPlayerNames(roleId: string): string {
+    return attendance.attendees
+      .filter(attendee => attendee.roleId === roleId)
+      .map(({ name }) => name)
+      .join(', ');
+  }
+
+  const title = t('attendance.missingRoles', { count: roles.length });
+  return (
+    <View role="group" aria-label={title}>
+      <GroupHeading>{title}</GroupHeading>
+      {roles.map(role => (
+        <Row
+          key={role.id}
+          wordy
+          leading={<Icon name="alert-outline" tone="no" />}
+          title={role.name}
+          detail={t('attendance.declinedBy', { names: formatPlayerNames(role.id) })}
+        />
+      ))}
+    </View>
+  );
+}
