@@ -50,18 +50,29 @@ CREATE TABLE memberships (
   state text NOT NULL CHECK (state IN ('requested', 'active', 'rejected', 'removed')),
   state_since timestamptz NOT NULL,
   request_note text NOT NULL DEFAULT '',
+  -- The role of the member's next row in event_substitutes. role_id keeps their own role meanwhile.
+  substitute_role_id uuid,
+  -- Set for a temporary member: the state that follows their last substitution.
+  next_state text CHECK (next_state IN ('requested', 'removed')),
+  CHECK (state = 'active' OR num_nonnulls(substitute_role_id, next_state) = 0),
+  CHECK (next_state IS NULL OR permission = 'member'),
   UNIQUE (user_id, ensemble_id),
   UNIQUE (ensemble_id, id),
+  FOREIGN KEY (ensemble_id, substitute_role_id) REFERENCES roles (ensemble_id, id)
+    ON DELETE SET NULL (substitute_role_id),
   FOREIGN KEY (ensemble_id, role_id) REFERENCES roles (ensemble_id, id) ON DELETE SET NULL (role_id)
 );
 CREATE INDEX ON memberships (ensemble_id) WHERE state = 'requested';
 
+-- role_id and own_role_id differ only during a substitution. A temporary member has no own role.
 CREATE VIEW active_members AS
-SELECT m.id, m.ensemble_id, m.user_id, m.role_id, r.section_id, m.status, m.is_leader,
-       m.board_position, m.permission, m.permission <> 'member' AS organizes,
-       m.state_since AS joined_at
+SELECT m.id, m.ensemble_id, m.user_id, coalesce(m.substitute_role_id, m.role_id) AS role_id,
+       r.section_id, m.status, m.is_leader, m.board_position, m.permission,
+       m.permission <> 'member' AS organizes, m.state_since AS joined_at,
+       CASE WHEN m.next_state IS NULL THEN m.role_id END AS own_role_id,
+       m.substitute_role_id IS NOT NULL AS is_substituting, m.next_state IS NOT NULL AS is_temporary
 FROM memberships m
-LEFT JOIN roles r ON r.id = m.role_id
+LEFT JOIN roles r ON r.id = coalesce(m.substitute_role_id, m.role_id)
 WHERE m.state = 'active';
 
 -- Those who can run an ensemble today. Every change of members must leave one.

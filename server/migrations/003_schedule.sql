@@ -50,18 +50,52 @@ CREATE TABLE event_sections (
 );
 CREATE INDEX ON event_sections (ensemble_id, section_id);
 
+-- Who stands in at an event, and in which role. The rows are deleted when the substitution ends.
+CREATE TABLE event_substitutes (
+  ensemble_id uuid NOT NULL,
+  user_id uuid NOT NULL,
+  event_id uuid NOT NULL,
+  role_id uuid NOT NULL,
+  PRIMARY KEY (user_id, event_id),
+  FOREIGN KEY (user_id, ensemble_id) REFERENCES memberships (user_id, ensemble_id) ON DELETE CASCADE,
+  FOREIGN KEY (event_id, ensemble_id) REFERENCES events (id, ensemble_id) ON DELETE CASCADE,
+  FOREIGN KEY (ensemble_id, role_id) REFERENCES roles (ensemble_id, id) ON DELETE CASCADE
+);
+CREATE INDEX ON event_substitutes (event_id);
+
+-- A function, because a subquery would be planned and initialised for members who never reach it.
+CREATE FUNCTION get_substitute_role(substitute uuid, event uuid) RETURNS uuid
+LANGUAGE sql STABLE PARALLEL SAFE COST 1
+RETURN (SELECT role_id FROM event_substitutes WHERE user_id = substitute AND event_id = event);
+
+CREATE VIEW substitute_projects AS
+SELECT s.user_id, s.ensemble_id, s.role_id, e.project_id
+FROM event_substitutes s JOIN events e ON e.id = s.event_id;
+
+-- Each project once for every member, except that a temporary member sees only those they play in.
+CREATE VIEW visible_projects AS
+SELECT m.user_id, p.*
+FROM projects p JOIN active_members m ON m.ensemble_id = p.ensemble_id
+WHERE NOT m.is_temporary
+  OR EXISTS (SELECT FROM substitute_projects s WHERE s.user_id = m.user_id AND s.project_id = p.id);
+
 -- Each event once for everyone who may see it: those whom it involves, and organizers.
 -- This is the only statement of who is involved.
 CREATE VIEW visible_events AS
 SELECT * FROM (
-  SELECT m.user_id, m.id AS membership_id, m.role_id, m.section_id, m.organizes,
-         e.whole_ensemble OR EXISTS (
+  SELECT m.user_id, m.id AS membership_id, coalesce(substitute.role_id, m.own_role_id) AS role_id,
+         played.section_id, m.organizes,
+         NOT m.is_temporary AND (e.whole_ensemble OR EXISTS (
            SELECT FROM event_sections s JOIN roles r USING (section_id)
-           WHERE s.event_id = e.id AND r.id = m.role_id
-         ) AS involved,
+           WHERE s.event_id = e.id AND r.id = m.own_role_id
+         )) OR substitute.role_id IS NOT NULL AS involved,
          e.*
   FROM events e
   JOIN active_members m ON m.ensemble_id = e.ensemble_id
+  CROSS JOIN LATERAL (
+    SELECT CASE WHEN m.is_substituting THEN get_substitute_role(m.user_id, e.id) END AS role_id
+  ) substitute
+  LEFT JOIN roles played ON played.id = coalesce(substitute.role_id, m.own_role_id)
 ) pairs
 WHERE involved OR organizes;
 

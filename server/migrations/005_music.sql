@@ -64,6 +64,17 @@ CREATE TABLE program_items (
 );
 CREATE INDEX ON program_items (piece_id);
 
+CREATE VIEW substitute_pieces AS
+SELECT DISTINCT s.user_id, s.ensemble_id, s.role_id, i.piece_id
+FROM substitute_projects s JOIN program_items i USING (project_id);
+
+-- Each piece once for every member, except that a temporary member sees only those they play.
+CREATE VIEW visible_pieces AS
+SELECT m.user_id, l.id, l.ensemble_id
+FROM library_pieces l JOIN active_members m ON m.ensemble_id = l.ensemble_id
+WHERE NOT m.is_temporary
+  OR EXISTS (SELECT FROM substitute_pieces s WHERE s.user_id = m.user_id AND s.piece_id = l.id);
+
 -- One row for each role that a file serves. A role that holds parts cannot be deleted.
 CREATE TABLE parts (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -88,18 +99,27 @@ CREATE INDEX ON parts (file_key);
 -- In branches, so that a player's own parts are found by index and not among the whole library's.
 CREATE VIEW visible_parts AS
 SELECT m.user_id, true AS is_own, p.*
-FROM parts p JOIN active_members m USING (ensemble_id, role_id)
+FROM parts p JOIN active_members m ON m.ensemble_id = p.ensemble_id AND m.own_role_id = p.role_id
+UNION ALL
+-- A substitute has the role's parts only in the projects of their events.
+SELECT m.user_id, true, p.*
+FROM parts p JOIN substitute_pieces s USING (piece_id, role_id)
+JOIN active_members m ON m.user_id = s.user_id AND m.ensemble_id = s.ensemble_id
+WHERE p.role_id IS DISTINCT FROM m.own_role_id
 UNION ALL
 -- A score is the own part of an organizer whose role has no parts, such as the conductor.
 SELECT m.user_id,
-       NOT EXISTS (SELECT FROM parts WHERE ensemble_id = m.ensemble_id AND role_id = m.role_id OFFSET 0),
+       NOT EXISTS (SELECT FROM parts WHERE ensemble_id = m.ensemble_id AND role_id = m.own_role_id OFFSET 0),
        p.*
 FROM parts p JOIN active_members m USING (ensemble_id)
 WHERE m.organizes AND p.role_id IS NULL
 UNION ALL
 SELECT m.user_id, false, p.*
 FROM parts p JOIN active_members m USING (ensemble_id)
-WHERE m.organizes AND p.role_id IS NOT NULL AND p.role_id IS DISTINCT FROM m.role_id;
+WHERE m.organizes AND p.role_id IS NOT NULL AND p.role_id IS DISTINCT FROM m.own_role_id
+  AND NOT (m.is_substituting AND EXISTS (
+    SELECT FROM substitute_pieces s
+    WHERE s.user_id = m.user_id AND s.piece_id = p.piece_id AND s.role_id = p.role_id));
 
 CREATE TABLE recordings (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

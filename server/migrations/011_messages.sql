@@ -44,19 +44,26 @@ CREATE TABLE message_targets (
 CREATE INDEX ON message_targets (section_id) WHERE section_id IS NOT NULL;
 CREATE INDEX ON message_targets (role_id) WHERE role_id IS NOT NULL;
 
+-- A substitute is addressed through the role that they stand in for, and through their own.
+CREATE FUNCTION get_substitute_targets(substitute_role uuid, own_role uuid) RETURNS uuid[]
+LANGUAGE sql STABLE PARALLEL SAFE COST 1
+RETURN ARRAY(SELECT unnest(ARRAY[id, section_id]) FROM roles WHERE id IN (substitute_role, own_role));
+
 -- Apart from the view, so that Compose can ask it of a message not yet sent. PostgreSQL inlines it
 -- as long as `ids` is named only once.
 CREATE FUNCTION is_addressed(member active_members, kind text, ids uuid[]) RETURNS boolean
-LANGUAGE sql IMMUTABLE
-RETURN kind = 'all' OR (member).organizes
-  OR CASE kind WHEN 'sections' THEN (member).section_id ELSE (member).role_id END = ANY (ids);
+LANGUAGE sql STABLE
+RETURN kind = 'all' OR (member).organizes OR ids && CASE
+  WHEN (member).is_substituting THEN get_substitute_targets((member).role_id, (member).own_role_id)
+  ELSE ARRAY[(member).role_id, (member).section_id] END;
 
 -- Each message once for everyone who may read it today. This is the only statement of that.
 CREATE VIEW readable_messages AS
 SELECT m.user_id, m.organizes, g.*
 FROM messages g
 JOIN active_members m ON m.ensemble_id = g.ensemble_id
-WHERE is_addressed(m, g.target_kind, ARRAY(SELECT target_id FROM message_targets WHERE message_id = g.id));
+WHERE is_addressed(m, g.target_kind, ARRAY(SELECT target_id FROM message_targets WHERE message_id = g.id))
+  AND (NOT m.is_temporary OR g.created_at >= m.joined_at);
 
 CREATE TABLE attachments (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -9,8 +9,8 @@ BEGIN
     -- Parts and recordings
     OR EXISTS (SELECT FROM visible_parts p WHERE p.file_key = wanted AND p.user_id = viewer)
     OR EXISTS (
-      SELECT FROM recordings r JOIN active_members m USING (ensemble_id)
-      WHERE r.file_key = wanted AND m.user_id = viewer)
+      SELECT FROM recordings r JOIN visible_pieces p ON p.id = r.piece_id
+      WHERE r.file_key = wanted AND p.user_id = viewer)
 
     -- Files being filed or split
     OR EXISTS (

@@ -48,6 +48,16 @@ export const EXPORT_LIST: Record<`${string}.${string}`, ExportEntry> = {
 
   // Attendance and cover
 
+  // Substitutions
+  'substitution_offers.user_id': exported(
+    'substitutionOffers',
+    `SELECT e.name AS ensemble, r.name AS role, o.state, s.created_at
+     FROM received_offers o JOIN substitutions s ON s.id = o.substitution_id
+     JOIN ensembles e ON e.id = s.ensemble_id JOIN roles r ON r.id = s.role_id
+     WHERE o.user_id = $1 ORDER BY s.created_at`,
+  ),
+  'substitution_offers.asked_by': leftOut("Other people's answers."),
+
   // Files
   'files.uploaded_by': exported(
     'uploads',

@@ -10,7 +10,15 @@ export interface Standing {
   roleId: string | null;
   permission: Permission;
   organizes: boolean;
+  /** A member only until their last substitution ends. */
+  isTemporary: boolean;
 }
+
+/** For each table of which a temporary member sees only some rows, the view that selects them. */
+const VISIBILITY_VIEWS: Partial<Record<string, string>> = {
+  projects: 'visible_projects',
+  library_pieces: 'visible_pieces',
+};
 
 /** A table with an `ensemble_id` column. A literal, never a value from a request. */
 type OwnedTable<Name extends string> = string extends Name ? never : Name;
@@ -29,11 +37,15 @@ export async function requireStanding<Name extends string>(
   const ensembleId =
     table === 'ensembles' ? '$2' : `(SELECT ensemble_id FROM ${table} WHERE id = $2)`;
   const standing = await sql.one<Standing>(
-    `SELECT m.ensemble_id, e.time_zone, m.id AS membership_id, m.role_id, m.permission, m.organizes
+    `SELECT m.ensemble_id, e.time_zone, m.id AS membership_id, m.role_id, m.permission, m.organizes,
+            m.is_temporary
      FROM active_members m JOIN ensembles e ON e.id = m.ensemble_id
      WHERE m.user_id = $1 AND m.ensemble_id = ${ensembleId}`,
     [userId, rowId],
   );
+  const view = VISIBILITY_VIEWS[table];
+  if (standing.isTemporary && view)
+    await sql.one(`SELECT id FROM ${view} WHERE user_id = $1 AND id = $2`, [userId, rowId]);
   if (!permits(standing.permission, needed)) {
     throw new Refusal(needed === 'admin' ? 'admins_only' : 'organizers_only');
   }

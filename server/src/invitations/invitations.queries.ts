@@ -62,8 +62,9 @@ export function joinByInvitation(
        SELECT ensemble_id, $2, role_id, status, permission, 'active', $1 FROM accepted
        ON CONFLICT (user_id, ensemble_id) DO UPDATE SET
          role_id = excluded.role_id, status = excluded.status, permission = excluded.permission,
-         is_leader = false, board_position = NULL, request_note = '', state = 'active', state_since = $1
-       WHERE m.state <> 'active')
+         is_leader = false, board_position = NULL, request_note = '', state = 'active', state_since = $1,
+         next_state = NULL
+       WHERE m.state <> 'active' OR m.next_state IS NOT NULL)
      SELECT ensemble_id FROM accepted`,
     [now, userId, invitationId],
   );

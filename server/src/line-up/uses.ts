@@ -16,7 +16,7 @@ export interface Use {
   move?: string[];
 }
 
-type Column = 'role_id' | 'section_id';
+type Column = 'role_id' | 'substitute_role_id' | 'section_id';
 
 const rowsOf = (table: string, column: Column): string =>
   `FROM ${table} WHERE ensemble_id = $1 AND ${column} = ANY($2::uuid[])`;
@@ -59,12 +59,26 @@ const PARTS: Use = {
   ],
 };
 
+const SUBSTITUTION_USES: Use[] = [
+  { table: 'substitutions', move: [repoint('substitutions', 'role_id')] },
+  {
+    table: 'event_substitutes',
+    told: {
+      kind: 'members',
+      count: `SELECT count(DISTINCT user_id) ${rowsOf('event_substitutes', 'role_id')}`,
+    },
+    move: [repoint('event_substitutes', 'role_id')],
+  },
+  { table: 'memberships', move: [repoint('memberships', 'substitute_role_id')] },
+];
+
 // A test fails when a foreign key to sections or roles is missing from these lists.
 
 export const ROLE_USES: Use[] = [
   moved('memberships', 'role_id', 'members', `state = 'active'`),
   moved('invitations', 'role_id', 'invitations', 'accepted_at IS NULL AND NOT declined'),
   PARTS,
+  ...SUBSTITUTION_USES,
   leftBehind('filing_roles', 'role_id'),
   leftBehind('seats', 'role_id'),
   leftBehind('open_positions', 'role_id', 'positions'),

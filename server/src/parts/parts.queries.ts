@@ -33,11 +33,10 @@ export function listFolderPieces(sql: Sql, userId: string, now: Date): Promise<F
   return sql.rows(
     `WITH programmed AS (
        SELECT i.piece_id, i.project_id, j.theme, j.end_date, i.position
-       FROM active_members m
-       JOIN ensembles e ON e.id = m.ensemble_id
-       JOIN projects j ON j.ensemble_id = e.id AND j.end_date >= ($2 AT TIME ZONE e.time_zone)::date
+       FROM visible_projects j
+       JOIN ensembles e ON e.id = j.ensemble_id AND j.end_date >= ($2 AT TIME ZONE e.time_zone)::date
        JOIN program_items i ON i.project_id = j.id
-       WHERE m.user_id = $1
+       WHERE j.user_id = $1
      ), loose AS (
        SELECT piece_id, row_number() OVER (ORDER BY max(uploaded_at) DESC, piece_id) AS position
        FROM visible_parts

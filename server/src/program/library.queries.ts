@@ -1,10 +1,12 @@
 import type { Piece } from '@ripieno/contract/music/pieces';
 import type { Sql } from '../platform/database.ts';
 
-export function listLibrary(sql: Sql, ensembleId: string): Promise<Piece[]> {
-  return sql.rows('SELECT * FROM pieces WHERE ensemble_id = $1 ORDER BY title, composer', [
-    ensembleId,
-  ]);
+export function listLibrary(sql: Sql, userId: string, ensembleId: string): Promise<Piece[]> {
+  return sql.rows(
+    `SELECT p.* FROM pieces p JOIN visible_pieces v USING (ensemble_id, id)
+     WHERE v.user_id = $1 AND ensemble_id = $2 ORDER BY title, composer`,
+    [userId, ensembleId],
+  );
 }
 
 export function readPiece(sql: Sql, pieceId: string): Promise<Piece> {

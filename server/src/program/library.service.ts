@@ -18,7 +18,7 @@ export class LibraryService {
 
   async list(me: User, ensembleId: string): Promise<PieceList> {
     await requireStanding(this.db, me.id, 'ensembles', ensembleId);
-    return { pieces: await queries.listLibrary(this.db, ensembleId) };
+    return { pieces: await queries.listLibrary(this.db, me.id, ensembleId) };
   }
 
   remove(me: User, pieceId: string): Promise<void> {

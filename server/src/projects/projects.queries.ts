@@ -8,17 +8,17 @@ const PROJECTS = `
   SELECT ${COLUMNS}, (
     SELECT count(*) FROM visible_events e
     WHERE e.user_id = $1 AND e.project_id = p.id AND e.state = 'scheduled') AS event_count
-  FROM projects p`;
+  FROM visible_projects p WHERE p.user_id = $1`;
 
 export function listProjects(sql: Sql, userId: string, ensembleId: string): Promise<Project[]> {
-  return sql.rows(`${PROJECTS} WHERE p.ensemble_id = $2 ORDER BY p.start_date, p.theme`, [
+  return sql.rows(`${PROJECTS} AND p.ensemble_id = $2 ORDER BY p.start_date, p.theme`, [
     userId,
     ensembleId,
   ]);
 }
 
 export function readProject(sql: Sql, userId: string, projectId: string): Promise<Project> {
-  return sql.one(`${PROJECTS} WHERE p.id = $2`, [userId, projectId]);
+  return sql.one(`${PROJECTS} AND p.id = $2`, [userId, projectId]);
 }
 
 export function insertProject(tx: Sql, ensembleId: string, input: ProjectInput): Promise<Project> {
