@@ -19,6 +19,7 @@ import { PollsModule } from './polls/polls.module.ts';
 import { PositionsModule } from './positions/positions.module.ts';
 import { ProfilesModule } from './profiles/profiles.module.ts';
 import { NotificationsModule } from './notifications/notifications.module.ts';
+import { OfflineModule } from './offline/offline.module.ts';
 import { PartsModule } from './parts/parts.module.ts';
 import { ProgramModule } from './program/program.module.ts';
 import { ProjectsModule } from './projects/projects.module.ts';
@@ -47,6 +48,7 @@ export const AREAS = [
   PartsModule,
   FilingModule,
   HomeModule,
+  OfflineModule,
   MessagesModule,
   PollsModule,
   ConversationsModule,

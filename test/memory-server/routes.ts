@@ -9,6 +9,7 @@ import { invitationRoutes } from './areas/invitations.ts';
 import { messageRoutes } from './areas/messages.ts';
 import { musicRoutes } from './areas/music.ts';
 import { notificationRoutes } from './areas/notifications.ts';
+import { offlineRoutes } from './areas/offline.ts';
 import { placeRoutes } from './areas/places.ts';
 import { projectRoutes } from './areas/projects.ts';
 import { seatingRoutes } from './areas/seating.ts';
@@ -24,6 +25,7 @@ export const routes = [
   ...answerRoutes,
   ...fileRoutes,
   ...homeRoutes,
+  ...offlineRoutes,
   ...messageRoutes,
   ...calendarRoutes,
   ...placeRoutes,

@@ -9,6 +9,7 @@ import messages from './messages.json';
 import filing from './filing.json';
 import places from './places.json';
 import music from './music.json';
+import offline from './offline.json';
 import schedule from './schedule.json';
 import seating from './seating.json';
 
@@ -25,6 +26,7 @@ export const texts = {
   filing,
   places,
   music,
+  offline,
   schedule,
   seating,
 };

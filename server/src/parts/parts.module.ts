@@ -10,5 +10,6 @@ import { PartsService } from './parts.service.ts';
   imports: [PartPublisherModule, PdfModule],
   controllers: [FoldersController, PartsController],
   providers: [FoldersService, PartsService],
+  exports: [FoldersService],
 })
 export class PartsModule {}
