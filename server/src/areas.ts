@@ -1,6 +1,7 @@
 import { AccountsModule } from './accounts/accounts.module.ts';
 import { AnnouncementsModule } from './announcements/announcements.module.ts';
 import { AnswersModule } from './answers/answers.module.ts';
+import { AppLinksModule } from './app-links/app-links.module.ts';
 import { CalendarModule } from './calendar/calendar.module.ts';
 import { ConversationsModule } from './conversations/conversations.module.ts';
 import { CatalogModule } from './catalog/catalog.module.ts';
@@ -31,6 +32,7 @@ import { SeatingModule } from './seating/seating.module.ts';
 export const AREAS = [
   AccountsModule,
   NotificationsModule,
+  AppLinksModule,
   EnsemblesModule,
   LineUpModule,
   MembersModule,

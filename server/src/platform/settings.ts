@@ -2,6 +2,12 @@ import * as z from 'zod';
 
 const count = z.coerce.number().int().positive();
 
+const certificateFingerprint = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/, 'give a SHA-256 fingerprint as 32 colon-separated bytes');
+
 const settingsSchema = z.object({
   DATABASE_URL: z.string().min(1),
   DATABASE_CONNECTIONS: count.min(4).default(10),
@@ -22,6 +28,16 @@ const settingsSchema = z.object({
     )
     .optional(),
   MAP_TILES_CREDIT: z.string().default(''),
+  PHONE_APP_ID: z.string().min(1).default('org.ripieno.app'),
+  ANDROID_CERT_FINGERPRINTS: z
+    .string()
+    .transform(list => list.split(','))
+    .pipe(z.array(certificateFingerprint))
+    .optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[\dA-Z]{10}$/, 'give 10 upper-case letters or digits')
+    .optional(),
   INVITATIONS_PER_DAY: count.default(300),
   ENSEMBLES_PER_ACCOUNT: count.default(5),
   SIGN_UPS_PER_HOUR: count.default(200),

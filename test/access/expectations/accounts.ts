@@ -9,6 +9,8 @@ const withSuccessor = ({ band, member }) => ({
 
 export default {
   'GET /health': { allowed: EVERYONE },
+  'GET /.well-known/assetlinks.json': { allowed: EVERYONE },
+  'GET /.well-known/apple-app-site-association': { allowed: EVERYONE },
   'GET /openapi.json': { allowed: EVERYONE },
   'POST /auth/signup': {
     allowed: EVERYONE,
