@@ -2,7 +2,11 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{contract,server}/src/**/*.test.ts', 'test/{access,contract,hosting}/**/*.test.ts'],
+    include: [
+      'tools/*.test.ts',
+      '{contract,server}/src/**/*.test.ts',
+      'test/{access,contract,hosting}/**/*.test.ts',
+    ],
     setupFiles: ['test/server/seed-properties.ts'],
     // Each file has a database and a pool of its own.
     maxWorkers: 3,

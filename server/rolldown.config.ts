@@ -1,5 +1,6 @@
 import { isAbsolute } from 'node:path';
 import { defineConfig } from 'rolldown';
+import { rejectDevelopmentSources } from '../tools/release-sources.mts';
 
 // The contract is TypeScript source, and the decorator helpers are not installed packages.
 const isBundled = (id: string): boolean =>
@@ -17,5 +18,6 @@ export default defineConfig({
   platform: 'node',
   tsconfig: 'server/tsconfig.json',
   external: id => !isBundled(id),
+  plugins: [rejectDevelopmentSources()],
   output: { dir: 'server/dist', format: 'esm', sourcemap: true, cleanDir: true, keepNames: true },
 });

@@ -1,5 +1,6 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig, mergeConfig, type ConfigEnv, type UserConfig } from 'vite';
+import { rejectDevelopmentSources } from '../tools/release-sources.mts';
 import { basemap } from './tools/basemap.mts';
 import { fonts } from './tools/fonts.mts';
 import { pdfAssets } from './tools/pdf-assets.mts';
@@ -49,5 +50,5 @@ export function createSharedConfig({ mode }: ConfigEnv): UserConfig {
 }
 
 export default defineConfig(env =>
-  mergeConfig(createSharedConfig(env), { plugins: [precompress()] }),
+  mergeConfig(createSharedConfig(env), { plugins: [rejectDevelopmentSources(), precompress()] }),
 );

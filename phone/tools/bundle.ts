@@ -2,6 +2,7 @@
 import { spawnSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { assertReleaseSources } from '../../tools/release-sources.mts';
 
 const PLATFORMS = ['android', 'ios'] as const;
 type Platform = (typeof PLATFORMS)[number];
@@ -68,12 +69,8 @@ function bundleScript(platform: Platform, script: string): void {
   );
 }
 
-function refuseUnshippedSources(script: string): void {
-  const { sources } = JSON.parse(readFileSync(`${script}.map`, 'utf8')) as { sources: string[] };
-  const strays = sources
-    .map(source => path.relative(root, path.resolve(root, source)))
-    .filter(source => /^(dev|test)[\\/]/.test(source));
-  if (strays.length > 0) throw new Error(`A release bundle must not hold ${strays.join(', ')}.`);
+function readSourcePaths(script: string): string[] {
+  return (JSON.parse(readFileSync(`${script}.map`, 'utf8')) as { sources: string[] }).sources;
 }
 
 /** Returns what there is to say of the result. */
@@ -96,6 +93,6 @@ for (const platform of PLATFORMS) {
   const libraries = countLinkedLibraries(platform);
   generateNativeCode(platform, path.join(folder, 'codegen'));
   bundleScript(platform, script);
-  refuseUnshippedSources(script);
+  assertReleaseSources(readSourcePaths(script));
   console.log(`${platform}: ${libraries} native libraries linked, ${compileBytecode(script)}`);
 }
