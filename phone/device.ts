@@ -12,6 +12,7 @@ import { locate } from './services/locate.ts';
 import { notifier } from './services/notifier.ts';
 import { Gradient } from './views/Gradient.tsx';
 import { MediaView } from './views/MediaView.tsx';
+import { Modal } from './views/Modal.tsx';
 import { DateInput, TimeInput } from './views/MomentInput.tsx';
 import { PhoneMap } from './views/PhoneMap.tsx';
 import { PdfView } from './views/PdfView.tsx';
@@ -43,6 +44,7 @@ export function phoneDevice(serverUrl: string): Device {
       Gradient,
       MapView: PhoneMap,
       MediaView,
+      Modal,
       PdfView,
     },
   };

@@ -1,24 +1,32 @@
-import { useMemo, type ReactElement } from 'react';
+// Hermes lacks Intl.PluralRules, with which i18next selects a plural form.
+import 'intl-pluralrules';
+import { useMemo, type ReactNode } from 'react';
 import { AppRegistry } from 'react-native';
 import manifest from '../app.json';
 import { App } from '../app/App.tsx';
 import type { Device } from '../app/services/device.ts';
 import { listenForNotificationTaps } from './services/notifier.ts';
+import { useServerSelection } from './use-server-selection.ts';
 
-/** What MainActivity and AppDelegate pass on from the build's settings. */
+/** The build settings that MainActivity and AppDelegate pass to the root component. */
 interface LaunchProps {
+  /** Applies until the user selects another server on the sign-in screen. */
   serverUrl: string;
-  /** Android's map ends the app when it is drawn without a key. */
+  /** Android's map crashes the app when it is rendered without an API key. */
   lacksMapKey?: boolean;
 }
 
-export function registerApp(deviceFor: (serverUrl: string) => Device): void {
-  function Root({ serverUrl, lacksMapKey }: LaunchProps): ReactElement {
-    const device = useMemo(() => {
-      const whole = deviceFor(serverUrl.replace(/\/+$/, ''));
-      return lacksMapKey ? { ...whole, views: { ...whole.views, MapView: undefined } } : whole;
-    }, [serverUrl, lacksMapKey]);
-    return <App device={device} />;
+export function registerApp(createDevice: (serverUrl: string) => Device): void {
+  function Root({ serverUrl: defaultUrl, lacksMapKey }: LaunchProps): ReactNode {
+    const { serverUrl, serverSelector } = useServerSelection(defaultUrl.replace(/\/+$/, ''));
+    const device = useMemo((): Device | undefined => {
+      if (!serverUrl) return undefined;
+      const { views, ...services } = createDevice(serverUrl);
+      const MapView = lacksMapKey ? undefined : views.MapView;
+      return { ...services, serverSelector, views: { ...views, MapView } };
+    }, [serverUrl, serverSelector, lacksMapKey]);
+    // `key` discards the previous server's HTTP client, session and query cache.
+    return device && <App key={device.serverUrl} device={device} />;
   }
 
   listenForNotificationTaps();

@@ -7,6 +7,7 @@ import { browserNotifier } from './notifier.ts';
 import { Glyph } from './views/Glyph.tsx';
 import { Gradient } from './views/Gradient.tsx';
 import { MediaView } from './views/MediaView.tsx';
+import { Modal } from './views/Modal.tsx';
 import { DateInput, TimeInput } from './views/MomentInput.tsx';
 import { PdfView } from './views/pdf/PdfView.tsx';
 
@@ -33,7 +34,7 @@ export const browserDevice: Device = {
   notifier: browserNotifier,
   files: browserFiles,
   display: browserDisplay,
-  views: { Glyph, DateInput, TimeInput, Gradient, MapView, MediaView, PdfView },
+  views: { Glyph, DateInput, TimeInput, Gradient, MapView, MediaView, Modal, PdfView },
   copyText: async text => navigator.clipboard.writeText(text),
   languages: () => navigator.languages,
   timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,

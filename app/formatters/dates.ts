@@ -26,7 +26,7 @@ export class DateWords {
   // Building a format costs far more than using it.
   private readonly formats = new Map<string, Intl.DateTimeFormat>();
 
-  constructor(private readonly locale: string) {}
+  constructor(readonly locale: string) {}
 
   weekday(date: string): string {
     return this.plain('weekday', date, false);

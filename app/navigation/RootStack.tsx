@@ -17,6 +17,10 @@ const Tab = createBottomTabNavigator();
 // that its rows have no height and draws them all. ScreenHost hides those screens instead.
 const KEEP_COVERED_LAYOUT = Platform.select({ web: { presentation: 'transparentModal' } as const });
 
+// Not a native modal presentation: on iOS that covers the toasts, turns each screen pushed after it
+// into a sheet, and fails while a dialog is being dismissed.
+const MODAL_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
+
 /** The sidebar's own places are here too; without a sidebar, they open on the stack. */
 function TabScreens(): ReactNode {
   const places = usePlaces();
@@ -54,7 +58,7 @@ export function RootStack(): ReactNode {
     >
       {first === TABS ? <Stack.Screen name={TABS} component={TabScreens} /> : declare(first)}
       {others.filter(name => !ROUTES[name].modal).map(declare)}
-      <Stack.Group screenOptions={{ presentation: 'fullScreenModal', ...KEEP_COVERED_LAYOUT }}>
+      <Stack.Group screenOptions={{ ...MODAL_OPTIONS, ...KEEP_COVERED_LAYOUT }}>
         {others.filter(name => ROUTES[name].modal).map(declare)}
       </Stack.Group>
     </Stack.Navigator>

@@ -9,7 +9,6 @@ import { ConfirmProvider } from '../widgets/confirm.tsx';
 import { Surroundings } from '../widgets/pane.ts';
 import { Screen } from '../widgets/Screen.tsx';
 import { Shimmer } from '../widgets/Shimmer.tsx';
-import { ToastsOnTop } from '../widgets/Toasts.tsx';
 import { visitorOf } from './access.ts';
 import { usePlaces } from './places.ts';
 import type { ScreenName } from './route-table.ts';
@@ -78,8 +77,6 @@ export function ScreenHost(props: HostProps): ReactNode {
           </ConfirmProvider>
         </ScreenBoundary>
       </HiddenWhenLeft>
-      {/* On iOS a modal screen covers the app's own toasts. */}
-      {modal && Platform.OS === 'ios' && <ToastsOnTop />}
     </Surroundings>
   );
 }

@@ -1,7 +1,7 @@
 import type glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 import type { PushPayload } from '@ripieno/contract/notifications';
 import type { Point } from '@ripieno/contract/places/points';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { Palette } from '../theme/palettes.ts';
 import type { DeviceFiles, Display, FileViews } from './device-files.ts';
@@ -51,12 +51,25 @@ export interface GlyphProps {
   color: string;
 }
 
+export interface ModalProps {
+  visible: boolean;
+  /** The dialog's accessible name in a browser. */
+  label: string;
+  /** Called on Escape, Android's Back and VoiceOver's escape gesture. */
+  onRequestClose(): void;
+  /** Called on iOS once the modal has been dismissed. */
+  onDismiss?(): void;
+  children: ReactNode;
+}
+
 export interface NativeViews extends FileViews {
   /** A Material Design icon. A phone has the whole font, a browser only the icons in use. */
   Glyph: ComponentType<GlyphProps>;
   DateInput: ComponentType<MomentInputProps>;
   TimeInput: ComponentType<MomentInputProps>;
   Gradient: ComponentType<GradientProps>;
+  /** A transparent layer that covers the whole window. */
+  Modal: ComponentType<ModalProps>;
   /** May suspend while it loads. An Android build without a map key has none. */
   MapView?: ComponentType<MapViewProps>;
 }
@@ -75,10 +88,21 @@ export interface Notifier {
   onOpen(handler: (path: string) => void): () => void;
 }
 
+export type ServerProblem = 'malformed' | 'insecure' | 'unreachable' | 'notRipieno';
+
+export interface ServerSelector {
+  /** The server of the build's settings. */
+  defaultUrl: string;
+  /** Remounts the app on the server at `address`, or resolves to the reason why it cannot. */
+  selectServer(address: string): Promise<ServerProblem | null>;
+}
+
 /** All that differs between a phone and a browser. Each entry point hands one to `App`. */
 export interface Device {
   /** Such as `https://band.example.org`, without a closing slash. */
   serverUrl: string;
+  /** Absent in a browser, where the server is the page's origin. */
+  serverSelector?: ServerSelector;
   vault: SessionVault;
   copyText(text: string): Promise<void>;
   haptic(kind: 'selection' | 'success' | 'warning'): void;

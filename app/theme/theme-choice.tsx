@@ -13,7 +13,7 @@ interface ThemeChoiceValue {
   choose(choice: ThemeChoice): void;
 }
 
-const STORAGE_KEY = 'ripieno.theme';
+export const THEME_STORAGE_KEY = 'ripieno.theme';
 const ThemeChoiceContext = createContext<ThemeChoiceValue | null>(null);
 
 export function ThemeChoiceProvider({ children }: { children: ReactNode }): ReactNode {
@@ -21,7 +21,7 @@ export function ThemeChoiceProvider({ children }: { children: ReactNode }): Reac
   const system = useColorScheme();
 
   useEffect(() => {
-    AsyncStorage.getItem(STORAGE_KEY).then(
+    AsyncStorage.getItem(THEME_STORAGE_KEY).then(
       stored => setChoice(THEME_CHOICES.find(known => known === stored) ?? 'dark'),
       () => setChoice('dark'),
     );
@@ -30,7 +30,7 @@ export function ThemeChoiceProvider({ children }: { children: ReactNode }): Reac
   const value = useMemo(() => {
     const choose = (next: ThemeChoice): void => {
       setChoice(next);
-      void AsyncStorage.setItem(STORAGE_KEY, next);
+      void AsyncStorage.setItem(THEME_STORAGE_KEY, next);
     };
     return choice && { choice, choose };
   }, [choice]);

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
 import { styled } from 'styled-components/native';
+import { useDevice } from '../contexts/device.tsx';
 import { RADIUS } from '../theme/measures.ts';
 
 interface OverlayProps {
@@ -15,7 +15,7 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-const Veil = styled.View<{ $clear?: boolean }>`
+const Backdrop = styled.View<{ $clear?: boolean }>`
   position: absolute;
   width: 100%;
   height: 100%;
@@ -39,23 +39,15 @@ export function Overlay({
   onDismiss,
   children,
 }: OverlayProps): ReactNode {
+  const { Modal } = useDevice().views;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      visible={open}
-      aria-label={label}
-      onRequestClose={onClose}
-      onDismiss={onDismiss}
-    >
+    <Modal visible={open} label={label} onRequestClose={onClose} onDismiss={onDismiss}>
       {/* Not a Pressable, which would be the first stop of the keyboard's focus. */}
-      <Veil
+      <Backdrop
         $clear={clear}
         onStartShouldSetResponder={() => true}
         onResponderRelease={event => {
-          // Or a touch would go on to click what the veil was covering.
+          // Otherwise a browser sends the touch's click to the element under the backdrop.
           event.preventDefault();
           onClose();
         }}

@@ -8,6 +8,7 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { styled } from 'styled-components/native';
@@ -56,6 +57,8 @@ function Showing({ tone, text }: Message): ReactNode {
   const { covers, setMessage } = useRequiredContext(StageContext, 'Toasts');
   useEffect(() => {
     setMessage({ tone, text });
+    // iOS ignores `aria-live`.
+    if (text && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
     return () => setMessage(undefined);
   }, [setMessage, tone, text]);
   return covers.length === 0 && <Card tone={tone} text={text} />;

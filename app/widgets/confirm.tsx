@@ -2,7 +2,7 @@ import { createContext, useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequiredContext } from '../contexts/required-context.ts';
 import { Button } from './Button.tsx';
-import { Dialog } from './Dialog.tsx';
+import { DialogFrame } from './DialogFrame.tsx';
 
 interface Question {
   title: string;
@@ -16,7 +16,7 @@ type Confirm = (question: Question) => Promise<boolean>;
 
 const ConfirmContext = createContext<Confirm | null>(null);
 
-/** Each screen has its own: iOS shows a dialog only from the screen that is on top. */
+/** Each screen and dialog has its own: iOS presents a modal only from the topmost view controller. */
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const [asked, setAsked] = useState<Question & { resolve(agreed: boolean): void }>();
@@ -34,7 +34,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
     <ConfirmContext value={confirm}>
       {children}
       {asked && (
-        <Dialog
+        <DialogFrame
           open
           title={asked.title}
           onClose={() => answer(false)}
@@ -51,7 +51,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
           }
         >
           {asked.text}
-        </Dialog>
+        </DialogFrame>
       )}
     </ConfirmContext>
   );

@@ -9,6 +9,7 @@ export async function locate(): Promise<Point | null> {
   Geolocation.setRNConfiguration({
     skipPermissionRequests: isAndroid,
     authorizationLevel: 'whenInUse',
+    enableBackgroundLocationUpdates: false,
   });
   if (isAndroid) {
     const answer = await PermissionsAndroid.request('android.permission.ACCESS_COARSE_LOCATION');

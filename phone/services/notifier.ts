@@ -13,7 +13,7 @@ import { Linking, Platform } from 'react-native';
 import type { Notifier } from '../../app/services/device.ts';
 import { LIGHT } from '../../app/theme/palettes.ts';
 
-const ASKED = 'notification-permission-asked';
+export const PERMISSION_REQUESTED_KEY = 'notification-permission-asked';
 
 const handlers = new Set<(path: string) => void>();
 /** A tap that starts the app arrives before the navigator listens. */
@@ -50,12 +50,12 @@ export const notifier: Notifier = {
   async permission() {
     if (isAllowed(await notifee.getNotificationSettings())) return 'granted';
     // Android reports a refusal even before it has asked.
-    return (await AsyncStorage.getItem(ASKED)) ? 'denied' : 'undecided';
+    return (await AsyncStorage.getItem(PERMISSION_REQUESTED_KEY)) ? 'denied' : 'undecided';
   },
 
   async requestPermission() {
     await notifee.requestPermission();
-    await AsyncStorage.setItem(ASKED, 'yes');
+    await AsyncStorage.setItem(PERMISSION_REQUESTED_KEY, 'yes');
   },
 
   openSettings: () => void Linking.openSettings().catch(console.warn),

@@ -28,6 +28,7 @@ interface Props extends MomentInputProps {
 function MomentInput({ mode, shown, value, label, onChange, onBlur }: Props): ReactNode {
   const { t } = useTranslation();
   const { isDark } = useTheme();
+  const { locale } = useDates();
   const [isOpen, setOpen] = useState(false);
   const values = mode === 'date' ? plainDates : plainTimes;
   const text = shown || t('field.choose');
@@ -53,7 +54,13 @@ function MomentInput({ mode, shown, value, label, onChange, onBlur }: Props): Re
         <Body $tone={value ? 'ink' : 'muted'}>{text}</Body>
       </Opener>
       {!!value && (
-        <Button bare iconOnly icon="close" label={t('field.clear', { label })} onPress={() => onChange('')} />
+        <Button
+          bare
+          iconOnly
+          icon="close"
+          label={t('field.clear', { label })}
+          onPress={() => onChange('')}
+        />
       )}
       {/* Mounted only while open: each picker that renders removes the listeners of all others. */}
       {isOpen && (
@@ -61,6 +68,7 @@ function MomentInput({ mode, shown, value, label, onChange, onBlur }: Props): Re
           modal
           open
           mode={mode}
+          locale={locale}
           date={values.toDate(value)}
           title={label}
           confirmText={t('done')}
@@ -81,6 +89,7 @@ export function DateInput(props: MomentInputProps): ReactNode {
 
 export function TimeInput(props: MomentInputProps): ReactNode {
   const dates = useDates();
-  const shown = props.value && dates.time(plainTimes.toDate(props.value).toISOString(), getTimeZone());
+  const shown =
+    props.value && dates.time(plainTimes.toDate(props.value).toISOString(), getTimeZone());
   return <MomentInput {...props} mode="time" shown={shown} />;
 }

@@ -5,6 +5,7 @@ import { Body, Hairline, Stack, Title } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { BarredNotice } from './BarredNotice.tsx';
+import { ServerSetting } from './ServerSetting.tsx';
 import { SignInForm } from './SignInForm.tsx';
 
 export default function SignInScreen(): ReactNode {
@@ -30,6 +31,7 @@ export default function SignInScreen(): ReactNode {
         </Body>
         <Button label={t('signIn.create')} onPress={() => navigation.navigate('SignUp')} />
       </Stack>
+      <ServerSetting />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
 import { Stack } from '../../theme/primitives.ts';
-import { ReportUnsaved } from '../Dialog.tsx';
+import { ReportUnsaved } from '../DialogFrame.tsx';
 import { Notice } from '../Notice.tsx';
 import { firstMessage } from './first-message.ts';
 import type { SchemaForm, Submission } from './use-schema-form.ts';

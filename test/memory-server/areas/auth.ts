@@ -26,6 +26,8 @@ function mailCode(world: World, user: Account): void {
 }
 
 export const authRoutes = [
+  openRoute('GET /health', null, () => ({ status: 'ok', service: 'ripieno' })),
+
   openRoute('POST /auth/signup', signUpInput, ({ world, body, language }) => {
     const { inviteToken, isPrivate = true, ...details } = body;
     const link = inviteToken && requireInvitationLink(world, inviteToken);

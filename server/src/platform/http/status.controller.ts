@@ -34,11 +34,12 @@ export class StatusController {
     private readonly description: ApiDescription,
   ) {}
 
+  /** The phone app checks `service` before it accepts a server address. */
   @Open()
   @Get('health')
-  async health(): Promise<{ status: 'ok' }> {
+  async getHealth(): Promise<{ status: 'ok'; service: 'ripieno' }> {
     await this.db.run('SELECT').catch(() => Promise.reject(new Refusal('unavailable')));
-    return { status: 'ok' };
+    return { status: 'ok', service: 'ripieno' };
   }
 
   @Open()
