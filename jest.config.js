@@ -9,10 +9,13 @@ const UNCOMPILED = [
   'temporal-',
 ];
 
-module.exports = {
+const createProject = (platform, testMatch) => ({
+  displayName: platform,
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
-  testMatch: ['<rootDir>/{app,phone,test/app}/**/*.test.{ts,tsx}'],
+  // Selects the `.ios.js` or `.android.js` files of React Native and its libraries.
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  testMatch,
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: [
@@ -21,6 +24,14 @@ module.exports = {
     '<rootDir>/test/app/support/phone-libraries.ts',
   ],
   clearMocks: true,
+});
+
+module.exports = {
+  projects: [
+    createProject('ios', ['<rootDir>/{app,phone,test/app}/**/*.test.{ts,tsx}']),
+    // Only the tests whose code path depends on the platform run a second time.
+    createProject('android', ['<rootDir>/test/app/{screens,platform}.test.ts']),
+  ],
   // A cold run compiles each screen inside the first test that opens it.
   testTimeout: 120_000,
 };

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { bandWithPiece } from '../contract/support/music.ts';
 import { storeFile } from '../memory-server/areas/files.ts';
 import { mountApp } from './support/mount-app.tsx';
@@ -21,18 +21,4 @@ test('a piece in My parts unfolds to its part on a phone', async () => {
   fireEvent.press(await screen.findByText('Finlandia'));
   expect(await screen.findByText('Piccolo · 1 page')).toBeTruthy();
   expect(screen.getByText('Share')).toBeTruthy();
-});
-
-test.each([
-  ['/projects/:project?tab=program', 'Waiting for a moderator'],
-  ['/library', 'Jean Sibelius'],
-  ['/pieces/:piece', 'Piccolo'],
-  ['/ensembles/:ensemble/add-piece', 'Search the catalog'],
-])('%s draws on a phone', async (path, text) => {
-  const band = await bandWithPart();
-  await mountApp(server, {
-    as: band.admin,
-    at: path.replace(/:(\w+)/, (_, name) => band[name].id),
-  });
-  await waitFor(() => expect(screen.queryAllByText(text)).not.toEqual([]));
 });

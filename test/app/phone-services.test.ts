@@ -3,6 +3,8 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import { calendarLinkSchema } from '@ripieno/contract/schedule/events';
 import { screenPath } from '@ripieno/contract/screen-paths';
 import { screen, waitFor } from '@testing-library/react-native';
+import { existsSync, readFileSync } from 'node:fs';
+import { StyleSheet } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { foundBand } from '../contract/support/scenes.ts';
 import { mountApp } from './support/mount-app.tsx';
@@ -45,6 +47,13 @@ test('a ripieno:// link starts a release build on its screen, with no push token
   expect(server.statuses('PUT /me/device-token')).toEqual([]);
 });
 
+test('a link from mail starts the app on its screen', async () => {
+  const { player, plan } = await foundBand(server);
+  const [event] = await plan({ notes: 'Concert black' });
+  await mountApp(server, { as: player, initialUrl: `${server.url}/app/events/${event.id}` });
+  expect(await screen.findByText('Concert black')).toBeOnTheScreen();
+});
+
 test("the calendar feed's address goes to the clipboard", async () => {
   const { player } = await foundBand(server);
   const { url } = await player.api.ask(calendarLinkSchema, 'GET /me/calendar');
@@ -52,4 +61,17 @@ test("the calendar feed's address goes to the clipboard", async () => {
   await press(/^Copy/);
   await screen.findByText(/copied/i);
   expect(Clipboard.setString).toHaveBeenCalledWith(url);
+});
+
+test('text asks for fonts by the names that the native projects ship', async () => {
+  await mountApp(server);
+  await screen.findByText('Email address');
+  const families = new Set(
+    screen.getAllByText(/\w/).map(text => StyleSheet.flatten(text.props.style).fontFamily),
+  );
+  expect(families.size).toBe(2);
+  for (const family of families) {
+    expect(existsSync(`app/assets/fonts/${family}.ttf`)).toBe(true);
+    expect(readFileSync('ios/Ripieno/Info.plist', 'utf8')).toContain(`${family}.ttf`);
+  }
 });

@@ -1,46 +1,61 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { existsSync, readFileSync } from 'node:fs';
-import { StyleSheet } from 'react-native';
+import { SCREEN_NAMES } from '../../app/navigation/access.ts';
+import { targetOf } from '../../app/navigation/links.ts';
 import { foundBand } from '../contract/support/scenes.ts';
+import { accountCases } from './screen-cases/accounts.ts';
+import { ensembleCases } from './screen-cases/ensembles.ts';
+import { messageCases } from './screen-cases/messages.ts';
+import { musicCases } from './screen-cases/music.ts';
+import { networkCases } from './screen-cases/network.ts';
+import { scheduleCases } from './screen-cases/schedule.ts';
+import { fireLayoutEvents } from './support/layout.ts';
 import { mountApp } from './support/mount-app.tsx';
+import { findNativeViolations } from './support/native-rules.ts';
 import { serverForEachTest } from './support/server-for-each-test.ts';
+
+const CASES = [
+  ...accountCases,
+  ...ensembleCases,
+  ...scheduleCases,
+  ...musicCases,
+  ...messageCases,
+  ...networkCases,
+];
 
 const server = serverForEachTest();
 
-// A browser forgives what crashes a phone, such as a string outside a Text.
-test.each([
-  ['/projects', 'Spring concert'],
-  ['/projects/:project', 'Tutti'],
-  ['/projects/:project/edit', 'First day'],
-  ['/projects/:project/new-event', 'Starts'],
-  ['/ensembles/:ensemble/new-project', 'First day'],
-  ['/events/:event', 'Whole ensemble'],
-  ['/events/:event?view=list', 'No role'],
-  ['/events/:event/edit', 'Starts'],
-  ['/members', 'Ben Flute'],
-  ['/ensembles/:ensemble/invite', 'Email address'],
-  ['/ensembles/:ensemble/import', 'Choose a file'],
-  ['/ensembles/:ensemble/line-up', 'Flutes'],
-  ['/ensembles/:ensemble/edit', 'Public ensemble'],
-  ['/settings', 'Delete ensemble'],
-  ['/ensembles/new', 'Time zone'],
-])('%s draws on a phone', async (path, text) => {
-  const { admin, ensemble, project, plan } = await foundBand(server);
-  const [event] = await plan({ title: 'Tutti', repeatUntil: '2027-03-09' });
-  const things = { ensemble, project, event };
-  await mountApp(server, { as: admin, at: path.replace(/:(\w+)/, (_, name) => things[name].id) });
-  await waitFor(() => expect(screen.queryAllByText(text)).not.toEqual([]));
+test('every route has a case in screen-cases/', () => {
+  const coveredNames = CASES.map(({ path }) => targetOf(path).name);
+  expect(SCREEN_NAMES.filter(name => !coveredNames.includes(name))).toEqual([]);
 });
 
-test('text asks for fonts by the names that the native projects ship', async () => {
-  await mountApp(server);
-  await screen.findByText('Email address');
-  const families = new Set(
-    screen.getAllByText(/\w/).map(text => StyleSheet.flatten(text.props.style).fontFamily),
-  );
-  expect(families.size).toBe(2);
-  for (const family of families) {
-    expect(existsSync(`app/assets/fonts/${family}.ttf`)).toBe(true);
-    expect(readFileSync('ios/Ripieno/Info.plist', 'utf8')).toContain(`${family}.ttf`);
-  }
-});
+test.each(CASES)(
+  '$path renders its data in native views',
+  async ({ path, expectedText, setUp }) => {
+    const consoleError = jest.spyOn(console, 'error');
+    const band = await foundBand(server);
+    const { as, ...parameters } = {
+      as: band.admin,
+      ensembleId: band.ensemble.id,
+      projectId: band.project.id,
+      ...(await setUp?.({ ...band, server })),
+    };
+    await mountApp(server, { as, at: path.replace(/:(\w+)/g, (_, name) => parameters[name]) });
+
+    await waitFor(
+      () => {
+        fireLayoutEvents();
+        screen.getAllByText(expectedText);
+        expect(screen.queryAllByRole('progressbar', { name: /^Loading/ }).length).toBe(0);
+      },
+      {
+        onTimeout: error =>
+          new Error(
+            `Requests without a route: [${server.getUnmatchedRequests()}]\n${error.message}`,
+          ),
+      },
+    );
+    expect(findNativeViolations()).toEqual([]);
+    expect(consoleError).not.toHaveBeenCalled();
+  },
+);

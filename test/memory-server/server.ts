@@ -4,16 +4,20 @@ import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
+import type * as z from 'zod';
 import { PUSH_ROUTE } from '../../dev/push-route.ts';
 import { expireAccessTokens, findSignIn, requireCaller } from './areas/accounts.ts';
 import { notify } from './areas/notifications.ts';
 import { Faults } from './faults.ts';
 import { Refusal, refuse, validate } from './refusal.ts';
-import { Created, matchRoute, type Call } from './route.ts';
+import { Created, matchRoute, openRoute, type Call, type Route } from './route.ts';
 import { routes } from './routes.ts';
 import { World } from './world.ts';
 
 interface LoggedRequest {
+  /** Such as `GET /events/42`. */
+  requestLine: string;
+  /** The route that matched, if any. */
   address?: string;
   /** Missing while the request waits. */
   status?: number;
@@ -41,11 +45,12 @@ export async function startMemoryServer() {
   const world = new World();
   const faults = new Faults(world.sockets);
   const log: LoggedRequest[] = [];
+  const stubs: Route[] = [];
 
   async function answer(request: IncomingMessage, logged: LoggedRequest): Promise<unknown> {
     const { pathname, searchParams: query } = new URL(request.url!, world.url);
     const { route, params } =
-      matchRoute(routes, `${request.method} ${pathname}`) ?? refuse('not_found');
+      matchRoute([...stubs, ...routes], `${request.method} ${pathname}`) ?? refuse('not_found');
     logged.address = route.address;
     await faults.applyTo(route.address);
 
@@ -60,7 +65,7 @@ export async function startMemoryServer() {
 
   const http = createServer(async (request, response) => {
     if (faults.isUnreachable) return void request.socket.destroy();
-    const logged: LoggedRequest = {};
+    const logged: LoggedRequest = { requestLine: `${request.method} ${request.url}` };
     log.push(logged);
     const result = await answer(request, logged).catch(error =>
       error instanceof Refusal ? error : new Refusal('server_error', error.stack),
@@ -84,6 +89,13 @@ export async function startMemoryServer() {
     /** Of each request to a route so far; undefined for one that still waits. */
     statuses: (address: string) =>
       log.filter(logged => logged.address === address).map(logged => logged.status),
+    /** Answers `address` with a fixed `reply`, which must satisfy the contract's `schema`. */
+    stubRoute(address: Route['address'], schema: z.ZodType, reply: unknown) {
+      const body = schema.parse(reply);
+      stubs.unshift(openRoute(address, null, () => body));
+    },
+    getUnmatchedRequests: () =>
+      log.filter(logged => !logged.address).map(logged => logged.requestLine),
     WebSocket: world.sockets.clientClass((path, [, accessToken]) => {
       if (faults.isUnreachable) return undefined;
       if (path.startsWith(PUSH_ROUTE)) return path.slice(PUSH_ROUTE.length + 1);

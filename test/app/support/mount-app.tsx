@@ -35,6 +35,8 @@ interface Launch {
   as?: Person;
   /** The path of the link that starts the app, such as `/members`. */
   at?: string;
+  /** The whole URL that starts the app. The `ripieno://` link to `at` by default. */
+  initialUrl?: string;
   /** A debug build has the local push gateway. */
   build?: keyof typeof ROOTS;
   lacksMapKey?: boolean;
@@ -43,14 +45,14 @@ interface Launch {
 /** Starts the app from its real entry file, as a phone would. */
 export async function mountApp(
   server: MemoryServer,
-  { as, at, build = 'release', lacksMapKey }: Launch = {},
+  { as, at, initialUrl = at && `ripieno:/${at}`, build = 'release', lacksMapKey }: Launch = {},
 ) {
   if (as) {
     const { accessToken, refreshToken, user } = as;
     await keychainVault(server.url).write({ accessToken, refreshToken });
     await rememberSignIn({ user });
   }
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(at ? `ripieno:/${at}` : null);
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(initialUrl ?? null);
   const Root = ROOTS[build];
   await renderAsync(<Root serverUrl={server.url} lacksMapKey={lacksMapKey} />);
 }

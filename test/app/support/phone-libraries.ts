@@ -1,5 +1,5 @@
 // The libraries that phone/ imports. Those that ship no mock are replaced at their native edge.
-import { NativeModules } from 'react-native';
+import { Modal, NativeModules, Platform } from 'react-native';
 import { wipePhone } from './blob-util.ts';
 
 jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
@@ -51,6 +51,12 @@ NativeModules.RNDatePicker = {
   closePicker: jest.fn(),
   addListener: jest.fn(),
   removeListeners: jest.fn(),
+};
+
+// The preset's Modal mock never calls `onDismiss`, which iOS does.
+Modal.prototype.componentDidUpdate = function (previousProps) {
+  if (Platform.OS === 'ios' && previousProps.visible && !this.props.visible)
+    this.props.onDismiss?.();
 };
 
 afterEach(() => keychain.clear());
