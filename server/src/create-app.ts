@@ -26,6 +26,7 @@ export async function createApp(settings: Settings, ports: Ports): Promise<NestF
 
   const adapter = new FastifyAdapter({
     bodyLimit: LIMITS.jsonBytes,
+    trustProxy: settings.TRUSTED_PROXIES,
     frameworkErrors: sendRefusal,
     // Signed tokens travel in paths.
     routerOptions: { maxParamLength: 1024 },
@@ -48,6 +49,6 @@ export async function startServer(
 ): Promise<NestFastifyApplication> {
   const app = await createApp(settings, ports);
   await app.listen(settings.PORT, settings.HOST);
-  await app.get(Jobs).start();
-  return app.enableShutdownHooks();
+  app.get(Jobs).start();
+  return app.enableShutdownHooks(['SIGTERM', 'SIGINT'], { useProcessExit: true });
 }

@@ -11,6 +11,7 @@ export const EXPORT_LIST: Record<`${string}.${string}`, ExportEntry> = {
   'device_tokens.user_id': leftOut('A secret of a sign-in.'),
   'email_codes.user_id': leftOut('A secret that lasts half an hour.'),
   'addressees.user_id': leftOut('The name and address again, while a mail waits.'),
+  'mail_failures.user_id': leftOut('Job queue state, until the mail is sent or discarded.'),
   'notification_prefs.user_id': exported(
     'notificationSettings',
     'SELECT category, push, email FROM notification_prefs WHERE user_id = $1',

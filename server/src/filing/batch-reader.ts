@@ -38,7 +38,6 @@ export class BatchReader {
     this.job = jobs.define('read_parts', ({ pieceId }) => this.takeTurn(pieceId), {
       lane: 'filing',
     });
-    jobs.define('resume_reading', () => queries.releaseAbandonedTurn(db), { cron: '*/5 * * * *' });
   }
 
   enqueue(tx: Sql, pieceId: string): Promise<void> {

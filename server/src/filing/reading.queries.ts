@@ -71,12 +71,3 @@ export async function advance(
     [fileId, state, failure],
   );
 }
-
-/** A server that is killed during a turn would otherwise hold up all reading for four hours. */
-export async function releaseAbandonedTurn(sql: Sql): Promise<void> {
-  await sql.run(
-    `SELECT graphile_worker.force_unlock_workers(ARRAY(
-       SELECT locked_by FROM graphile_worker.jobs
-       WHERE queue_name = 'filing' AND locked_at < now() - interval '10 minutes'))`,
-  );
-}

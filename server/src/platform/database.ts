@@ -1,7 +1,8 @@
 import { userInfo } from 'node:os';
-import { Logger, type OnApplicationShutdown } from '@nestjs/common';
+import type { OnApplicationShutdown } from '@nestjs/common';
 import { SECOND } from '@ripieno/contract/durations';
 import pg from 'pg';
+import { logError } from './logging.ts';
 import { Refusal } from './refusal.ts';
 
 // pg reads only USER, which service managers often leave unset.
@@ -9,6 +10,9 @@ pg.defaults.user ??= userInfo().username;
 pg.types.setTypeParser(pg.types.builtins.DATE, date => date);
 pg.types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, time => new Date(time).toISOString());
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+/** Detects a connection that the network dropped silently. The system's default takes two hours. */
+export const TCP_KEEPALIVE = { keepAlive: true, keepAliveInitialDelayMillis: 10 * SECOND };
 
 interface Statement {
   name: string;
@@ -82,11 +86,12 @@ export class Database extends Sql implements OnApplicationShutdown {
       connectionString: url,
       max: connections,
       min: 2,
+      ...TCP_KEEPALIVE,
       connectionTimeoutMillis: 30 * SECOND,
     });
     // Without listeners, a connection that PostgreSQL drops would end the process.
-    const report = (error: Error): void => Logger.warn(error.message, 'Database');
-    pool.on('error', report).on('connect', client => client.on('error', report));
+    const logFailure = (error: Error): void => logError('Database', 'Connection lost', error);
+    pool.on('error', logFailure).on('connect', client => client.on('error', logFailure));
     return new Database(pool);
   }
 

@@ -1,18 +1,28 @@
-import { Injectable, Logger, type BeforeApplicationShutdown } from '@nestjs/common';
+import { Inject, Injectable, Logger, type BeforeApplicationShutdown } from '@nestjs/common';
 import {
   Logger as QueueLogger,
   parseCronItems,
-  run,
   runOnce,
   type CronItem,
-  type Runner,
+  type Job as QueuedJob,
   type RunnerOptions,
   type TaskList,
 } from 'graphile-worker';
 import { Database, type Sql } from './database.ts';
+import { JobSupervisor } from './job-supervisor.ts';
+import { logError } from './logging.ts';
+import { SETTINGS, type Settings } from './settings.ts';
 
-export const queueLogger = new QueueLogger(() => (level, message) => {
-  if (level === 'error') Logger.error(message, undefined, 'Jobs');
+const describeAttempt = (job: QueuedJob): string =>
+  `Job ${job.id} (${job.task_identifier}) failed attempt ${job.attempts} of ${job.max_attempts}`;
+
+export const queueLogger = new QueueLogger(() => (level, message, meta) => {
+  if (level !== 'error') return;
+  const error = meta?.error ?? meta?.fatalError;
+  const job = meta?.job as QueuedJob | undefined;
+  // Where there is an error, `message` quotes it unfiltered.
+  if (error) logError('Jobs', job ? describeAttempt(job) : 'Queue operation failed', error);
+  else Logger.error(message, undefined, 'Jobs');
 });
 
 interface JobOptions {
@@ -37,6 +47,7 @@ export interface Job<Payload> {
 }
 
 export interface Attempt {
+  jobId: string;
   isLast: boolean;
 }
 
@@ -44,9 +55,12 @@ export interface Attempt {
 export class Jobs implements BeforeApplicationShutdown {
   private readonly taskList: TaskList = {};
   private readonly schedule: CronItem[] = [];
-  private runner?: Runner;
+  private supervisor?: JobSupervisor;
 
-  constructor(private readonly db: Database) {}
+  constructor(
+    private readonly db: Database,
+    @Inject(SETTINGS) private readonly settings: Settings,
+  ) {}
 
   /** Call it from a provider's constructor. A job that throws is tried again. */
   define<Payload = object>(
@@ -55,7 +69,7 @@ export class Jobs implements BeforeApplicationShutdown {
     { cron, lane, attempts = 14 }: JobOptions = {},
   ): Job<Payload> {
     this.taskList[name] = (payload, { job }) =>
-      work(payload as Payload, { isLast: job.attempts >= job.max_attempts });
+      work(payload as Payload, { jobId: job.id, isLast: job.attempts >= job.max_attempts });
     if (cron) this.schedule.push({ task: name, match: cron, options: { maxAttempts: 3 } });
     return {
       async enqueue(tx, payloads, { delay = 0, urgent = false } = {}) {
@@ -71,12 +85,14 @@ export class Jobs implements BeforeApplicationShutdown {
     };
   }
 
-  async start(): Promise<void> {
-    this.runner = await run({
+  start(): void {
+    const options = {
       ...this.runnerOptions(),
-      concurrency: 4,
+      concurrency: this.settings.JOB_CONCURRENCY,
       parsedCronItems: parseCronItems(this.schedule),
-    });
+    };
+    this.supervisor = new JobSupervisor(this.db, options, this.settings.JOB_LEASE_SECONDS);
+    this.supervisor.start();
   }
 
   /** Works off all that is due and returns, for callers that do not `start` the queue. */
@@ -85,7 +101,7 @@ export class Jobs implements BeforeApplicationShutdown {
   }
 
   async beforeApplicationShutdown(): Promise<void> {
-    await this.runner?.stop();
+    await this.supervisor?.stop();
   }
 
   private runnerOptions(): RunnerOptions {

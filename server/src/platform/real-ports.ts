@@ -1,14 +1,14 @@
 import { fork } from 'node:child_process';
-import { createTransport } from 'nodemailer';
 import { folderStore } from './folder-store.ts';
 import type { Ports } from './ports.ts';
 import type { Settings } from './settings.ts';
+import { createSmtpTransport } from './smtp-transport.ts';
 
 export function realPorts(settings: Settings): Ports {
   return {
     clock: { now: () => new Date() },
     files: folderStore(settings.FILES_DIR),
-    mail: createTransport(settings.SMTP_URL),
+    mail: createSmtpTransport(settings),
     pdfWorker: {
       start: () =>
         fork(new URL('pdf-worker.js', import.meta.url), {

@@ -1,13 +1,9 @@
-import {
-  Catch,
-  HttpException,
-  Logger,
-  type ArgumentsHost,
-  type ExceptionFilter,
-} from '@nestjs/common';
+import { Catch, HttpException, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
 import { REFUSAL_STATUS, type RefusalBody, type RefusalCode } from '@ripieno/contract/refusals';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
+import { isOutage } from '../errors.ts';
+import { logError } from '../logging.ts';
 import { InvalidInput, Refusal, Suspended } from '../refusal.ts';
 import { languageOf, translator, type Translate } from '../texts.ts';
 
@@ -24,7 +20,11 @@ const BY_SQL_STATE: Record<string, RefusalCode> = {
   '40P01': 'conflict', // deadlock
 };
 
+/** The static file plugin gives a status to the file system errors that a bad path causes. */
+const isHttpError = (error: unknown): boolean => error instanceof Error && 'statusCode' in error;
+
 function codeOf(error: unknown): RefusalCode {
+  if (isOutage(error) && !isHttpError(error)) return 'unavailable';
   if (error instanceof pg.DatabaseError) return BY_SQL_STATE[error.code ?? ''] ?? 'server_error';
   const status =
     error instanceof HttpException
@@ -52,9 +52,9 @@ function bodyOf(refusal: Refusal, t: Translate): RefusalBody {
 
 export function sendRefusal(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = error instanceof Refusal ? error : new Refusal(codeOf(error));
-  if (refusal.code === 'server_error') {
+  if (REFUSAL_STATUS[refusal.code] >= 500) {
     // The route's pattern and not its URL, which may hold a token.
-    Logger.error(`${request.method} ${request.routeOptions.url}`, (error as Error).stack, 'Http');
+    logError('Http', `${request.method} ${request.routeOptions.url}`, error);
   }
   void reply
     .status(REFUSAL_STATUS[refusal.code])

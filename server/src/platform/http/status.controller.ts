@@ -38,7 +38,7 @@ export class StatusController {
   @Open()
   @Get('health')
   async getHealth(): Promise<{ status: 'ok'; service: 'ripieno' }> {
-    await this.db.run('SELECT').catch(() => Promise.reject(new Refusal('unavailable')));
+    await this.db.run('SELECT');
     return { status: 'ok', service: 'ripieno' };
   }
 

@@ -1,8 +1,10 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { Database } from '../database.ts';
+import { LoggableError } from '../errors.ts';
 import type { Attempt } from '../jobs.ts';
 import { MailTransport } from '../ports.ts';
 import { SETTINGS, type Settings } from '../settings.ts';
+import { recordMailFailure } from './failed-mail.queries.ts';
 import { Letters, type Unwritten } from './letters.ts';
 import { letterAsHtml, letterAsText } from './mail-layout.ts';
 import { noticeNamed } from './notice.ts';
@@ -68,10 +70,16 @@ export class Mailer {
       });
     } catch (error) {
       const { code, responseCode } = error as MailError;
+      await recordMailFailure(this.db, {
+        jobId: attempt.jobId,
+        letterId,
+        userId: recipient.userId,
+        notice: notice.name,
+      });
       if (attempt.isLast || isRefusedForGood({ code, responseCode }))
         await notice.onUndeliverable?.(payload, context);
-      // A mail server's own words often quote the address, which must stay out of logs.
-      throw new Error(`Mail not sent: ${code ?? 'error'} ${responseCode ?? ''}`, { cause: error });
+      // The SMTP response text often quotes the address, which must not be logged.
+      throw new LoggableError(`Mail not sent: ${code ?? 'error'} ${responseCode ?? ''}`.trim());
     }
   }
 }

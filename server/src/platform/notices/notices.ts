@@ -5,13 +5,14 @@ import { Database, type Sql } from '../database.ts';
 import { Jobs, type Job } from '../jobs.ts';
 import { Clock, fromNow, PushSender } from '../ports.ts';
 import { publish } from '../realtime/realtime.ts';
+import { deleteFailedMailBefore } from './failed-mail.queries.ts';
 import { Letters, type Unwritten } from './letters.ts';
 import { Mailer, type MailDelivery } from './mailer.ts';
 import { noticeNamed, type Notice, type Recipient } from './notice.ts';
 import * as queries from './notices.queries.ts';
 
 /** Well past a mail's last attempt. */
-const ADDRESSEE_LIFE = 14 * DAY;
+const UNSENT_MAIL_RETENTION = 14 * DAY;
 
 export interface Addressed<Payload> {
   /** A user's id, looked up at sending time, or an address as given, which gets mail alone. */
@@ -75,9 +76,12 @@ export class Notices {
       mailer.deliver(job, attempt),
     );
     this.pushJob = jobs.define('send_push', (job: PushDelivery) => this.push(job), { attempts: 6 });
-    const sweep = (): Promise<void> =>
-      queries.deleteAddresseesBefore(db, fromNow(clock, -ADDRESSEE_LIFE));
-    jobs.define('sweep_addressees', sweep, { cron: '25 3 * * *' });
+    const deleteUnsentMail = async (): Promise<void> => {
+      const cutoff = fromNow(clock, -UNSENT_MAIL_RETENTION);
+      await queries.deleteAddresseesBefore(db, cutoff);
+      await deleteFailedMailBefore(db, cutoff);
+    };
+    jobs.define('sweep_addressees', deleteUnsentMail, { cron: '25 3 * * *' });
   }
 
   /** The same notice to each of these users. */

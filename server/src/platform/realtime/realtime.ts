@@ -1,14 +1,14 @@
 import {
   Inject,
   Injectable,
-  Logger,
   type BeforeApplicationShutdown,
   type OnApplicationBootstrap,
 } from '@nestjs/common';
 import { SECOND } from '@ripieno/contract/durations';
 import type { LiveEvent } from '@ripieno/contract/realtime';
 import pg from 'pg';
-import { Database, type Sql } from '../database.ts';
+import { Database, TCP_KEEPALIVE, type Sql } from '../database.ts';
+import { logError } from '../logging.ts';
 import { SETTINGS, type Settings } from '../settings.ts';
 import { Sockets } from './sockets.ts';
 
@@ -54,15 +54,19 @@ export class Realtime implements OnApplicationBootstrap, BeforeApplicationShutdo
   }
 
   private async listen(): Promise<void> {
-    const report = (error: Error): void => Logger.warn(error.message, 'Realtime');
+    const logFailure = (error: Error): void => logError('Realtime', 'Listener failed', error);
     this.listener = new pg.Client({
       connectionString: this.settings.DATABASE_URL,
-      keepAlive: true,
+      ...TCP_KEEPALIVE,
     });
-    this.listener.on('error', report);
-    this.listener.on('notification', notification => void this.deliver(notification).catch(report));
+    this.listener.on('error', logFailure);
+    this.listener.on(
+      'notification',
+      notification => void this.deliver(notification).catch(logFailure),
+    );
     this.listener.once('end', () => {
-      if (!this.stopping) this.retry = setTimeout(() => void this.listen().catch(report), SECOND);
+      if (!this.stopping)
+        this.retry = setTimeout(() => void this.listen().catch(logFailure), SECOND);
     });
     await this.listener.connect();
     await this.listener.query('LISTEN live; LISTEN access_ended');
