@@ -30,7 +30,7 @@ export type Meaning = Instrument | Ambiguous | Whole;
 
 /** Names before the bar, abbreviations after it. */
 export const ALIASES: Partial<Record<Meaning, string>> = {
-  piccolo: `piccolo piccoli petiteflute kleineflote kleinefluit pikkolo pikkoloflote flautin flautn ottavino | picc pic ott ftin fltin pteflute`,
+  piccolo: `piccolo piccoli piccoloflute piccoloflote piccolofluit flautopiccolo flautapiccolo petiteflute kleineflote kleinefluit pikkolo pikkoloflote flautin flautn ottavino | picc pic ott ftin fltin pteflute`,
   flute: `flute flote floete fluit flauta flauto flauti querflote querfloete dwarsfluit grandeflute grosseflote flutetraversiere flautatravesera flautotraverso traverso traversiere | fl flt flte fla flaut fta flta`,
   alto_flute: '| afl',
   recorder: `recorder fluteabec flutesabec blockflote blockfloete blokfluit flautadulce flautadepico flautodolce flautidolci | rec blfl`,
@@ -46,9 +46,9 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
   contrabass_clarinet: 'contraaltoclarinet contraltoclarinet contraclarinet | cbcl',
   'sax?':
     'sax saxo saxophone saxophon saxofon saxofn saxofone saxofoon saxofono sassofono sassofoni | sx',
-  soprano_sax: '| ssax ssx',
-  alto_sax: '| asax asx saxa saxoa',
-  tenor_sax: '| tsax tsx saxt saxot',
+  soprano_sax: '| ssax ssx sxs',
+  alto_sax: '| asax asx sxa saxa saxoa',
+  tenor_sax: '| tsax tsx sxt saxt saxot',
   baritone_sax: '| bsax bsx',
 
   horn: 'frenchhorn waldhorn waldhoorn cordharmonie trompa cornofrances mellophone | tpa mello fhn frhn frhorn',
@@ -56,7 +56,7 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
   'cor?': 'cor',
   repiano_cornet: 'repiano',
   cornet: `cornet kornet kornett kornette corneta cornetta cornette cornetto cornetti cornetin cornetapistons | cnt crnt crt cort corn ct`,
-  trumpet: `trumpet trompette trompete trompet trompeta tromba trombe clarino clarini piccolotrumpet | tpt trp trpt tp tr tpta tpte trump tromp trompt`,
+  trumpet: `trumpet trompette trompete trompet trompeta tromba trombe clarino clarini piccolotrumpet | tpt trp trpt tmpt tpet tp tr tpta tpte trump tromp trompt`,
   flugelhorn: `flugelhorn flugelhorner flgelhorn fluegelhorn flugel fluegel flugal flugalhorn bugle bugel fliscorno fiscorno flicorno flicornosoprano | flh flgh flhn flghn flg flug flis flisc flno bug`,
   tenor_horn: `tenorhorn tenorhorner tenorhoorn altohorn althorn althorner althoorn saxhornalto flicornocontralto genis | thn tenhorn tenhn`,
   baritone: `baritonehorn barihorn baritonhorn saxhornbaryton bombardinobaritono flicornotenore`,
@@ -101,7 +101,7 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
   'alto?': 'alto alti',
   'alt?': 'alt',
   alto: 'contralto contralti countertenor',
-  'tenor?': 'tenor tenore tenori | ten',
+  'tenor?': 'tenor tenore tenori | ten tnr',
   'baritone?': 'baritone bariton baryton baritono bartono baritoni | bar barit',
   'bari?': 'bari',
   'bass?': 'bass basse bas basso bassi bajo | bs',
@@ -124,14 +124,13 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
 
 const SOPRANO = 'soprano sopran sopraan sop sopr';
 const ALTO = 'alto altos alt alti contralto';
-const TENOR = 'tenor tnor tenors tenore tenori ten';
+const TENOR = 'tenor tnor tenors tenore tenori ten tnr';
 const BARITONE = 'baritone bariton baryton baritono bartono bari bary barit bar';
 const BASS = 'bass basse bas basso bajo baja bs';
 const CONTRABASS = 'contrabass contrabas contrebasse kontrabass contrabajo contrabbasso cb kb';
 
 /** Names made of an instrument's name and a word before or after it, in any mix of languages. */
 export const COMPOUNDS: readonly (readonly [base: Meaning, words: string, result: Instrument])[] = [
-  ['flute', 'piccolo', 'piccolo'],
   ['flute', ALTO, 'alto_flute'],
   ['flute', BASS, 'bass_flute'],
   ['recorder', `${SOPRANO} ${ALTO} ${TENOR} ${BASS} descant treble sopranino`, 'recorder'],
@@ -151,6 +150,8 @@ export const COMPOUNDS: readonly (readonly [base: Meaning, words: string, result
   ['trombone', BASS, 'bass_trombone'],
   ['unclear?', BASS, 'bass_trombone'],
   ['tuba', `${BASS} ${CONTRABASS}`, 'tuba'],
+  ['mallets', `${SOPRANO} ${ALTO} ${BASS}`, 'mallets'],
+  ['banjo', TENOR, 'banjo'],
   ['guitar', BASS, 'bass_guitar'],
   ['vocals', SOPRANO, 'soprano'],
   ['vocals', ALTO, 'alto'],

@@ -2,6 +2,7 @@ import type { EnsembleType } from '../ensembles/terms.ts';
 import type { Meaning } from './aliases.ts';
 import { isVoicing } from './lexicon.ts';
 import { findMentions, isWhole, partOf, type Mention } from './mentions.ts';
+import { NUMBER_WORDS } from './qualifiers.ts';
 import { familyOf } from './terms.ts';
 import { gapAt, isJoiner, type Token } from './tokens.ts';
 import { GAP } from './words.ts';
@@ -17,6 +18,7 @@ export interface Candidate {
   mentions: Mention[];
   start: number;
   end: number;
+  gapBefore: number;
   /** How much its place and form look like a part's name. */
   weight: number;
 }
@@ -29,7 +31,7 @@ const hasDetails = (mention: Mention): boolean =>
 const isProse = (token: Token | undefined): boolean =>
   token !== undefined &&
   token.kind !== 'filler' &&
-  token.kind !== 'number' &&
+  (token.kind !== 'number' || NUMBER_WORDS.includes(token.text)) &&
   !/^\d/.test(token.text);
 
 const COUNT = /^(\d|two|three|four|deux|trois|zwei|drei|twee|drie|dos|tres|due|tre)$/;
@@ -163,8 +165,22 @@ export function findCandidates(tokens: readonly Token[], type: EnsembleType): Ca
       mentions: group.mentions,
       start: group.first.start,
       end: group.last.end,
+      gapBefore: gapAt(tokens, group.first.start),
       weight: weigh(group, tokens),
     }))
     .filter(candidate => candidate.weight > 0)
     .sort((a, b) => b.weight - a.weight);
+}
+
+/**
+ * Whether `other` is as likely as `best`. Besides a tie, that is a name directly before an
+ * unnumbered one: the harp in "Gala_harp-timpani" may end the title or share the part.
+ */
+export function isRival(best: Candidate, other: Candidate): boolean {
+  const mentions = [...best.mentions, ...other.mentions];
+  const isAdjacent = other.end === best.start && best.gapBefore <= GAP.hyphen;
+  return (
+    other.weight === best.weight ||
+    (isAdjacent && !mentions.some(mention => isNumbered(mention) || isWhole(mention.name.meaning)))
+  );
 }

@@ -50,6 +50,18 @@ const CASES = {
     'Pasodoble - Clarinete 3.º': 'clarinet 3',
     'Marcia - Sax contralto I': 'alto_sax 1',
     'Marcia - Trombe I e II': 'trumpet 1+2',
+    Gala_Clrnt_2: 'clarinet 2',
+    'Gala - Trmbn': 'trombone',
+    'Mars - hoorn24': 'horn 2+4',
+    'Gala Flute 24': 'flute',
+    'Gala - Baritone Saxaphone': 'baritone_sax',
+    'Gala - Bass Clarient': 'bass_clarinet',
+    'Gala - Flute-Piccolo': 'flute, piccolo',
+    'Gala - Bari T.C.': 'baritone',
+    'Gala - Clarinet Two': 'clarinet 2',
+    'Gala - Trompeta voz 2': 'trumpet 2',
+    'Gala - Bass Marimba': 'mallets',
+    'Oboe copy 2': 'oboe',
     Picollo: 'piccolo',
     'Trumpet Fiesta - Flute 1': 'flute 1',
     'Flute 1 - Trumpet Fiesta': 'flute 1',
@@ -79,6 +91,11 @@ const CASES = {
     'Horn - 3 Dances': 'horn',
     concerto_for_2_violins_viola: 'viola',
     'Tuba - Idyll for flute, harp and strings': 'tuba',
+    'Overture - Horn in \u0421 2': 'horn 2',
+    'Canon in two voices': 'unsure',
+    'Overture_harp-timpani': 'unsure',
+    'Overture - Corno in B basso 2': 'horn 2',
+    'Overture - Horn in As 3': 'horn 3',
     'Concerto for Oboe': 'unsure',
     Zauberflöte: 'unsure',
   },
@@ -162,6 +179,10 @@ describe('a title that names an instrument', () => {
       'cello',
       'cello, tuba',
     ]);
+  });
+
+  it('is told from the first of two instruments that share a file', () => {
+    expect(batch(['Gala_harp-timpani.pdf', 'Gala_oboe.pdf'])).toEqual(['harp, timpani', 'oboe']);
   });
 
   it('does not turn running numbers into part numbers', () => {

@@ -1,9 +1,10 @@
 import type { EnsembleType } from '../ensembles/terms.ts';
-import { findCandidates } from './candidates.ts';
+import { findCandidates, isRival } from './candidates.ts';
 import { readGroup, UNSURE } from './groups.ts';
 import type { PartReading } from './readings.ts';
 import { hideSharedTitle, hideTitle } from './titles.ts';
 import { toTokens, unglue } from './tokens.ts';
+import { correctTypo } from './typos.ts';
 import { spellOutVoices } from './voice-initials.ts';
 import { toWords, type Word } from './words.ts';
 
@@ -11,11 +12,12 @@ interface Piece {
   title?: string;
 }
 
-function fileWords(fileName: string): Word[] {
-  // Browsers add "(1)" to a second download, and forms send a space as "+".
-  const name = fileName.replace(/(\s?\(\d{1,2}\))?(\.?pdf){1,2}$/i, '');
+function splitFileName(fileName: string): Word[] {
+  // A duplicate file ends in "(1)" or "copy 2", and forms send a space as "+".
+  const name = fileName.replace(/(\s?\(\d{1,2}\)| [ck]op(y|ie|ia) \d)?(\.?pdf){1,2}$/i, '');
   const plusIsSpace = !/[\s_]/.test(name) && name.split('+').length > 2;
-  return unglue(toWords(plusIsSpace ? name.replace(/(\D)\+|\+(?=\D)/g, '$1 ') : name));
+  const words = toWords(plusIsSpace ? name.replace(/(\D)\+|\+(?=\D)/g, '$1 ') : name);
+  return unglue(words.map(correctTypo));
 }
 
 function read(words: readonly Word[], type: EnsembleType): PartReading {
@@ -30,7 +32,7 @@ function read(words: readonly Word[], type: EnsembleType): PartReading {
   const reading = readGroup(best.mentions, type);
   const contested = others.some(
     other =>
-      other.weight === best.weight &&
+      isRival(best, other) &&
       JSON.stringify(readGroup(other.mentions, type)) !== JSON.stringify(reading),
   );
   return contested ? UNSURE : reading;
@@ -43,7 +45,7 @@ export function readPartFileNames(
   { title = '' }: Piece = {},
 ): PartReading[] {
   const titleWords = toWords(title);
-  const names = fileNames.map(name => hideTitle(fileWords(name), titleWords));
+  const names = fileNames.map(name => hideTitle(splitFileName(name), titleWords));
   return hideSharedTitle(names, type).map(words => read(words, type));
 }
 
@@ -52,5 +54,5 @@ export function readPartFileName(
   type: EnsembleType,
   { title = '' }: Piece = {},
 ): PartReading {
-  return read(hideTitle(fileWords(fileName), toWords(title)), type);
+  return read(hideTitle(splitFileName(fileName), toWords(title)), type);
 }

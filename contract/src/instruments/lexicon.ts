@@ -1,5 +1,5 @@
 import { ALIASES, COMPOUNDS, EVERYDAY_WORDS, type Meaning } from './aliases.ts';
-import { CLEFS, KEYS, ORDINALS, ROMAN_NUMERALS, SMALL_WORDS } from './qualifiers.ts';
+import { CLEFS, KEYS, NUMBER_WORDS, ORDINALS, ROMAN_NUMERALS, SMALL_WORDS } from './qualifiers.ts';
 import type { Clef, Key } from './readings.ts';
 import { listed } from './words.ts';
 
@@ -22,17 +22,39 @@ const VOICING = /^(?!sat$)(?=...)s{0,3}a{0,2}t{0,3}(bar)?b{0,2}$/;
 const PLURAL_ENDINGS = ['s', 'es', 'n', 'en', 'ten'];
 /** Shorter words are too easily something else once a letter is dropped. */
 const SHORTEST_MISSPELLING = 6;
+/** Shorter runs of consonants are often the initials of a title. */
+const MIN_CONTRACTION_LENGTH = 4;
 
 const withoutDoubles = (text: string): string => text.replace(/(.)\1+/g, '$1');
+const removeVowels = (text: string): string => text.replace(/\B[aeiouy]/g, '');
 
 function entriesOf<K extends string>(lists: Partial<Record<K, string>>): [K, string][] {
   return Object.entries(lists) as [K, string][];
 }
 
-function spellings(meaning: Meaning): [text: string, abbreviated: boolean][] {
-  const halves = (ALIASES[meaning] ?? '').split('|');
-  return halves.flatMap((half, side) =>
-    listed(half).map((text): [string, boolean] => [text, side === 1]),
+type Spelling = [text: string, abbreviated: boolean];
+
+function listSpellings(meaning: Meaning): Spelling[] {
+  const [names = [], abbreviations = []] = (ALIASES[meaning] ?? '').split('|').map(listed);
+  return [
+    ...names.map((text): Spelling => [text, false]),
+    ...abbreviations.map((text): Spelling => [text, true]),
+  ];
+}
+
+/** Names without their vowels, as in "clrnt". One that two meanings share is left out. */
+function listContractions(names: ReadonlyMap<string, Entry>): [string, Entry][] {
+  const meanings = new Map<string, Meaning | null>();
+  for (const [text, entry] of names) {
+    if (entry.kind !== 'name' || entry.abbreviated || entry.everyday) continue;
+    const contraction = removeVowels(withoutDoubles(text));
+    const isShared = meanings.has(contraction) && meanings.get(contraction) !== entry.meaning;
+    meanings.set(contraction, isShared ? null : entry.meaning);
+  }
+  return [...meanings].flatMap(([text, meaning]): [string, Entry][] =>
+    meaning && text.length >= MIN_CONTRACTION_LENGTH && !/[aeiouy]/.test(text) && !names.has(text)
+      ? [[text, { kind: 'name', meaning, abbreviated: true }]]
+      : [],
   );
 }
 
@@ -43,7 +65,7 @@ function buildLexicon(): { exact: Map<string, Entry>; loose: Map<string, Entry> 
   const everyday = new Set(listed(EVERYDAY_WORDS));
 
   for (const [base, words, meaning] of COMPOUNDS) {
-    for (const [text, abbreviated] of spellings(base)) {
+    for (const [text, abbreviated] of listSpellings(base)) {
       const entry: Entry = { kind: 'name', meaning, abbreviated };
       for (const word of listed(words))
         exact
@@ -53,13 +75,17 @@ function buildLexicon(): { exact: Map<string, Entry>; loose: Map<string, Entry> 
     }
   }
   for (const [meaning] of entriesOf(ALIASES)) {
-    for (const [text, abbreviated] of spellings(meaning)) {
+    for (const [text, abbreviated] of listSpellings(meaning)) {
       exact.set(text, { kind: 'name', meaning, abbreviated, everyday: everyday.has(text) });
     }
   }
   const loose = new Map([...exact].map(([text, entry]) => [withoutDoubles(text), entry]));
+  for (const [text, entry] of listContractions(exact)) exact.set(text, entry);
 
   ORDINALS.forEach((list, at) => add(list, { kind: 'number', values: [at + 1], form: 'ordinal' }));
+  NUMBER_WORDS.forEach((text, index) =>
+    add(text, { kind: 'number', values: [index + 1], form: 'digit' }),
+  );
   ROMAN_NUMERALS.forEach((text, at) =>
     add(text, { kind: 'number', values: [at + 1], form: 'roman' }),
   );
@@ -72,7 +98,7 @@ function buildLexicon(): { exact: Map<string, Entry>; loose: Map<string, Entry> 
 let lexicon: ReturnType<typeof buildLexicon> | undefined;
 
 function numeral(text: string): Entry | undefined {
-  if (/^(0?[1-8]|12|123|1234|23|34)$/.test(text)) {
+  if (/^(0?[1-8]|12|123|1234|13|23|234|24|34)$/.test(text)) {
     return { kind: 'number', values: [...text].map(Number).filter(Boolean), form: 'digit' };
   }
   return /^[1-8][a-z]+$/.test(text)

@@ -27,7 +27,13 @@ const LOW_BRASS: readonly Meaning[] = [
   'tuba',
   'bass?',
 ];
+/** Only horns are paired first with third and second with fourth, as in "Horn 13". */
+const HORNS: readonly Meaning[] = ['horn', 'horn?', 'cor?'];
 const CLEF_BY_NOTE: Record<string, Clef> = { sol: 'treble', fa: 'bass' };
+/** Keys of natural brass that no role states. They are skipped, to reach the part's number. */
+const RARE_KEY = /^(h|as|ab|lab|des|fis)$/;
+/** Beside an instrument and a number, "voice" means a part and no singer. */
+const VOICE_AS_PART = /^(voice|voix|voz|voce)$/;
 /** Before a name, these are articles and pronouns more often than keys. */
 const NO_KEY_BEFORE = /^(la|do|re|mi|sol|e)$/;
 
@@ -40,6 +46,13 @@ function opensNextName(tokens: readonly Token[], at: number): boolean {
   const [outer, inner] = [gapAt(tokens, at), gapAt(tokens, at + 1)];
   const leads = /^\d(st|nd|rd|th)$/.test(tokens[at]?.text ?? '');
   return tokens[at + 1]?.kind === 'name' && (inner < outer || (leads && inner === outer));
+}
+
+/** Whether a name only qualifies the one before it, as in "Trompeta voz 2" or "Corno in B basso". */
+function isQualifier({ name, details }: Mention, token: Token, next: Token | undefined): boolean {
+  if (token.gap === GAP.dash || /[,&+/]/.test(token.separator)) return false;
+  if (VOICE_AS_PART.test(token.text)) return details.numbers.length > 0 || next?.kind === 'number';
+  return HORNS.includes(name.meaning) && Boolean(details.key) && /^(alto|basso)$/.test(token.text);
 }
 
 /** Takes in one more detail after the name, and returns how many tokens it spans. */
@@ -58,13 +71,15 @@ function takeDetail(mention: Mention, tokens: readonly Token[]): number {
       const isMovement = token.form === 'ordinal' && next?.kind === 'counter' && !tokens[at + 2];
       const isDate = /^\d\d/.test(token.text) && /^\d\d/.test(next?.text ?? '');
       const countsFiles = /^\d\d/.test(token.text) && token.gap >= GAP.hyphen;
+      const isOtherNumber = /^(13|24)$/.test(token.text) && !HORNS.includes(mention.name.meaning);
       if (
         details.numbers.length > 0 ||
         opensTitle ||
         isVersion ||
         isMovement ||
         isDate ||
-        countsFiles
+        countsFiles ||
+        isOtherNumber
       )
         return 0;
       const { numbers, end } = numbersFrom(tokens, at);
@@ -72,6 +87,7 @@ function takeDetail(mention: Mention, tokens: readonly Token[]): number {
       return end - at;
     }
     case 'in':
+      if (RARE_KEY.test(next?.text ?? '')) return 2;
       if (next?.kind !== 'key') return 0;
       details.key = next.key;
       return 2;
@@ -91,6 +107,7 @@ function takeDetail(mention: Mention, tokens: readonly Token[]): number {
     case 'filler':
       return 1;
     case 'name': {
+      if (isQualifier(mention, token, next)) return 1;
       // "Sax 1 alto", "Clarinet Bb bass"
       const whole =
         token.gap < GAP.dash &&
@@ -172,9 +189,9 @@ export function findMentions(tokens: readonly Token[], inFileName: boolean): Men
 
 /** The part that a mention names in this type of ensemble, if that is clear. */
 export function partOf({ name, details }: Mention, type: EnsembleType): PartName | undefined {
-  const instrument = isWhole(name.meaning)
-    ? undefined
-    : instrumentMeant(name.meaning, details.key, type);
+  // Saxophone parts never state a clef, so "Bari T.C." is the horn.
+  const meaning = name.meaning === 'bari?' && details.clef ? 'baritone?' : name.meaning;
+  const instrument = isWhole(meaning) ? undefined : instrumentMeant(meaning, details.key, type);
   if (!instrument) return undefined;
   const { solo, ...others } = details;
   return instrument === 'cornet' && solo

@@ -1,4 +1,5 @@
 import type { Meaning } from './aliases.ts';
+import { NUMBER_WORDS } from './qualifiers.ts';
 import { gapAt, isJoiner, opensPhrase, type Token } from './tokens.ts';
 import { GAP } from './words.ts';
 
@@ -77,7 +78,7 @@ export function numbersBefore(
   inFileName: boolean,
 ): LeadingNumbers | undefined {
   const last = tokens[end - 1];
-  if (last?.kind !== 'number') return undefined;
+  if (last?.kind !== 'number' || NUMBER_WORDS.includes(last.text)) return undefined;
   let start = Math.max(0, end - 2 * USUAL_HIGHEST);
   const opensList = (at: number): boolean => {
     const token = tokens[at];

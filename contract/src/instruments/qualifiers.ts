@@ -10,6 +10,8 @@ export const ORDINALS = [
   'fifth cinquieme funfte vijfde quinto quinta',
 ];
 
+export const NUMBER_WORDS = ['one', 'two', 'three', 'four'];
+
 export const ROMAN_NUMERALS = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii'];
 
 /** A lone B is German for B♭: no band instrument is pitched in B natural. */

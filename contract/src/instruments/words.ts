@@ -18,11 +18,23 @@ const WORD = new RegExp(
   'g',
 );
 
+/** Cyrillic capitals that look like the names of keys, and are typed for them by mistake. */
+const KEY_HOMOGLYPHS: Record<string, string> = {
+  '\u0410': 'A',
+  '\u0412': 'B',
+  '\u0421': 'C',
+  '\u0415': 'E',
+};
+
 function fold(text: string): string {
   return text
     .replace(/%20/g, ' ')
     .replace(/(\d)\.?[º°ª]/g, '$1o ')
     .replace(/♭/g, 'b')
+    .replace(
+      /(in[\s_])(.)/g,
+      (_, prefix: string, key: string) => prefix + (KEY_HOMOGLYPHS[key] ?? key),
+    )
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/([a-z])([A-Z])/g, '$1\u200b$2')
