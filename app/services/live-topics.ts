@@ -38,6 +38,7 @@ const STALE_AFTER: Record<LiveEvent['type'], readonly Topic[]> = {
   'inbox.changed': [...MESSAGES, 'conversations', 'notifications'],
   'rsvp.changed': SCHEDULE,
   'music.changed': ['music'],
+  'rollcall.changed': ['events'],
   'seating.changed': ['projects', 'events'],
   'event.cancelled': SCHEDULE,
   'schedule.changed': ['music', ...SCHEDULE],

@@ -14,6 +14,7 @@ export type LiveEvent =
   | { type: 'inbox.changed'; userId: string }
   | { type: 'rsvp.changed'; ensembleId: string; eventId: string; userId: string }
   | { type: 'music.changed'; ensembleId: string }
+  | { type: 'rollcall.changed'; ensembleId: string }
   | { type: 'seating.changed'; ensembleId: string }
   | { type: 'event.cancelled'; ensembleId: string; eventId: string }
   | { type: 'schedule.changed'; ensembleId: string; eventIds?: string[] }

@@ -109,8 +109,10 @@ CREATE TABLE rsvps (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   answered_at timestamptz NOT NULL,
   answer text NOT NULL CHECK (answer IN ('yes', 'late', 'no')),
-  via text NOT NULL CHECK (via IN ('app', 'email')),
+  via text NOT NULL CHECK (via IN ('app', 'email', 'organizer', 'away')),
   note text NOT NULL DEFAULT '',
+  -- The answer that an absence replaced, restored when the absence no longer covers the event.
+  replaced_rsvp jsonb CHECK (replaced_rsvp IS NULL OR via = 'away'),
   PRIMARY KEY (event_id, user_id)
 );
 CREATE INDEX ON rsvps (user_id);

@@ -1,7 +1,9 @@
+import { AbsencesModule } from './absences/absences.module.ts';
 import { AccountsModule } from './accounts/accounts.module.ts';
 import { AnnouncementsModule } from './announcements/announcements.module.ts';
 import { AnswersModule } from './answers/answers.module.ts';
 import { AppLinksModule } from './app-links/app-links.module.ts';
+import { AttendanceModule } from './attendance/attendance.module.ts';
 import { CalendarModule } from './calendar/calendar.module.ts';
 import { ConversationsModule } from './conversations/conversations.module.ts';
 import { CatalogModule } from './catalog/catalog.module.ts';
@@ -43,6 +45,8 @@ export const AREAS = [
   ProjectsModule,
   EventsModule,
   AnswersModule,
+  AbsencesModule,
+  AttendanceModule,
   RemindersModule,
   CalendarModule,
   CatalogModule,

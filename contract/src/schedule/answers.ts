@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { id, instant, text } from '../values.ts';
-import { ANSWER_STATES, ANSWERS } from './terms.ts';
+import { ANSWER_CHANNELS, ANSWER_STATES, ANSWERS } from './terms.ts';
 
 export const rsvpInput = z.object({
   answer: z.enum(ANSWERS),
@@ -11,13 +11,16 @@ export const rsvpInput = z.object({
 });
 export type RsvpInput = z.infer<typeof rsvpInput>;
 
+export const proxyAnswerInput = rsvpInput.pick({ answer: true, note: true });
+export type ProxyAnswerInput = z.infer<typeof proxyAnswerInput>;
+
 export const rsvpSchema = z.object({
   eventId: id,
   userId: id,
   answer: z.enum(ANSWER_STATES),
   note: z.string(),
   answeredAt: instant.nullable(),
-  via: z.enum(['app', 'email']).nullable(),
+  via: z.enum(ANSWER_CHANNELS).nullable(),
 });
 export type Rsvp = z.infer<typeof rsvpSchema>;
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { id, instant, plainDate, requiredText, text } from '../values.ts';
 import { answerCountsSchema } from './answers.ts';
-import { ANSWER_STATES, EVENT_TYPES, SERIES_SCOPES } from './terms.ts';
+import { ANSWER_CHANNELS, ANSWER_STATES, EVENT_TYPES, SERIES_SCOPES } from './terms.ts';
 
 /** An event as a row of Home or of a project shows it. */
 export const eventSummarySchema = z.object({
@@ -32,6 +32,9 @@ export const eventSchema = eventSummarySchema.extend({
   reminderSentAt: instant.nullable(),
   /** Scheduled events of its series that come after it. */
   followingCount: z.int(),
+  /** Incremented by every edit. */
+  sequence: z.int(),
+  answerVia: z.enum(ANSWER_CHANNELS).nullable(),
 });
 export type EventDetail = z.infer<typeof eventSchema>;
 
@@ -77,7 +80,11 @@ export const createEventsInput = eventFields.safeExtend({
 export type CreateEventsInput = z.infer<typeof createEventsInput>;
 
 /** An optional field that is left out keeps its value; a call time keeps its lead on the start. */
-export const editEventInput = eventFields.safeExtend({ scope: z.enum(SERIES_SCOPES).optional() });
+export const editEventInput = eventFields.safeExtend({
+  scope: z.enum(SERIES_SCOPES).optional(),
+  /** The `sequence` that the edit is based on. A mismatch is refused with `event_changed`. */
+  expectedSequence: z.int().optional(),
+});
 export type EditEventInput = z.infer<typeof editEventInput>;
 
 export const cancelEventInput = z.object({

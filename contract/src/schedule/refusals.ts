@@ -1,6 +1,8 @@
 export const SCHEDULE_REFUSALS = {
   event_cancelled: 409,
   event_started: 409,
+  event_changed: 409,
+  roll_call_too_early: 409,
   not_involved: 403,
   outside_project: 400,
   no_dates: 400,

@@ -48,6 +48,15 @@ export const EXPORT_LIST: Record<`${string}.${string}`, ExportEntry> = {
   'button_sets.user_id': leftOut('Which links of an email are spent.'),
 
   // Attendance and cover
+  'absences.user_id': exported(
+    'absences',
+    'SELECT start_date, end_date, note FROM absences WHERE user_id = $1 ORDER BY start_date',
+  ),
+  'roll_call_marks.user_id': exported(
+    'rollCalls',
+    `SELECT e.type, e.title, e.starts_at, m.presence
+     FROM roll_call_marks m JOIN events e ON e.id = m.event_id WHERE m.user_id = $1 ORDER BY e.starts_at`,
+  ),
 
   // Substitutions
   'substitution_offers.user_id': exported(

@@ -1,10 +1,12 @@
-import { Body, Controller, Get, Post } from '@nestjs/common';
+import { Body, Controller, Get, Post, Put } from '@nestjs/common';
 import type { User } from '@ripieno/contract/accounts/schemas';
 import {
   attendanceSchema,
+  proxyAnswerInput,
   rsvpInput,
   rsvpSchema,
   type Attendance,
+  type ProxyAnswerInput,
   type Rsvp,
   type RsvpInput,
 } from '@ripieno/contract/schedule/answers';
@@ -24,6 +26,17 @@ export class AnswersController {
     @Body({ schema: rsvpInput }) input: RsvpInput,
   ): Promise<Rsvp> {
     return this.answers.answer(me, eventId, input);
+  }
+
+  @Put('rsvps/:userId')
+  @Replies(rsvpSchema)
+  recordProxyAnswer(
+    @Me() me: User,
+    @Id() eventId: string,
+    @Id('userId') userId: string,
+    @Body({ schema: proxyAnswerInput }) input: ProxyAnswerInput,
+  ): Promise<Rsvp> {
+    return this.answers.recordProxyAnswer(me, eventId, userId, input);
   }
 
   @Get('attendance')

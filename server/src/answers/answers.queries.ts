@@ -10,14 +10,20 @@ export interface GivenAnswer extends RsvpInput {
   via: NonNullable<Rsvp['via']>;
 }
 
-/** Gives nothing, and saves nothing, when a newer answer stands. */
+/**
+ * Returns undefined, and writes nothing, when the stored answer is newer than `answeredAt`.
+ * An omitted `note` keeps the stored note, unless that came from an absence.
+ */
 export function saveRsvp(tx: Sql, given: GivenAnswer, now: Date): Promise<Rsvp | undefined> {
   const { eventId, userId, answer, note, via, answeredAt } = given;
   return tx.first(
     `INSERT INTO rsvps AS r (event_id, user_id, answer, note, via, answered_at)
      VALUES ($1, $2, $3, coalesce($4, ''), $5, least($6::timestamptz, $7::timestamptz))
      ON CONFLICT (event_id, user_id) DO UPDATE SET
-       answer = excluded.answer, note = coalesce($4, r.note), via = excluded.via, answered_at = excluded.answered_at
+       answer = excluded.answer, via = excluded.via, answered_at = excluded.answered_at,
+       note = coalesce($4, CASE WHEN r.via = 'away' THEN '' ELSE r.note END),
+       replaced_rsvp = CASE WHEN excluded.via = 'away' AND r.via <> 'away' THEN jsonb_build_object(
+         'answer', r.answer, 'note', r.note, 'via', r.via, 'answeredAt', r.answered_at) END
      WHERE $6 IS NULL OR r.answered_at <= excluded.answered_at
      RETURNING r.event_id, r.user_id, ${ANSWER_COLUMNS}`,
     [eventId, userId, answer, note, via, answeredAt && new Date(answeredAt), now],

@@ -1,6 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import type { User } from '@ripieno/contract/accounts/schemas';
-import type { Attendance, Rsvp, RsvpInput } from '@ripieno/contract/schedule/answers';
+import type {
+  Attendance,
+  ProxyAnswerInput,
+  Rsvp,
+  RsvpInput,
+} from '@ripieno/contract/schedule/answers';
 import { usersWith } from '../ensembles/access.ts';
 import { requireOrganizedEvent } from '../events/access.ts';
 import { Database } from '../platform/database.ts';
@@ -26,6 +31,19 @@ export class AnswersService {
     return this.db.transaction(tx =>
       recordAnswer(tx, { ...input, eventId, userId: me.id, via: 'app' }, this.clock.now()),
     );
+  }
+
+  recordProxyAnswer(
+    me: User,
+    eventId: string,
+    userId: string,
+    input: ProxyAnswerInput,
+  ): Promise<Rsvp> {
+    return this.db.transaction(async tx => {
+      await requireOrganizedEvent(tx, me.id, eventId);
+      const via = userId === me.id ? 'app' : 'organizer';
+      return recordAnswer(tx, { ...input, eventId, userId, via }, this.clock.now());
+    });
   }
 
   async attendance(me: User, eventId: string): Promise<Attendance> {

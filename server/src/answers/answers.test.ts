@@ -98,3 +98,50 @@ test('an answer reaches the sockets of organizers and of the person, and no othe
   await band.cancel(event);
   await expect.poll(() => neighbour.events).toMatchObject([{ type: 'event.cancelled' }]);
 });
+
+test('a role is missing once all its players have answered no', async () => {
+  const { band, event, answer } = await hornSectional();
+  const secondPlayer = await band.join({ role: 'Horn 1' });
+  const getMissingRoleIds = async () =>
+    (await ok(band.admin.get(`/events/${event.id}/attendance`))).missingRoleIds;
+
+  await ok(answer({ answer: 'no' }));
+  expect(await getMissingRoleIds()).toEqual([]);
+  await ok(answer({ answer: 'no' }, secondPlayer));
+  expect(await getMissingRoleIds()).toEqual([band.roleId('Horn 1')]);
+});
+
+test('the project’s event list gives missing roles to organizers only', async () => {
+  const { band, player, answer } = await hornSectional();
+  await ok(answer({ answer: 'no' }));
+  const path = `/projects/${band.project.id}/events`;
+  expect((await ok(band.admin.get(path))).events).toMatchObject([
+    { missingRoleIds: [band.roleId('Horn 1')] },
+  ]);
+  expect((await ok(player.get(path))).events).toMatchObject([
+    { counts: null, missingRoleIds: null },
+  ]);
+});
+
+test('an answer that an organizer records is marked as such for both', async () => {
+  const { band, player, event } = await hornSectional();
+  await ok(
+    band.admin.put(`/events/${event.id}/rsvps/${player.id}`, { answer: 'no', note: 'Phoned' }),
+  );
+  expect(await band.answerOf(event, player)).toMatchObject({
+    answer: 'no',
+    note: 'Phoned',
+    via: 'organizer',
+  });
+  expect(await ok(player.get(`/events/${event.id}`))).toMatchObject({
+    answer: 'no',
+    answerVia: 'organizer',
+  });
+});
+
+test('an organizer cannot record an answer for a player who is not involved', async () => {
+  const { band, event } = await hornSectional();
+  const flutist = await band.join({ role: 'Flute 1' });
+  const reply = band.admin.put(`/events/${event.id}/rsvps/${flutist.id}`, { answer: 'yes' });
+  expect(await outcome(reply)).toBe('404 not_found');
+});

@@ -15,6 +15,7 @@ const SUMMARY_COLUMNS = `
   coalesce(own.note, '') AS answer_note`;
 
 const DETAIL_COLUMNS = `${SUMMARY_COLUMNS}, e.notes, e.is_public, e.reminder_sent_at,
+  e.sequence, own.via AS answer_via,
   to_json(ARRAY(SELECT section_id FROM event_sections WHERE event_id = e.id ORDER BY 1)) AS section_ids,
   (SELECT count(*) FROM events later
    WHERE later.series_id = e.series_id AND later.starts_at > e.starts_at AND later.state = 'scheduled'

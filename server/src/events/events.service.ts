@@ -10,6 +10,7 @@ import type {
   ProjectEventList,
 } from '@ripieno/contract/schedule/events';
 import type { SeriesScope } from '@ripieno/contract/schedule/terms';
+import { applyAbsences, revertAwayAnswers } from '../absences/away-answers.ts';
 import { requireStanding } from '../ensembles/access.ts';
 import { Database, type Sql } from '../platform/database.ts';
 import { Clock } from '../platform/ports.ts';
@@ -18,8 +19,8 @@ import { lockProject, type LockedProject } from '../projects/projects.queries.ts
 import { requireOrganizedEvent } from './access.ts';
 import { EventNews } from './event-news.ts';
 import * as queries from './events.queries.ts';
-import { planOccurrences } from './occurrences.ts';
-import { planRevisions } from './revisions.ts';
+import { localDate, planOccurrences } from './occurrences.ts';
+import { planRevisions, type Revision } from './revisions.ts';
 
 interface Reach {
   project: LockedProject;
@@ -48,6 +49,7 @@ export class EventsService {
         { ...input, occurrences, seriesId },
         this.clock.now(),
       );
+      await applyAbsences(tx, { eventIds }, this.clock.now());
       await this.news.created(tx, project, eventIds);
       return { events: await queries.listEvents(tx, me.id, eventIds) };
     });
@@ -70,6 +72,8 @@ export class EventsService {
         eventId,
         input.scope,
       );
+      const { expectedSequence = event.sequence } = input;
+      if (expectedSequence !== event.sequence) throw new Refusal('event_changed');
       const revisions = planRevisions(event, following, input, project);
       if (revisions.length > 0) {
         await queries.updateEvents(
@@ -77,6 +81,7 @@ export class EventsService {
           revisions.map(({ after }) => after),
           this.clock.now(),
         );
+        await this.updateAwayAnswers(tx, revisions, project.timeZone);
         await this.news.revised(tx, project, revisions);
       }
       return { events: await queries.listEvents(tx, me.id, eventIds) };
@@ -91,6 +96,19 @@ export class EventsService {
       await this.news.cancelled(tx, project, events, reason);
       return { events };
     });
+  }
+
+  /** An event that moves to another day of an absence is declined, even if it had a yes. */
+  private async updateAwayAnswers(tx: Sql, revisions: Revision[], timeZone: string): Promise<void> {
+    const eventIds = revisions.map(({ after }) => after.id);
+    const movedEventIds = revisions
+      .filter(
+        ({ before, after }) =>
+          localDate(before.startsAt, timeZone) !== localDate(after.startsAt, timeZone),
+      )
+      .map(({ after }) => after.id);
+    await revertAwayAnswers(tx, { eventIds: movedEventIds }, this.clock.now());
+    await applyAbsences(tx, { eventIds }, this.clock.now(), movedEventIds);
   }
 
   /** The events that an edit or a cancellation reaches, read under their project's lock. */

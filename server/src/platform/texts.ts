@@ -29,6 +29,14 @@ const i18n = createInstance({
 });
 void i18n.init();
 
+// `{{date, plaindate}}` spells out a YYYY-MM-DD value. Plain `en` would put the month first.
+i18n.services.formatter?.add('plaindate', (date: string, language) =>
+  new Date(date).toLocaleDateString(language === 'en' ? 'en-GB' : language, {
+    dateStyle: 'long',
+    timeZone: 'UTC',
+  }),
+);
+
 export function translator(language: Language): Translate {
   return (key, values = {}) => i18n.t(key, { ...values, lng: language });
 }

@@ -56,6 +56,7 @@ function planEvents(input: CreateEventsInput, project: ProjectRow, zone: string)
       state: 'scheduled',
       cancelReason: null,
       reminderSentAt: null,
+      sequence: 0,
     };
   });
 }

@@ -9,7 +9,7 @@ import { table, type World } from '../world.ts';
 import { membersOf, requireMember, type Membership } from './ensembles.ts';
 
 export type ProjectRow = Omit<Project, 'eventCount'>;
-export type EventRow = Omit<EventDetail, 'answer' | 'answerNote' | 'followingCount'>;
+export type EventRow = Omit<EventDetail, 'answer' | 'answerNote' | 'answerVia' | 'followingCount'>;
 
 export const projects = table<ProjectRow>();
 export const events = table<EventRow>();
@@ -80,11 +80,12 @@ export function listMissingRoleIds(world: World, event: EventRow): string[] {
 }
 
 export function describeEvent(world: World, event: EventRow, reader: Membership): EventDetail {
-  const { answer, note } = rsvpOf(world, event.id, reader.user.id);
+  const { answer, note, via } = rsvpOf(world, event.id, reader.user.id);
   return {
     ...event,
     answer: involves(event, reader) ? answer : null,
     answerNote: note,
+    answerVia: via,
     followingCount: following(world, event).length,
   };
 }

@@ -1,5 +1,6 @@
 import problems from '@ripieno/contract/locales/en.json';
 import accounts from './accounts.json';
+import attendance from './attendance.json';
 import common from './common.json';
 import ensembles from './ensembles.json';
 import files from './files.json';
@@ -12,6 +13,7 @@ import seating from './seating.json';
 
 export const en = {
   accounts,
+  attendance,
   common,
   ensembles,
   files,
