@@ -6,6 +6,7 @@ const STYLES = {
   time: { timeStyle: 'short' },
   weekday: { weekday: 'short' },
   month: { month: 'long' },
+  shortMonth: { month: 'short' },
   date: { day: 'numeric', month: 'long' },
   shortDate: { day: 'numeric', month: 'short' },
   shortDay: { weekday: 'short', day: 'numeric', month: 'short' },
@@ -34,6 +35,10 @@ export class DateWords {
 
   month(date: string): string {
     return this.plain('month', date);
+  }
+
+  shortMonth(date: string): string {
+    return this.plain('shortMonth', date, false);
   }
 
   date(date: string): string {

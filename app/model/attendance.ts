@@ -1,4 +1,4 @@
-import type { Asked, Attendance } from '@ripieno/contract/schedule/answers';
+import type { Asked, Attendance, ProxyAnswerInput, Rsvp } from '@ripieno/contract/schedule/answers';
 import {
   useMutation,
   useQuery,
@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
-import { scheduleKeys } from './schedule-cache.ts';
+import { scheduleKeys, useRefreshSchedule } from './schedule-cache.ts';
 
 export function useAttendance(eventId: string): UseQueryResult<Attendance> {
   const api = useApi();
@@ -19,4 +19,15 @@ export function useAttendance(eventId: string): UseQueryResult<Attendance> {
 export function useAskNow(eventId: string): UseMutationResult<Asked, Error, void> {
   const api = useApi();
   return useMutation({ mutationFn: () => api.post<Asked>(`/events/${eventId}/ask`, {}) });
+}
+
+export function useRecordProxyAnswer(
+  eventId: string,
+  userId: string,
+): UseMutationResult<Rsvp, Error, ProxyAnswerInput> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: input => api.put<Rsvp>(`/events/${eventId}/rsvps/${userId}`, input),
+    onSuccess: useRefreshSchedule(),
+  });
 }

@@ -42,6 +42,7 @@ function useEventsChange<Input>(send: (input: Input) => Promise<EventList>): Eve
   const refresh = useRefreshSchedule();
   return useMutation({
     mutationFn: send,
+    meta: { shownInPlace: ['event_changed'] },
     onSuccess({ events }) {
       refresh();
       for (const event of events) client.setQueryData(scheduleKeys.event(event.id), event);

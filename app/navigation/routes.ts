@@ -1,4 +1,5 @@
 import { accountRoutes } from '../screens/accounts/routes.ts';
+import { attendanceRoutes } from '../screens/attendance/routes.ts';
 import { calendarRoutes } from '../screens/calendar/routes.ts';
 import { conversationRoutes } from '../screens/conversations/routes.ts';
 import { ensembleRoutes } from '../screens/ensembles/routes.ts';
@@ -26,6 +27,7 @@ export const ROUTES: Required<RouteTable> = {
   ...filingRoutes,
   ...eventRoutes,
   ...seatingRoutes,
+  ...attendanceRoutes,
   ...calendarRoutes,
   ...inboxRoutes,
   ...conversationRoutes,

@@ -1,6 +1,7 @@
 import type { INestApplicationContext } from '@nestjs/common';
 import { hash } from '@node-rs/argon2';
 import { Database } from '../../server/src/platform/database.ts';
+import { seedAttendance } from './attendance.ts';
 import { seedEnsembles } from './ensembles.ts';
 import { seedMessages } from './messages.ts';
 import { seedFiling } from './filing.ts';
@@ -19,6 +20,7 @@ const AREAS: Record<string, (sample: Sample) => Promise<void>> = {
   ensembles: seedEnsembles,
   schedule: seedSchedule,
   seating: seedSeating,
+  attendance: seedAttendance,
   notifications: seedNotifications,
   places: seedPlaces,
   requests: seedRequests,

@@ -1,6 +1,7 @@
 import problems from '@ripieno/contract/locales/en.json';
 import common from './common.json';
 import accounts from './accounts.json';
+import attendance from './attendance.json';
 import notifications from './notifications.json';
 import comments from './comments.json';
 import ensembles from './ensembles.json';
@@ -18,6 +19,7 @@ export const texts = {
   common,
   problems,
   accounts,
+  attendance,
   notifications,
   comments,
   ensembles,

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import type { EventDetail } from '@ripieno/contract/schedule/events';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 import { useEnsemble } from '../../model/ensembles.ts';
@@ -6,11 +7,13 @@ import { savedEventValues, type EventInput } from '../../model/event-form.ts';
 import { useEditEvent, useEvent } from '../../model/events.ts';
 import { useProject } from '../../model/projects.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
+import { isRefusal } from '../../services/failures.ts';
 import { Notice } from '../../widgets/Notice.tsx';
 import { useGoBack } from '../../widgets/use-go-back.ts';
 import { WaitingScreen } from '../../widgets/WaitingScreen.tsx';
 import { OrganizersOnly } from '../projects/OrganizersOnly.tsx';
 import { CancelEventButton } from './CancelEventButton.tsx';
+import { ConflictDialog } from './editor/ConflictDialog.tsx';
 import { EventEditor } from './editor/EventEditor.tsx';
 
 export default function EditEventScreen({ route }: ScreenProps<'EditEvent'>): ReactNode {
@@ -21,14 +24,32 @@ export default function EditEventScreen({ route }: ScreenProps<'EditEvent'>): Re
   const project = useProject(event.data?.projectId);
   const ensemble = useEnsemble(event.data?.ensembleId);
   const edit = useEditEvent(eventId);
-  if (!event.data || !project.data || !ensemble.data) {
+  // The version that the form is based on. A live refetch must not advance it unnoticed.
+  const [baseEvent, setBaseEvent] = useState<EventDetail>();
+  const [outdatedEvent, setOutdatedEvent] = useState<EventDetail>();
+  if (event.data && !baseEvent) setBaseEvent(event.data);
+  if (!event.data || !baseEvent || !project.data || !ensemble.data) {
     return <WaitingScreen title={t('eventEditor.edit')} queries={[event, project, ensemble]} />;
   }
 
-  async function save(input: EventInput): Promise<void> {
-    const { events } = await edit.mutateAsync(input);
-    Toast.show({ type: 'success', text1: t('eventEditor.saved', { count: events.length }) });
-    goBack();
+  async function rebaseForm(): Promise<void> {
+    const { data: latestEvent } = await event.refetch();
+    setOutdatedEvent(baseEvent);
+    setBaseEvent(latestEvent);
+  }
+
+  async function saveEvent(input: EventInput): Promise<void> {
+    try {
+      const { events } = await edit.mutateAsync({
+        ...input,
+        expectedSequence: baseEvent?.sequence,
+      });
+      Toast.show({ type: 'success', text1: t('eventEditor.saved', { count: events.length }) });
+      goBack();
+    } catch (error) {
+      if (isRefusal(error, 'event_changed')) await rebaseForm();
+      throw error;
+    }
   }
 
   return (
@@ -36,13 +57,21 @@ export default function EditEventScreen({ route }: ScreenProps<'EditEvent'>): Re
       <EventEditor
         project={project.data}
         ensemble={ensemble.data}
-        saved={event.data}
-        defaultValues={savedEventValues(event.data, ensemble.data.timeZone)}
-        onSubmit={save}
+        saved={baseEvent}
+        defaultValues={savedEventValues(baseEvent, ensemble.data.timeZone)}
+        onSubmit={saveEvent}
       >
         <Notice icon="email-outline">{t('eventEditor.changeNotice')}</Notice>
         {event.data.state === 'scheduled' && (
           <CancelEventButton event={event.data} onCancelled={goBack} />
+        )}
+        {outdatedEvent && (
+          <ConflictDialog
+            ensemble={ensemble.data}
+            before={outdatedEvent}
+            after={baseEvent}
+            onClose={() => setOutdatedEvent(undefined)}
+          />
         )}
       </EventEditor>
     </OrganizersOnly>

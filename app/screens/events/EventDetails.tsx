@@ -12,6 +12,7 @@ import { Notice } from '../../widgets/Notice.tsx';
 import { Row } from '../../widgets/Row.tsx';
 import { EventProgram } from '../program/EventProgram.tsx';
 import { OwnAnswer } from './answer/OwnAnswer.tsx';
+import { AnswerSourceNotice } from './attendance/AnswerSourceNotice.tsx';
 import { CancelEventButton } from './CancelEventButton.tsx';
 import { involvedNames, mayChange, type EventSubject } from './event-subject.ts';
 import { EventFact } from './EventFact.tsx';
@@ -33,6 +34,7 @@ export function EventDetails(subject: EventSubject): ReactNode {
         ) : (
           <OwnAnswer event={event} zone={zone} />
         )}
+        {event.state === 'scheduled' && <AnswerSourceNotice event={event} />}
         {!!event.title && (
           <EventFact icon="music" label={t(`types.${event.type}`)}>
             <Body selectable>{event.title}</Body>

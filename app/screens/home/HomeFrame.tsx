@@ -19,6 +19,11 @@ export function HomeFrame({ children }: { children: ReactNode }): ReactNode {
     icon: 'calendar-sync-outline',
     onPress: () => navigation.navigate('CalendarFeed'),
   };
+  const daysAway: Action = {
+    label: t('away.title', { ns: 'attendance' }),
+    icon: 'bag-suitcase-outline',
+    onPress: () => navigation.navigate('Absences'),
+  };
   return (
     <Screen
       layout="fill"
@@ -28,7 +33,7 @@ export function HomeFrame({ children }: { children: ReactNode }): ReactNode {
       actions={
         <>
           <NotificationBell atMost={unread} />
-          <MainMenu items={[calendarFeed]} />
+          <MainMenu items={[daysAway, calendarFeed]} />
         </>
       }
     >

@@ -11,6 +11,7 @@ import { Button } from '../../widgets/Button.tsx';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { List } from '../../widgets/List.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
+import { Row } from '../../widgets/Row.tsx';
 import { useEventSelection } from '../events/use-event-selection.ts';
 import { NextStep } from '../home/NextStep.tsx';
 import type { ProjectSubject } from './project-subject.ts';
@@ -52,6 +53,14 @@ export function ProjectEvents({ project, ensemble, params }: ProjectSubject): Re
           header={
             <>
               {events.length > 0 && <InviteStep ensembleId={ensemble.id} />}
+              {organizes && events.length > 0 && (
+                <Row
+                  wordy
+                  icon="table"
+                  title={t('grid.open', { ns: 'attendance' })}
+                  onPress={() => navigation.navigate('AttendanceGrid', { projectId: project.id })}
+                />
+              )}
               {earlierCount > 0 && (
                 <Button
                   bare

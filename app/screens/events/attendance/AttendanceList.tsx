@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { takesAnswers } from '../../../model/answers.ts';
 import { groupBySection } from '../../../model/attendance-sections.ts';
 import { useAttendance } from '../../../model/attendance.ts';
+import { useNow } from '../../../model/use-now.ts';
 import { Padded } from '../../../theme/primitives.ts';
 import { EmptyState } from '../../../widgets/EmptyState.tsx';
 import { QueryView } from '../../../widgets/QueryView.tsx';
@@ -11,6 +13,7 @@ import { useRoomyHeader } from '../use-roomy-header.ts';
 import { AnswerTotals } from './AnswerTotals.tsx';
 import { MissingRoles } from './MissingRoles.tsx';
 import { RemindButton } from './RemindButton.tsx';
+import { RollCallLink } from './RollCallLink.tsx';
 import { SectionRow } from './SectionRow.tsx';
 
 /** `children` go between the totals and the sections. */
@@ -21,6 +24,7 @@ export function AttendanceList({
 }: EventSubject & { children?: ReactNode }): ReactNode {
   const { t } = useTranslation('schedule');
   const query = useAttendance(event.id);
+  const now = useNow();
   const roomy = useRoomyHeader();
   return (
     <QueryView query={query}>
@@ -28,6 +32,7 @@ export function AttendanceList({
         <ScrollView>
           <AnswerTotals counts={attendance.counts} />
           {children}
+          <RollCallLink event={event} />
           <MissingRoles event={event} ensemble={ensemble} attendance={attendance} />
           {attendance.attendees.length === 0 && (
             <EmptyState
@@ -40,6 +45,8 @@ export function AttendanceList({
             <SectionRow
               key={group.section?.id ?? 'none'}
               {...group}
+              eventId={event.id}
+              isEditable={takesAnswers(event, now)}
               missingRoleIds={attendance.missingRoleIds}
             />
           ))}

@@ -2,23 +2,23 @@ import type { Attendee } from '@ripieno/contract/schedule/answers';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
-import { joinFacts } from '../../../formatters/facts.ts';
 import {
   countAnswers,
   type SectionGroup,
   type WithRoleName,
 } from '../../../model/attendance-sections.ts';
 import { GUTTER } from '../../../theme/measures.ts';
-import { Body, Detail, Grow, Hairline, Inline, Padded, Strong } from '../../../theme/primitives.ts';
+import { Body, Grow, Hairline, Inline, Strong } from '../../../theme/primitives.ts';
 import { AnswersBar } from '../../../widgets/AnswersBar.tsx';
 import { Icon } from '../../../widgets/Icon.tsx';
-import { Remark } from '../../../widgets/Remark.tsx';
 import { Touchable } from '../../../widgets/Touchable.tsx';
-import { ANSWER_LOOKS } from '../answer/answer-looks.ts';
+import { AttendeeRow } from './AttendeeRow.tsx';
 import { MissingRolesRemark } from './MissingRolesRemark.tsx';
 
 interface SectionRowProps extends SectionGroup<Attendee> {
+  eventId: string;
   missingRoleIds: readonly string[];
+  isEditable: boolean;
 }
 
 const Summary = styled(Touchable)`
@@ -26,12 +26,19 @@ const Summary = styled(Touchable)`
   padding: 12px ${GUTTER}px 10px;
 `;
 
-const Players = styled(Padded)`
+const Players = styled.View`
+  padding: 6px 0px;
   background-color: ${({ theme }) => theme.panel};
 `;
 
 /** The bar spans the whole row, so that sections can be compared at a glance. */
-export function SectionRow({ section, players, missingRoleIds }: SectionRowProps): ReactNode {
+export function SectionRow({
+  section,
+  players,
+  eventId,
+  missingRoleIds,
+  isEditable,
+}: SectionRowProps): ReactNode {
   const { t } = useTranslation('schedule');
   const [open, setOpen] = useState(false);
   const counts = countAnswers(players);
@@ -62,34 +69,16 @@ export function SectionRow({ section, players, missingRoleIds }: SectionRowProps
       {open && (
         <Players role="list">
           {players.map(player => (
-            <PlayerAnswer key={player.userId} {...player} />
+            <AttendeeRow
+              key={player.userId}
+              eventId={eventId}
+              attendee={player}
+              isEditable={isEditable}
+            />
           ))}
         </Players>
       )}
       <Hairline />
     </>
-  );
-}
-
-function PlayerAnswer({ name, roleName, answer, note, via }: WithRoleName<Attendee>): ReactNode {
-  const { t } = useTranslation('schedule');
-  const { icon, tone } = ANSWER_LOOKS[answer];
-  const facts = joinFacts(roleName, via === 'email' && t('attendance.viaEmail'));
-  return (
-    <Inline $top role="listitem">
-      <Grow>
-        <Body>{name}</Body>
-        {!!facts && <Detail>{facts}</Detail>}
-        {!!note && (
-          <Remark icon="note-text-outline" tone="ink">
-            {note}
-          </Remark>
-        )}
-      </Grow>
-      <Inline $gap={4}>
-        <Icon name={icon} tone={tone} size={20} />
-        <Strong $tone={tone}>{t(`answers.${answer}`)}</Strong>
-      </Inline>
-    </Inline>
   );
 }

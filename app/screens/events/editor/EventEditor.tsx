@@ -2,13 +2,14 @@ import type { Ensemble } from '@ripieno/contract/ensembles/schemas';
 import type { EventDetail } from '@ripieno/contract/schedule/events';
 import type { Project } from '@ripieno/contract/schedule/projects';
 import { EVENT_TYPES } from '@ripieno/contract/schedule/terms';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinFacts } from '../../../formatters/facts.ts';
 import { useDates } from '../../../formatters/use-dates.ts';
 import {
   eventFormSchema,
   previewSeries,
+  savedEventValues,
   type EventInput,
   type EventValues,
 } from '../../../model/event-form.ts';
@@ -53,6 +54,13 @@ export function EventEditor({
     onSubmit,
   });
   const values = form.watch();
+
+  // When `saved` is replaced after an edit conflict, only the fields that the user left alone follow it.
+  const { reset } = form;
+  useEffect(() => {
+    if (saved) reset(savedEventValues(saved, zone), { keepDirtyValues: true, keepDirty: true });
+  }, [reset, saved, zone]);
+
   const series = previewSeries(values, project);
   const action = saved
     ? t('eventEditor.save')

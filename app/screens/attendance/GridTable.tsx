@@ -1,0 +1,198 @@
+import { useNavigation } from '@react-navigation/native';
+import type { AttendanceGrid, GridEvent, GridMember } from '@ripieno/contract/attendance/grid';
+import { isRollCallOpen } from '@ripieno/contract/attendance/terms';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { styled } from 'styled-components/native';
+import { eventName } from '../../formatters/event-name.ts';
+import { joinFacts } from '../../formatters/facts.ts';
+import { useDates } from '../../formatters/use-dates.ts';
+import { useNow } from '../../model/use-now.ts';
+import { GUTTER, TOUCH_TARGET } from '../../theme/measures.ts';
+import { Body, Detail, Grow, Inline, Padded, Small, Strong } from '../../theme/primitives.ts';
+import { Button } from '../../widgets/Button.tsx';
+import { List } from '../../widgets/List.tsx';
+import { Menu } from '../../widgets/Menu.tsx';
+import { Touchable } from '../../widgets/Touchable.tsx';
+import { CellIcon, CellLegend } from './CellIcon.tsx';
+import { useRatesFormatter } from './use-rates-formatter.ts';
+
+const MIN_NAME_WIDTH = 200;
+const COLUMN_WIDTH = TOUCH_TARGET;
+
+const SORT_ORDERS = ['score', 'name', 'rate'] as const;
+type SortOrder = (typeof SORT_ORDERS)[number];
+
+/** A member without any rate sorts after 100%. */
+const getSortRate = (member: GridMember): number => member.presenceRate ?? member.yesRate ?? 101;
+
+const COMPARATORS: Record<SortOrder, (a: GridMember, b: GridMember) => number> = {
+  score: () => 0,
+  name: (a, b) => a.name.localeCompare(b.name),
+  rate: (a, b) => getSortRate(a) - getSortRate(b),
+};
+
+const TableRow = styled.View<{ $isHeader?: boolean }>`
+  flex-direction: row;
+  align-items: center;
+  padding: 6px 4px 6px ${GUTTER}px;
+  border-bottom-width: 1px;
+  border-color: ${({ theme }) => theme.line};
+  background-color: ${({ theme, $isHeader }) => ($isHeader ? theme.panel : 'transparent')};
+`;
+
+const NameCell = styled(Grow)`
+  max-width: 320px;
+`;
+
+const Cell = styled.View`
+  width: ${COLUMN_WIDTH}px;
+  align-items: center;
+`;
+
+const HeaderCell = styled(Touchable)`
+  width: ${COLUMN_WIDTH}px;
+  align-items: center;
+`;
+
+/** Pages through the event columns instead of scrolling sideways, so names and dates stay in view. */
+export function GridTable({ grid }: { grid: AttendanceGrid }): ReactNode {
+  const { t } = useTranslation('attendance');
+  const now = useNow();
+  const [width, setWidth] = useState(useWindowDimensions().width);
+  const [sortOrder, setSortOrder] = useState<SortOrder>('score');
+  const [requestedIndex, setRequestedIndex] = useState<number>();
+
+  const pageSize = Math.max(1, Math.floor((width - MIN_NAME_WIDTH) / COLUMN_WIDTH));
+  const maxIndex = Math.max(0, grid.events.length - pageSize);
+  // The first page ends at the latest event whose roll call is open.
+  const defaultIndex = grid.events.filter(event => isRollCallOpen(event, now)).length - pageSize;
+  const firstIndex = Math.min(maxIndex, Math.max(0, requestedIndex ?? defaultIndex));
+  const visibleEvents = grid.events.slice(firstIndex, firstIndex + pageSize);
+
+  return (
+    <Grow onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <TableRow $isHeader>
+        <NameCell>
+          <Inline>
+            <Menu
+              icon="sort"
+              label={t('list.sort', { ns: 'common' })}
+              items={SORT_ORDERS.map(order => ({
+                label: t(`grid.sort.${order}`),
+                chosen: order === sortOrder,
+                onPress: () => setSortOrder(order),
+              }))}
+            />
+            {maxIndex > 0 && (
+              <>
+                <Button
+                  iconOnly
+                  icon="chevron-left"
+                  label={t('grid.earlier')}
+                  disabled={firstIndex === 0}
+                  onPress={() => setRequestedIndex(firstIndex - pageSize)}
+                />
+                <Button
+                  iconOnly
+                  icon="chevron-right"
+                  label={t('grid.later')}
+                  disabled={firstIndex === maxIndex}
+                  onPress={() => setRequestedIndex(firstIndex + pageSize)}
+                />
+              </>
+            )}
+          </Inline>
+        </NameCell>
+        {visibleEvents.map(event => (
+          <EventHeader key={event.id} event={event} opensRollCall={isRollCallOpen(event, now)} />
+        ))}
+      </TableRow>
+      <List
+        key={sortOrder}
+        items={[...grid.members].sort(COMPARATORS[sortOrder])}
+        keyOf={member => member.userId}
+        groupOf={
+          sortOrder === 'score'
+            ? member => member.sectionName ?? t('attendance.noRole', { ns: 'schedule' })
+            : undefined
+        }
+        renderItem={member => (
+          <MemberRow member={member} events={visibleEvents} firstIndex={firstIndex} />
+        )}
+        header={
+          <Padded>
+            <CellLegend />
+            {grid.presenceRate === null && <Detail>{t('grid.noRollCall')}</Detail>}
+          </Padded>
+        }
+      />
+    </Grow>
+  );
+}
+
+function EventHeader({
+  event,
+  opensRollCall,
+}: {
+  event: GridEvent;
+  opensRollCall: boolean;
+}): ReactNode {
+  const { t } = useTranslation('schedule');
+  const navigation = useNavigation();
+  const dates = useDates();
+  const formatRates = useRatesFormatter();
+  const { id: eventId, date, presenceRate } = event;
+  return (
+    <HeaderCell
+      aria-label={joinFacts(eventName(event, t), dates.longDay(date), formatRates(event))}
+      onPress={() =>
+        opensRollCall
+          ? navigation.navigate('RollCall', { eventId })
+          : navigation.navigate('Event', { eventId, view: 'list' })
+      }
+    >
+      <Small $tone="accent">{dates.shortMonth(date)}</Small>
+      <Strong>{Number(date.slice(8))}</Strong>
+      <Small>
+        {presenceRate === null
+          ? '–'
+          : t('grid.percentage', { ns: 'attendance', rate: presenceRate })}
+      </Small>
+    </HeaderCell>
+  );
+}
+
+interface MemberRowProps {
+  member: GridMember;
+  events: GridEvent[];
+  /** The index in `member.cells` of the first of `events`. */
+  firstIndex: number;
+}
+
+function MemberRow({ member, events, firstIndex }: MemberRowProps): ReactNode {
+  const { t } = useTranslation('attendance');
+  const dates = useDates();
+  const formatRates = useRatesFormatter();
+  return (
+    <TableRow role="group" aria-label={member.name}>
+      <NameCell>
+        <Body numberOfLines={1}>{member.name}</Body>
+        <Small>{formatRates(member)}</Small>
+      </NameCell>
+      {events.map((event, offset) => {
+        const cell = member.cells[firstIndex + offset];
+        const label = t('grid.cell', {
+          day: dates.date(event.date),
+          state: t(`cells.${cell ?? 'none'}`),
+        });
+        return (
+          <Cell key={event.id} accessible role="img" aria-label={label}>
+            {cell && <CellIcon cell={cell} />}
+          </Cell>
+        );
+      })}
+    </TableRow>
+  );
+}

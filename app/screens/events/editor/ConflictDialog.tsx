@@ -1,0 +1,70 @@
+import type { Ensemble } from '@ripieno/contract/ensembles/schemas';
+import type { EventDetail } from '@ripieno/contract/schedule/events';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { joinFacts } from '../../../formatters/facts.ts';
+import { useDates } from '../../../formatters/use-dates.ts';
+import { toWallClock } from '../../../formatters/zones.ts';
+import { Body, Stack, Strong } from '../../../theme/primitives.ts';
+import { Button } from '../../../widgets/Button.tsx';
+import { Dialog } from '../../../widgets/Dialog.tsx';
+import { involvedNames } from '../event-subject.ts';
+
+interface ConflictDialogProps {
+  ensemble: Ensemble;
+  /** The version that the refused edit was based on. */
+  before: EventDetail;
+  after: EventDetail;
+  onClose(): void;
+}
+
+/** Lists what another organizer changed between two versions of an event. */
+export function ConflictDialog({
+  ensemble,
+  before,
+  after,
+  onClose,
+}: ConflictDialogProps): ReactNode {
+  const { t } = useTranslation('schedule');
+  const dates = useDates();
+  const zone = ensemble.timeZone;
+
+  function formatFields(event: EventDetail): string[] {
+    const when = joinFacts(
+      dates.shortDay(toWallClock(event.startsAt, zone).date),
+      dates.timeRange(event, zone),
+      event.callAt && t('event.call', { time: dates.time(event.callAt, zone) }),
+    );
+    const fields: [label: string, value: string][] = [
+      [t('event.title'), joinFacts(t(`types.${event.type}`), event.title)],
+      [t('event.when'), when],
+      [t('event.where'), event.venue],
+      [t('event.who'), involvedNames({ event, ensemble }, t)],
+      [t('event.notes'), event.notes],
+      [t('event.isPublic'), t(event.isPublic ? 'answers.yes' : 'answers.no')],
+    ];
+    return fields.map(([label, value]) =>
+      t('eventEditor.conflict.field', { label, value: value || t('eventEditor.conflict.empty') }),
+    );
+  }
+
+  const fieldsBefore = formatFields(before);
+  const changedFields = formatFields(after).filter(field => !fieldsBefore.includes(field));
+  return (
+    <Dialog
+      open
+      title={t('eventEditor.conflict.title')}
+      onClose={onClose}
+      actions={<Button filled label={t('eventEditor.conflict.review')} onPress={onClose} />}
+    >
+      <Stack>
+        {changedFields.map(field => (
+          <Strong key={field} selectable>
+            {field}
+          </Strong>
+        ))}
+      </Stack>
+      <Body>{t('eventEditor.conflict.text')}</Body>
+    </Dialog>
+  );
+}
