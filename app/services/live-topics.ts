@@ -13,6 +13,7 @@ export type Topic =
   | 'music'
   | 'network'
   | 'projects'
+  | 'substitutions'
   | 'events';
 
 const SCHEDULE: readonly Topic[] = ['home', 'projects', 'events'];
@@ -24,6 +25,7 @@ export const MEMBERSHIP: readonly Topic[] = [
   'music',
   'members',
   'network',
+  'substitutions',
   ...SCHEDULE,
 ];
 
@@ -40,8 +42,9 @@ const STALE_AFTER: Record<LiveEvent['type'], readonly Topic[]> = {
   'music.changed': ['music'],
   'rollcall.changed': ['events'],
   'seating.changed': ['projects', 'events'],
-  'event.cancelled': SCHEDULE,
-  'schedule.changed': ['music', ...SCHEDULE],
+  'substitution.changed': ['substitutions'],
+  'event.cancelled': ['substitutions', ...SCHEDULE],
+  'schedule.changed': ['music', 'substitutions', ...SCHEDULE],
   'members.changed': MEMBERSHIP,
   'standing.changed': ['notifications', ...MEMBERSHIP],
   'request.new': ['home', 'members'],

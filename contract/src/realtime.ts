@@ -16,6 +16,7 @@ export type LiveEvent =
   | { type: 'music.changed'; ensembleId: string }
   | { type: 'rollcall.changed'; ensembleId: string }
   | { type: 'seating.changed'; ensembleId: string }
+  | { type: 'substitution.changed'; ensembleId: string; substitutionId: string }
   | { type: 'event.cancelled'; ensembleId: string; eventId: string }
   | { type: 'schedule.changed'; ensembleId: string; eventIds?: string[] }
   | { type: 'standing.changed'; ensembleId: string; userId: string }

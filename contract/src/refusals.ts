@@ -7,6 +7,7 @@ import { MUSIC_REFUSALS } from './music/refusals.ts';
 import { PLACE_REFUSALS } from './places/refusals.ts';
 import { SCHEDULE_REFUSALS } from './schedule/refusals.ts';
 import { SEATING_REFUSALS } from './seating/refusals.ts';
+import { SUBSTITUTION_REFUSALS } from './substitutions/refusals.ts';
 
 /** Every reason the server can give, with its HTTP status. */
 export const REFUSAL_STATUS = {
@@ -29,6 +30,7 @@ export const REFUSAL_STATUS = {
   ...PLACE_REFUSALS,
   ...SCHEDULE_REFUSALS,
   ...SEATING_REFUSALS,
+  ...SUBSTITUTION_REFUSALS,
 } as const;
 
 export type RefusalCode = keyof typeof REFUSAL_STATUS;

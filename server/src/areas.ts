@@ -30,6 +30,7 @@ import { RemindersModule } from './reminders/reminders.module.ts';
 import { RequestsModule } from './requests/requests.module.ts';
 import { RosterImportModule } from './roster-import/roster-import.module.ts';
 import { SeatingModule } from './seating/seating.module.ts';
+import { SubstitutionsModule } from './substitutions/substitutions.module.ts';
 
 export const AREAS = [
   AccountsModule,
@@ -64,4 +65,5 @@ export const AREAS = [
   ListingsModule,
   MapModule,
   SeatingModule,
+  SubstitutionsModule,
 ];

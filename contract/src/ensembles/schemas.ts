@@ -56,6 +56,8 @@ export const memberSchema = z.object({
   isLeader: z.boolean(),
   boardPosition: z.string().nullable(),
   permission: z.enum(PERMISSIONS),
+  /** A member only until their last substitution ends. */
+  isTemporary: z.boolean().optional(),
 });
 export type Member = z.infer<typeof memberSchema>;
 

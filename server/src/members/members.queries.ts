@@ -8,7 +8,7 @@ export function listMembers(
 ): Promise<Member[]> {
   return sql.rows(
     `SELECT m.id, m.user_id, u.name, CASE WHEN $2 THEN u.email END AS email, m.role_id, m.status,
-            m.is_leader, m.board_position, m.permission
+            m.is_leader, m.board_position, m.permission, m.is_temporary
      FROM active_members m JOIN users u ON u.id = m.user_id
      WHERE m.ensemble_id = $1 ORDER BY u.name`,
     [ensembleId, withAddresses],
@@ -32,12 +32,18 @@ export function listInScoreOrder(sql: Sql, ensembleId: string): Promise<Exported
   );
 }
 
-/** Sets only the fields that are given, so that two admins' edits of different ones both stay. */
+/**
+ * Sets only the fields that are given, so that two admins' edits of different ones both stay.
+ * Setting roleId, status or permission turns a temporary member into a regular one.
+ */
 export async function updateMember(tx: Sql, id: string, changes: MemberChanges): Promise<void> {
   const { roleId, status, isLeader, boardPosition, permission } = changes;
+  const makesRegular = [roleId, status, permission].some(value => value !== undefined);
   await tx.one(
     `UPDATE memberships SET
-       role_id = CASE WHEN $2 THEN $3 ELSE role_id END,
+       role_id = CASE WHEN $2 THEN $3
+                      WHEN $9 AND next_state IS NOT NULL THEN substitute_role_id ELSE role_id END,
+       next_state = CASE WHEN NOT $9 THEN next_state END,
        board_position = CASE WHEN $4 THEN nullif($5, '') ELSE board_position END,
        status = coalesce($6, status), is_leader = coalesce($7, is_leader),
        permission = coalesce($8, permission)
@@ -51,13 +57,14 @@ export async function updateMember(tx: Sql, id: string, changes: MemberChanges):
       status,
       isLeader,
       permission,
+      makesRegular,
     ],
   );
 }
 
 export function endMembership(tx: Sql, id: string, now: Date): Promise<{ userId: string }> {
   return tx.one(
-    `UPDATE memberships SET state = 'removed', state_since = $2
+    `UPDATE memberships SET state = 'removed', state_since = $2, substitute_role_id = NULL, next_state = NULL
      WHERE id = $1 AND state = 'active' RETURNING user_id`,
     [id, now],
   );

@@ -7,6 +7,7 @@ import { csvDownload } from '../platform/csv.ts';
 import { Database, type Sql } from '../platform/database.ts';
 import { Clock } from '../platform/ports.ts';
 import { translator } from '../platform/texts.ts';
+import { TerminationsService } from '../substitutions/terminations.service.ts';
 import { endMembership, listInScoreOrder, listMembers, updateMember } from './members.queries.ts';
 
 const EXPORTED = [
@@ -25,6 +26,7 @@ export class MembersService {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly terminations: TerminationsService,
   ) {}
 
   async list(me: User, ensembleId: string): Promise<MemberList> {
@@ -74,6 +76,7 @@ export class MembersService {
   private async end(tx: Sql, ensembleId: string, membershipId: string): Promise<void> {
     const { userId } = await endMembership(tx, membershipId, this.clock.now());
     await requireAnAdmin(tx, ensembleId);
+    await this.terminations.revokeMemberOffers(tx, ensembleId, userId);
     await announceMembers(tx, ensembleId, [userId]);
   }
 }

@@ -1,5 +1,7 @@
 import type { EventChart } from '@ripieno/contract/seating/schemas';
 import type { Sql } from '../platform/database.ts';
+import { listSeatReplacements } from '../substitutions/assignments.queries.ts';
+import { seatSubstitutes } from '../substitutions/seat-substitutes.ts';
 import { findPlan } from './plans.queries.ts';
 import { listEventPlayers, requireChartReader } from './players.queries.ts';
 
@@ -11,6 +13,11 @@ export async function readEventChart(
 ): Promise<EventChart> {
   const reader = await requireChartReader(sql, userId, eventId);
   const plan = await findPlan(sql, reader.ensembleId, reader.projectId);
-  const players = plan ? await listEventPlayers(sql, reader) : [];
-  return { plan, players, ownId: reader.membershipId };
+  const ownId = reader.membershipId;
+  if (!plan) return { plan, players: [], ownId };
+  const [players, replacements] = await Promise.all([
+    listEventPlayers(sql, reader),
+    listSeatReplacements(sql, eventId),
+  ]);
+  return seatSubstitutes({ plan, players, ownId }, replacements);
 }

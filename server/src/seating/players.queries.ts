@@ -3,11 +3,13 @@ import type { EventPlayer, Player } from '@ripieno/contract/seating/schemas';
 import { sectionsOf } from '../ensembles/ensembles.queries.ts';
 import type { Sql } from '../platform/database.ts';
 
-const PLAYER = 'm.id, u.name, m.role_id, m.status, m.is_leader';
+const PLAYER = 'm.id, u.name, m.status, m.is_leader';
 
+/** A plan outlasts any substitution, so it has regular members only, in their own roles. */
 export function listPlayers(sql: Sql, ensembleId: string): Promise<Player[]> {
   return sql.rows(
-    `SELECT ${PLAYER} FROM active_members m JOIN users u ON u.id = m.user_id WHERE m.ensemble_id = $1`,
+    `SELECT ${PLAYER}, m.own_role_id AS role_id FROM active_members m JOIN users u ON u.id = m.user_id
+     WHERE m.ensemble_id = $1 AND NOT m.is_temporary`,
     [ensembleId],
   );
 }
@@ -39,17 +41,17 @@ export function requireChartReader(
   );
 }
 
-/** Every member, with the answers that this reader may see. */
+/** Regular members and the event's substitutes, with the answers that this reader may see. */
 export function listEventPlayers(sql: Sql, reader: ChartReader): Promise<EventPlayer[]> {
   return sql.rows(
-    `WITH involved AS MATERIALIZED (SELECT user_id FROM involvements WHERE event_id = $2)
-     SELECT ${PLAYER}, i.user_id IS NOT NULL AS involved,
+    `WITH involved AS MATERIALIZED (SELECT user_id, role_id FROM involvements WHERE event_id = $2)
+     SELECT ${PLAYER}, coalesce(i.role_id, m.own_role_id) AS role_id, i.user_id IS NOT NULL AS involved,
             CASE WHEN i.user_id IS NOT NULL AND ($3 OR m.user_id = $4)
                  THEN coalesce(r.answer, 'pending') END AS answer
      FROM active_members m JOIN users u ON u.id = m.user_id
      LEFT JOIN involved i ON i.user_id = m.user_id
      LEFT JOIN rsvps r ON r.event_id = $2 AND r.user_id = m.user_id
-     WHERE m.ensemble_id = $1`,
+     WHERE m.ensemble_id = $1 AND (NOT m.is_temporary OR i.user_id IS NOT NULL)`,
     [reader.ensembleId, reader.eventId, reader.organizes, reader.userId],
   );
 }

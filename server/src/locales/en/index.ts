@@ -10,6 +10,7 @@ import music from './music.json';
 import places from './places.json';
 import schedule from './schedule.json';
 import seating from './seating.json';
+import substitutions from './substitutions.json';
 
 export const en = {
   accounts,
@@ -24,4 +25,5 @@ export const en = {
   problems,
   schedule,
   seating,
+  substitutions,
 };

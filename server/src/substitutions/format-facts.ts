@@ -1,0 +1,25 @@
+import type { Language } from '@ripieno/contract/languages';
+import type { SubstitutionSummary } from '@ripieno/contract/substitutions/schemas';
+import { EventWording, type Facts } from '../events/event-wording.ts';
+import { translator } from '../platform/texts.ts';
+
+/** The role, town, dates and note, for a mail or a page. */
+export function formatFacts(summary: SubstitutionSummary, language: Language): Facts {
+  const t = translator(language);
+  const wording = new EventWording(language, summary.timeZone);
+  const dates = summary.events.map(event => {
+    const outline = { ...event, title: '', venue: '' };
+    const when = wording.when(outline);
+    const call = wording.call(outline);
+    return {
+      label: wording.name(outline),
+      value: call ? t('substitutions:facts.withCall', { when, call }) : when,
+    };
+  });
+  return [
+    { label: t('substitutions:facts.role'), value: summary.roleName },
+    { label: t('substitutions:facts.town'), value: summary.city },
+    ...dates,
+    { label: t('substitutions:facts.note'), value: summary.note },
+  ].filter(({ value }) => value);
+}
