@@ -153,6 +153,12 @@ async function seedConversation({ tx }: Sample, lines: Line[], id: string): Prom
       created_at: new Date(Date.now() - HOUR + index * 7 * MINUTE),
     })),
   );
+  await tx.run(
+    `UPDATE conversation_sides s SET read_up_to = (
+       SELECT max(serial) FROM direct_messages WHERE conversation_id = $1 AND from_id = s.user_id)
+     WHERE conversation_id = $1`,
+    [id],
+  );
 }
 
 export async function seedMessages(sample: Sample): Promise<void> {

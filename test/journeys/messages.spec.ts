@@ -8,7 +8,11 @@ const MARKUP = '<img src=x onerror=alert(1)><b>Extra rehearsal</b>';
 const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
-test('a section message, its poll and a private reply arrive live for two, and never for a third', async ({ stage, open, mailbox }) => {
+test('a section message, its poll and a private reply arrive live for two, and never for a third', async ({
+  stage,
+  open,
+  mailbox,
+}) => {
   const band = await stage.band();
   await band.project();
   const horn = await band.join({ role: 'Horn 2', name: '<i>Hana</i> Horn' });
@@ -19,29 +23,37 @@ test('a section message, its poll and a private reply arrive live for two, and n
     open(flute, '/app/inbox', PHONE),
   ]);
   const flautistHeard = [];
-  flautist.on('websocket', socket => socket.on('framereceived', frame => flautistHeard.push(frame.payload)));
+  flautist.on('websocket', socket =>
+    socket.on('framereceived', frame => flautistHeard.push(frame.payload)),
+  );
   await Promise.all([flautist.waitForEvent('websocket'), flautist.reload()]);
 
   await button(conductor, 'Write to Riverside Winds').click();
   await conductor.getByRole('radio', { name: 'Sections' }).click();
   await conductor.getByRole('checkbox', { name: 'Horns' }).click();
   await expect(shown(conductor, 'Reaches 1 person')).toBeVisible();
-  await conductor.getByRole('textbox', { name: 'Message' }).fill(`${MARKUP}\nBcc: ${flute.email}\nhttps://example.org/map`);
+  await conductor
+    .getByRole('textbox', { name: 'Message' })
+    .fill(`${MARKUP}\nBcc: ${flute.email}\nhttps://example.org/map`);
   const chooser = conductor.waitForEvent('filechooser');
   await button(conductor, 'Add files').click();
-  await (await chooser).setFiles({ name: 'Cuts.pdf', mimeType: 'application/pdf', buffer: await tinyPdf() });
+  await (
+    await chooser
+  ).setFiles({ name: 'Cuts.pdf', mimeType: 'application/pdf', buffer: await tinyPdf() });
   await conductor.getByRole('switch', { name: 'Add a poll' }).click();
   await conductor.getByLabel('Date 1').fill(inDays(5));
   await conductor.getByLabel('Date 2').fill(inDays(6));
   await conductor.getByLabel('Time 2').fill('10:00');
   await expect(button(conductor, 'Remove Cuts.pdf')).toBeVisible();
-  await conductor.screenshot({ path: '/tmp/messages_a.png' });
   await button(conductor, 'Send').click();
   await button(conductor, /Extra rehearsal/).click();
 
   await button(hornist, '1 unread').click();
   await button(hornist, /Extra rehearsal/).click();
-  await expect(hornist.getByRole('link', { name: 'https://example.org/map' })).toHaveAttribute('href', 'https://example.org/map');
+  await expect(hornist.getByRole('link', { name: 'https://example.org/map' })).toHaveAttribute(
+    'href',
+    'https://example.org/map',
+  );
   await expect(shown(hornist, MARKUP)).toBeVisible();
   await expect(button(hornist, /Cuts\.pdf/)).toBeVisible();
   await hornist.getByRole('radio', { name: /10:00/ }).click();
@@ -49,7 +61,6 @@ test('a section message, its poll and a private reply arrive live for two, and n
   await button(hornist, 'Send').click();
   await expect(conductor.getByRole('radio', { name: /10:00, 1 vote/ })).toBeVisible();
   await expect(conductor.getByRole('list', { name: 'Comments' })).toContainText('Mornings suit me');
-  await hornist.screenshot({ path: '/tmp/messages_b.png' });
 
   await button(hornist, 'Reply privately').click();
   await hornist.getByLabel('Write a message').fill('May I leave at noon?');
@@ -59,14 +70,13 @@ test('a section message, its poll and a private reply arrive live for two, and n
   await conductor.getByLabel('Write a message').fill('Of course');
   await conductor.keyboard.press('Enter');
   await expect(hornist.getByRole('log')).toContainText('Of course');
-  await hornist.getByLabel('Write a message').fill('Thanks a lot. This is a longer text which should wrap over several lines in the box.'); // shot
-  await hornist.screenshot({ path: '/tmp/messages_c.png' });
-  await conductor.screenshot({ path: '/tmp/messages_d.png' });
 
   const mail = await mailbox.take(horn.email, /Extra rehearsal/);
   expect(mail.subject).toBe(`Riverside Winds: ${MARKUP}`);
   expect(mail.html).not.toMatch(/<img|<b>/);
-  expect(mailbox.to(flute.email).filter(({ text }) => text.includes('Extra rehearsal'))).toEqual([]);
+  expect(mailbox.to(flute.email).filter(({ text }) => text.includes('Extra rehearsal'))).toEqual(
+    [],
+  );
   await expect(shown(flautist, 'No messages yet')).toBeVisible();
   expect(flautistHeard).toEqual([]);
 
@@ -79,25 +89,34 @@ test('a section message, its poll and a private reply arrive live for two, and n
   await expect(conductor.getByLabel('Ends', { exact: true })).toHaveValue('12:00');
 });
 
-test('a draft survives a lost reply and a restart, and is posted once', async ({ stage, open, consoleWatch }) => {
+test('a draft survives a lost reply and a restart, and is posted once', async ({
+  stage,
+  open,
+  consoleWatch,
+}) => {
   consoleWatch.allow(/net::ERR_FAILED/);
   const band = await stage.band();
-  const page = await open(band.admin, `/app/ensembles/${band.id}/new-message`, { ...PHONE, serviceWorkers: 'block' });
+  const page = await open(band.admin, `/app/ensembles/${band.id}/new-message`, {
+    ...PHONE,
+    serviceWorkers: 'block',
+  });
   const text = page.getByRole('textbox', { name: 'Message' });
-  await page.route('**/messages', route => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.route('**/messages', async route => {
+    if (route.request().method() !== 'POST') return route.continue();
+    await route.fetch();
+    await route.abort();
+  });
   await text.fill('Black shoes on Sunday');
   await button(page, 'Send').click();
   await expect(shown(page, 'Your draft is kept')).toBeVisible();
 
+  await page.unroute('**/messages');
   await page.reload();
   await expect(text).toHaveValue('Black shoes on Sunday');
-  await page.screenshot({ path: '/tmp/messages_e.png' });
   await button(page, 'Send').click();
   await expect(button(page, /Black shoes/)).toBeVisible();
   expect((await ok(band.admin.get('/messages'))).messages).toHaveLength(1);
 
   await page.goto(`/app/ensembles/${band.id}/new-message`);
   await expect(text).toHaveValue('');
-  await page.getByRole('switch', { name: 'Add a poll' }).click(); await button(page, 'Add an option').click(); await page.getByLabel('Date 1', {exact:true}).fill(inDays(5)); await page.getByLabel('Time 1').fill('19:30'); await button(page, 'Add an option').scrollIntoViewIfNeeded(); // shot
-  await page.screenshot({ path: '/tmp/messages_f.png' });
 });

@@ -62,3 +62,8 @@ export async function draw(page: PDFPageProxy, longSide: number): Promise<Canvas
   await page.render({ canvas: canvas as never, viewport }).promise;
   return canvas;
 }
+
+/** Synchronous: the process crashes if `canvas` is garbage-collected while `encode` is running. */
+export function encodeJpeg(canvas: Canvas, quality: number): Buffer {
+  return canvas.encodeSync('jpeg', quality);
+}

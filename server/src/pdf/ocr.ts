@@ -4,6 +4,7 @@ import { dirname, join } from 'node:path';
 import { createCanvas, type Canvas } from '@napi-rs/canvas';
 import { toPhrases, type FirstStaff, type Phrase } from '@ripieno/contract/filing/page-text';
 import Tesseract from 'tesseract.js';
+import { encodeJpeg } from './documents.ts';
 import type { Ink } from './staves.ts';
 
 const LANGUAGE_DATA = dirname(createRequire(import.meta.url).resolve('@tesseract.js-data/eng'));
@@ -68,7 +69,7 @@ export async function recognize(
   ink: Ink,
   staff: FirstStaff | null,
 ): Promise<Phrase[]> {
-  const picture = await (staff ? topStrip(page, staff) : page).encode('jpeg', 92);
+  const picture = encodeJpeg(staff ? topStrip(page, staff) : page, 92);
   const { data } = await (
     await (reader ??= startReader())
   ).recognize(picture, {}, { blocks: true, text: false });

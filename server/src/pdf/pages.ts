@@ -2,7 +2,7 @@ import type { EnsembleType } from '@ripieno/contract/ensembles/terms';
 import { findPageName } from '@ripieno/contract/filing/page-names';
 import { readSigns, type PageSigns } from '@ripieno/contract/filing/page-signs';
 import type { PageText, Phrase } from '@ripieno/contract/filing/page-text';
-import { draw, withPage, type PageAddress } from './documents.ts';
+import { draw, encodeJpeg, withPage, type PageAddress } from './documents.ts';
 import { recognize } from './ocr.ts';
 import { findFirstStaff, findInk } from './staves.ts';
 import { readTextLayer } from './text-layer.ts';
@@ -55,6 +55,6 @@ export async function readPage(request: PageRequest): Promise<PageSigns> {
 /** A JPEG, in base64. */
 export function previewPage(address: PageAddress): Promise<string> {
   return withPage(address, async page =>
-    (await (await draw(page, PREVIEW_SIDE)).encode('jpeg', 60)).toString('base64'),
+    encodeJpeg(await draw(page, PREVIEW_SIDE), 60).toString('base64'),
   );
 }
