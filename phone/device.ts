@@ -9,6 +9,7 @@ import { phoneDisplay } from './services/display.ts';
 import { phoneFiles } from './services/files.ts';
 import { keychainVault } from './services/keychain-vault.ts';
 import { locate } from './services/locate.ts';
+import { watchNetwork } from './services/network.ts';
 import { notifier } from './services/notifier.ts';
 import { Gradient } from './views/Gradient.tsx';
 import { MediaView } from './views/MediaView.tsx';
@@ -33,6 +34,7 @@ export function phoneDevice(serverUrl: string): Device {
     languages: () => getLocales().map(locale => locale.languageTag),
     timeZone: getTimeZone,
     locate,
+    watchNetwork,
     hideSplash: () => void BootSplash.hide({ fade: true }),
     notifier,
     files: phoneFiles,

@@ -3,6 +3,7 @@ import { askPosition } from '../app/services/ask-position.ts';
 import type { Device, SessionVault, Tokens } from '../app/services/device.ts';
 import { browserDisplay } from './display.ts';
 import { browserFiles } from './files/index.ts';
+import { watchNetwork } from './network.ts';
 import { browserNotifier } from './notifier.ts';
 import { Glyph } from './views/Glyph.tsx';
 import { Gradient } from './views/Gradient.tsx';
@@ -39,6 +40,7 @@ export const browserDevice: Device = {
   languages: () => navigator.languages,
   timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
   locate: () => askPosition(navigator.geolocation),
+  watchNetwork,
   reload: () => location.reload(),
 
   // A browser has neither.

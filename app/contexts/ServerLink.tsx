@@ -1,7 +1,9 @@
-import { focusManager, onlineManager, useQueryClient } from '@tanstack/react-query';
+import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
+import { startOfflineSync } from '../model/offline-sync.ts';
 import { createAlerts } from '../services/alerts.ts';
+import { subscribeToResume } from '../services/connectivity.ts';
 import { openLiveSocket } from '../services/live-socket.ts';
 import { createLiveRefetcher, refetchTopics } from '../services/live-topics.ts';
 import { registerForPush } from '../services/push-registration.ts';
@@ -11,7 +13,7 @@ import { useAdmittedUserId, useApi } from './session.tsx';
 
 /** Keeps what is on screen current: through the socket, by push, and on return to the app. */
 export function ServerLink({ keeper }: { keeper: SessionKeeper }): null {
-  const { serverUrl, push, notifier } = useDevice();
+  const { serverUrl, push, notifier, files, cacheAppFiles } = useDevice();
   const api = useApi();
   const client = useQueryClient();
   const userId = useAdmittedUserId();
@@ -29,29 +31,36 @@ export function ServerLink({ keeper }: { keeper: SessionKeeper }): null {
   useEffect(() => {
     if (userId === null) return;
     const refetcher = createLiveRefetcher(client);
+    const offlineSync = startOfflineSync({ api, client, kept: files.kept }, userId);
     const socket = openLiveSocket({
       serverUrl,
       session: keeper,
       onEvent(event) {
         refetcher.notice(event);
+        offlineSync.handleLiveEvent(event);
         if (event.type === 'notification.new') alerts.fetchAndShow(event.notificationId);
         // The user's own answer takes its question off the list.
         if (event.type === 'rsvp.changed' && event.userId === userId)
           void refetchTopics(client, ['notifications']);
       },
-      onGap: () => void client.invalidateQueries(),
+      onGap() {
+        void client.invalidateQueries();
+        offlineSync.requestSync();
+      },
     });
-    const wakeIf = (isBack: boolean): void => {
-      if (isBack) socket.wake();
-    };
-    const endings = [
-      focusManager.subscribe(wakeIf),
-      onlineManager.subscribe(wakeIf),
+    const cleanups = [
+      subscribeToResume(socket.wake),
+      subscribeToResume(offlineSync.requestSync),
       socket.close,
       refetcher.stop,
+      offlineSync.stop,
     ];
-    return () => endings.forEach(end => end());
-  }, [alerts, client, keeper, serverUrl, userId]);
+    return () => cleanups.forEach(cleanUp => cleanUp());
+  }, [alerts, api, client, files, keeper, serverUrl, userId]);
+
+  useEffect(() => {
+    if (userId !== null) cacheAppFiles?.();
+  }, [cacheAppFiles, userId]);
 
   useEffect(() => {
     if (userId !== null && push) return registerForPush(push, alerts, api);

@@ -15,12 +15,13 @@ import { useEnsembleChoice } from '../contexts/ensemble-choice.tsx';
 import { useApi } from '../contexts/session.tsx';
 import { refetchTopics } from '../services/live-topics.ts';
 import { usePeopleChange, type PeopleChange } from './people-change.ts';
+import { ensembleKeys } from './query-keys.ts';
 
 /** An ensemble with its sections and roles. Waits while the id is not known. */
 export function useEnsemble(ensembleId: string | undefined): UseQueryResult<Ensemble> {
   const api = useApi();
   return useQuery({
-    queryKey: ['ensembles', ensembleId],
+    queryKey: ensembleKeys.ensemble(ensembleId),
     queryFn: ensembleId
       ? () => api.get<Ensemble>(`/ensembles/${encodeURIComponent(ensembleId)}`)
       : skipToken,

@@ -1,14 +1,14 @@
 import type { Home } from '@ripieno/contract/schedule/home';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type FetchQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
+import type { Api } from '../services/api.ts';
 import { useUnsentAnswersInList } from './answers.ts';
 import { scheduleKeys } from './schedule-cache.ts';
 
+export function getHomeQueryOptions(api: Api): FetchQueryOptions<Home> {
+  return { queryKey: scheduleKeys.home, queryFn: () => api.get<Home>('/home') };
+}
+
 export function useHome(): UseQueryResult<Home> {
-  const api = useApi();
-  return useQuery({
-    queryKey: scheduleKeys.home,
-    queryFn: () => api.get<Home>('/home'),
-    select: useUnsentAnswersInList<Home>(),
-  });
+  return useQuery({ ...getHomeQueryOptions(useApi()), select: useUnsentAnswersInList<Home>() });
 }

@@ -2,11 +2,12 @@ import type { MyParts, PartGrid, PartInput } from '@ripieno/contract/music/parts
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
 import { useMusicChange, type MusicChange } from './music-change.ts';
+import { musicKeys } from './query-keys.ts';
 
 /** The user's folders in all their ensembles. */
 export function useMyParts(): UseQueryResult<MyParts> {
   const api = useApi();
-  return useQuery({ queryKey: ['music', 'mine'], queryFn: () => api.get<MyParts>('/parts') });
+  return useQuery({ queryKey: musicKeys.myParts, queryFn: () => api.get<MyParts>('/parts') });
 }
 
 export function usePartGrid(projectId: string): UseQueryResult<PartGrid> {

@@ -3,6 +3,7 @@ import type { PieceList } from '@ripieno/contract/music/pieces';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
 import { useMusicChange, type MusicChange } from './music-change.ts';
+import { musicKeys } from './query-keys.ts';
 
 export function useLibrary(ensembleId: string): UseQueryResult<PieceList> {
   const api = useApi();
@@ -16,7 +17,7 @@ export function useLibrary(ensembleId: string): UseQueryResult<PieceList> {
 export function usePiece(pieceId: string | undefined): UseQueryResult<PieceDetail> {
   const api = useApi();
   return useQuery({
-    queryKey: ['music', 'piece', pieceId],
+    queryKey: musicKeys.piece(pieceId),
     queryFn: pieceId
       ? () => api.get<PieceDetail>(`/pieces/${encodeURIComponent(pieceId)}`)
       : skipToken,

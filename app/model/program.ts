@@ -10,18 +10,17 @@ import {
 import { useApi } from '../contexts/session.tsx';
 import { refetchTopics } from '../services/live-topics.ts';
 import { useMusicChange, type MusicChange } from './music-change.ts';
+import { musicKeys } from './query-keys.ts';
 
 interface Move {
   pieceId: string;
   order: number;
 }
 
-const keyOf = (projectId?: string): unknown[] => ['music', 'program', projectId];
-
 export function useProgram(projectId: string | undefined): UseQueryResult<PieceList> {
   const api = useApi();
   const client = useQueryClient();
-  const queryKey = keyOf(projectId);
+  const queryKey = musicKeys.program(projectId);
 
   async function read(id: string): Promise<PieceList> {
     const saved = await api.get<PieceList>(`/projects/${encodeURIComponent(id)}/program`);
@@ -38,7 +37,7 @@ export function useMovePiece(projectId: string): (move: Move) => void {
   const api = useApi();
   const client = useQueryClient();
   const { mutate } = useMutation({
-    mutationKey: keyOf(projectId),
+    mutationKey: musicKeys.program(projectId),
     scope: { id: `program ${projectId}` },
     mutationFn: ({ pieceId, order }: Move) =>
       api.put(`/projects/${projectId}/program/${pieceId}`, { order }),
@@ -46,7 +45,7 @@ export function useMovePiece(projectId: string): (move: Move) => void {
   });
   return move => {
     client.setQueryData<PieceList>(
-      keyOf(projectId),
+      musicKeys.program(projectId),
       program => program && { pieces: withPieceAt(program.pieces, move.pieceId, move.order) },
     );
     mutate(move);

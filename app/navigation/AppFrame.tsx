@@ -2,6 +2,7 @@ import type { NavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSession } from '../contexts/session.tsx';
+import { RejectedAnswerBanner } from '../screens/events/answer/RejectedAnswerBanner.tsx';
 import { Grow } from '../theme/primitives.ts';
 import { useWide } from '../theme/use-wide.ts';
 import { visitorOf } from './access.ts';
@@ -37,7 +38,10 @@ export function AppFrame({
       style={{ flexDirection: wide ? 'row' : 'column', paddingLeft: left, paddingRight: right }}
     >
       {signedIn && wide && <Sidebar places={places} current={current} />}
-      <Grow role="main">{children}</Grow>
+      <Grow role="main">
+        {children}
+        {signedIn && !hasModalOnTop(state) && <RejectedAnswerBanner />}
+      </Grow>
       {signedIn && !wide && !hasModalOnTop(state) && <TabBar places={places} current={current} />}
     </Grow>
   );

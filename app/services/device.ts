@@ -113,6 +113,10 @@ export interface Device {
   timeZone(): string;
   /** Asks for permission if need be. Gives the rounded place, or null if there is none to give. */
   locate(): Promise<Point | null>;
+  /** Reports the network state now and on each change. Returns the function that unsubscribes. */
+  watchNetwork(listener: (isConnected: boolean) => void): () => void;
+  /** Has a browser store the app's own files, so that it can start offline. */
+  cacheAppFiles?(): void;
   hideSplash(): void;
   /** Has a browser ask before its tab closes, until the returned function is called. */
   warnBeforeClose?(): () => void;

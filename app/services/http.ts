@@ -1,7 +1,7 @@
 import { COOKIE_SESSION_HEADER } from '@ripieno/contract/accounts/terms';
 import { SECOND } from '@ripieno/contract/durations';
 import type { RefusalBody } from '@ripieno/contract/refusals';
-import axios, { isAxiosError } from 'axios';
+import axios, { AxiosError, isAxiosError } from 'axios';
 import { Refusal, Unreachable } from './failures.ts';
 
 const TIME_LIMIT = 20 * SECOND;
@@ -14,10 +14,15 @@ export interface Transfer {
   onProgress?(fraction: number): void;
 }
 
+interface HttpResponse<Body = unknown> {
+  status: number;
+  data: Body;
+}
+
 /** Makes a GET by the device's own means, so that a large reply goes to its storage. */
 export type Carrier = (
   request: Required<Transfer> & { url: string; headers: Record<string, string> },
-) => Promise<{ status: number; data: unknown }>;
+) => Promise<HttpResponse>;
 
 export interface Call {
   method: 'get' | 'post' | 'put' | 'patch' | 'delete';
@@ -36,6 +41,8 @@ interface HttpOptions {
   usesCookie: boolean;
   language(): string;
   unreachableMessage(): string;
+  /** Reports whether a request got a response from the server itself. */
+  onReachability(isReachable: boolean): void;
 }
 
 /** Ends a transfer that is cancelled or has stalled. */
@@ -63,6 +70,12 @@ async function watched<Reply>(
   }
 }
 
+/** An error response without `code` and `message` comes from a proxy or a Wi-Fi portal. */
+function hasRefusalBody(response?: HttpResponse): response is HttpResponse<RefusalBody> {
+  const { code, message } = (response?.data ?? {}) as Partial<RefusalBody>;
+  return !!code && !!message;
+}
+
 export function createHttp(options: HttpOptions): Send {
   const client = axios.create({
     baseURL: options.serverUrl,
@@ -71,18 +84,28 @@ export function createHttp(options: HttpOptions): Send {
     headers: options.usesCookie ? { [COOKIE_SESSION_HEADER]: '1' } : {},
   });
 
-  function failureOf(response?: { status: number; data: unknown }): Error {
-    const { code, message, ...details } = (response?.data ?? {}) as Partial<RefusalBody>;
-    // A 4xx without our body comes from a proxy or a Wi-Fi portal, and refuses nothing.
-    if (!response || !code || !message) return new Unreachable(options.unreachableMessage());
+  function createFailure(response?: HttpResponse): Error {
+    if (!hasRefusalBody(response)) return new Unreachable(options.unreachableMessage());
     return response.status >= 500
-      ? new Unreachable(message)
-      : new Refusal({ code, message, ...details });
+      ? new Unreachable(response.data.message)
+      : new Refusal(response.data);
   }
 
-  client.interceptors.response.use(undefined, (error: unknown) => {
-    throw isAxiosError(error) ? failureOf(error.response) : error;
-  });
+  client.interceptors.response.use(
+    response => {
+      // The API never responds with HTML. A Wi-Fi portal does.
+      const isFromServer = !String(response.headers['content-type']).startsWith('text/html');
+      options.onReachability(isFromServer);
+      if (!isFromServer) throw createFailure();
+      return response;
+    },
+    (error: unknown) => {
+      if (!isAxiosError(error)) throw error;
+      if (error.code !== AxiosError.ERR_CANCELED)
+        options.onReachability(hasRefusalBody(error.response));
+      throw createFailure(error.response);
+    },
+  );
 
   return async <Reply>(call: Call): Promise<Reply> => {
     const { method, path, body, accessToken, transfer, carrier } = call;
@@ -97,7 +120,7 @@ export function createHttp(options: HttpOptions): Send {
       if (carrier) {
         const url = options.serverUrl + path;
         const carried = await carrier({ url, headers, signal, onProgress }).catch(() => undefined);
-        if (carried?.status !== 200) throw failureOf(carried);
+        if (carried?.status !== 200) throw createFailure(carried);
         return carried.data as Reply;
       }
       const response = await client.request<Reply>({

@@ -2,6 +2,7 @@ import { MINUTE, SECOND } from '@ripieno/contract/durations';
 import type { RefusalCode } from '@ripieno/contract/refusals';
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { isRefusal, Refusal, SignInChanged, Unreachable } from './failures.ts';
+import { OFFLINE_KEY_PREFIXES, OFFLINE_UPDATED_AT } from './offline-cache.ts';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -15,7 +16,7 @@ declare module '@tanstack/react-query' {
 const RETRIES = 2;
 
 export function createQueryClient(showFailure: (message: string) => void): QueryClient {
-  return new QueryClient({
+  const client = new QueryClient({
     defaultOptions: {
       // Without `networkMode`, an offline call would wait in silence instead of failing.
       queries: {
@@ -29,6 +30,9 @@ export function createQueryClient(showFailure: (message: string) => void): Query
     },
     queryCache: new QueryCache({
       onError(error, query) {
+        // Offline data must not outlive the user's access to it.
+        if (isRefusal(error, 'not_found') && query.state.dataUpdatedAt === OFFLINE_UPDATED_AT)
+          query.setState({ data: undefined });
         // A screen that has nothing to show yet gives the reason in its error state.
         if (isRefusal(error) && query.state.data !== undefined) showFailure(error.message);
       },
@@ -42,4 +46,7 @@ export function createQueryClient(showFailure: (message: string) => void): Query
       },
     }),
   });
+  // The offline sync evicts these queries; garbage collection would delete them from storage too.
+  for (const prefix of OFFLINE_KEY_PREFIXES) client.setQueryDefaults(prefix, { gcTime: Infinity });
+  return client;
 }

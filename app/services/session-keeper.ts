@@ -3,6 +3,7 @@ import type { SessionVault, Tokens } from './device.ts';
 import { isRefusal, Refusal, SignInChanged } from './failures.ts';
 import type { Call, Send } from './http.ts';
 import { recallSignIn, rememberSignIn } from './remembered-sign-in.ts';
+import { clearUserStorage } from './user-storage.ts';
 
 export type SessionState =
   | { state: 'loading' | 'signedOut'; user: null }
@@ -23,6 +24,8 @@ export class SessionKeeper {
   private refreshing: Promise<string> | null = null;
   /** Counts sign-ins and sign-outs, so that a late reply never acts on a later sign-in. */
   private turn = 0;
+  /** Outlasts an expired or suspended sign-in, whose drafts and queued answers remain stored. */
+  private lastUserId: string | undefined;
   private loggingOut: Promise<unknown> = Promise.resolve();
   private readonly listeners = new Set<() => void>();
 
@@ -125,7 +128,7 @@ export class SessionKeeper {
   /** Always signs out here. A server that cannot be told now is told at the next start. */
   private async logOut(next: SessionState): Promise<void> {
     const body = { refreshToken: this.tokens?.refreshToken };
-    await this.close(next, this.vault.usesCookie);
+    await Promise.all([this.close(next, this.vault.usesCookie), this.clearLastUserStorage()]);
     const turn = this.turn;
     const told = this.http({ method: 'post', path: '/auth/logout', body }).then(
       () => true,
@@ -140,8 +143,17 @@ export class SessionKeeper {
     if (current.state === 'signedOut' || current.state === 'barred') throw new SignInChanged();
     const body = { refreshToken: this.tokens?.refreshToken };
     try {
-      const session = await this.http<Session>({ method: 'post', path: '/auth/refresh', body });
+      const session = await this.http<Session | ''>({
+        method: 'post',
+        path: '/auth/refresh',
+        body,
+      });
       this.requireTurn(turn);
+      // A browser without a cookie gets an empty response.
+      if (!session) {
+        await this.close(SIGNED_OUT);
+        throw new SignInChanged();
+      }
       // Tabs share the cookie, so another tab may have signed in as someone else.
       if (current.user && current.user.id !== session.user.id) this.turn += 1;
       await this.adopt(session);
@@ -165,6 +177,11 @@ export class SessionKeeper {
     if (error.code === 'account_suspended' || error.code === 'account_deleted') {
       await this.close({ state: 'barred', user: null, reason: error.code, ticket: error.ticket });
     }
+    if (error.code === 'account_deleted') await this.clearLastUserStorage();
+  }
+
+  private async clearLastUserStorage(): Promise<void> {
+    if (this.lastUserId) await clearUserStorage(this.lastUserId).catch(console.warn);
   }
 
   private async close(next: SessionState, signOutPending = false): Promise<void> {
@@ -181,6 +198,7 @@ export class SessionKeeper {
   private publish(next: SessionState): void {
     if (JSON.stringify(next) === JSON.stringify(this.current)) return;
     this.current = next;
+    this.lastUserId = next.user?.id ?? this.lastUserId;
     this.listeners.forEach(listener => listener());
   }
 }

@@ -1,11 +1,20 @@
-import { onlineManager } from '@tanstack/react-query';
-import { useSyncExternalStore, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../model/use-is-online.ts';
 import { Banner } from './Banner.tsx';
 
-/** For where the user writes something that takes a connection to send. */
-export function OfflineBanner(): ReactNode {
-  const { t } = useTranslation('comments');
-  const online = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
-  return !online && <Banner icon="cloud-off-outline">{t('offline')}</Banner>;
+const TEXT_KEYS = {
+  compose: 'comments:offline',
+  read: 'offline:banner.read',
+  upload: 'offline:banner.upload',
+} as const;
+
+/** Renders nothing while online. `reason` is the activity that the missing connection affects. */
+export function OfflineBanner({
+  reason = 'compose',
+}: {
+  reason?: keyof typeof TEXT_KEYS;
+}): ReactNode {
+  const { t } = useTranslation(['offline', 'comments']);
+  return !useIsOnline() && <Banner icon="cloud-off-outline">{t(TEXT_KEYS[reason])}</Banner>;
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSession, useUser } from '../../contexts/session.tsx';
+import { useUser } from '../../contexts/session.tsx';
 import { Body, Detail, Grow, Inline, RowTitle } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { Icon } from '../../widgets/Icon.tsx';
@@ -10,10 +10,11 @@ import { AppSection } from './settings/AppSection.tsx';
 import { DataSection } from './settings/DataSection.tsx';
 import { ProfileSection } from './settings/ProfileSection.tsx';
 import { SignInSection } from './settings/SignInSection.tsx';
+import { useSignOut } from './use-sign-out.ts';
 
 export default function AccountScreen(): ReactNode {
   const { t } = useTranslation('accounts');
-  const { signOut } = useSession();
+  const signOut = useSignOut();
   const user = useUser();
   return (
     <Screen

@@ -5,6 +5,7 @@ import { useHome } from '../../model/home.ts';
 import type { Action } from '../../widgets/Button.tsx';
 import { EnsembleSwitcher } from '../../widgets/EnsembleSwitcher.tsx';
 import { MainMenu } from '../../widgets/MainMenu.tsx';
+import { OfflineBanner } from '../../widgets/OfflineBanner.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { NotificationBell } from '../notifications/NotificationBell.tsx';
 import { HomeCounts } from './HomeCounts.tsx';
@@ -37,6 +38,7 @@ export function HomeFrame({ children }: { children: ReactNode }): ReactNode {
         </>
       }
     >
+      <OfflineBanner reason="read" />
       {children}
     </Screen>
   );

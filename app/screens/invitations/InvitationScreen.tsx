@@ -15,6 +15,7 @@ import { BarredNotice } from '../accounts/BarredNotice.tsx';
 import { ConfirmForm } from '../accounts/ConfirmForm.tsx';
 import { SignInForm } from '../accounts/SignInForm.tsx';
 import { SignUpForm } from '../accounts/SignUpForm.tsx';
+import { useSignOut } from '../accounts/use-sign-out.ts';
 import { InvitationButtons } from './InvitationButtons.tsx';
 import { useInvitationSentence } from './use-invitation-sentence.ts';
 
@@ -33,7 +34,8 @@ function Greeting({ link }: { link: InvitationLink }): ReactNode {
 /** What stands between this visitor and the ensemble. */
 function NextStep({ link, token }: { link: InvitationLink; token: string }): ReactNode {
   const { t } = useTranslation('ensembles');
-  const { user, signOut } = useSession();
+  const { user } = useSession();
+  const signOut = useSignOut();
   const leave = useGoBack();
 
   if (!user && link.hasAccount) {

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
 import { cleanupAsync } from '@testing-library/react-native';
 import { SCENE_TIME } from '../../contract/support/scenes.ts';
 import { startMemoryServer, type MemoryServer } from '../../memory-server/server.ts';
@@ -33,6 +34,7 @@ export function serverForEachTest(): MemoryServer {
     Object.assign(globalThis, { WebSocket: server.WebSocket });
     // Replies and timers update the app in their own time, which no act() can enclose.
     Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+    onlineManager.setOnline(true);
     await AsyncStorage.clear();
   });
 

@@ -1,5 +1,5 @@
 import { offlineSnapshotInput, type OfflineSnapshot } from '@ripieno/contract/offline/snapshot';
-import { matchRoute, route } from '../route.ts';
+import { matchRoute, openRoute, route } from '../route.ts';
 import { ensembleRoutes } from './ensembles.ts';
 import { eventRoutes } from './events.ts';
 import { files } from './files.ts';
@@ -10,6 +10,8 @@ import { projectRoutes } from './projects.ts';
 const sourceRoutes = [ensembleRoutes, eventRoutes, homeRoutes, musicRoutes, projectRoutes].flat();
 
 export const offlineRoutes = [
+  openRoute('GET /health', null, () => ({ status: 'ok' })),
+
   route('POST /me/offline-snapshot', offlineSnapshotInput, (call): OfflineSnapshot => {
     function getResponse(path: string) {
       const match = matchRoute(sourceRoutes, `GET ${path}`);

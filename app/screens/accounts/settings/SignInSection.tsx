@@ -4,6 +4,7 @@ import { useUser } from '../../../contexts/session.tsx';
 import { useSignOutEverywhere } from '../../../model/account-settings.ts';
 import { useConfirm } from '../../../widgets/confirm.tsx';
 import { Row } from '../../../widgets/Row.tsx';
+import { useConfirmDiscardAnswers } from '../use-sign-out.ts';
 import { EmailForm } from './EmailForm.tsx';
 import { PasswordForm } from './PasswordForm.tsx';
 import { DialogRow, Section } from './Section.tsx';
@@ -12,6 +13,7 @@ export function SignInSection(): ReactNode {
   const { t } = useTranslation('accounts');
   const { hasPassword } = useUser();
   const confirm = useConfirm();
+  const confirmDiscardAnswers = useConfirmDiscardAnswers();
   const signOut = useSignOutEverywhere();
 
   async function signOutEverywhere(): Promise<void> {
@@ -20,7 +22,7 @@ export function SignInSection(): ReactNode {
       text: t('everywhere.text'),
       confirmLabel: t('signOut'),
     };
-    if (await confirm(question)) signOut.mutate();
+    if ((await confirm(question)) && (await confirmDiscardAnswers())) signOut.mutate();
   }
 
   return (

@@ -3,7 +3,7 @@ import type { EventSummary } from '@ripieno/contract/schedule/events';
 import type { Answer } from '@ripieno/contract/schedule/terms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAnswering } from '../../../model/answers.ts';
+import { useSubmitAnswer } from '../../../model/answers.ts';
 import { Form } from '../../../widgets/fields/Form.tsx';
 import { SubmitButton } from '../../../widgets/fields/SubmitButton.tsx';
 import { TextField } from '../../../widgets/fields/TextField.tsx';
@@ -19,12 +19,12 @@ const noteInput = rsvpInput.pick({ note: true });
 
 export default function NoteForm({ event, answer, onSaved }: NoteFormProps): ReactNode {
   const { t } = useTranslation('schedule');
-  const { sendWithNote } = useAnswering(event);
+  const submitAnswer = useSubmitAnswer(event);
   const form = useSchemaForm({
     schema: noteInput,
     defaultValues: { note: event.answerNote },
     async onSubmit({ note = '' }) {
-      await sendWithNote(answer, note);
+      submitAnswer(answer, note);
       onSaved();
     },
   });

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAnswerQueue } from '../../../contexts/answer-queue.tsx';
+import { useDevice } from '../../../contexts/device.tsx';
+import { useEnsembleChoice } from '../../../contexts/ensemble-choice.tsx';
+import { eventName } from '../../../formatters/event-name.ts';
+import { useDates } from '../../../formatters/use-dates.ts';
+import { toWallClock } from '../../../formatters/zones.ts';
+import { useQueuedAnswers } from '../../../model/answers.ts';
+import { Body, Detail } from '../../../theme/primitives.ts';
+import { Banner } from '../../../widgets/Banner.tsx';
+
+/** Shows the queued answers that the server did not apply, one at a time, until each is dismissed. */
+export function RejectedAnswerBanner(): ReactNode {
+  const { t } = useTranslation('offline');
+  const { t: translateSchedule } = useTranslation('schedule');
+  const device = useDevice();
+  const dates = useDates();
+  const { ensembles } = useEnsembleChoice();
+  const queue = useAnswerQueue();
+  const entry = useQueuedAnswers().find(({ status }) => status === 'rejected');
+  if (!entry) return null;
+
+  const { event, answer, refusalMessage } = entry;
+  const zone = ensembles.find(({ id }) => id === event.ensembleId)?.timeZone ?? device.timeZone();
+  const dismissAction = { label: t('answer.dismiss'), onPress: () => queue.removeEntry(entry) };
+  return (
+    <Banner tone="danger" action={dismissAction}>
+      <Body>
+        {t('answer.rejected', {
+          answer: translateSchedule(`answers.${answer}`),
+          event: eventName(event, translateSchedule),
+          day: dates.longDay(toWallClock(event.startsAt, zone).date),
+        })}
+      </Body>
+      <Detail>{refusalMessage ?? t('answer.superseded')}</Detail>
+    </Banner>
+  );
+}
