@@ -8,6 +8,7 @@ import { PLACE_REFUSALS } from './places/refusals.ts';
 import { SCHEDULE_REFUSALS } from './schedule/refusals.ts';
 import { SEATING_REFUSALS } from './seating/refusals.ts';
 import { SUBSTITUTION_REFUSALS } from './substitutions/refusals.ts';
+import { SOCIAL_REFUSALS } from './social/refusals.ts';
 
 /** Every reason the server can give, with its HTTP status. */
 export const REFUSAL_STATUS = {
@@ -31,6 +32,7 @@ export const REFUSAL_STATUS = {
   ...SCHEDULE_REFUSALS,
   ...SEATING_REFUSALS,
   ...SUBSTITUTION_REFUSALS,
+  ...SOCIAL_REFUSALS,
 } as const;
 
 export type RefusalCode = keyof typeof REFUSAL_STATUS;

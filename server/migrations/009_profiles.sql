@@ -59,6 +59,7 @@ CREATE INDEX ON profile_entries (user_id);
 -- Of a person or of an ensemble. Until approved, it is a request to a private profile.
 CREATE TABLE follows (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  serial bigint GENERATED ALWAYS AS IDENTITY,
   follower_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   user_id uuid REFERENCES users ON DELETE CASCADE,
   ensemble_id uuid REFERENCES ensembles ON DELETE CASCADE,
@@ -69,7 +70,7 @@ CREATE TABLE follows (
   CHECK (num_nonnulls(user_id, ensemble_id) = 1),
   CHECK (follower_id <> user_id)
 );
-CREATE INDEX ON follows (user_id) WHERE user_id IS NOT NULL;
+CREATE INDEX ON follows (user_id, approved, serial) WHERE user_id IS NOT NULL;
 CREATE INDEX ON follows (ensemble_id) WHERE ensemble_id IS NOT NULL;
 
 CREATE TABLE blocks (

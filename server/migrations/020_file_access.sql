@@ -23,6 +23,11 @@ BEGIN
       WHERE p.photo_key = wanted AND v.viewer_id = viewer)
 
     -- Posts
+    OR EXISTS (SELECT FROM posts p, find_visible_author(viewer, p.author_id) WHERE p.picture_key = wanted)
+
+    -- Reported pictures
+    OR EXISTS (
+      SELECT FROM reports r, users u WHERE r.picture_key = wanted AND u.id = viewer AND u.is_moderator)
 
     -- Messages
     OR EXISTS (

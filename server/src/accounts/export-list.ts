@@ -121,6 +121,29 @@ export const EXPORT_LIST: Record<`${string}.${string}`, ExportEntry> = {
   'blocks.blocked_id': leftOut('Nobody learns who has blocked them.'),
 
   // Feed
+  'posts.user_id': exported(
+    'posts',
+    'SELECT body, created_at, edited_at FROM posts WHERE user_id = $1 ORDER BY serial',
+  ),
+  'posts.created_by': exported(
+    'ensemblePosts',
+    `SELECT e.name AS ensemble, p.body, p.created_at, p.edited_at
+     FROM posts p JOIN ensembles e ON e.id = p.ensemble_id WHERE p.created_by = $1 ORDER BY p.serial`,
+  ),
+  'post_comments.author_id': exported(
+    'postComments',
+    'SELECT post_id, body, created_at FROM post_comments WHERE author_id = $1 ORDER BY serial',
+  ),
+  'reactions.user_id': exported(
+    'reactions',
+    'SELECT post_id, kind FROM reactions WHERE user_id = $1',
+  ),
+  'reports.reporter_id': exported(
+    'openReports',
+    'SELECT subject_type, reason, note, created_at FROM reports WHERE reporter_id = $1',
+  ),
+  'reports.author_id': leftOut('It could identify the reporter.'),
+  'reports.profile_id': leftOut('It could identify the reporter.'),
 
   // Messages
   'messages.author_id': exported(

@@ -40,8 +40,7 @@ export function findCandidates(
   return sql.rows(
     `SELECT u.id AS user_id, u.name, instruments_of(u.id) AS instruments
      FROM users u JOIN visible_profiles v ON v.user_id = u.id AND v.viewer_id = $1
-     WHERE name_words(u.name) @@ (
-         SELECT string_agg(quote_literal(lexeme) || ':*', ' & ')::tsquery FROM unnest(name_words($3)))
+     WHERE name_words(u.name) @@ (SELECT build_prefix_query($3))
        AND NOT EXISTS (SELECT FROM active_members WHERE user_id = u.id AND ensemble_id = $2)
      ORDER BY u.name LIMIT 20`,
     [viewerId, ensembleId, typed],

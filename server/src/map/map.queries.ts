@@ -11,6 +11,7 @@ import { clusterDegrees, roundedPointOf, WORLD } from '@ripieno/contract/places/
 import { NEARBY_KM, PLACE_LIMITS } from '@ripieno/contract/places/terms';
 import { LISTED_ANNOUNCEMENT } from '../announcements/announcements.queries.ts';
 import type { Sql } from '../platform/database.ts';
+import { LISTED_POSITIONS } from '../positions/positions.queries.ts';
 
 /** About ten centimetres. */
 const ONE_POINT_DEGREES = 1e-6;
@@ -66,9 +67,7 @@ const NEARBY_ENSEMBLE = `(
   SELECT json_build_object(
     'is', 'ensemble', 'id', e.id, 'name', e.name, 'type', e.type, 'city', e.city, 'lat', e.lat, 'lng', e.lng,
     'distanceKm', round(listed.distance),
-    'positions', ARRAY(
-      SELECT json_build_object('id', id, 'roleId', role_id, 'roleName', role_name, 'instrument', instrument, 'text', text)
-      FROM listed_positions WHERE ensemble_id = e.id ORDER BY role_name),
+    'positions', ${LISTED_POSITIONS},
     'membership', (
       SELECT state FROM memberships WHERE user_id = $1 AND ensemble_id = e.id AND state IN ('active', 'requested')))
   FROM ensembles e WHERE e.id = listed.id)`;

@@ -27,14 +27,19 @@ export class MessageCommentsService {
 
   async list(me: User, messageId: string, before: number): Promise<CommentPage> {
     await requireReader(this.db, me.id, messageId);
-    return queries.listComments(this.db, me.id, messageId, before);
+    return queries.messageComments.listComments(this.db, me.id, messageId, before);
   }
 
   add(me: User, messageId: string, input: CommentInput): Promise<NumberedComment> {
     return this.db.transaction(async tx => {
       await requireReader(tx, me.id, messageId);
       await queries.lockThread(tx, messageId);
-      const first = await queries.findByClientKey(tx, me.id, messageId, input.clientKey);
+      const first = await queries.messageComments.findByClientKey(
+        tx,
+        me.id,
+        messageId,
+        input.clientKey,
+      );
       if (first) return first;
 
       const comment = await queries.insertComment(tx, me.id, messageId, input, this.clock.now());
@@ -51,7 +56,12 @@ export class MessageCommentsService {
     return this.db.transaction(async tx => {
       const { messageId, isOwn } = await queries.readCommentStanding(tx, me.id, commentId);
       if (!isOwn) throw new Refusal('author_only');
-      const comment = await queries.rewriteComment(tx, commentId, body, this.clock.now());
+      const comment = await queries.messageComments.updateComment(
+        tx,
+        commentId,
+        body,
+        this.clock.now(),
+      );
       await indexComment(tx, commentId);
       await publish(tx, { type: 'message.changed', messageId });
       return comment;
@@ -66,7 +76,7 @@ export class MessageCommentsService {
         commentId,
       );
       if (!isOwn && !organizes) throw new Refusal('author_only');
-      await queries.deleteComment(tx, commentId);
+      await queries.messageComments.deleteComment(tx, commentId);
       await publish(tx, { type: 'message.changed', messageId });
     });
   }

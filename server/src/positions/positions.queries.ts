@@ -5,6 +5,11 @@ import type { Sql } from '../platform/database.ts';
 const COLUMNS = `p.id, p.ensemble_id, p.role_id, p.instrument, p.text, p.open,
   (SELECT name FROM roles WHERE id = p.role_id) AS role_name`;
 
+/** The `ListedPosition[]` of an ensemble aliased as `e`. */
+export const LISTED_POSITIONS = `array_to_json(ARRAY(
+  SELECT json_build_object('id', id, 'roleId', role_id, 'roleName', role_name, 'instrument', instrument, 'text', text)
+  FROM listed_positions WHERE ensemble_id = e.id ORDER BY role_name))`;
+
 export function listPositions(sql: Sql, ensembleId: string): Promise<Position[]> {
   return sql.rows(
     `SELECT ${COLUMNS} FROM open_positions p WHERE p.ensemble_id = $1 ORDER BY role_name`,

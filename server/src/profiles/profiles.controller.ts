@@ -32,7 +32,7 @@ export class ProfilesController {
   @Get('users/:id/profile')
   @MusiciansOnly()
   @Replies(profileSchema)
-  read(@Me() me: User, @Id() id: string): Promise<Profile> {
-    return this.profiles.read(me, id);
+  readProfile(@Me() me: User, @Id() id: string): Promise<Profile> {
+    return this.profiles.readProfile(me, id);
   }
 }

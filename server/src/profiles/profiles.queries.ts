@@ -23,7 +23,18 @@ export function readOwnProfile(sql: Sql, userId: string): Promise<OwnProfile> {
   );
 }
 
-export function findVisibleProfile(
+/** Refuses with `not_found` if the viewer may see neither the full nor the restricted profile. */
+export async function readProfile(
+  sql: Sql,
+  viewerId: string,
+  userId: string,
+  now: Date,
+): Promise<Profile> {
+  const profile = await findVisibleProfile(sql, viewerId, userId);
+  return profile ?? readRestrictedProfile(sql, viewerId, userId, now);
+}
+
+function findVisibleProfile(
   sql: Sql,
   viewerId: string,
   userId: string,
@@ -37,7 +48,7 @@ export function findVisibleProfile(
 }
 
 /** What an announcement shows to all musicians, and a request to the ensemble's admins. */
-export function readRestrictedProfile(
+function readRestrictedProfile(
   sql: Sql,
   viewerId: string,
   userId: string,

@@ -5,10 +5,9 @@ import { Files } from '../files/files.ts';
 import { Database } from '../platform/database.ts';
 import { Clock } from '../platform/ports.ts';
 import {
-  findVisibleProfile,
   lockProfile,
   readOwnProfile,
-  readRestrictedProfile,
+  readProfile,
   replaceEntries,
   replaceInstruments,
   setPrivate,
@@ -27,9 +26,8 @@ export class ProfilesService {
     return readOwnProfile(this.db, me.id);
   }
 
-  async read(me: User, userId: string): Promise<Profile> {
-    const whole = await findVisibleProfile(this.db, me.id, userId);
-    return whole ?? readRestrictedProfile(this.db, me.id, userId, this.clock.now());
+  readProfile(me: User, userId: string): Promise<Profile> {
+    return readProfile(this.db, me.id, userId, this.clock.now());
   }
 
   save(me: User, input: ProfileInput): Promise<OwnProfile> {

@@ -11,6 +11,7 @@ import places from './places.json';
 import schedule from './schedule.json';
 import seating from './seating.json';
 import substitutions from './substitutions.json';
+import social from './social.json';
 
 export const en = {
   accounts,
@@ -26,4 +27,5 @@ export const en = {
   schedule,
   seating,
   substitutions,
+  social,
 };

@@ -1,0 +1,60 @@
+import { Body, Controller, Delete, Get, Patch, Post, Query } from '@nestjs/common';
+import type { User } from '@ripieno/contract/accounts/schemas';
+import {
+  commentChanges,
+  commentInput,
+  type CommentChanges,
+  type CommentInput,
+} from '@ripieno/contract/comments';
+import { pageQuery, type PageQuery } from '@ripieno/contract/messages/inbox';
+import {
+  commentPageSchema,
+  numberedCommentSchema,
+  type CommentPage,
+  type NumberedComment,
+} from '@ripieno/contract/messages/messages';
+import { ConfirmedOnly, Me } from '../platform/auth/auth.guard.ts';
+import { Creates, Id, Replies, RepliesEmpty } from '../platform/http/decorators.ts';
+import { PostCommentsService } from './post-comments.service.ts';
+
+@Controller()
+export class PostCommentsController {
+  constructor(private readonly comments: PostCommentsService) {}
+
+  @Get('posts/:id/comments')
+  @Replies(commentPageSchema)
+  listComments(
+    @Me() me: User,
+    @Id() postId: string,
+    @Query({ schema: pageQuery }) query: PageQuery,
+  ): Promise<CommentPage> {
+    return this.comments.listComments(me, postId, query.before);
+  }
+
+  @Post('posts/:id/comments')
+  @ConfirmedOnly()
+  @Creates(numberedCommentSchema)
+  createComment(
+    @Me() me: User,
+    @Id() postId: string,
+    @Body({ schema: commentInput }) input: CommentInput,
+  ): Promise<NumberedComment> {
+    return this.comments.createComment(me, postId, input);
+  }
+
+  @Patch('post-comments/:id')
+  @Replies(numberedCommentSchema)
+  updateComment(
+    @Me() me: User,
+    @Id() id: string,
+    @Body({ schema: commentChanges }) changes: CommentChanges,
+  ): Promise<NumberedComment> {
+    return this.comments.updateComment(me, id, changes.body);
+  }
+
+  @Delete('post-comments/:id')
+  @RepliesEmpty()
+  deleteComment(@Me() me: User, @Id() id: string): Promise<void> {
+    return this.comments.deleteComment(me, id);
+  }
+}
