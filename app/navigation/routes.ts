@@ -13,6 +13,7 @@ import { musicRoutes } from '../screens/program/routes.ts';
 import { notificationRoutes } from '../screens/notifications/routes.ts';
 import { projectRoutes } from '../screens/projects/routes.ts';
 import { seatingRoutes } from '../screens/seating/routes.ts';
+import { substitutionRoutes } from '../screens/substitutions/routes.ts';
 import type { RouteTable } from './route-table.ts';
 
 /** Every screen of the app. A screen that is declared but not listed is a type error. */
@@ -27,6 +28,7 @@ export const ROUTES: Required<RouteTable> = {
   ...filingRoutes,
   ...eventRoutes,
   ...seatingRoutes,
+  ...substitutionRoutes,
   ...attendanceRoutes,
   ...calendarRoutes,
   ...inboxRoutes,

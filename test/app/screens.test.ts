@@ -8,6 +8,7 @@ import { messageCases } from './screen-cases/messages.ts';
 import { musicCases } from './screen-cases/music.ts';
 import { networkCases } from './screen-cases/network.ts';
 import { scheduleCases } from './screen-cases/schedule.ts';
+import { substitutionCases } from './screen-cases/substitutions.ts';
 import { fireLayoutEvents } from './support/layout.ts';
 import { mountApp } from './support/mount-app.tsx';
 import { findNativeViolations } from './support/native-rules.ts';
@@ -20,6 +21,7 @@ const CASES = [
   ...musicCases,
   ...messageCases,
   ...networkCases,
+  ...substitutionCases,
 ];
 
 const server = serverForEachTest();

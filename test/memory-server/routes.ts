@@ -13,6 +13,7 @@ import { offlineRoutes } from './areas/offline.ts';
 import { placeRoutes } from './areas/places.ts';
 import { projectRoutes } from './areas/projects.ts';
 import { seatingRoutes } from './areas/seating.ts';
+import { substitutionRoutes } from './areas/substitutions.ts';
 
 export const routes = [
   ...authRoutes,
@@ -30,4 +31,5 @@ export const routes = [
   ...calendarRoutes,
   ...placeRoutes,
   ...seatingRoutes,
+  ...substitutionRoutes,
 ];

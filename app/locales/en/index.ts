@@ -13,6 +13,7 @@ import music from './music.json';
 import offline from './offline.json';
 import schedule from './schedule.json';
 import seating from './seating.json';
+import substitutions from './substitutions.json';
 
 /** One namespace for each area. English also gives the keys their types. */
 export const texts = {
@@ -31,4 +32,5 @@ export const texts = {
   offline,
   schedule,
   seating,
+  substitutions,
 };

@@ -8,6 +8,7 @@ import { useDates } from '../../formatters/use-dates.ts';
 import { usePeriodHeading } from '../../formatters/use-period-heading.ts';
 import { takesAnswers } from '../../model/answers.ts';
 import { findOverlaps } from '../../model/overlaps.ts';
+import { useOwnSubstitutions } from '../../model/substitutions.ts';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { List } from '../../widgets/List.tsx';
 import { EventCard } from './EventCard.tsx';
@@ -38,6 +39,8 @@ export function Agenda({
   const { t } = useTranslation('schedule');
   const dates = useDates();
   const periodHeading = usePeriodHeading(now);
+  const substitutions = useOwnSubstitutions();
+  const offerCount = substitutions.data?.offers.length ?? 0;
   const ensembleById = new Map(home.ensembles.map(ensemble => [ensemble.id, ensemble]));
   const zoneOf = (event: EventSummary): string =>
     ensembleById.get(event.ensembleId)?.timeZone ?? 'UTC';
@@ -57,7 +60,7 @@ export function Agenda({
 
   const unfinished = ensembles.filter(ensemble => ensemble.nextSteps.length > 0);
   const isBlank =
-    unfinished.length === 0 && home.invitations.length + home.ownRequests.length === 0;
+    unfinished.length === 0 && home.invitations.length + home.ownRequests.length + offerCount === 0;
   return (
     <List
       items={events}
@@ -87,7 +90,9 @@ export function Agenda({
         </>
       }
       empty={isBlank && (ensembles.length === 0 ? <NoEnsemble /> : <NothingComing />)}
-      onRefresh={onRefresh}
+      onRefresh={() =>
+        Promise.all([onRefresh(), substitutions.isEnabled && substitutions.refetch()])
+      }
     />
   );
 }

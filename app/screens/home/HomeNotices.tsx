@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ConfirmBanner } from '../accounts/ConfirmBanner.tsx';
 import { ReceivedInvitations } from '../invitations/ReceivedInvitations.tsx';
 import { OwnRequests } from '../requests/OwnRequests.tsx';
+import { HomeSubstitutions } from '../substitutions/HomeSubstitutions.tsx';
 
 /** What waits for the user, above their events. */
 export function HomeNotices({ home }: { home: Home }): ReactNode {
@@ -10,6 +11,7 @@ export function HomeNotices({ home }: { home: Home }): ReactNode {
     <>
       <ConfirmBanner />
       <ReceivedInvitations invitations={home.invitations} />
+      <HomeSubstitutions />
       <OwnRequests requests={home.ownRequests} />
     </>
   );

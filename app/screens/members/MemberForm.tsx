@@ -8,6 +8,7 @@ import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
 import { SwitchField } from '../../widgets/fields/SwitchField.tsx';
 import { TextField } from '../../widgets/fields/TextField.tsx';
 import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
+import { TemporaryMemberNotice } from '../substitutions/TemporaryMemberNotice.tsx';
 import { PlaceFields } from './PlaceFields.tsx';
 
 interface MemberFormProps {
@@ -30,6 +31,7 @@ export function MemberForm({ member, sections, onDone }: MemberFormProps): React
   });
   return (
     <Form form={form}>
+      {member.isTemporary && <TemporaryMemberNotice membershipId={member.id} onKept={onDone} />}
       <PlaceFields sections={sections} />
       <SwitchField name="isLeader" label={t('members.leader')} />
       <TextField

@@ -45,12 +45,13 @@ function MemberActions({ member, onEdit }: MemberRowProps): ReactNode {
 }
 
 export function MemberRow({ member, onEdit }: MemberRowProps): ReactNode {
-  const { t } = useTranslation('ensembles');
+  const { t } = useTranslation(['ensembles', 'substitutions']);
   const user = useUser();
   const detail = joinFacts(
     member.roleName,
     member.isLeader && t('members.leader'),
     member.status !== 'permanent' && t(`statuses.${member.status}`),
+    member.isTemporary && t('substitutions:member.temporary'),
     member.boardPosition,
     member.permission !== 'member' && t(`permissions.${member.permission}`),
   );

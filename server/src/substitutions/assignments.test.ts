@@ -110,7 +110,7 @@ describe('a newcomer', () => {
     await ok(band.admin.post(`/pieces/${piece.id}/recordings`, { fileKeys: [fileKey] }));
     await band.fillVacancy(outsider);
 
-    expect((await ok(outsider.get(`/ensembles/${band.id}/library`))).pieces).toEqual([]);
+    expect((await ok(outsider.get(`/ensembles/${band.id}/pieces`))).pieces).toEqual([]);
     expect(await outcome(outsider.get(`/pieces/${piece.id}`))).toBe('404 not_found');
     expect(await outcome(outsider.get(`/files/${fileKey}`))).toBe('404 not_found');
   });
@@ -149,7 +149,7 @@ describe('a member who stands in', () => {
   });
 
   it('sees each part once as an organizer', async () => {
-    await ok(band.admin.patch(`/memberships/${member.membershipId}`, { permission: 'organizer' }));
+    await ok(band.admin.patch(`/members/${member.membershipId}`, { permission: 'organizer' }));
     const piece = await band.program();
     await band.handOut(piece, ['Horn 3']);
 

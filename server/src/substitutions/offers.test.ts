@@ -134,7 +134,7 @@ describe('approval of an organizer’s request', () => {
 
   it('cannot be bypassed by a removed member who accepts an earlier offer', async () => {
     const [offer] = await listOffers(member);
-    await ok(band.admin.delete(`/memberships/${member.membershipId}`));
+    await ok(band.admin.delete(`/members/${member.membershipId}`));
 
     expect(await outcome(answerOffer(member, offer, 'accept'))).toBe('404 not_found');
   });

@@ -84,7 +84,7 @@ describe('expiry', () => {
   it('keeps a newcomer whose status an admin has set', async () => {
     await band.fillVacancy(outsider);
     const { membershipId } = await band.answerOf(band.event, outsider);
-    await ok(band.admin.patch(`/memberships/${membershipId}`, { status: 'substitute' }));
+    await ok(band.admin.patch(`/members/${membershipId}`, { status: 'substitute' }));
     await runExpiryAt(server, band.event.endsAt);
 
     expect(await listRoleNames(outsider)).toEqual(['Horn 3']);

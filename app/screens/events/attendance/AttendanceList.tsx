@@ -8,6 +8,7 @@ import { useNow } from '../../../model/use-now.ts';
 import { Padded } from '../../../theme/primitives.ts';
 import { EmptyState } from '../../../widgets/EmptyState.tsx';
 import { QueryView } from '../../../widgets/QueryView.tsx';
+import { EventSubstitutes } from '../../substitutions/EventSubstitutes.tsx';
 import type { EventSubject } from '../event-subject.ts';
 import { useRoomyHeader } from '../use-roomy-header.ts';
 import { AnswerTotals } from './AnswerTotals.tsx';
@@ -33,6 +34,7 @@ export function AttendanceList({
           <AnswerTotals counts={attendance.counts} />
           {children}
           <RollCallLink event={event} />
+          <EventSubstitutes eventId={event.id} />
           <MissingRoles event={event} ensemble={ensemble} attendance={attendance} />
           {attendance.attendees.length === 0 && (
             <EmptyState

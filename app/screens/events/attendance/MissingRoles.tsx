@@ -2,10 +2,13 @@ import type { Attendance } from '@ripieno/contract/schedule/answers';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { takesAnswers } from '../../../model/answers.ts';
 import { selectRoles } from '../../../model/attendance-sections.ts';
+import { useNow } from '../../../model/use-now.ts';
 import { GroupHeading } from '../../../widgets/GroupHeading.tsx';
 import { Icon } from '../../../widgets/Icon.tsx';
 import { Row } from '../../../widgets/Row.tsx';
+import { FindPlayerButton } from '../../substitutions/FindPlayerButton.tsx';
 import type { EventSubject } from '../event-subject.ts';
 
 interface MissingRolesProps extends EventSubject {
@@ -13,8 +16,9 @@ interface MissingRolesProps extends EventSubject {
 }
 
 /** One row for each role whose players have all answered no. */
-export function MissingRoles({ ensemble, attendance }: MissingRolesProps): ReactNode {
+export function MissingRoles({ event, ensemble, attendance }: MissingRolesProps): ReactNode {
   const { t } = useTranslation('schedule');
+  const isUpcoming = takesAnswers(event, useNow());
   const roles = selectRoles(ensemble.sections, attendance.missingRoleIds);
   if (roles.length === 0) return null;
 
@@ -36,6 +40,7 @@ export function MissingRoles({ ensemble, attendance }: MissingRolesProps): React
           leading={<Icon name="alert-outline" tone="no" />}
           title={role.name}
           detail={t('attendance.declinedBy', { names: formatPlayerNames(role.id) })}
+          footer={isUpcoming && <FindPlayerButton eventId={event.id} role={role} />}
         />
       ))}
     </View>

@@ -1,0 +1,87 @@
+import type {
+  CandidateList,
+  OffersInput,
+  OwnSubstitutions,
+  ReceivedOffer,
+  Substitution,
+  SubstitutionInput,
+} from '@ripieno/contract/substitutions/schemas';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useApi, useUser } from '../contexts/session.tsx';
+import { usePeopleChange, type PeopleChange } from './people-change.ts';
+
+export function useOwnSubstitutions(): UseQueryResult<OwnSubstitutions> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['substitutions', 'own'],
+    queryFn: () => api.get<OwnSubstitutions>('/me/substitutions'),
+    enabled: useUser().kind === 'musician',
+  });
+}
+
+export function useSubstitution(substitutionId: string): UseQueryResult<Substitution> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['substitutions', 'sent', substitutionId],
+    queryFn: () => api.get<Substitution>(`/substitutions/${encodeURIComponent(substitutionId)}`),
+  });
+}
+
+export function useReceivedOffer(offerId: string): UseQueryResult<ReceivedOffer> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['substitutions', 'received', offerId],
+    queryFn: () => api.get<ReceivedOffer>(`/substitution-offers/${encodeURIComponent(offerId)}`),
+  });
+}
+
+export function useRoleCandidates(roleId = ''): UseQueryResult<CandidateList> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['network', 'candidates', roleId],
+    queryFn: () => api.get<CandidateList>(`/roles/${encodeURIComponent(roleId)}/candidates`),
+    enabled: roleId !== '',
+  });
+}
+
+export function useCreateSubstitution(): PeopleChange<SubstitutionInput, Substitution> {
+  return usePeopleChange((api, input) => api.post<Substitution>('/substitutions', input));
+}
+
+export function useAddOffers(substitutionId: string): PeopleChange<OffersInput> {
+  return usePeopleChange((api, input) =>
+    api.post(`/substitutions/${substitutionId}/offers`, input),
+  );
+}
+
+export function useDecideOffers(
+  substitutionId: string,
+  decision: 'approve' | 'reject',
+): PeopleChange<OffersInput> {
+  return usePeopleChange((api, input) =>
+    api.post(`/substitutions/${substitutionId}/${decision}`, input),
+  );
+}
+
+export function useWithdrawSubstitution(substitutionId: string): PeopleChange {
+  return usePeopleChange(api => api.delete(`/substitutions/${substitutionId}`));
+}
+
+/** `onAccepted` runs before the refetch, which unmounts the caller. */
+export function useAcceptOffer(
+  { id, version }: ReceivedOffer,
+  onAccepted?: () => void,
+): PeopleChange {
+  return usePeopleChange(async api => {
+    await api.post(`/substitution-offers/${id}/accept`, { version });
+    onAccepted?.();
+  });
+}
+
+export function useDeclineOffer(offerId: string): PeopleChange {
+  return usePeopleChange(api => api.post(`/substitution-offers/${offerId}/decline`));
+}
+
+export function useRetractAcceptance(offerId: string): PeopleChange {
+  return usePeopleChange(api => api.post(`/substitution-offers/${offerId}/back-out`));
+}

@@ -1,0 +1,51 @@
+import type { EventSummary } from '@ripieno/contract/schedule/events';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { eventName } from '../../formatters/event-name.ts';
+import { Detail } from '../../theme/primitives.ts';
+import { Button } from '../../widgets/Button.tsx';
+import { FieldFrame } from '../../widgets/fields/FieldFrame.tsx';
+import { CheckboxRow } from './CheckboxRow.tsx';
+import { useCheckboxField } from './use-checkbox-field.ts';
+import { useEventTimeFormatter } from './use-event-time-formatter.ts';
+
+interface EventsFieldProps {
+  events: readonly EventSummary[];
+  /** The events that are listed before the user expands the list. */
+  suggestedIds: readonly string[];
+  timeZone: string;
+}
+
+export function EventsField({ events, suggestedIds, timeZone }: EventsFieldProps): ReactNode {
+  const { t } = useTranslation('substitutions');
+  const { t: tSchedule } = useTranslation('schedule');
+  const formatTime = useEventTimeFormatter(timeZone);
+  const { error, getCheckboxProps } = useCheckboxField(
+    'eventIds',
+    events.map(event => event.id),
+  );
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleEvents = events.filter(
+    ({ id }) => isExpanded || suggestedIds.includes(id) || getCheckboxProps(id).checked,
+  );
+
+  return (
+    <FieldFrame label={t('find.events')} error={error}>
+      <View role="group" aria-label={t('find.events')}>
+        {visibleEvents.map(event => (
+          <CheckboxRow
+            key={event.id}
+            title={eventName(event, tSchedule)}
+            {...getCheckboxProps(event.id)}
+          >
+            <Detail>{formatTime(event)}</Detail>
+          </CheckboxRow>
+        ))}
+      </View>
+      {visibleEvents.length < events.length && (
+        <Button bare icon="plus" label={t('find.moreEvents')} onPress={() => setIsExpanded(true)} />
+      )}
+    </FieldFrame>
+  );
+}

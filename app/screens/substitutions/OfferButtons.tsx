@@ -1,0 +1,51 @@
+import type { ReceivedOffer } from '@ripieno/contract/substitutions/schemas';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAcceptOffer, useDeclineOffer } from '../../model/substitutions.ts';
+import { Inline } from '../../theme/primitives.ts';
+import { Button } from '../../widgets/Button.tsx';
+import { useConfirm } from '../../widgets/confirm.tsx';
+
+interface OfferButtonsProps {
+  offer: ReceivedOffer;
+  onAccepted?(): void;
+}
+
+export function OfferButtons({ offer, onAccepted }: OfferButtonsProps): ReactNode {
+  const { t } = useTranslation('substitutions');
+  const confirm = useConfirm();
+  const accept = useAcceptOffer(offer, onAccepted);
+  const decline = useDeclineOffer(offer.id);
+  const values = { role: offer.roleName, ensemble: offer.ensembleName };
+
+  async function confirmDecline(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('offer.declineQuestion'),
+      text: t('offer.declineText', values),
+      confirmLabel: t('offer.decline'),
+    });
+    if (isConfirmed) decline.mutate();
+  }
+
+  return (
+    <Inline role="group" aria-label={t('offer.question', values)}>
+      <Button
+        grow
+        filled
+        icon="check"
+        label={t('offer.accept')}
+        busy={accept.isPending}
+        disabled={decline.isPending}
+        onPress={() => accept.mutate()}
+      />
+      <Button
+        grow
+        icon="close"
+        label={t('offer.decline')}
+        busy={decline.isPending}
+        disabled={accept.isPending}
+        onPress={() => void confirmDecline()}
+      />
+    </Inline>
+  );
+}
