@@ -10,6 +10,8 @@ const FOLDER = 'server/build';
 const bundle: BuildOptions = {
   ...serverConfig,
   input: { ...(serverConfig.input as Record<string, string>), main: 'dev/server.ts' },
+  // The release plugins reject development sources.
+  plugins: [],
   output: { ...serverConfig.output, dir: FOLDER },
 };
 
