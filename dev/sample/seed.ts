@@ -13,6 +13,7 @@ import { seedRequests } from './requests.ts';
 import type { Sample } from './sample.ts';
 import { seedSchedule } from './schedule.ts';
 import { seedSeating } from './seating.ts';
+import { seedSubstitutions } from './substitutions.ts';
 
 /** In order: an area may refer to the rows of those before it. */
 const AREAS: Record<string, (sample: Sample) => Promise<void>> = {
@@ -27,6 +28,7 @@ const AREAS: Record<string, (sample: Sample) => Promise<void>> = {
   music: seedMusic,
   messages: seedMessages,
   filing: seedFiling,
+  substitutions: seedSubstitutions,
 };
 
 /** Seeds each area that this database has not had yet, and gives the sample people `password`. */
