@@ -52,9 +52,8 @@ export function PlanOffer({ projectId, ensemble, players, onCreated }: PlanOffer
           showing="blocks"
         />
         <Padded>
-          {' '}
           <LayoutChoice value={offered.layout} onChange={setLayout} />
-        </Padded>{' '}
+        </Padded>
       </ScrollView>
       <Hairline />
       <Padded>
