@@ -6,10 +6,17 @@ import type {
   Session,
   SignInInput,
   SignUpInput,
+  SignUpPolicy,
   User,
 } from '@ripieno/contract/accounts/schemas';
 import type { ReactivateInput } from '@ripieno/contract/accounts/settings';
-import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useApi, useSession } from '../contexts/session.tsx';
 
 function useSessionStart<Input>(path: string): UseMutationResult<Session, Error, Input> {
@@ -17,7 +24,7 @@ function useSessionStart<Input>(path: string): UseMutationResult<Session, Error,
   return useMutation({
     mutationFn: (input: Input) => openApi.post<Session>(path, input),
     onSuccess: begin,
-    meta: { shownInPlace: ['account_suspended'] },
+    meta: { shownInPlace: ['account_suspended', 'account_banned'] },
     // The input holds a password, which the cache must not keep.
     gcTime: 0,
   });
@@ -25,6 +32,14 @@ function useSessionStart<Input>(path: string): UseMutationResult<Session, Error,
 
 export function useSignIn(): UseMutationResult<Session, Error, SignInInput> {
   return useSessionStart('/auth/login');
+}
+
+export function useSignUpPolicy(): UseQueryResult<SignUpPolicy> {
+  const { openApi } = useSession();
+  return useQuery({
+    queryKey: ['signup-policy'],
+    queryFn: () => openApi.get<SignUpPolicy>('/auth/signup-policy'),
+  });
 }
 
 export function useSignUp(): UseMutationResult<Session, Error, SignUpInput> {

@@ -11,7 +11,7 @@ export type SessionState =
   | {
       state: 'barred';
       user: null;
-      reason: 'account_suspended' | 'account_deleted';
+      reason: 'account_suspended' | 'account_banned' | 'account_deleted';
       ticket?: string;
     };
 
@@ -174,7 +174,11 @@ export class SessionKeeper {
 
   private async closeIfBarred(error: unknown): Promise<void> {
     if (!(error instanceof Refusal)) return;
-    if (error.code === 'account_suspended' || error.code === 'account_deleted') {
+    if (
+      error.code === 'account_suspended' ||
+      error.code === 'account_banned' ||
+      error.code === 'account_deleted'
+    ) {
       await this.close({ state: 'barred', user: null, reason: error.code, ticket: error.ticket });
     }
     if (error.code === 'account_deleted') await this.clearLastUserStorage();

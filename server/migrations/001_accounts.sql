@@ -10,7 +10,7 @@ CREATE TABLE users (
   must_confirm boolean NOT NULL DEFAULT false,
   is_moderator boolean NOT NULL DEFAULT false,
   is_private boolean NOT NULL DEFAULT true,
-  state text NOT NULL DEFAULT 'active' CHECK (state IN ('active', 'suspended', 'deleted')),
+  state text NOT NULL DEFAULT 'active' CHECK (state IN ('active', 'suspended', 'banned', 'deleted')),
   -- Set it to DEFAULT to end the old feed address.
   calendar_token text NOT NULL UNIQUE DEFAULT replace(gen_random_uuid()::text, '-', ''),
   created_at timestamptz NOT NULL,

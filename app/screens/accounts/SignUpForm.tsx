@@ -2,7 +2,7 @@ import { signUpInput } from '@ripieno/contract/accounts/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
-import { useSignUp } from '../../model/accounts.ts';
+import { useSignUp, useSignUpPolicy } from '../../model/accounts.ts';
 import { ChoiceField } from '../../widgets/fields/ChoiceField.tsx';
 import { EmailField } from '../../widgets/fields/EmailField.tsx';
 import { Form } from '../../widgets/fields/Form.tsx';
@@ -10,6 +10,7 @@ import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
 import { SwitchField } from '../../widgets/fields/SwitchField.tsx';
 import { TextField } from '../../widgets/fields/TextField.tsx';
 import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
+import { Notice } from '../../widgets/Notice.tsx';
 import { NewPasswordField } from './NewPasswordField.tsx';
 
 const signUpForm = signUpInput
@@ -41,6 +42,7 @@ export function SignUpForm({
 }: SignUpFormProps): ReactNode {
   const { t } = useTranslation('accounts');
   const signUp = useSignUp();
+  const policy = useSignUpPolicy();
   const form = useSchemaForm({
     schema: invited ? invitedForm : signUpForm,
     defaultValues: {
@@ -59,6 +61,9 @@ export function SignUpForm({
 
   return (
     <Form form={form}>
+      {!invited && policy.data?.requiresInvitation && (
+        <Notice icon="email-outline">{t('signUp.invitationRequired')}</Notice>
+      )}
       <TextField name="name" label={t('signUp.name')} autoComplete="name" autoCapitalize="words" />
       <EmailField
         name="email"

@@ -8,6 +8,8 @@ export const ACCOUNT_REFUSALS = {
   email_unconfirmed: 403,
   account_suspended: 403,
   account_deleted: 403,
+  account_banned: 403,
+  invitation_required: 403,
   musicians_only: 403,
   too_many_codes: 429,
   too_many_sign_ups: 429,

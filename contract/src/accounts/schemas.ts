@@ -38,6 +38,9 @@ export const signUpInput = z.object({
 });
 export type SignUpInput = z.infer<typeof signUpInput>;
 
+export const signUpPolicySchema = z.object({ requiresInvitation: z.boolean() });
+export type SignUpPolicy = z.infer<typeof signUpPolicySchema>;
+
 export const signInInput = z.object({ email, password: storableString.min(1).max(1024) });
 export type SignInInput = z.infer<typeof signInInput>;
 

@@ -1,4 +1,4 @@
-import { Body, Controller, Cookies, Ip, Post, UseInterceptors } from '@nestjs/common';
+import { Body, Controller, Cookies, Get, Ip, Post, UseInterceptors } from '@nestjs/common';
 import {
   addressInput,
   addressProof,
@@ -7,6 +7,7 @@ import {
   resetPasswordInput,
   signInInput,
   signUpInput,
+  signUpPolicySchema,
   userSchema,
   type AddressInput,
   type AddressProof,
@@ -16,6 +17,7 @@ import {
   type Session,
   type SignInInput,
   type SignUpInput,
+  type SignUpPolicy,
   type User,
 } from '@ripieno/contract/accounts/schemas';
 import type { Language } from '@ripieno/contract/languages';
@@ -31,6 +33,13 @@ export class AuthController {
     private readonly auth: AuthService,
     private readonly sessions: SessionsService,
   ) {}
+
+  @Get('signup-policy')
+  @Open()
+  @Replies(signUpPolicySchema)
+  getSignUpPolicy(): SignUpPolicy {
+    return this.auth.getSignUpPolicy();
+  }
 
   @Post('signup')
   @GivesSession(201)

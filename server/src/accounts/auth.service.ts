@@ -5,6 +5,7 @@ import type {
   ResetPasswordInput,
   SignInInput,
   SignUpInput,
+  SignUpPolicy,
   User,
 } from '@ripieno/contract/accounts/schemas';
 import { HOUR, MINUTE } from '@ripieno/contract/durations';
@@ -43,6 +44,10 @@ export class AuthService {
     @Inject(SETTINGS) private readonly settings: Settings,
   ) {}
 
+  getSignUpPolicy(): SignUpPolicy {
+    return { requiresInvitation: this.settings.SIGN_UP === 'invited' };
+  }
+
   async signUp(
     { password, ...input }: SignUpInput,
     language: Language,
@@ -56,7 +61,9 @@ export class AuthService {
     return this.db.transaction(async tx => {
       const { inviteToken, email, kind } = input;
       const proven = inviteToken !== undefined;
+      const { requiresInvitation } = this.getSignUpPolicy();
       if (proven) await this.invitations.proveAddress(tx, inviteToken, email);
+      else if (requiresInvitation) await this.invitations.requireOpenInvitation(tx, email);
       const userId = await users.insertUser(
         tx,
         { ...input, passwordHash, language, proven },
@@ -66,7 +73,7 @@ export class AuthService {
 
       const joined = kind === 'musician' && (await this.invitations.join(tx, userId));
       if (proven) await users.handToMailboxOwner(tx, userId, passwordHash);
-      else if (joined) await users.requireConfirmation(tx, userId);
+      else if (joined || requiresInvitation) await users.requireConfirmation(tx, userId);
 
       const session = await this.sessions.open(tx, userId);
       if (!proven) await this.codes.send(tx, session.user, 'confirm');

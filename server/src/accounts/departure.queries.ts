@@ -5,10 +5,10 @@ export async function setState(
   userId: string,
   state: 'active' | 'suspended',
 ): Promise<void> {
-  await tx.one(`UPDATE users SET state = $2 WHERE id = $1 AND state <> 'deleted' RETURNING id`, [
-    userId,
-    state,
-  ]);
+  await tx.one(
+    `UPDATE users SET state = $2 WHERE id = $1 AND state IN ('active', 'suspended') RETURNING id`,
+    [userId, state],
+  );
 }
 
 export function ensemblesKnowing(tx: Sql, userId: string): Promise<string[]> {

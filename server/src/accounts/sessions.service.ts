@@ -36,6 +36,7 @@ export class SessionsService {
 
   /** Signs in after `prepare`, which is kept even if the account then turns out to be suspended. */
   async admit(account: Account, prepare: (tx: Sql) => Promise<void>): Promise<NewSession> {
+    if (account.state === 'banned') throw new Refusal('account_banned');
     const outcome = await this.db.transaction(async tx => {
       await prepare(tx);
       if (account.state === 'active') return this.open(tx, account.id);
@@ -55,6 +56,7 @@ export class SessionsService {
       const known = await queries.findRefreshToken(tx, refreshToken, this.clock.now());
       if (!known) throw new Refusal('not_signed_in');
       if (known.state === 'deleted') throw new Refusal('account_deleted');
+      if (known.state === 'banned') throw new Refusal('account_banned');
       if (known.state === 'suspended')
         throw await this.callers.suspension(known.userId, known.sessionId);
       await queries.expireOlderTokens(tx, known, fromNow(this.clock, IN_FLIGHT_GRACE));

@@ -33,7 +33,7 @@ export async function insertUser(tx: Sql, user: NewUser, now: Date): Promise<str
      VALUES ($1, $2, $3, $4, $5, $6, $7)
      ON CONFLICT (email) DO UPDATE SET
        name = $2, kind = $3, language = $4, is_private = $6, state = 'active'
-     WHERE $8 AND NOT u.email_confirmed
+     WHERE $8 AND NOT u.email_confirmed AND u.state <> 'banned'
      RETURNING id`,
     [
       user.email,

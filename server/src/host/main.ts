@@ -1,6 +1,7 @@
 import { Database } from '../platform/database.ts';
 import { migrate } from '../platform/migrate.ts';
 import { Refusal } from '../platform/refusal.ts';
+import { SettingsError } from '../platform/settings.ts';
 import { translator } from '../platform/texts.ts';
 import { CommandError } from './command.ts';
 import { findCommand } from './commands.ts';
@@ -25,6 +26,8 @@ try {
 } catch (error) {
   if (error instanceof Refusal)
     console.error(translator('en')(`refusals.${error.code}`, error.values));
-  else console.error(error instanceof CommandError ? error.message : error);
+  else if (error instanceof CommandError || error instanceof SettingsError)
+    console.error(error.message);
+  else console.error(error);
   process.exitCode = 1;
 }

@@ -38,6 +38,11 @@ export class InvitationsService {
     if (invited !== email) throw new Refusal('invitation_other_address');
   }
 
+  async requireOpenInvitation(tx: Sql, email: string): Promise<void> {
+    const invitations = await queries.listReceived(tx, email, this.clock.now());
+    if (invitations.length === 0) throw new Refusal('invitation_required');
+  }
+
   /** Accepts one of the user's open invitations, or all. Tells whether there was any. */
   async join(tx: Sql, userId: string, invitationId?: string): Promise<boolean> {
     const ensembleIds = await queries.joinByInvitation(tx, userId, this.clock.now(), invitationId);

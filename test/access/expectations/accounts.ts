@@ -12,6 +12,7 @@ export default {
   'GET /.well-known/assetlinks.json': { allowed: EVERYONE },
   'GET /.well-known/apple-app-site-association': { allowed: EVERYONE },
   'GET /openapi.json': { allowed: EVERYONE },
+  'GET /auth/signup-policy': { allowed: EVERYONE },
   'POST /auth/signup': {
     allowed: EVERYONE,
     call: () => ({

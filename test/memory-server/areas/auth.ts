@@ -26,6 +26,8 @@ function mailCode(world: World, user: Account): void {
 }
 
 export const authRoutes = [
+  openRoute('GET /auth/signup-policy', null, () => ({ requiresInvitation: false })),
+
   openRoute('GET /health', null, () => ({ status: 'ok', service: 'ripieno' })),
 
   openRoute('POST /auth/signup', signUpInput, ({ world, body, language }) => {

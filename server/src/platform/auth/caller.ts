@@ -13,7 +13,7 @@ export const USER_COLUMNS = `
   u.id, u.email, u.name, u.kind, u.language, u.is_private, u.is_moderator, u.email_confirmed,
   u.must_confirm, u.password_hash IS NOT NULL AS has_password`;
 
-export type AccountState = 'active' | 'suspended' | 'deleted';
+export type AccountState = 'active' | 'suspended' | 'banned' | 'deleted';
 type Purpose = 'access' | 'suspended';
 
 export interface Caller {
