@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useContext, useEffect, type ReactNode } from 'react';
-import { RefreshControl, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { styled, useTheme } from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { FORM_WIDTH, GUTTER } from '../theme/measures.ts';
 import { Ground, Grow, Hairline, Padded } from '../theme/primitives.ts';
 import { InDetailPane, Surroundings } from './pane.ts';
+import { RefreshScrollView } from './RefreshScrollView.tsx';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader.tsx';
-import { usePullToRefresh, type Refresh } from './use-pull-to-refresh.ts';
+import type { Refresh } from './use-pull-to-refresh.ts';
 
 interface ScreenFrameProps extends ScreenHeaderProps {
   /** `scroll` for full-width rows, `form` for a padded column, `fill` for what scrolls itself. */
@@ -36,11 +36,9 @@ export function Screen({
   ...header
 }: ScreenFrameProps): ReactNode {
   const navigation = useNavigation();
-  const theme = useTheme();
   const insets = useSafeAreaInsets();
   const inDetailPane = useContext(InDetailPane);
   const { aboveTabBar } = useContext(Surroundings);
-  const pull = usePullToRefresh(onRefresh);
   const Footer = layout === 'form' ? ReadableColumn : Padded;
 
   useEffect(() => {
@@ -54,12 +52,9 @@ export function Screen({
         {layout === 'fill' ? (
           <Grow>{children}</Grow>
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            refreshControl={onRefresh && <RefreshControl tintColor={theme.muted} {...pull} />}
-          >
+          <RefreshScrollView onRefresh={onRefresh}>
             {layout === 'form' ? <ReadableColumn $gap={16}>{children}</ReadableColumn> : children}
-          </ScrollView>
+          </RefreshScrollView>
         )}
         {!!footer && (
           <>

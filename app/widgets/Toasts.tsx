@@ -16,6 +16,7 @@ import { useRequiredContext } from '../contexts/required-context.ts';
 import type { Tone } from '../theme/palettes.ts';
 import { Notice } from './Notice.tsx';
 import { Sheet } from './Overlay.tsx';
+import { useKeyboardHeight } from './use-keyboard-height.ts';
 
 interface Message {
   tone: Tone;
@@ -31,6 +32,7 @@ interface ToastStage {
 }
 
 const ABOVE_TAB_BAR = 88;
+const KEYBOARD_MARGIN = 8;
 const StageContext = createContext<ToastStage | null>(null);
 
 const Frame = styled(Sheet)`
@@ -74,6 +76,8 @@ const LOOKS: ToastConfig = {
 /** Draws what `Toast.show` is given, above its children. */
 export function Toasts({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
+  // The library avoids the keyboard on iOS only, and an edge-to-edge Android window is not resized.
+  const keyboardHeight = useKeyboardHeight();
   const [message, setMessage] = useState<Message>();
   const [covers, setCovers] = useState<string[]>([]);
   const stage = useMemo(() => ({ message, setMessage, covers, setCovers }), [message, covers]);
@@ -83,7 +87,7 @@ export function Toasts({ children }: { children: ReactNode }): ReactNode {
       <Toast
         config={LOOKS}
         position="bottom"
-        bottomOffset={insets.bottom + ABOVE_TAB_BAR}
+        bottomOffset={insets.bottom + Math.max(ABOVE_TAB_BAR, keyboardHeight + KEYBOARD_MARGIN)}
         visibilityTime={5000}
       />
     </StageContext>

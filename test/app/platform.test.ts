@@ -2,6 +2,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createInstance } from 'i18next';
 import { AppState, DeviceEventEmitter, Modal, Platform, RefreshControl } from 'react-native';
+import Toast from 'react-native-toast-message';
 import { foundBand } from '../contract/support/scenes.ts';
 import { mountApp } from './support/mount-app.tsx';
 import { fillIn, press } from './support/queries.ts';
@@ -53,6 +54,13 @@ test('a menu item opens its screen', async () => {
   await press('More');
   fireEvent.press(await screen.findByRole('menuitem', { name: 'Members' }));
   expect(await screen.findByText('Ben Flute')).toBeOnTheScreen();
+});
+
+test('toasts are positioned above the keyboard', async () => {
+  await mountApp(server);
+  await screen.findByText('Email address');
+  act(() => void DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
+  expect(screen.UNSAFE_getByType(Toast).props.bottomOffset).toBeGreaterThan(300);
 });
 
 if (Platform.OS === 'android') {

@@ -2,13 +2,14 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import type { EventDetail } from '@ripieno/contract/schedule/events';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { joinFacts } from '../../formatters/facts.ts';
 import { useDates } from '../../formatters/use-dates.ts';
 import { toWallClock } from '../../formatters/zones.ts';
+import { useEvent } from '../../model/events.ts';
 import { useProject } from '../../model/projects.ts';
 import { Body, Detail, Hairline, Padded, Strong } from '../../theme/primitives.ts';
 import { Notice } from '../../widgets/Notice.tsx';
+import { RefreshScrollView } from '../../widgets/RefreshScrollView.tsx';
 import { Row } from '../../widgets/Row.tsx';
 import { EventProgram } from '../program/EventProgram.tsx';
 import { OwnAnswer } from './answer/OwnAnswer.tsx';
@@ -23,9 +24,10 @@ export function EventDetails(subject: EventSubject): ReactNode {
   const dates = useDates();
   const roomy = useRoomyHeader();
   const { event, ensemble } = subject;
+  const { refetch } = useEvent(event.id);
   const zone = ensemble.timeZone;
   return (
-    <ScrollView keyboardShouldPersistTaps="handled">
+    <RefreshScrollView onRefresh={refetch}>
       <Padded $gap={24}>
         {event.state === 'cancelled' ? (
           <Notice tone="no" icon="cancel">
@@ -69,7 +71,7 @@ export function EventDetails(subject: EventSubject): ReactNode {
           <CancelEventButton event={event} />
         </Padded>
       )}
-    </ScrollView>
+    </RefreshScrollView>
   );
 }
 

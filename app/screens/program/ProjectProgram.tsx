@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { permits } from '@ripieno/contract/ensembles/terms';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { pieceCredit } from '../../formatters/piece-credit.ts';
 import { useProgram } from '../../model/program.ts';
 import { Hairline, Inline, Padded } from '../../theme/primitives.ts';
 import { useWide } from '../../theme/use-wide.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
+import { RefreshScrollView } from '../../widgets/RefreshScrollView.tsx';
 import { Row } from '../../widgets/Row.tsx';
 import { SubmissionState } from '../catalog/SubmissionState.tsx';
 import type { ProjectSubject } from '../projects/project-subject.ts';
@@ -62,7 +62,7 @@ export function ProjectProgram(subject: ProjectSubject): ReactNode {
           <NoProgram {...subject} />
         ) : (
           // Not a recycling list: a row that is moved must take the keyboard's focus along.
-          <ScrollView>
+          <RefreshScrollView onRefresh={query.refetch}>
             {organizes && tools}
             {ordering ? (
               <ProgramOrder projectId={project.id} pieces={pieces} />
@@ -80,7 +80,7 @@ export function ProjectProgram(subject: ProjectSubject): ReactNode {
                 </Row>
               ))
             )}
-          </ScrollView>
+          </RefreshScrollView>
         )
       }
     </QueryView>

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { takesAnswers } from '../../../model/answers.ts';
 import { groupBySection } from '../../../model/attendance-sections.ts';
 import { useAttendance } from '../../../model/attendance.ts';
@@ -8,6 +7,7 @@ import { useNow } from '../../../model/use-now.ts';
 import { Padded } from '../../../theme/primitives.ts';
 import { EmptyState } from '../../../widgets/EmptyState.tsx';
 import { QueryView } from '../../../widgets/QueryView.tsx';
+import { RefreshScrollView } from '../../../widgets/RefreshScrollView.tsx';
 import { EventSubstitutes } from '../../substitutions/EventSubstitutes.tsx';
 import type { EventSubject } from '../event-subject.ts';
 import { useRoomyHeader } from '../use-roomy-header.ts';
@@ -30,7 +30,7 @@ export function AttendanceList({
   return (
     <QueryView query={query}>
       {attendance => (
-        <ScrollView>
+        <RefreshScrollView onRefresh={query.refetch}>
           <AnswerTotals counts={attendance.counts} />
           {children}
           <RollCallLink event={event} />
@@ -57,7 +57,7 @@ export function AttendanceList({
               <RemindButton event={event} />
             </Padded>
           )}
-        </ScrollView>
+        </RefreshScrollView>
       )}
     </QueryView>
   );
