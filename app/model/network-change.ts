@@ -1,16 +1,17 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
 import type { Api } from '../services/api.ts';
-import { refetchTopics } from '../services/live-topics.ts';
+import { refetchTopics, type Topic } from '../services/live-topics.ts';
 
-/** A write that profiles, announcements, positions and the map have caught up with when it ends. */
+/** A mutation that stays pending until the queries of `topics` have been refetched. */
 export function useNetworkChange<Reply, Input = void>(
   send: (api: Api, input: Input) => Promise<Reply>,
+  topics: readonly Topic[] = ['network'],
 ): UseMutationResult<Reply, Error, Input> {
   const api = useApi();
   const client = useQueryClient();
   return useMutation({
     mutationFn: input => send(api, input),
-    onSuccess: () => refetchTopics(client, ['network']),
+    onSuccess: () => refetchTopics(client, topics),
   });
 }

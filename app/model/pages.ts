@@ -3,6 +3,7 @@ import {
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
+  type QueryMeta,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
@@ -17,6 +18,7 @@ export function usePages<Page extends { next: Cursor }>(
   path: string,
   /** The last pages stay on screen while those for other filters load. */
   filters?: Record<string, string | boolean | undefined>,
+  meta?: QueryMeta,
 ): Pages<Page> {
   const api = useApi();
   function pathOf(before: Cursor): string {
@@ -33,5 +35,6 @@ export function usePages<Page extends { next: Cursor }>(
     queryFn: ({ pageParam }) => api.get<Page>(pathOf(pageParam)),
     initialPageParam: null as Cursor,
     getNextPageParam: page => page.next,
+    meta,
   });
 }

@@ -1,7 +1,7 @@
 import type { OwnProfile, Profile, ProfileInput } from '@ripieno/contract/places/profiles';
 import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useApi, useSession, useUser } from '../contexts/session.tsx';
-import { Refusal } from '../services/failures.ts';
+import { getOrNull } from './get-or-null.ts';
 import { useNetworkChange } from './network-change.ts';
 
 export function useOwnProfile(): UseQueryResult<OwnProfile> {
@@ -12,16 +12,11 @@ export function useOwnProfile(): UseQueryResult<OwnProfile> {
   });
 }
 
-/** Null for a profile that the user may not see, so that it replaces one they saw before. */
 export function useProfile(userId: string): UseQueryResult<Profile | null> {
   const api = useApi();
   return useQuery({
     queryKey: ['network', 'profile', userId],
-    queryFn: () =>
-      api.get<Profile>(`/users/${encodeURIComponent(userId)}/profile`).catch((error: unknown) => {
-        if (error instanceof Refusal && error.code === 'not_found') return null;
-        throw error;
-      }),
+    queryFn: () => getOrNull<Profile>(api, `/users/${encodeURIComponent(userId)}/profile`),
   });
 }
 

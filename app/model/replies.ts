@@ -1,4 +1,5 @@
 import type { CommentInput } from '@ripieno/contract/comments';
+import type { Topic } from '../services/live-topics.ts';
 import { useInboxChange } from './inbox-change.ts';
 
 interface Rewrite {
@@ -12,12 +13,17 @@ interface Replying {
   onDelete(id: string): void;
 }
 
-/** Writing in a thread or a conversation: new ones go to `listPath`, and live below `itemsPath`. */
-export function useReplying(listPath: string, itemsPath: string): Replying {
-  const send = useInboxChange((api, input: CommentInput) => api.post(listPath, input));
-  const edit = useInboxChange((api, { id, body }: Rewrite) =>
-    api.patch(`${itemsPath}/${id}`, { body }),
+/** Creates comments at `listPath`, and edits or deletes them below `itemsPath`. Then it refetches `topics`. */
+export function useReplying(
+  listPath: string,
+  itemsPath: string,
+  topics?: readonly Topic[],
+): Replying {
+  const send = useInboxChange((api, input: CommentInput) => api.post(listPath, input), { topics });
+  const edit = useInboxChange(
+    (api, { id, body }: Rewrite) => api.patch(`${itemsPath}/${id}`, { body }),
+    { topics },
   );
-  const remove = useInboxChange((api, id: string) => api.delete(`${itemsPath}/${id}`));
+  const remove = useInboxChange((api, id: string) => api.delete(`${itemsPath}/${id}`), { topics });
   return { send: send.mutateAsync, onEdit: edit.mutateAsync, onDelete: remove.mutate };
 }

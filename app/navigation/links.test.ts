@@ -34,6 +34,12 @@ it('puts the screens that Back leads to below a linked one', () => {
   expect(screensAt('/app/ensembles/e/invite', musician)).toEqual(['Tabs', 'Members', 'Invite']);
 });
 
+it('keeps musicians’ tabs out of an audience account’s stack', () => {
+  const audience = { kind: 'audience', mustConfirm: false };
+  expect(screensAt('/app/home', audience)).toEqual(['Tabs']);
+  expect(screensAt('/app/posts/p', audience)).toEqual(['Tabs', 'Post']);
+});
+
 it('opens only what the visitor may see', () => {
   expect(screensAt('/app/projects/p', null)).toEqual(['SignIn']);
   expect(screensAt('/app/projects/p', { ...musician, mustConfirm: true })).toEqual([

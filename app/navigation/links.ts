@@ -8,6 +8,7 @@ import {
 import type { User } from '@ripieno/contract/accounts/schemas';
 import { APP_BASE } from '@ripieno/contract/screen-paths';
 import { FIRST_SCREEN, isTab, mayOpen, SCREEN_NAMES, TABS, visitorOf } from './access.ts';
+import { isMusicianOnly } from './places.ts';
 import type { ScreenName } from './route-table.ts';
 import { ROUTES } from './routes.ts';
 
@@ -55,6 +56,7 @@ export function stackFor(target: Target | undefined, user: User | null): StackSt
   if (!target || !mayOpen(visitor, target.name)) return { routes: [first] };
   if (visitor !== 'signedIn')
     return { routes: target.name === first.name ? [target] : [first, target] };
+  if (user?.kind === 'audience' && isMusicianOnly(target.name)) return { routes: [first] };
 
   const tabsAt = (tab: Target): StackState['routes'][number] => ({
     name: TABS,

@@ -20,22 +20,31 @@ export interface Place {
 
 /** The app opens at the first that the user has. */
 const PLACES: readonly Place[] = [
-  { name: 'Home', icon: 'calendar-month', spot: 'tab' },
+  { name: 'Home', icon: 'calendar-month', spot: 'tab', only: 'musician' },
   { name: 'Projects', icon: 'folder-music-outline', spot: 'tab', only: 'musician' },
   { name: 'Parts', icon: 'music-clef-treble', spot: 'tab', only: 'musician' },
   { name: 'Inbox', icon: 'email-outline', spot: 'tab', only: 'musician', useBadge: useUnreadCount },
   { name: 'Network', icon: 'map-marker-radius-outline', spot: 'tab', only: 'musician' },
+  { name: 'Feed', icon: 'newspaper-variant-outline', spot: 'tab', only: 'audience' },
+  { name: 'Map', icon: 'map-marker-radius-outline', spot: 'tab', only: 'audience' },
+  { name: 'Account', icon: 'account-circle-outline', spot: 'tab', only: 'audience' },
   { name: 'Members', icon: 'account-group-outline', spot: 'side', only: 'musician' },
   { name: 'Library', icon: 'bookshelf', spot: 'side', only: 'musician' },
   { name: 'Moderation', icon: 'shield-check-outline', spot: 'side', only: 'moderator' },
   { name: 'Settings', icon: 'cog-outline', spot: 'side', only: 'musician' },
-  { name: 'Account', icon: 'account-circle-outline', spot: 'foot' },
+  { name: 'Account', icon: 'account-circle-outline', spot: 'foot', only: 'musician' },
 ];
 
 function placesOf(user: User | null): Place[] {
   return PLACES.filter(
     ({ only }) => !only || only === user?.kind || (only === 'moderator' && user?.isModerator),
   );
+}
+
+/** True for a tab or sidebar entry that musicians have and audience accounts lack. */
+export function isMusicianOnly(name: ScreenName): boolean {
+  const entries = PLACES.filter(place => place.name === name);
+  return entries.length > 0 && entries.every(({ only }) => only === 'musician');
 }
 
 export function tabsOf(user: User | null): Place[] {

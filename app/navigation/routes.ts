@@ -4,6 +4,7 @@ import { calendarRoutes } from '../screens/calendar/routes.ts';
 import { conversationRoutes } from '../screens/conversations/routes.ts';
 import { ensembleRoutes } from '../screens/ensembles/routes.ts';
 import { eventRoutes } from '../screens/events/routes.ts';
+import { feedRoutes } from '../screens/feed/routes.ts';
 import { fileRoutes } from '../screens/files/routes.ts';
 import { filingRoutes } from '../screens/filing/routes.ts';
 import { homeRoutes } from '../screens/home/routes.ts';
@@ -34,5 +35,6 @@ export const ROUTES: Required<RouteTable> = {
   ...inboxRoutes,
   ...conversationRoutes,
   ...networkRoutes,
+  ...feedRoutes,
   NotFound: { path: '*', access: 'open', load: () => import('./NotFoundScreen.tsx') },
 };

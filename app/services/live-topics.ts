@@ -12,6 +12,9 @@ export type Topic =
   | 'members'
   | 'music'
   | 'network'
+  | 'followers'
+  | 'postComments'
+  | 'reports'
   | 'projects'
   | 'substitutions'
   | 'events';
@@ -30,7 +33,7 @@ export const MEMBERSHIP: readonly Topic[] = [
 ];
 
 const STALE_AFTER: Record<LiveEvent['type'], readonly Topic[]> = {
-  'notification.new': ['home', 'notifications'],
+  'notification.new': ['home', 'notifications', 'followers', 'postComments'],
   'message.new': ['home', 'inbox'],
   'comment.new': MESSAGES,
   'message.changed': MESSAGES,

@@ -6,6 +6,10 @@ import { OFFLINE_KEY_PREFIXES, OFFLINE_UPDATED_AT } from './offline-cache.ts';
 
 declare module '@tanstack/react-query' {
   interface Register {
+    queryMeta: {
+      /** A refetch that fails with this refusal shows no toast. */
+      silentRefusal?: RefusalCode;
+    };
     mutationMeta: {
       /** The screen shows these refusals (or, with `true`, every failure) itself: no toast. */
       shownInPlace?: true | readonly RefusalCode[];
@@ -33,6 +37,7 @@ export function createQueryClient(showFailure: (message: string) => void): Query
         // Offline data must not outlive the user's access to it.
         if (isRefusal(error, 'not_found') && query.state.dataUpdatedAt === OFFLINE_UPDATED_AT)
           query.setState({ data: undefined });
+        if (error instanceof Refusal && error.code === query.meta?.silentRefusal) return;
         // A screen that has nothing to show yet gives the reason in its error state.
         if (isRefusal(error) && query.state.data !== undefined) showFailure(error.message);
       },

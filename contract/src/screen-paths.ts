@@ -14,6 +14,7 @@ export const screenPath = {
   substitution: (substitutionId: string): string => `/substitutions/${substitutionId}`,
   substitutionOffer: (offerId: string): string => `/substitution-offers/${offerId}`,
   post: (postId: string): string => `/posts/${postId}`,
+  profile: (userId: string): string => `/people/${userId}`,
   publicPage: (ensembleId: string): string => `/ensembles/${ensembleId}/page`,
   followRequests: (): string => '/follow-requests',
   joinLink: (token: string): string => `/join/${token}`,

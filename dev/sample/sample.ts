@@ -18,6 +18,8 @@ const KINDS = {
   series: 5,
   message: 11,
   conversation: 12,
+  post: 13,
+  postComment: 14,
   piece: 20,
 };
 

@@ -4,6 +4,7 @@ import { Database } from '../../server/src/platform/database.ts';
 import { seedAttendance } from './attendance.ts';
 import { seedEnsembles } from './ensembles.ts';
 import { seedMessages } from './messages.ts';
+import { seedFeed } from './feed.ts';
 import { seedFiling } from './filing.ts';
 import { seedMusic } from './music.ts';
 import { seedNotifications } from './notifications.ts';
@@ -24,6 +25,7 @@ const AREAS: Record<string, (sample: Sample) => Promise<void>> = {
   attendance: seedAttendance,
   notifications: seedNotifications,
   places: seedPlaces,
+  feed: seedFeed,
   requests: seedRequests,
   music: seedMusic,
   messages: seedMessages,

@@ -4,6 +4,7 @@ import { targetOf } from '../../app/navigation/links.ts';
 import { foundBand } from '../contract/support/scenes.ts';
 import { accountCases } from './screen-cases/accounts.ts';
 import { ensembleCases } from './screen-cases/ensembles.ts';
+import { feedCases } from './screen-cases/feed.ts';
 import { messageCases } from './screen-cases/messages.ts';
 import { musicCases } from './screen-cases/music.ts';
 import { networkCases } from './screen-cases/network.ts';
@@ -21,6 +22,7 @@ const CASES = [
   ...musicCases,
   ...messageCases,
   ...networkCases,
+  ...feedCases,
   ...substitutionCases,
 ];
 

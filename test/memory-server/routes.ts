@@ -3,6 +3,7 @@ import { authRoutes } from './areas/auth.ts';
 import { calendarRoutes } from './areas/calendar.ts';
 import { ensembleRoutes } from './areas/ensembles.ts';
 import { eventRoutes } from './areas/events.ts';
+import { feedRoutes } from './areas/feed.ts';
 import { fileRoutes } from './areas/files.ts';
 import { homeRoutes } from './areas/home.ts';
 import { invitationRoutes } from './areas/invitations.ts';
@@ -30,6 +31,7 @@ export const routes = [
   ...messageRoutes,
   ...calendarRoutes,
   ...placeRoutes,
+  ...feedRoutes,
   ...seatingRoutes,
   ...substitutionRoutes,
 ];

@@ -13,6 +13,7 @@ import music from './music.json';
 import offline from './offline.json';
 import schedule from './schedule.json';
 import seating from './seating.json';
+import social from './social.json';
 import substitutions from './substitutions.json';
 
 /** One namespace for each area. English also gives the keys their types. */
@@ -32,5 +33,6 @@ export const texts = {
   offline,
   schedule,
   seating,
+  social,
   substitutions,
 };

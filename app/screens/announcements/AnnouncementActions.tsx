@@ -2,6 +2,7 @@ import type { ListedAnnouncement } from '@ripieno/contract/places/map';
 import type { ReactNode } from 'react';
 import { useUser } from '../../contexts/session.tsx';
 import { Inline } from '../../theme/primitives.ts';
+import { SafetyMenu } from '../../widgets/reports/SafetyMenu.tsx';
 import { MessageButton } from '../conversations/MessageButton.tsx';
 
 interface AnnouncementActionsProps {
@@ -20,6 +21,12 @@ export function AnnouncementActions({
     <Inline $wrap role="group" aria-label={announcement.name}>
       {!isOwn && <MessageButton to="announcement" id={announcement.id} name={announcement.name} />}
       {children}
+      <SafetyMenu
+        subjectType="announcement"
+        subjectId={announcement.id}
+        authorId={announcement.userId}
+        authorName={announcement.name}
+      />
     </Inline>
   );
 }

@@ -50,7 +50,7 @@ function Exchange({ conversation, pages }: ExchangeProps): ReactNode {
         <QueryView query={pages}>
           {() =>
             messages.length > 0 ? (
-              <Bubbles messages={messages} {...changing} />
+              <Bubbles subjectType="direct_message" messages={messages} {...changing} />
             ) : (
               <EmptyState
                 icon="message-outline"

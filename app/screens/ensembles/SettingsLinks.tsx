@@ -6,7 +6,7 @@ import { Row } from '../../widgets/Row.tsx';
 
 /** What an admin can set up. */
 export function SettingsLinks({ ensemble }: { ensemble: EnsembleSummary }): ReactNode {
-  const { t } = useTranslation(['ensembles', 'places']);
+  const { t } = useTranslation(['ensembles', 'places', 'social']);
   const navigation = useNavigation();
   const params = { ensembleId: ensemble.id };
   return (
@@ -35,6 +35,14 @@ export function SettingsLinks({ ensemble }: { ensemble: EnsembleSummary }): Reac
         detail={t('places:listing.summary')}
         onPress={() => navigation.navigate('EditListing', params)}
       />
+      {ensemble.isPublic && (
+        <Row
+          icon="earth"
+          title={t('social:publicPage.title')}
+          detail={t('social:publicPage.summary')}
+          onPress={() => navigation.navigate('PublicPage', params)}
+        />
+      )}
       <Row
         icon="seat"
         title={t('places:positions.title')}

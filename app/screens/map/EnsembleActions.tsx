@@ -5,14 +5,21 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '../../contexts/session.tsx';
 import { Inline } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { FollowButton } from '../follows/FollowButton.tsx';
 
 /** What can be done with an ensemble found on the map. */
 export function EnsembleActions({ ensemble }: { ensemble: NearbyEnsemble }): ReactNode {
-  const { t } = useTranslation('places');
+  const { t } = useTranslation(['places', 'social']);
   const navigation = useNavigation();
   const mayJoin = useUser().kind === 'musician' && !ensemble.membership;
   return (
     <Inline $wrap>
+      <FollowButton key={ensemble.id} type="ensemble" id={ensemble.id} />
+      <Button
+        icon="earth"
+        label={t('social:publicPage.title')}
+        onPress={() => navigation.navigate('PublicPage', { ensembleId: ensemble.id })}
+      />
       {mayJoin && (
         <Button
           icon="account-plus-outline"

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../contexts/session.tsx';
+import { useBlockedUsers, useUnblockUser } from '../../model/blocks.ts';
 import { useProfile } from '../../model/profiles.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
@@ -8,6 +9,7 @@ import { QueryView } from '../../widgets/QueryView.tsx';
 import { Remark } from '../../widgets/Remark.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { AnnouncementsBy } from '../announcements/AnnouncementsBy.tsx';
+import { FollowButton } from '../follows/FollowButton.tsx';
 import OwnProfileTab from './OwnProfileTab.tsx';
 import { ProfileView } from './ProfileView.tsx';
 
@@ -36,13 +38,37 @@ function OtherProfile({ userId }: { userId: string }): ReactNode {
             announcements={<AnnouncementsBy userId={profile.id} />}
           />
         ) : (
-          <EmptyState
-            icon="lock-outline"
-            title={t('profile.unseen.title')}
-            text={t('profile.unseen.text')}
-          />
+          <HiddenProfile userId={userId} />
         )
       }
     </QueryView>
+  );
+}
+
+function HiddenProfile({ userId }: { userId: string }): ReactNode {
+  const { t } = useTranslation(['places', 'social']);
+  const unblock = useUnblockUser();
+  const blockedUser = useBlockedUsers().data?.users.find(({ id }) => id === userId);
+  if (blockedUser) {
+    return (
+      <EmptyState
+        icon="cancel"
+        title={t('social:block.done', { name: blockedUser.name })}
+        action={{
+          label: t('social:blocked.unblock'),
+          busy: unblock.isPending,
+          onPress: () => unblock.mutate(userId),
+        }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="lock-outline"
+      title={t('profile.unseen.title')}
+      text={t('profile.unseen.text')}
+    >
+      <FollowButton needsApproval type="user" id={userId} />
+    </EmptyState>
   );
 }

@@ -18,6 +18,8 @@ import {
 } from '../../theme/primitives.ts';
 import { Avatar } from '../../widgets/files/Avatar.tsx';
 import { GroupHeading } from '../../widgets/GroupHeading.tsx';
+import { AuthorPostList } from '../feed/AuthorPostList.tsx';
+import { ContentColumn } from '../network/ContentColumn.ts';
 import { ProfileActions } from './ProfileActions.tsx';
 
 interface ProfileViewProps {
@@ -26,13 +28,6 @@ interface ProfileViewProps {
   remarks: ReactNode;
   announcements: ReactNode;
 }
-
-const Column = styled.View`
-  align-self: center;
-  width: 100%;
-  max-width: 720px;
-  padding-bottom: ${GUTTER}px;
-`;
 
 const Fact = styled.View`
   padding: 8px ${GUTTER}px;
@@ -48,42 +43,46 @@ export function ProfileView({ profile, remarks, announcements }: ProfileViewProp
     return from === to ? from : `${from}–${to}`;
   }
 
+  const details = (
+    <>
+      <Padded $gap={12}>
+        <Inline $gap={16}>
+          <Avatar name={profile.name} fileKey={profile.photo?.fileKey} size={88} />
+          <Grow>
+            <Title role="heading" aria-level={2}>
+              {profile.name}
+            </Title>
+            {!!profile.city && <Body $tone="muted">{profile.city}</Body>}
+          </Grow>
+        </Inline>
+        {!!profile.about && <Body>{profile.about}</Body>}
+        {!!remarks && <Stack $gap={4}>{remarks}</Stack>}
+        <ProfileActions profile={profile} />
+      </Padded>
+      <Hairline />
+      <Facts
+        heading={t('profile.instruments')}
+        facts={profile.instruments.map(played => [
+          names.name(played.instrument),
+          names.skill(played),
+        ])}
+      />
+      {announcements}
+      {ENTRY_TYPES.map(type => (
+        <Facts
+          key={type}
+          heading={t(`entries.${type}.heading`)}
+          facts={profile.entries
+            .filter(entry => entry.type === type)
+            .map(entry => [entry.title, yearsOf(entry)])}
+        />
+      ))}
+    </>
+  );
+  if (!profile.restricted) return <AuthorPostList authorId={profile.id}>{details}</AuthorPostList>;
   return (
     <ScrollView>
-      <Column>
-        <Padded $gap={12}>
-          <Inline $gap={16}>
-            <Avatar name={profile.name} fileKey={profile.photo?.fileKey} size={88} />
-            <Grow>
-              <Title role="heading" aria-level={2}>
-                {profile.name}
-              </Title>
-              {!!profile.city && <Body $tone="muted">{profile.city}</Body>}
-            </Grow>
-          </Inline>
-          {!!profile.about && <Body>{profile.about}</Body>}
-          {!!remarks && <Stack $gap={4}>{remarks}</Stack>}
-          <ProfileActions profile={profile} />
-        </Padded>
-        <Hairline />
-        <Facts
-          heading={t('profile.instruments')}
-          facts={profile.instruments.map(played => [
-            names.name(played.instrument),
-            names.skill(played),
-          ])}
-        />
-        {announcements}
-        {ENTRY_TYPES.map(type => (
-          <Facts
-            key={type}
-            heading={t(`entries.${type}.heading`)}
-            facts={profile.entries
-              .filter(entry => entry.type === type)
-              .map(entry => [entry.title, yearsOf(entry)])}
-          />
-        ))}
-      </Column>
+      <ContentColumn>{details}</ContentColumn>
     </ScrollView>
   );
 }

@@ -1,35 +1,15 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../contexts/session.tsx';
 import { useJoinTarget } from '../../model/requests.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { isRefusal } from '../../services/failures.ts';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
-import { Notice } from '../../widgets/Notice.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { useGoBack } from '../../widgets/use-go-back.ts';
-import { BarredNotice } from '../accounts/BarredNotice.tsx';
-import { SignInForm } from '../accounts/SignInForm.tsx';
-import { SignUpForm } from '../accounts/SignUpForm.tsx';
+import { InlineSignIn } from '../accounts/InlineSignIn.tsx';
 import { AskToJoin, JoinHeading } from './AskToJoin.tsx';
-
-/** In place, so that the link is still there afterwards. */
-function GetAccount(): ReactNode {
-  const { t } = useTranslation('ensembles');
-  const [hasAccount, setHasAccount] = useState(false);
-  const other = {
-    label: t(hasAccount ? 'join.toSignUp' : 'join.toSignIn'),
-    onPress: () => setHasAccount(!hasAccount),
-  };
-  return (
-    <>
-      <BarredNotice />
-      <Notice action={other}>{t(hasAccount ? 'join.signInFirst' : 'join.signUpFirst')}</Notice>
-      {hasAccount ? <SignInForm /> : <SignUpForm asMusician submitLabel={t('join.signUp')} />}
-    </>
-  );
-}
 
 export default function JoinScreen({ route }: ScreenProps<'Join'>): ReactNode {
   const { t } = useTranslation('ensembles');
@@ -52,7 +32,11 @@ export default function JoinScreen({ route }: ScreenProps<'Join'>): ReactNode {
           {target => (
             <>
               <JoinHeading target={target} />
-              {user ? <AskToJoin ensembleId={target.id} joinToken={token} /> : <GetAccount />}
+              {user ? (
+                <AskToJoin ensembleId={target.id} joinToken={token} />
+              ) : (
+                <InlineSignIn purpose="join" />
+              )}
             </>
           )}
         </QueryView>

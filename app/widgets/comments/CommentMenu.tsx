@@ -1,4 +1,5 @@
 import { commentChanges, type Comment } from '@ripieno/contract/comments';
+import type { ReportSubjectType } from '@ripieno/contract/social/terms';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
@@ -13,8 +14,11 @@ import { MultilineField } from '../fields/MultilineField.tsx';
 import { SubmitButton } from '../fields/SubmitButton.tsx';
 import { useSchemaForm } from '../fields/use-schema-form.ts';
 import { Menu, type MenuItem } from '../Menu.tsx';
+import { useSafetyActions } from '../reports/use-safety-actions.tsx';
 
 export interface CommentActions {
+  /** Identifies the kind of comment in a report. */
+  subjectType: ReportSubjectType;
   /** Offered on the user's own comments. */
   onEdit?(changed: { id: string; body: string }): Promise<unknown>;
   /** Offered on the user's own comments, or on all if they `moderate`. */
@@ -46,6 +50,7 @@ function EditForm({
 
 export function CommentMenu({
   comment,
+  subjectType,
   onEdit,
   onDelete,
   moderates,
@@ -55,7 +60,14 @@ export function CommentMenu({
   const { copyText } = useDevice();
   const confirm = useConfirm();
   const isOwn = useUser().id === comment.authorId;
-  const label = t('actions', { name: usePersonName()(comment.authorName) });
+  const authorName = usePersonName()(comment.authorName);
+  const label = t('actions', { name: authorName });
+  const safety = useSafetyActions({
+    subjectType,
+    subjectId: comment.id,
+    authorId: comment.authorId,
+    authorName,
+  });
   const [editing, setEditing] = useState(false);
 
   async function copy(): Promise<void> {
@@ -78,7 +90,7 @@ export function CommentMenu({
   ];
   if (isOwn && onEdit)
     items.push({ label: t('edit'), icon: 'pencil-outline', onPress: () => setEditing(true) });
-  items.push(...(moreItems?.(comment) ?? []));
+  items.push(...(moreItems?.(comment) ?? []), ...safety.items);
   if (isOwn || moderates) {
     items.push({
       label: t('delete'),
@@ -97,6 +109,7 @@ export function CommentMenu({
           <Button bare iconOnly icon="dots-horizontal" label={label} onPress={open} />
         )}
       />
+      {safety.dialog}
       {editing && (
         <Dialog open title={t('edit')} onClose={() => setEditing(false)}>
           <EditForm body={comment.body} onSave={save} />

@@ -31,8 +31,8 @@ const Opener = styled(Touchable)`
   border-radius: ${RADIUS}px;
 `;
 
-/** A picture on its own keeps its shape, within bounds that suit a list. */
-const shapeOf = ({ width, height }: FileInfo): number =>
+/** The picture's aspect ratio, clamped to a range that suits a list. */
+export const getAspectRatio = ({ width, height }: FileInfo): number =>
   Math.min(2.5, Math.max(1, (width ?? 1) / (height ?? 1)));
 
 /** Pictures as tiles that open a gallery, recordings as players, and other files as lines to open. */
@@ -73,7 +73,7 @@ export function AttachmentList({ files }: { files: readonly FileInfo[] }): React
             >
               <Picture
                 fileKey={picture.fileKey}
-                style={{ aspectRatio: columns === 1 ? shapeOf(picture) : 1 }}
+                style={{ aspectRatio: columns === 1 ? getAspectRatio(picture) : 1 }}
               />
             </Tile>
           ))}

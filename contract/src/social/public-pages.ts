@@ -27,8 +27,6 @@ export const publicPageSchema = publicEventListSchema.extend({
   type: z.enum(ENSEMBLE_TYPES),
   city: z.string(),
   description: z.string(),
-  /** The page's absolute URL, for sharing. */
-  url: z.string(),
   followerCount: z.int(),
   positions: z.array(listedPositionSchema),
 });

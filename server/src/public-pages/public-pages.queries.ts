@@ -8,7 +8,7 @@ const FEED_CONCERT_LIMIT = 20;
 export function readPublicEnsemble(
   sql: Sql,
   ensembleId: string,
-): Promise<Omit<PublicPage, 'events' | 'url'>> {
+): Promise<Omit<PublicPage, 'events'>> {
   return sql.one(
     `SELECT e.id, e.name, e.type, e.city, e.description, ${LISTED_POSITIONS} AS positions,
             (SELECT count(*) FROM follows WHERE ensemble_id = e.id) AS follower_count

@@ -1,12 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import type { User } from '@ripieno/contract/accounts/schemas';
-import { screenPath } from '@ripieno/contract/screen-paths';
 import type { PostPage } from '@ripieno/contract/social/posts';
 import type { PublicEventList, PublicPage } from '@ripieno/contract/social/public-pages';
 import { Files } from '../files/files.ts';
 import type { Sendable } from '../files/send-file.ts';
 import { Database } from '../platform/database.ts';
-import { Links } from '../platform/links.ts';
 import { Clock } from '../platform/ports.ts';
 import { Refusal } from '../platform/refusal.ts';
 import { listPostsByAuthor, readPost } from '../posts/posts.queries.ts';
@@ -24,13 +22,12 @@ export class PublicPagesService {
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly files: Files,
-    private readonly links: Links,
   ) {}
 
   async readPage(ensembleId: string): Promise<PublicPage> {
     const ensemble = await readPublicEnsemble(this.db, ensembleId);
     const events = await listPublicEvents(this.db, ensembleId, this.clock.now());
-    return { ...ensemble, events, url: this.links.screen(screenPath.publicPage(ensemble.id)) };
+    return { ...ensemble, events };
   }
 
   listNews(ensembleId: string, before: number): Promise<PostPage> {

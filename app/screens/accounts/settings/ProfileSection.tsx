@@ -30,7 +30,7 @@ function NameForm({ onDone }: SettingFormProps): ReactNode {
 }
 
 export function ProfileSection(): ReactNode {
-  const { t } = useTranslation('accounts');
+  const { t } = useTranslation(['accounts', 'social']);
   const navigation = useNavigation();
   const user = useUser();
   const { mutate, isPending, variables } = useChangeAccount();
@@ -45,6 +45,11 @@ export function ProfileSection(): ReactNode {
         />
       )}
       <DialogRow icon="pencil-outline" title={t('account.changeName')} content={NameForm} />
+      <Row
+        icon="cancel"
+        title={t('social:blocked.title')}
+        onPress={() => navigation.navigate('BlockedUsers')}
+      />
       <Padded $gap={0}>
         <Switch
           label={t('account.private')}

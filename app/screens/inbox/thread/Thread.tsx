@@ -88,6 +88,7 @@ export function Thread({ message, comments, onDeleted }: ThreadProps): ReactNode
         <QueryView query={comments}>
           {({ pages }) => (
             <CommentList
+              subjectType="message_comment"
               comments={pages.flatMap(page => page.comments).reverse()}
               moderates={organizes}
               moreItems={moreItems}

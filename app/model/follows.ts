@@ -1,0 +1,61 @@
+import type { FollowerPage, FollowList, SearchResults } from '@ripieno/contract/social/follows';
+import type { AuthorType } from '@ripieno/contract/social/terms';
+import {
+  keepPreviousData,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useApi } from '../contexts/session.tsx';
+import { useNetworkChange } from './network-change.ts';
+import { usePages, type Pages } from './pages.ts';
+
+export interface FollowTarget {
+  type: AuthorType;
+  id: string;
+}
+
+export function useNetworkSearch(searchText: string): UseQueryResult<SearchResults> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['network', 'search', searchText],
+    queryFn: () => api.get<SearchResults>(`/network/search?q=${encodeURIComponent(searchText)}`),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useFollows(): UseQueryResult<FollowList> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['network', 'follows'],
+    queryFn: () => api.get<FollowList>('/me/follows'),
+  });
+}
+
+export function useFollow(): UseMutationResult<void, Error, FollowTarget> {
+  return useNetworkChange((api, { type, id }: FollowTarget) =>
+    api.post(`/${type === 'user' ? 'users' : 'ensembles'}/${encodeURIComponent(id)}/follow`),
+  );
+}
+
+export function useUnfollow(): UseMutationResult<void, Error, string> {
+  return useNetworkChange((api, targetId: string) => api.delete(`/me/follows/${targetId}`));
+}
+
+export function useFollowers(pending: boolean): Pages<FollowerPage> {
+  return usePages(['followers', pending], `/me/followers?pending=${pending}`);
+}
+
+export function useApproveFollower(): UseMutationResult<void, Error, string> {
+  return useNetworkChange(
+    (api, userId: string) => api.post(`/me/followers/${userId}/approve`),
+    ['followers', 'notifications', 'home'],
+  );
+}
+
+export function useRemoveFollower(): UseMutationResult<void, Error, string> {
+  return useNetworkChange(
+    (api, userId: string) => api.delete(`/me/followers/${userId}`),
+    ['followers', 'notifications', 'home'],
+  );
+}

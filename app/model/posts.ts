@@ -1,0 +1,85 @@
+import type { CommentPage } from '@ripieno/contract/messages/messages';
+import type { FeedPost, PostInput, PostPage } from '@ripieno/contract/social/posts';
+import type { ReactionKind } from '@ripieno/contract/social/terms';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useAdmittedUserId, useApi } from '../contexts/session.tsx';
+import { useNetworkChange } from './network-change.ts';
+import { getOrNull } from './get-or-null.ts';
+import { usePages, type Pages } from './pages.ts';
+
+const POST_LISTS_KEY = ['network', 'posts'];
+const getPostKey = (postId: string): string[] => ['network', 'post', postId];
+
+/** The parent post or profile has its own `not_found` state, so its lists need no toast. */
+const PARENT_REPORTS_NOT_FOUND = { silentRefusal: 'not_found' } as const;
+
+export const getPostPath = (postId: string): string => `/posts/${encodeURIComponent(postId)}`;
+
+export function useFeed(): Pages<PostPage> {
+  return usePages([...POST_LISTS_KEY, 'feed'], '/feed');
+}
+
+/** Without a sign-in, only an ensemble's posts are available. */
+export function useAuthorPosts(authorId: string): Pages<PostPage> {
+  const encodedId = encodeURIComponent(authorId);
+  const path = useAdmittedUserId() ? `/authors/${encodedId}/posts` : `/ensembles/${encodedId}/news`;
+  return usePages([...POST_LISTS_KEY, path], path, undefined, PARENT_REPORTS_NOT_FOUND);
+}
+
+export function usePost(postId: string): UseQueryResult<FeedPost | null> {
+  const api = useApi();
+  return useQuery({
+    queryKey: getPostKey(postId),
+    queryFn: () => getOrNull<FeedPost>(api, getPostPath(postId)),
+  });
+}
+
+export function usePostComments(postId: string): Pages<CommentPage> {
+  return usePages(
+    ['postComments', postId],
+    `${getPostPath(postId)}/comments`,
+    undefined,
+    PARENT_REPORTS_NOT_FOUND,
+  );
+}
+
+/** Creates the post when `postId` is undefined. */
+export function useSavePost(postId?: string): UseMutationResult<void, Error, PostInput> {
+  return useNetworkChange((api, input: PostInput) =>
+    postId ? api.put(getPostPath(postId), input) : api.post('/posts', input),
+  );
+}
+
+export function useDeletePost(): UseMutationResult<void, Error, string> {
+  return useNetworkChange((api, postId: string) => api.delete(getPostPath(postId)));
+}
+
+/** Writes the reply into the cached lists instead of refetching every loaded page. */
+export function useSetReaction(
+  postId: string,
+): UseMutationResult<FeedPost, Error, ReactionKind | null> {
+  const api = useApi();
+  const client = useQueryClient();
+  return useMutation({
+    scope: { id: `reaction:${postId}` },
+    mutationFn: kind => api.put<FeedPost>(`${getPostPath(postId)}/reaction`, { kind }),
+    onSuccess(updated) {
+      const updatePage = (page: PostPage): PostPage => ({
+        ...page,
+        posts: page.posts.map(post => (post.id === updated.id ? updated : post)),
+      });
+      client.setQueryData(getPostKey(updated.id), updated);
+      client.setQueriesData<InfiniteData<PostPage>>(
+        { queryKey: POST_LISTS_KEY },
+        data => data && { ...data, pages: data.pages.map(updatePage) },
+      );
+    },
+  });
+}

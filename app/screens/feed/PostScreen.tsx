@@ -1,0 +1,74 @@
+import type { FeedPost } from '@ripieno/contract/social/posts';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useUser } from '../../contexts/session.tsx';
+import { getPostPath, usePostComments } from '../../model/posts.ts';
+import { useReplying } from '../../model/replies.ts';
+import type { ScreenProps } from '../../navigation/route-table.ts';
+import { Stack } from '../../theme/primitives.ts';
+import { CommentList } from '../../widgets/comments/CommentList.tsx';
+import { Composer } from '../../widgets/comments/Composer.tsx';
+import { GroupHeading } from '../../widgets/GroupHeading.tsx';
+import { MoreButton } from '../../widgets/MoreButton.tsx';
+import { QueryView } from '../../widgets/QueryView.tsx';
+import { Remark } from '../../widgets/Remark.tsx';
+import { Screen } from '../../widgets/Screen.tsx';
+import { ConfirmBanner } from '../accounts/ConfirmBanner.tsx';
+import { useFollowingScroll } from '../inbox/use-following-scroll.ts';
+import { ContentColumn } from '../network/ContentColumn.ts';
+import { PostLoader } from './PostLoader.tsx';
+import { PostView } from './PostView.tsx';
+
+function PostWithComments({ post }: { post: FeedPost }): ReactNode {
+  const { t } = useTranslation(['social', 'comments']);
+  const { isPrivate } = useUser();
+  const comments = usePostComments(post.id);
+  const { scrollProps, follow: scrollToEnd } = useFollowingScroll(false);
+  const { send, ...commentActions } = useReplying(
+    `${getPostPath(post.id)}/comments`,
+    '/post-comments',
+    ['postComments', 'network'],
+  );
+
+  const footer = (
+    <ContentColumn>
+      <Stack>
+        {isPrivate && <Remark icon="eye-outline">{t('post.commentDisclosure')}</Remark>}
+        <Composer
+          draftName={`post:${post.id}`}
+          label={t('comments:write')}
+          onSend={input => send(input).then(scrollToEnd)}
+        />
+      </Stack>
+    </ContentColumn>
+  );
+  return (
+    <Screen layout="fill" title={t('post.title')} footer={footer}>
+      <ConfirmBanner />
+      <ScrollView {...scrollProps}>
+        <ContentColumn>
+          <PostView post={post} />
+          <GroupHeading>{t('comments:title')}</GroupHeading>
+          <MoreButton pages={comments} label={t('comments:earlier')} />
+          <QueryView query={comments}>
+            {({ pages }) => (
+              <CommentList
+                subjectType="post_comment"
+                comments={pages.flatMap(page => page.comments).reverse()}
+                moderates={post.canManage}
+                {...commentActions}
+              />
+            )}
+          </QueryView>
+        </ContentColumn>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+export default function PostScreen({ route }: ScreenProps<'Post'>): ReactNode {
+  return (
+    <PostLoader postId={route.params.postId}>{post => <PostWithComments post={post} />}</PostLoader>
+  );
+}

@@ -1,0 +1,106 @@
+import { PEOPLE_LIMITS } from '@ripieno/contract/ensembles/terms';
+import { LIMITS } from '@ripieno/contract/limits';
+import type { SearchResults } from '@ripieno/contract/social/follows';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
+import { useUser } from '../../contexts/session.tsx';
+import { joinFacts } from '../../formatters/facts.ts';
+import { useFollows, useNetworkSearch } from '../../model/follows.ts';
+import { GUTTER } from '../../theme/measures.ts';
+import { EmptyState } from '../../widgets/EmptyState.tsx';
+import { List } from '../../widgets/List.tsx';
+import { QueryView } from '../../widgets/QueryView.tsx';
+import { Screen } from '../../widgets/Screen.tsx';
+import { SearchBox } from '../../widgets/SearchBox.tsx';
+import { useInstrumentsLine } from '../invitations/use-instruments-line.ts';
+import { ContentColumn } from '../network/ContentColumn.ts';
+import { AuthorRow, type ListedAuthor } from './AuthorRow.tsx';
+import { FollowButton } from './FollowButton.tsx';
+
+const SearchBar = styled(ContentColumn)`
+  padding: 0px ${GUTTER}px 12px;
+`;
+
+function AuthorList({ authors, empty }: { authors: ListedAuthor[]; empty: ReactNode }): ReactNode {
+  return (
+    <List
+      items={authors}
+      keyOf={author => author.id}
+      renderItem={author => (
+        <AuthorRow author={author}>
+          <FollowButton key={author.id} type={author.type} id={author.id} />
+        </AuthorRow>
+      )}
+      empty={empty}
+    />
+  );
+}
+
+function SearchResultList({ searchText }: { searchText: string }): ReactNode {
+  const { t } = useTranslation(['social', 'ensembles']);
+  const formatInstruments = useInstrumentsLine();
+  const { kind } = useUser();
+
+  const listAuthors = ({ ensembles, musicians }: SearchResults): ListedAuthor[] => [
+    ...ensembles.map(({ id, name, type, city }): ListedAuthor => ({
+      type: 'ensemble',
+      id,
+      name,
+      detail: joinFacts(type !== 'custom' && t(`ensembles:types.${type}`), city),
+    })),
+    ...musicians.map(({ id, name, instruments }): ListedAuthor => ({
+      type: 'user',
+      id,
+      name,
+      detail: formatInstruments(instruments),
+    })),
+  ];
+  const empty = (
+    <EmptyState
+      icon="account-search-outline"
+      title={t('search.empty.title')}
+      text={t(`search.empty.${kind}`)}
+    />
+  );
+
+  return (
+    <QueryView query={useNetworkSearch(searchText)}>
+      {results => <AuthorList authors={listAuthors(results)} empty={empty} />}
+    </QueryView>
+  );
+}
+
+export default function FollowingScreen(): ReactNode {
+  const { t } = useTranslation('social');
+  const { kind } = useUser();
+  const followsQuery = useFollows();
+  const [inputText, setInputText] = useState('');
+  const searchText = inputText.trim().slice(0, LIMITS.nameLength);
+  const empty = (
+    <EmptyState
+      icon="account-search-outline"
+      title={t('following.empty.title')}
+      text={t(`following.empty.${kind}`)}
+    />
+  );
+  return (
+    <Screen
+      layout="fill"
+      title={t('following.title')}
+      header={
+        <SearchBar>
+          <SearchBox label={t(`search.label.${kind}`)} value={inputText} onChange={setInputText} />
+        </SearchBar>
+      }
+    >
+      {searchText.length >= PEOPLE_LIMITS.searchLetters ? (
+        <SearchResultList searchText={searchText} />
+      ) : (
+        <QueryView query={followsQuery}>
+          {({ follows }) => <AuthorList authors={follows} empty={empty} />}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import { APP_BASE } from '@ripieno/contract/screen-paths';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Toast from 'react-native-toast-message';
+import { useDevice } from '../../contexts/device.tsx';
+import { Button } from '../../widgets/Button.tsx';
+
+/** `path` is a `screenPath`. */
+export function CopyLinkButton({ path }: { path: string }): ReactNode {
+  const { t } = useTranslation('social');
+  const { copyText, serverUrl } = useDevice();
+
+  async function copyLink(): Promise<void> {
+    await copyText(serverUrl + APP_BASE + path);
+    Toast.show({ type: 'success', text1: t('link.copied') });
+  }
+
+  return (
+    <Button iconOnly icon="link-variant" label={t('link.copy')} onPress={() => void copyLink()} />
+  );
+}

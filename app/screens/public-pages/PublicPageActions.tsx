@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { screenPath } from '@ripieno/contract/screen-paths';
+import type { PublicPage } from '@ripieno/contract/social/public-pages';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEnsembleChoice } from '../../contexts/ensemble-choice.tsx';
+import { useAdmittedUserId, useSession } from '../../contexts/session.tsx';
+import { useFollow } from '../../model/follows.ts';
+import { Inline } from '../../theme/primitives.ts';
+import { Button } from '../../widgets/Button.tsx';
+import { InlineSignIn } from '../accounts/InlineSignIn.tsx';
+import { FollowButton } from '../follows/FollowButton.tsx';
+import { CopyLinkButton } from '../network/CopyLinkButton.tsx';
+
+export function PublicPageActions({
+  page,
+  canJoin,
+}: {
+  page: PublicPage;
+  canJoin: boolean;
+}): ReactNode {
+  const { t } = useTranslation(['social', 'places']);
+  const navigation = useNavigation();
+  const isAnonymous = !useSession().user;
+  const isSignedIn = useAdmittedUserId() !== null;
+  const canPost = useEnsembleChoice().ensembles.some(
+    ({ id, permission }) => id === page.id && permission !== 'member',
+  );
+  const { mutate: follow } = useFollow();
+  // What an anonymous visitor chose. It runs once they have signed in.
+  const [deferredAction, setDeferredAction] = useState<'follow' | 'join'>();
+
+  useEffect(() => {
+    if (!isSignedIn) return;
+    if (deferredAction === 'follow') follow({ type: 'ensemble', id: page.id });
+    if (deferredAction === 'join') navigation.navigate('RequestToJoin', { ensembleId: page.id });
+  }, [isSignedIn, deferredAction, follow, navigation, page.id]);
+
+  function requestMembership(): void {
+    if (isAnonymous) setDeferredAction('join');
+    else navigation.navigate('RequestToJoin', { ensembleId: page.id });
+  }
+
+  return (
+    <>
+      <Inline $wrap>
+        {isAnonymous && (
+          <Button
+            filled
+            icon="plus"
+            label={t('follow.action')}
+            onPress={() => setDeferredAction('follow')}
+          />
+        )}
+        {isSignedIn && <FollowButton type="ensemble" id={page.id} />}
+        {(isAnonymous || canJoin) && (
+          <Button
+            icon="account-plus-outline"
+            label={t('places:nearby.askToJoin')}
+            onPress={requestMembership}
+          />
+        )}
+        {canPost && (
+          <Button
+            icon="pencil-outline"
+            label={t('post.new')}
+            onPress={() => navigation.navigate('NewPost', { authorId: page.id })}
+          />
+        )}
+        <CopyLinkButton path={screenPath.publicPage(page.id)} />
+      </Inline>
+      {isAnonymous && deferredAction && <InlineSignIn purpose={deferredAction} />}
+    </>
+  );
+}
