@@ -1,5 +1,5 @@
 import { ok } from '../server/client.ts';
-import { tinyPdf } from '../server/files.ts';
+import { silence, tinyPdf, upload } from '../server/files.ts';
 import { expect, PHONE, test } from './support/fixtures.ts';
 import { inDays } from './support/stage.ts';
 
@@ -87,6 +87,22 @@ test('a section message, its poll and a private reply arrive live for two, and n
   await expect(conductor.getByLabel('Date', { exact: true })).toHaveValue(inDays(6));
   await expect(conductor.getByLabel('Starts', { exact: true })).toHaveValue('10:00');
   await expect(conductor.getByLabel('Ends', { exact: true })).toHaveValue('12:00');
+});
+
+test('starting a recording stops the one that is playing', async ({ stage, open }) => {
+  const { id: ensembleId, admin } = await stage.band();
+  const fileKeys = [];
+  for (const name of ['Slow.wav', 'Fast.wav'])
+    fileKeys.push((await upload(admin, name, silence(60 * 8000))).fileKey);
+  const message = await ok(
+    admin.post('/messages', { ensembleId, targetKind: 'all', body: 'Listen', fileKeys }),
+  );
+  const page = await open(admin, `/app/messages/${message.id}`, PHONE);
+
+  await button(page, 'Play Slow.wav').click();
+  await expect(page.locator('audio')).toHaveAccessibleName('Slow.wav');
+  await button(page, 'Play Fast.wav').click();
+  await expect(page.locator('audio')).toHaveAccessibleName('Fast.wav');
 });
 
 test('a draft survives a lost reply and a restart, and is posted once', async ({

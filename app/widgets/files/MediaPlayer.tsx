@@ -11,6 +11,14 @@ import { Notice } from '../Notice.tsx';
 import { FileLine } from './FileLine.tsx';
 import { SaveButton } from './SaveButton.tsx';
 
+let stopActivePlayer: (() => void) | undefined;
+
+/** Stops the player that was started before, so that two recordings never sound at once. */
+function setActivePlayer(stop: () => void): void {
+  stopActivePlayer?.();
+  stopActivePlayer = stop;
+}
+
 /** A line for an audio or video file, which unfolds into a player. Nothing is fetched before. */
 export function MediaPlayer({ file }: { file: FileInfo }): ReactNode {
   const { t } = useTranslation('files');
@@ -33,6 +41,7 @@ export function MediaPlayer({ file }: { file: FileInfo }): ReactNode {
   }, [focused, stop]);
 
   function play(): void {
+    setActivePlayer(stop);
     setUnplayable(false);
     setStartAt(position.current);
     fetchUrl();
