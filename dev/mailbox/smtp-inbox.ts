@@ -7,6 +7,7 @@ export interface ReceivedMail {
   /** Counts up from 1 in order of arrival. */
   id: number;
   receivedAt: string;
+  messageId: string;
   from: string;
   to: string;
   subject: string;
@@ -24,28 +25,35 @@ export interface SmtpInbox {
   close(): Promise<void>;
 }
 
+/** Runs once a mail is in `mails`. The sender waits for it, and gets an SMTP error if it rejects. */
+type ResponseHook = (mail: ReceivedMail) => Promise<void>;
+
 /** A real SMTP server on loopback that keeps what it receives in memory and relays nothing. */
-export async function openSmtpInbox(port = 0): Promise<SmtpInbox> {
+export async function openSmtpInbox(port = 0, beforeResponse?: ResponseHook): Promise<SmtpInbox> {
   const mails: ReceivedMail[] = [];
   const smtp = new SMTPServer({
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
     closeTimeout: 100,
     onData(stream, session, done) {
-      simpleParser(stream).then(parsed => {
-        const text = parsed.text ?? '';
-        mails.push({
-          id: mails.length + 1,
-          receivedAt: new Date().toISOString(),
-          from: parsed.from?.text ?? '',
-          to: session.envelope.rcptTo.map(recipient => recipient.address).join(', '),
-          subject: parsed.subject ?? '',
-          text,
-          html: parsed.html || '',
-          links: text.match(/https?:\/\/[^\s<>]+/g) ?? [],
-        });
-        done();
-      }, done);
+      simpleParser(stream)
+        .then(parsed => {
+          const text = parsed.text ?? '';
+          const mail = {
+            id: mails.length + 1,
+            receivedAt: new Date().toISOString(),
+            messageId: parsed.messageId ?? '',
+            from: parsed.from?.text ?? '',
+            to: session.envelope.rcptTo.map(recipient => recipient.address).join(', '),
+            subject: parsed.subject ?? '',
+            text,
+            html: parsed.html || '',
+            links: text.match(/https?:\/\/[^\s<>]+/g) ?? [],
+          };
+          mails.push(mail);
+          return beforeResponse?.(mail);
+        })
+        .then(() => done(), done);
     },
   });
   // A sender that is stopped resets its connections, which must not end this process.

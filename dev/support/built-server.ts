@@ -17,19 +17,25 @@ export interface BuiltServer {
   url: string;
   pid: number;
   filesFolder: string;
+  /** All of stdout and stderr so far. */
+  getLog(): string;
+  /** Sends SIGKILL. */
   stop(): Promise<void>;
+  /** Sends SIGTERM, and resolves to the exit code. */
+  shutDown(): Promise<number | null>;
 }
 
 /** Runs the production build on a free loopback port, with a temporary folder for its files. */
 export async function startBuiltServer(
   settings: { DATABASE_URL: string; SMTP_URL: string } & Record<string, string>,
+  { printsLog = true } = {},
 ): Promise<BuiltServer> {
   if (!existsSync(ENTRY)) throw new SetupError('There is no build yet: run `npm run build`.');
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const files = await mkdtemp(join(tmpdir(), 'ripieno-files-'));
   const child = spawn(process.execPath, ['--enable-source-maps', ENTRY], {
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', 'pipe'],
     env: {
       ...process.env,
       HOST: '127.0.0.1',
@@ -48,18 +54,31 @@ export async function startBuiltServer(
     return rm(files, { recursive: true, force: true });
   });
 
+  let log = '';
+  const appendLog = (output: Buffer): void => {
+    log += output.toString();
+    if (printsLog) process.stderr.write(output);
+  };
+  child.stderr.on('data', appendLog);
+
   await new Promise<void>((resolve, reject) => {
     child.stdout.on('data', (output: Buffer) => {
       if (output.includes('is listening')) resolve();
-      else process.stderr.write(output);
+      else appendLog(output);
     });
-    void ended.then(() => reject(new Error('The server ended before it was listening.')));
+    void ended.then(() => reject(new Error(`The server exited before it was listening.\n${log}`)));
   });
 
   return {
     url,
     pid: child.pid!,
     filesFolder: settings.FILES_DIR ?? files,
+    getLog: () => log,
+    async shutDown() {
+      child.kill('SIGTERM');
+      await ended;
+      return child.exitCode;
+    },
     stop() {
       kill();
       return ended;

@@ -10,7 +10,9 @@ const server = testServer();
 it('has words for every refusal', () => {
   const t = translator('en');
   expect(
-    Object.keys(REFUSAL_STATUS).filter(code => t(`refusals.${code}`).includes('refusals.')),
+    Object.keys(REFUSAL_STATUS).filter(code =>
+      t(`refusals.${code}`, { count: 2 }).includes('refusals.'),
+    ),
   ).toEqual([]);
 });
 
