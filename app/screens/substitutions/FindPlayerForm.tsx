@@ -22,7 +22,9 @@ interface FindPlayerFormProps {
   ensemble: Ensemble;
   roleId: string;
   events: readonly EventSummary[];
-  defaultEventIds: string[];
+  initialEventId: string;
+  /** The events at which nobody is coming in this role. */
+  vacantEventIds: string[];
   candidates: CandidateList;
 }
 
@@ -30,7 +32,8 @@ export function FindPlayerForm({
   ensemble,
   roleId,
   events,
-  defaultEventIds,
+  initialEventId,
+  vacantEventIds,
   candidates,
 }: FindPlayerFormProps): ReactNode {
   const { t } = useTranslation('substitutions');
@@ -40,8 +43,8 @@ export function FindPlayerForm({
     schema: substitutionInput,
     defaultValues: {
       roleId,
-      eventIds: defaultEventIds,
-      userIds: selectDefaultCandidates(candidates, defaultEventIds),
+      eventIds: [initialEventId],
+      userIds: selectDefaultCandidates(candidates, [initialEventId]),
       note: '',
     },
     async onSubmit(values) {
@@ -60,7 +63,11 @@ export function FindPlayerForm({
       footer={<AskButton form={form} count={userIds.length} />}
     >
       <Form form={form}>
-        <EventsField events={events} suggestedIds={defaultEventIds} timeZone={ensemble.timeZone} />
+        <EventsField
+          events={events}
+          suggestedIds={[initialEventId, ...vacantEventIds]}
+          timeZone={ensemble.timeZone}
+        />
         <CandidatesField ensemble={ensemble} candidates={candidates} eventIds={eventIds} />
         <MultilineField name="note" label={t('find.note')} hint={t('find.noteHint')} />
         <Help title={t('find.helpTitle')}>{t('find.help')}</Help>

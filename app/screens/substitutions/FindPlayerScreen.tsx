@@ -4,8 +4,7 @@ import { takesAnswers } from '../../model/answers.ts';
 import { useEnsemble } from '../../model/ensembles.ts';
 import { useEvent, useProjectEvents } from '../../model/events.ts';
 import { useHome } from '../../model/home.ts';
-import { findOpenSubstitution } from '../../model/substitution-defaults.ts';
-import { useOwnSubstitutions, useRoleCandidates } from '../../model/substitutions.ts';
+import { useRoleCandidates } from '../../model/substitutions.ts';
 import { useNow } from '../../model/use-now.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { WaitingScreen } from '../../widgets/WaitingScreen.tsx';
@@ -19,28 +18,23 @@ function PlayerSearch({ event, ensemble, roleId }: EventSubject & { roleId: stri
   const candidates = useRoleCandidates(roleId);
   const home = useHome();
   const project = useProjectEvents(event.projectId);
-  const own = useOwnSubstitutions();
-  if (!candidates.data || !home.data || !project.data || !own.data)
-    return <WaitingScreen title={t('find.title')} queries={[candidates, home, project, own]} />;
+  if (!candidates.data || !home.data || !project.data)
+    return <WaitingScreen title={t('find.title')} queries={[candidates, home, project]} />;
 
-  const { substitutions } = own.data;
   const upcomingEvents = home.data.events.filter(
     upcoming => upcoming.ensembleId === ensemble.id && takesAnswers(upcoming, now),
   );
   const vacantEventIds = project.data.events
     .filter(({ missingRoleIds }) => missingRoleIds?.includes(roleId))
     .map(({ id }) => id);
-  const defaultEventIds = upcomingEvents
-    .map(({ id }) => id)
-    .filter(id => id === event.id || vacantEventIds.includes(id))
-    .filter(id => !findOpenSubstitution(substitutions, id, roleId));
 
   return (
     <FindPlayerForm
       ensemble={ensemble}
       roleId={roleId}
       events={upcomingEvents}
-      defaultEventIds={defaultEventIds}
+      initialEventId={event.id}
+      vacantEventIds={vacantEventIds}
       candidates={candidates.data}
     />
   );
