@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
-import { GUTTER } from '../theme/measures.ts';
+import { GUTTER, TOUCH_TARGET } from '../theme/measures.ts';
 import { Detail, Grow, Inline, Title } from '../theme/primitives.ts';
 import { Button } from './Button.tsx';
 import { InDetailPane, Surroundings } from './pane.ts';
@@ -36,9 +36,10 @@ const LongTitle = styled(Title)`
   line-height: 28px;
 `;
 
-const WideSubtitle = styled(Detail)`
-  margin-top: -6px;
-  padding: 0px ${GUTTER}px 8px;
+/** Starts at the title's left edge, and runs on below the actions. */
+const WideSubtitle = styled(Detail)<{ $arrow: boolean }>`
+  margin-top: -8px;
+  padding: 0px ${GUTTER}px 4px ${({ $arrow }) => ($arrow ? TOUCH_TARGET + 8 : GUTTER)}px;
 `;
 
 /** A little more than one line of title above one of subtitle. */
@@ -84,7 +85,11 @@ export function ScreenHeader({
         </Grow>
         <Inline>{actions}</Inline>
       </TitleBar>
-      {!!subtitle && !subtitleBeside && <WideSubtitle numberOfLines={2}>{subtitle}</WideSubtitle>}
+      {!!subtitle && !subtitleBeside && (
+        <WideSubtitle $arrow={arrow} numberOfLines={2}>
+          {subtitle}
+        </WideSubtitle>
+      )}
       {header}
     </Panel>
   );

@@ -3,6 +3,7 @@ import { SCREEN_NAMES } from '../../app/navigation/access.ts';
 import { targetOf } from '../../app/navigation/links.ts';
 import { foundBand } from '../contract/support/scenes.ts';
 import { accountCases } from './screen-cases/accounts.ts';
+import { attendanceCases } from './screen-cases/attendance.ts';
 import { ensembleCases } from './screen-cases/ensembles.ts';
 import { feedCases } from './screen-cases/feed.ts';
 import { messageCases } from './screen-cases/messages.ts';
@@ -19,6 +20,7 @@ const CASES = [
   ...accountCases,
   ...ensembleCases,
   ...scheduleCases,
+  ...attendanceCases,
   ...musicCases,
   ...messageCases,
   ...networkCases,

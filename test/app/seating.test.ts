@@ -51,11 +51,7 @@ test('shrinking names who would lose a seat, and does not overwrite what changed
   await admin.api.ask(planSchema, `PUT /seating/${plan.id}`, { ...plan, seats });
   await screen.findByText('3 seats · Saved');
   await press('Shrink the plan');
-  await waitFor(() =>
-    expect(
-      server.requests.filter(request => JSON.stringify(request).includes('PUT /seating')),
-    ).toHaveLength(2),
-  );
+  await waitFor(() => expect(server.statuses('PUT /seating/:id')).toEqual([200, 409]));
   await screen.findByText('3 seats · Saved');
   expect((await saved()).seats).toHaveLength(3);
 });

@@ -66,7 +66,7 @@ test('a roll call reaches the grid and its CSV', async ({ stage, open }) => {
   await presences.getByRole('radio', { name: 'Came late' }).click();
   await getButton(page, 'Save roll call').click();
 
-  await getButton(page, 'Attendance rates').click();
+  await getButton(page, 'Attendance').click();
   await expect(page.getByRole('group', { name: 'Hana Horn' })).toContainText('Came 100%');
   const [download] = await Promise.all([
     page.waitForEvent('download'),

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { joinFacts } from '../../formatters/facts.ts';
 import { useProject } from '../../model/projects.ts';
 import { useAttendanceGrid } from '../../model/roll-call.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
@@ -9,11 +8,9 @@ import { SaveButton } from '../../widgets/files/SaveButton.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { WaitingScreen } from '../../widgets/WaitingScreen.tsx';
 import { GridTable } from './GridTable.tsx';
-import { useRatesFormatter } from './use-rates-formatter.ts';
 
 export default function AttendanceGridScreen({ route }: ScreenProps<'AttendanceGrid'>): ReactNode {
   const { t } = useTranslation('attendance');
-  const formatRates = useRatesFormatter();
   const project = useProject(route.params.projectId);
   const grid = useAttendanceGrid(route.params.projectId);
   if (!project.data || !grid.data)
@@ -30,7 +27,7 @@ export default function AttendanceGridScreen({ route }: ScreenProps<'AttendanceG
     <Screen
       layout="fill"
       title={t('grid.title')}
-      subtitle={joinFacts(theme, formatRates(grid.data))}
+      subtitle={theme}
       actions={hasEvents && <SaveButton iconOnly file={file} />}
     >
       {hasEvents ? (

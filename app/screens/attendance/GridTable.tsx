@@ -60,6 +60,7 @@ const HeaderCell = styled(Touchable)`
 export function GridTable({ grid }: { grid: AttendanceGrid }): ReactNode {
   const { t } = useTranslation('attendance');
   const now = useNow();
+  const projectRates = useRatesFormatter()(grid);
   const [width, setWidth] = useState(useWindowDimensions().width);
   const [sortOrder, setSortOrder] = useState<SortOrder>('score');
   const [requestedIndex, setRequestedIndex] = useState<number>();
@@ -123,6 +124,7 @@ export function GridTable({ grid }: { grid: AttendanceGrid }): ReactNode {
         )}
         header={
           <Padded>
+            {!!projectRates && <Strong>{projectRates}</Strong>}
             <CellLegend />
             {grid.presenceRate === null && <Detail>{t('grid.noRollCall')}</Detail>}
           </Padded>

@@ -2,20 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 import { permits } from '@ripieno/contract/ensembles/terms';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
 import { useDates } from '../../formatters/use-dates.ts';
 import { toWallClock } from '../../formatters/zones.ts';
 import { useProjectEvents } from '../../model/events.ts';
 import { useHome } from '../../model/home.ts';
 import { useNow } from '../../model/use-now.ts';
+import { GUTTER } from '../../theme/measures.ts';
+import { Inline } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { List } from '../../widgets/List.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
-import { Row } from '../../widgets/Row.tsx';
 import { useEventSelection } from '../events/use-event-selection.ts';
 import { NextStep } from '../home/NextStep.tsx';
 import type { ProjectSubject } from './project-subject.ts';
 import { ProjectEventRow } from './ProjectEventRow.tsx';
+
+const ActionBar = styled(Inline)`
+  padding: 12px ${GUTTER}px 4px;
+`;
 
 export function ProjectEvents({ project, ensemble, params }: ProjectSubject): ReactNode {
   const { t } = useTranslation('schedule');
@@ -52,15 +58,8 @@ export function ProjectEvents({ project, ensemble, params }: ProjectSubject): Re
           )}
           header={
             <>
+              {organizes && events.length > 0 && <OrganizerActions projectId={project.id} />}
               {events.length > 0 && <InviteStep ensembleId={ensemble.id} />}
-              {organizes && events.length > 0 && (
-                <Row
-                  wordy
-                  icon="table"
-                  title={t('grid.open', { ns: 'attendance' })}
-                  onPress={() => navigation.navigate('AttendanceGrid', { projectId: project.id })}
-                />
-              )}
               {earlierCount > 0 && (
                 <Button
                   bare
@@ -95,6 +94,27 @@ export function ProjectEvents({ project, ensemble, params }: ProjectSubject): Re
         />
       )}
     </QueryView>
+  );
+}
+
+function OrganizerActions({ projectId }: { projectId: string }): ReactNode {
+  const { t } = useTranslation(['schedule', 'attendance']);
+  const navigation = useNavigation();
+  return (
+    <ActionBar>
+      <Button
+        grow
+        icon="plus"
+        label={t('eventEditor.add')}
+        onPress={() => navigation.navigate('NewEvent', { projectId })}
+      />
+      <Button
+        grow
+        icon="table"
+        label={t('attendance:grid.title')}
+        onPress={() => navigation.navigate('AttendanceGrid', { projectId })}
+      />
+    </ActionBar>
   );
 }
 

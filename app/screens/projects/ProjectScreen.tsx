@@ -39,7 +39,6 @@ function LoadedProject(subject: ProjectSubject): ReactNode {
   const wide = useWide();
   const tabs = useProjectTabs(subject);
   const current = tabs.find(tab => tab.value === params.tab && !tab.hidden) ?? tabs[0];
-  const ids = { projectId: project.id };
 
   const screen = (
     <TabbedScreen
@@ -48,22 +47,12 @@ function LoadedProject(subject: ProjectSubject): ReactNode {
       subtitle={projectFacts(project, dates, t)}
       actions={
         permits(ensemble.permission, 'organizer') && (
-          <>
-            <Button
-              iconOnly
-              icon="pencil-outline"
-              label={t('projectEditor.edit')}
-              onPress={() => navigation.navigate('EditProject', ids)}
-            />
-            {current?.value === 'events' && (
-              <Button
-                iconOnly
-                icon="plus"
-                label={t('eventEditor.add')}
-                onPress={() => navigation.navigate('NewEvent', ids)}
-              />
-            )}
-          </>
+          <Button
+            iconOnly
+            icon="pencil-outline"
+            label={t('projectEditor.edit')}
+            onPress={() => navigation.navigate('EditProject', { projectId: project.id })}
+          />
         )
       }
       tabs={tabs}

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { styled, useTheme } from 'styled-components/native';
 import { RADIUS } from '../../theme/measures.ts';
 import { SeatDisc, type SeatFace } from './SeatDisc.tsx';
+import { useArrowKeys } from './use-arrow-keys.ts';
 import type { Camera } from './use-camera.ts';
 import { usePressAfterDrag } from './use-carrying.ts';
 import { useChartGestures, type Lifting } from './use-chart-gestures.ts';
@@ -44,7 +45,11 @@ export function Chart({
   const theme = useTheme();
   const { shot, zoom, framing } = camera;
   const { press, setDragging } = usePressAfterDrag(onPress);
-  const focus = useSteady((at: number) => camera.reveal(floor.spots[at]!));
+  const arrowKeys = useArrowKeys(floor.spots);
+  const handleFocus = useSteady((index: number) => {
+    arrowKeys.setFocusedIndex(index);
+    camera.reveal(floor.spots[index]!);
+  });
   const gesture = useChartGestures(camera, setDragging, lifting);
   const moving = useAnimatedStyle(() => {
     const now = shot.get();
@@ -78,6 +83,7 @@ export function Chart({
         role="group"
         aria-label={label}
         collapsable={false}
+        {...arrowKeys.containerProps}
         onLayout={({ nativeEvent: { layout } }) =>
           layout.width > 0 && camera.setRoom({ width: layout.width, height: layout.height })
         }
@@ -96,7 +102,7 @@ export function Chart({
                     ),
                     {
                       backgroundColor: theme.muted,
-                      opacity: 0.6,
+                      opacity: 0.4,
                       transform: [{ rotate: `${Math.atan2(b.y - a.y, b.x - a.x).toFixed(3)}rad` }],
                     },
                   ]}
@@ -120,7 +126,8 @@ export function Chart({
                   scale={scale}
                   ringed={at === chosen}
                   onPress={press}
-                  onFocus={focus}
+                  onFocus={handleFocus}
+                  setView={arrowKeys.setView}
                 />
               ))}
             </View>

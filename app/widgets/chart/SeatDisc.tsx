@@ -26,6 +26,7 @@ interface SeatDiscProps extends SeatFace {
   ringed: boolean;
   onPress(at: number): void;
   onFocus(at: number): void;
+  setView(index: number, view: View | null): void;
 }
 
 // Pixels for each seat.
@@ -76,6 +77,7 @@ export const SeatDisc = memo(function SeatDisc(props: SeatDiscProps): ReactNode 
 
   return (
     <Pressable
+      ref={view => props.setView(at, view)}
       role="button"
       aria-label={props.spoken}
       aria-pressed={ringed}

@@ -14,15 +14,16 @@ export interface EventRow extends Omit<GridEvent, keyof Rates> {
   presences: (Presence | null)[];
 }
 
-export function listGridMembers(sql: Sql, ensembleId: string): Promise<MemberRow[]> {
+export function listGridMembers(sql: Sql, projectId: string): Promise<MemberRow[]> {
   return sql.rows(
     `SELECT m.user_id, u.name, s.name AS section_name, r.name AS role_name, m.joined_at
-     FROM active_members m
+     FROM visible_projects p
+     JOIN active_members m ON m.ensemble_id = p.ensemble_id AND m.user_id = p.user_id
      JOIN users u ON u.id = m.user_id
-     LEFT JOIN roles r ON r.id = m.role_id
+     LEFT JOIN roles r ON r.id = coalesce(m.own_role_id, m.role_id)
      LEFT JOIN sections s ON s.id = r.section_id
-     WHERE m.ensemble_id = $1 ORDER BY s.position, r.position, u.name, u.id`,
-    [ensembleId],
+     WHERE p.id = $1 ORDER BY s.position, r.position, u.name, u.id`,
+    [projectId],
   );
 }
 

@@ -15,14 +15,8 @@ export class GridService {
   constructor(private readonly db: Database) {}
 
   async readGrid(me: User, projectId: string): Promise<AttendanceGrid> {
-    const { ensembleId, timeZone } = await requireStanding(
-      this.db,
-      me.id,
-      'projects',
-      projectId,
-      'organizer',
-    );
-    const members = await listGridMembers(this.db, ensembleId);
+    const { timeZone } = await requireStanding(this.db, me.id, 'projects', projectId, 'organizer');
+    const members = await listGridMembers(this.db, projectId);
     const userIds = members.map(({ userId }) => userId);
     return buildGrid(members, await listGridEvents(this.db, projectId, timeZone, userIds));
   }

@@ -2,7 +2,7 @@ import type { Language } from '@ripieno/contract/languages';
 import { LIMITS } from '@ripieno/contract/limits';
 import type { EventSummary } from '@ripieno/contract/schedule/events';
 import type { Letter } from '../platform/notices/notice.ts';
-import { translator, type Translate } from '../platform/texts.ts';
+import { getDateLocale, translator, type Translate } from '../platform/texts.ts';
 
 export type EventOutline = Pick<
   EventSummary,
@@ -100,8 +100,7 @@ export class EventWording {
   private formatter(style: keyof typeof STYLES): Intl.DateTimeFormat {
     const { language, timeZone } = this;
     const key = `${language} ${timeZone} ${style}`;
-    // Plain `en` would mean month first and a 12-hour clock.
-    const locale = language === 'en' ? 'en-GB' : language;
+    const locale = getDateLocale(language);
     const formatter =
       formatters.get(key) ?? new Intl.DateTimeFormat(locale, { ...STYLES[style], timeZone });
     formatters.set(key, formatter);

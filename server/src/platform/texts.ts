@@ -29,9 +29,12 @@ const i18n = createInstance({
 });
 void i18n.init();
 
-// `{{date, plaindate}}` spells out a YYYY-MM-DD value. Plain `en` would put the month first.
+/** The locale for `Intl`. Plain `en` would mean month first and a 12-hour clock. */
+export const getDateLocale = (language = 'en'): string => (language === 'en' ? 'en-GB' : language);
+
+// `{{date, plaindate}}` spells out a YYYY-MM-DD value.
 i18n.services.formatter?.add('plaindate', (date: string, language) =>
-  new Date(date).toLocaleDateString(language === 'en' ? 'en-GB' : language, {
+  new Date(date).toLocaleDateString(getDateLocale(language), {
     dateStyle: 'long',
     timeZone: 'UTC',
   }),

@@ -13,7 +13,7 @@ import { requireStanding } from '../ensembles/access.ts';
 import { PdfProcess } from '../pdf/pdf-process.ts';
 import { Database } from '../platform/database.ts';
 import { Refusal } from '../platform/refusal.ts';
-import { translator } from '../platform/texts.ts';
+import { getDateLocale, translator } from '../platform/texts.ts';
 import { readEventChart } from './event-chart.ts';
 import { readEventHeading, readProjectHeading, type Heading } from './headings.queries.ts';
 import { findPlan } from './plans.queries.ts';
@@ -69,7 +69,7 @@ export class ChartsService {
     );
     const when =
       startsAt &&
-      new Date(startsAt).toLocaleString(language, {
+      new Date(startsAt).toLocaleString(getDateLocale(language), {
         dateStyle: 'full',
         timeStyle: 'short',
         timeZone,

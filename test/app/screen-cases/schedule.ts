@@ -25,6 +25,7 @@ export const scheduleCases: ScreenCase[] = [
   { path: '/events/:eventId?view=list', expectedText: 'No role', setUp: createEvent },
   { path: '/events/:eventId/edit', expectedText: 'Starts', setUp: createEvent },
   { path: '/events/:eventId?view=seating', expectedText: /Flutes/, setUp: createSeatedEvent },
+  { path: '/projects/:projectId?tab=seating', expectedText: 'Use this plan' },
   { path: '/projects/:projectId?tab=seating', expectedText: /Flutes/, setUp: createSeatedEvent },
   { path: '/projects/:projectId/seating', expectedText: /^2 seats/, setUp: createSeatedEvent },
 ];

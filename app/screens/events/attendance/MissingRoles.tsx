@@ -6,7 +6,7 @@ import { takesAnswers } from '../../../model/answers.ts';
 import { selectRoles } from '../../../model/attendance-sections.ts';
 import { useNow } from '../../../model/use-now.ts';
 import { GroupHeading } from '../../../widgets/GroupHeading.tsx';
-import { Icon } from '../../../widgets/Icon.tsx';
+import { Remark } from '../../../widgets/Remark.tsx';
 import { Row } from '../../../widgets/Row.tsx';
 import { FindPlayerButton } from '../../substitutions/FindPlayerButton.tsx';
 import type { EventSubject } from '../event-subject.ts';
@@ -37,11 +37,13 @@ export function MissingRoles({ event, ensemble, attendance }: MissingRolesProps)
         <Row
           key={role.id}
           wordy
-          leading={<Icon name="alert-outline" tone="no" />}
           title={role.name}
-          detail={t('attendance.declinedBy', { names: formatPlayerNames(role.id) })}
-          footer={isUpcoming && <FindPlayerButton eventId={event.id} role={role} />}
-        />
+          trailing={isUpcoming && <FindPlayerButton eventId={event.id} role={role} />}
+        >
+          <Remark icon="alert-outline" tone="no" lines={3}>
+            {t('attendance.declinedBy', { names: formatPlayerNames(role.id) })}
+          </Remark>
+        </Row>
       ))}
     </View>
   );
