@@ -5,6 +5,7 @@ import { browserDisplay } from './display.ts';
 import { browserFiles } from './files/index.ts';
 import { watchNetwork } from './network.ts';
 import { browserNotifier } from './notifier.ts';
+import { warnBeforeClose } from './unsaved-work.ts';
 import { Glyph } from './views/Glyph.tsx';
 import { Gradient } from './views/Gradient.tsx';
 import { MediaView } from './views/MediaView.tsx';
@@ -41,6 +42,7 @@ export const browserDevice: Device = {
   timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
   locate: () => askPosition(navigator.geolocation),
   watchNetwork,
+  warnBeforeClose,
   reload: () => location.reload(),
 
   // A browser has neither.
@@ -50,12 +52,6 @@ export const browserDevice: Device = {
   async openUrl(url) {
     // An address for another program, such as webcal:, would leave an empty tab behind.
     window.open(url, url.startsWith('http') ? '_blank' : '_self', 'noopener');
-  },
-
-  warnBeforeClose() {
-    const warn = (event: BeforeUnloadEvent): void => event.preventDefault();
-    addEventListener('beforeunload', warn);
-    return () => removeEventListener('beforeunload', warn);
   },
 
   matchPalette(palette) {

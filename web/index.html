@@ -11,6 +11,7 @@
     <meta name="theme-color" content="#1c1f20" />
     <title>Ripieno</title>
     <link rel="icon" type="image/svg+xml" href="./favicon.svg" />
+    <link rel="apple-touch-icon" href="/icons/apple-touch-180.png" />
     <script type="module" src="./main.ts"></script>
   </head>
   <body>

@@ -1,3 +1,5 @@
+import { registerServiceWorker, watchForUpdates } from './app-updates.ts';
 import { start } from './start.tsx';
 
-start();
+watchForUpdates().catch(console.warn);
+start({ cacheAppFiles: registerServiceWorker });

@@ -1,23 +1,22 @@
+import { APP_BASE } from '@ripieno/contract/screen-paths';
 import type { Notifier } from '../app/services/device.ts';
+import type { NotificationData } from './service-worker/messages.ts';
 
 const openHandlers = new Set<(path: string) => void>();
-const isGranted = (): boolean => 'Notification' in window && Notification.permission === 'granted';
+const isSupported = 'Notification' in window;
+/** Undefined outside a secure context. */
+const serviceWorkers: ServiceWorkerContainer | undefined = navigator.serviceWorker;
 
-/** Phones' browsers lack the constructor, or have one that throws. Without permission it shows nothing. */
-function canConstruct(): boolean {
-  try {
-    new Notification('');
-    return true;
-  } catch {
-    return false;
-  }
+function emitOpen({ path }: NotificationData): void {
+  openHandlers.forEach(handler => handler(path));
 }
+
+serviceWorkers?.addEventListener('message', event => emitOpen(event.data as NotificationData));
 
 export const browserNotifier: Notifier = {
   async permission() {
-    if (isGranted()) return 'granted';
-    if (!canConstruct()) return 'unsupported';
-    return Notification.permission === 'denied' ? 'denied' : 'undecided';
+    if (!isSupported) return 'unsupported';
+    return Notification.permission === 'default' ? 'undecided' : Notification.permission;
   },
 
   async requestPermission() {
@@ -25,13 +24,26 @@ export const browserNotifier: Notifier = {
   },
 
   async show({ id, title, body, path }) {
-    if (!isGranted()) return;
-    // The tag keeps several open tabs from each showing their own copy.
-    const notification = new Notification(title, { body, tag: id });
+    if (!isSupported || Notification.permission !== 'granted') return;
+    const data: NotificationData = { path };
+    // The tag prevents a duplicate from each open tab.
+    const options = {
+      body,
+      data,
+      tag: id,
+      icon: `${APP_BASE}/icons/icon-192.png`,
+      badge: `${APP_BASE}/icons/badge-96.png`,
+    };
+    // Mobile browsers show notifications only through a service worker.
+    const registration = await serviceWorkers?.getRegistration();
+    if (registration?.active) return registration.showNotification(title, options);
+
+    // The development build has no service worker, and a first visit has none yet.
+    const notification = new Notification(title, options);
     notification.onclick = () => {
       window.focus();
       notification.close();
-      openHandlers.forEach(handler => handler(path));
+      emitOpen(data);
     };
   },
 

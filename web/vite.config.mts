@@ -5,6 +5,7 @@ import { basemap } from './tools/basemap.mts';
 import { fonts } from './tools/fonts.mts';
 import { pdfAssets } from './tools/pdf-assets.mts';
 import { precompress } from './tools/precompress.mts';
+import { createPwaPlugins } from './tools/pwa.mts';
 import { WORKLET_LIBRARIES, worklets } from './tools/worklets.mts';
 
 // React Native libraries ship their browser code as `.web.js`, and some ship JSX in `.js`.
@@ -50,5 +51,7 @@ export function createSharedConfig({ mode }: ConfigEnv): UserConfig {
 }
 
 export default defineConfig(env =>
-  mergeConfig(createSharedConfig(env), { plugins: [rejectDevelopmentSources(), precompress()] }),
+  mergeConfig(createSharedConfig(env), {
+    plugins: [rejectDevelopmentSources(), precompress(), createPwaPlugins()],
+  }),
 );

@@ -1,4 +1,4 @@
-// Renders the mark into both native projects. The results are committed.
+// Renders the mark into both native projects and the web client. The results are committed.
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
@@ -41,6 +41,21 @@ async function drawIosIcon(): Promise<void> {
   await save(icon.removeAlpha(), 'ios/Ripieno/Images.xcassets/AppIcon.appiconset/icon.png');
 }
 
+async function drawWebIcons(): Promise<void> {
+  const opaque = { ...COLOURED, ground: DARK.panel };
+  const icons = [
+    ['icon', 192, { ...opaque, share: 0.74, corner: 20 }],
+    ['icon', 512, { ...opaque, share: 0.74, corner: 20 }],
+    // A launcher may mask all but a circle of 80% of the width.
+    ['maskable', 512, { ...opaque, share: 0.62 }],
+    ['apple-touch', 180, { ...opaque, share: 0.74 }],
+    ['badge', 96, { ...WHITE, share: 0.96 }],
+  ] as const;
+  for (const [name, size, style] of icons) {
+    await save(render(drawMark(style), size), `web/public/icons/${name}-${size}.png`);
+  }
+}
+
 function drawSplash(): void {
   const logo = `${SPLASH_FOLDER}/logo.svg`;
   mkdirSync(SPLASH_FOLDER, { recursive: true });
@@ -51,7 +66,9 @@ function drawSplash(): void {
     '--logo-width=128',
     `--assets-output=${SPLASH_FOLDER}`,
   ];
-  execFileSync('npx', ['react-native-bootsplash', 'generate', logo, ...options], { stdio: 'inherit' });
+  execFileSync('npx', ['react-native-bootsplash', 'generate', logo, ...options], {
+    stdio: 'inherit',
+  });
 }
 
-void drawAndroidIcons().then(drawIosIcon).then(drawSplash);
+void drawAndroidIcons().then(drawIosIcon).then(drawWebIcons).then(drawSplash);

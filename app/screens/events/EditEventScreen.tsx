@@ -8,6 +8,7 @@ import { useEditEvent, useEvent } from '../../model/events.ts';
 import { useProject } from '../../model/projects.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { isRefusal } from '../../services/failures.ts';
+import { omitOfflineData } from '../../services/offline-cache.ts';
 import { Notice } from '../../widgets/Notice.tsx';
 import { useGoBack } from '../../widgets/use-go-back.ts';
 import { WaitingScreen } from '../../widgets/WaitingScreen.tsx';
@@ -20,7 +21,7 @@ export default function EditEventScreen({ route }: ScreenProps<'EditEvent'>): Re
   const { eventId } = route.params;
   const { t } = useTranslation('schedule');
   const goBack = useGoBack();
-  const event = useEvent(eventId);
+  const event = omitOfflineData(useEvent(eventId));
   const project = useProject(event.data?.projectId);
   const ensemble = useEnsemble(event.data?.ensembleId);
   const edit = useEditEvent(eventId);

@@ -13,6 +13,7 @@ import { useConfirm } from '../../widgets/confirm.tsx';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { DropZone } from '../../widgets/files/DropZone.tsx';
 import { usePickers } from '../../widgets/files/use-pickers.ts';
+import { OfflineBanner } from '../../widgets/OfflineBanner.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { TileList } from '../../widgets/TileList.tsx';
 import { BatchStatus } from './BatchStatus.tsx';
@@ -89,6 +90,7 @@ function Review({ draft }: { draft: Draft }): ReactNode {
       }
       footer={entries.length > 0 && <PublishBar draft={draft} isUploading={batch.isUnfinished} />}
     >
+      <OfflineBanner reason="upload" />
       <DropZone fill onFiles={batch.add}>
         {isEmpty ? (
           <EmptyState

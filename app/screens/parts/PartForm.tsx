@@ -16,6 +16,7 @@ import { TextField } from '../../widgets/fields/TextField.tsx';
 import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
 import { AttachmentsField } from '../../widgets/files/AttachmentsField.tsx';
 import { Notice } from '../../widgets/Notice.tsx';
+import { OfflineBanner } from '../../widgets/OfflineBanner.tsx';
 
 interface PartFormProps {
   piece: PieceDetail;
@@ -64,6 +65,7 @@ export default function PartForm({
 
   return (
     <Form form={form}>
+      <OfflineBanner reason="upload" />
       <AttachmentsField
         name="fileKeys"
         label={t(sheet ? 'part.newFile' : 'part.file')}

@@ -10,6 +10,7 @@ import { MediaPlayer } from '../../widgets/files/MediaPlayer.tsx';
 import { UploadList } from '../../widgets/files/UploadList.tsx';
 import { usePickers } from '../../widgets/files/use-pickers.ts';
 import { GroupHeading } from '../../widgets/GroupHeading.tsx';
+import { OfflineBanner } from '../../widgets/OfflineBanner.tsx';
 
 export function Recordings({
   piece,
@@ -71,6 +72,7 @@ function RecordingUploads({ piece }: { piece: PieceDetail }): ReactNode {
 
   return (
     <>
+      <OfflineBanner reason="upload" />
       <UploadList {...batch} />
       <Inline>
         <Button

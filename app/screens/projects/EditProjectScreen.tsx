@@ -5,6 +5,7 @@ import Toast from 'react-native-toast-message';
 import { useEnsemble } from '../../model/ensembles.ts';
 import { useDeleteProject, useProject } from '../../model/projects.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
+import { omitOfflineData } from '../../services/offline-cache.ts';
 import { Detail, Hairline } from '../../theme/primitives.ts';
 import { HoldButton } from '../../widgets/HoldButton.tsx';
 import { useGoBack } from '../../widgets/use-go-back.ts';
@@ -17,7 +18,7 @@ export default function EditProjectScreen({
 }: ScreenProps<'EditProject'>): ReactNode {
   const { t } = useTranslation('schedule');
   const goBack = useGoBack();
-  const project = useProject(route.params.projectId);
+  const project = omitOfflineData(useProject(route.params.projectId));
   const ensemble = useEnsemble(project.data?.ensembleId);
   if (!project.data || !ensemble.data)
     return <WaitingScreen title={t('projectEditor.edit')} queries={[project, ensemble]} />;

@@ -14,6 +14,7 @@ import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
 import { DropZone } from '../../widgets/files/DropZone.tsx';
 import { usePickers } from '../../widgets/files/use-pickers.ts';
 import { Notice } from '../../widgets/Notice.tsx';
+import { OfflineBanner } from '../../widgets/OfflineBanner.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 
 interface ListSourceProps {
@@ -37,6 +38,7 @@ export function ListSource({ ensemble, onOpened }: ListSourceProps): ReactNode {
   return (
     <Screen title={t('import.title')} subtitle={ensemble.name} layout="form">
       <Body>{t('import.intro')}</Body>
+      <OfflineBanner reason="upload" />
       <DropZone onFiles={takeFiles}>
         <Stack $gap={4}>
           <Button

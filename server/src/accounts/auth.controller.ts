@@ -1,4 +1,15 @@
-import { Body, Controller, Cookies, Get, Ip, Post, UseInterceptors } from '@nestjs/common';
+import {
+  Body,
+  Controller,
+  Cookies,
+  Get,
+  HttpStatus,
+  Ip,
+  Post,
+  Res,
+  UseInterceptors,
+} from '@nestjs/common';
+import { ApiNoContentResponse } from '@nestjs/swagger';
 import {
   addressInput,
   addressProof,
@@ -20,7 +31,9 @@ import {
   type SignUpPolicy,
   type User,
 } from '@ripieno/contract/accounts/schemas';
+import { COOKIE_SESSION_HEADER } from '@ripieno/contract/accounts/terms';
 import type { Language } from '@ripieno/contract/languages';
+import type { FastifyReply } from 'fastify';
 import { ConfirmationStep, Me, Open } from '../platform/auth/auth.guard.ts';
 import { Replies, RepliesEmpty, RequestLanguage } from '../platform/http/decorators.ts';
 import { AuthService } from './auth.service.ts';
@@ -72,11 +85,19 @@ export class AuthController {
 
   @Post('refresh')
   @GivesSession()
-  refresh(
+  @ApiNoContentResponse({ description: 'The caller is a browser without a sign-in cookie.' })
+  async refresh(
     @Body({ schema: refreshInput }) input: RefreshInput,
+    @Res({ passthrough: true }) reply: FastifyReply,
     @Cookies(REFRESH_COOKIE) cookie?: string,
-  ): Promise<Session> {
-    return this.sessions.refresh(input.refreshToken ?? cookie ?? '');
+  ): Promise<Session | undefined> {
+    const refreshToken = input.refreshToken ?? cookie ?? '';
+    // A page cannot read the cookie, so it asks on every load. A 401 would log a console error.
+    if (!refreshToken && reply.request.headers[COOKIE_SESSION_HEADER]) {
+      reply.status(HttpStatus.NO_CONTENT);
+      return undefined;
+    }
+    return this.sessions.refresh(refreshToken);
   }
 
   @Post('logout')

@@ -36,12 +36,14 @@ export class RefreshCookie implements NestInterceptor {
   ): Observable<Session | undefined> {
     const exchange = context.switchToHttp();
     const { headers } = exchange.getRequest<FastifyRequest>();
+    const hasCookie = headers.cookie?.includes(`${REFRESH_COOKIE}=`);
     // The cookie counts too, or a script could trade it for a readable token.
-    const isBrowser =
-      headers[COOKIE_SESSION_HEADER] ?? headers.cookie?.includes(`${REFRESH_COOKIE}=`);
+    const isBrowser = headers[COOKIE_SESSION_HEADER] ?? hasCookie;
     if (!isBrowser) return next.handle();
     return next.handle().pipe(
       map(session => {
+        // Clearing it here could undo a concurrent sign-in in another tab.
+        if (!session && !hasCookie) return undefined;
         this.http.httpAdapter.setCookie(
           exchange.getResponse<FastifyReply>(),
           REFRESH_COOKIE,

@@ -1,0 +1,82 @@
+import { APP_BASE, screenPath } from '@ripieno/contract/screen-paths';
+import { ACTIVATE_MESSAGE } from './service-worker/messages.ts';
+import { hasUnsavedWork } from './unsaved-work.ts';
+
+// Activating a new service worker deletes the old release's files, so every tab has to reload.
+// Each tab that is in use holds this lock in shared mode, and activation needs it exclusively.
+const IN_USE_LOCK = 'ripieno-tab-in-use';
+
+/** Service workers and locks need a secure context. */
+const isSupported = 'serviceWorker' in navigator && 'locks' in navigator;
+
+/** Other screens hold state that a reload would lose, such as a part's page or an open file picker. */
+function isTabIdle(): boolean {
+  return document.hidden && location.pathname === APP_BASE + screenPath.home() && !hasUnsavedWork();
+}
+
+/** The returned function resolves once the lock is released. */
+function acquireInUseLock(): () => Promise<void> {
+  let signalRelease = (): void => {};
+  const releaseSignal = new Promise<void>(resolve => (signalRelease = resolve));
+  const request = navigator.locks.request(IN_USE_LOCK, { mode: 'shared' }, () => releaseSignal);
+  return async () => {
+    signalRelease();
+    await request;
+  };
+}
+
+/** Resolves to true if an update was waiting and no tab was in use. */
+async function activateWaitingUpdate(): Promise<boolean> {
+  const worker = (await navigator.serviceWorker.getRegistration())?.waiting;
+  if (!worker) return false;
+  return navigator.locks.request(IN_USE_LOCK, { ifAvailable: true }, lock => {
+    if (lock) worker.postMessage(ACTIVATE_MESSAGE);
+    return lock !== null;
+  });
+}
+
+async function checkForUpdate(): Promise<void> {
+  const registration = await navigator.serviceWorker.getRegistration();
+  // It rejects while offline. The next visibility change checks again.
+  await registration?.update().catch(() => undefined);
+}
+
+export function registerServiceWorker(): void {
+  if (isSupported)
+    navigator.serviceWorker.register(`${APP_BASE}/service-worker.js`).catch(console.warn);
+}
+
+/** Applies a downloaded release at page load or when all tabs are idle, and never otherwise. */
+export async function watchForUpdates(): Promise<void> {
+  if (!isSupported) return;
+  let hasController = navigator.serviceWorker.controller !== null;
+  const replacement = new Promise<void>(resolve => {
+    navigator.serviceWorker.addEventListener('controllerchange', () => {
+      // The first worker to take control has the release that this tab already runs.
+      if (hasController) resolve();
+      hasController = true;
+    });
+  });
+
+  const isUpdatingAtLoad = await activateWaitingUpdate();
+  let releaseLock = isTabIdle() ? undefined : acquireInUseLock();
+
+  async function handleVisibilityChange(): Promise<void> {
+    if (isTabIdle()) {
+      const release = releaseLock?.();
+      releaseLock = undefined;
+      await release;
+      await activateWaitingUpdate();
+    } else {
+      releaseLock ??= acquireInUseLock();
+      await checkForUpdate();
+    }
+  }
+  document.addEventListener(
+    'visibilitychange',
+    () => void handleVisibilityChange().catch(console.warn),
+  );
+
+  await replacement;
+  if (isTabIdle() || (isUpdatingAtLoad && !hasUnsavedWork())) location.reload();
+}
