@@ -6,7 +6,7 @@ import {
   type QueryMeta,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useApi } from '../contexts/session.tsx';
+import { useSession } from '../contexts/session.tsx';
 
 type Cursor = string | number | null;
 
@@ -18,9 +18,10 @@ export function usePages<Page extends { next: Cursor }>(
   path: string,
   /** The last pages stay on screen while those for other filters load. */
   filters?: Record<string, string | boolean | undefined>,
-  meta?: QueryMeta,
+  { meta, anonymous = false }: { meta?: QueryMeta; anonymous?: boolean } = {},
 ): Pages<Page> {
-  const api = useApi();
+  const session = useSession();
+  const api = anonymous ? session.openApi : session.api;
   function pathOf(before: Cursor): string {
     const query = Object.entries({ ...filters, before })
       .flatMap(([name, value]) =>

@@ -29,8 +29,12 @@ export function useFeed(): Pages<PostPage> {
 /** Without a sign-in, only an ensemble's posts are available. */
 export function useAuthorPosts(authorId: string): Pages<PostPage> {
   const encodedId = encodeURIComponent(authorId);
-  const path = useAdmittedUserId() ? `/authors/${encodedId}/posts` : `/ensembles/${encodedId}/news`;
-  return usePages([...POST_LISTS_KEY, path], path, undefined, PARENT_REPORTS_NOT_FOUND);
+  const anonymous = useAdmittedUserId() === null;
+  const path = anonymous ? `/ensembles/${encodedId}/news` : `/authors/${encodedId}/posts`;
+  return usePages([...POST_LISTS_KEY, path], path, undefined, {
+    anonymous,
+    meta: PARENT_REPORTS_NOT_FOUND,
+  });
 }
 
 export function usePost(postId: string): UseQueryResult<FeedPost | null> {
@@ -42,12 +46,9 @@ export function usePost(postId: string): UseQueryResult<FeedPost | null> {
 }
 
 export function usePostComments(postId: string): Pages<CommentPage> {
-  return usePages(
-    ['postComments', postId],
-    `${getPostPath(postId)}/comments`,
-    undefined,
-    PARENT_REPORTS_NOT_FOUND,
-  );
+  return usePages(['postComments', postId], `${getPostPath(postId)}/comments`, undefined, {
+    meta: PARENT_REPORTS_NOT_FOUND,
+  });
 }
 
 /** Creates the post when `postId` is undefined. */

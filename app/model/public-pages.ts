@@ -1,13 +1,14 @@
 import type { PublicEventList, PublicPage } from '@ripieno/contract/social/public-pages';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useApi } from '../contexts/session.tsx';
+import { useApi, useSession } from '../contexts/session.tsx';
 import { getOrNull } from './get-or-null.ts';
 
 export function usePublicPage(ensembleId: string): UseQueryResult<PublicPage | null> {
-  const api = useApi();
+  const { openApi } = useSession();
   return useQuery({
     queryKey: ['network', 'public-page', ensembleId],
-    queryFn: () => getOrNull<PublicPage>(api, `/ensembles/${encodeURIComponent(ensembleId)}/page`),
+    queryFn: () =>
+      getOrNull<PublicPage>(openApi, `/ensembles/${encodeURIComponent(ensembleId)}/page`),
   });
 }
 

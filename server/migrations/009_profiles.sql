@@ -27,7 +27,6 @@ CREATE TABLE profiles (
   CHECK (is_point_or_none(lat, lng))
 );
 CREATE INDEX ON profiles (photo_key) WHERE photo_key IS NOT NULL;
-CREATE INDEX profiles_hiding_location ON profiles (user_id) WHERE hide_location;
 
 CREATE TABLE profile_instruments (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -152,6 +151,8 @@ CREATE TABLE announcements (
   -- How far the musician will travel.
   radius_km int NOT NULL CHECK (radius_km > 0),
   active boolean NOT NULL DEFAULT true,
+  -- Copied from profiles by the triggers below, so that a map query reads no profiles.
+  hide_location boolean NOT NULL DEFAULT false,
   kind text NOT NULL CHECK (kind IN ('join', 'fill_in', 'extra')),
   instrument text NOT NULL,
   city text NOT NULL DEFAULT '',
@@ -159,7 +160,30 @@ CREATE TABLE announcements (
   CHECK (is_point_or_none(lat, lng))
 );
 CREATE INDEX ON announcements (user_id);
-CREATE INDEX ON announcements (lat, lng) INCLUDE (user_id, expires_at, kind, instrument) WHERE active;
+CREATE INDEX ON announcements (lat, lng) INCLUDE (user_id, expires_at, kind, instrument)
+  WHERE active AND NOT hide_location;
+
+-- Both triggers lock the user, so that a new announcement cannot miss a concurrent profile change.
+CREATE FUNCTION copy_hide_location() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM FROM users WHERE id = NEW.user_id FOR NO KEY UPDATE;
+  NEW.hide_location := EXISTS (SELECT FROM profiles WHERE user_id = NEW.user_id AND hide_location);
+  RETURN NEW;
+END $$;
+
+CREATE FUNCTION propagate_hide_location() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM FROM users WHERE id = NEW.user_id FOR NO KEY UPDATE;
+  UPDATE announcements SET hide_location = NEW.hide_location WHERE user_id = NEW.user_id;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER announcement_inserted BEFORE INSERT ON announcements
+  FOR EACH ROW EXECUTE FUNCTION copy_hide_location();
+CREATE TRIGGER profile_inserted AFTER INSERT ON profiles
+  FOR EACH ROW WHEN (NEW.hide_location) EXECUTE FUNCTION propagate_hide_location();
+CREATE TRIGGER profile_updated AFTER UPDATE ON profiles
+  FOR EACH ROW WHEN (NEW.hide_location <> OLD.hide_location) EXECUTE FUNCTION propagate_hide_location();
 
 -- The announcements that a musician may see, without the place of those who hide theirs.
 -- PostgreSQL inlines it. NOT IN is hashed whatever the planner guesses of the size of a map view.
@@ -170,10 +194,10 @@ LANGUAGE sql STABLE AS $$
   SELECT id, user_id, instrument, kind, text, radius_km, created_at, shown_city, shown_lat, shown_lng
   FROM (
     SELECT *, city AS shown_city, lat::float8 AS shown_lat, lng::float8 AS shown_lng
-    FROM announcements WHERE user_id NOT IN (SELECT user_id FROM profiles WHERE hide_location)
+    FROM announcements WHERE NOT hide_location
     UNION ALL
     SELECT *, ''::text, NULL::float8, NULL::float8
-    FROM announcements WHERE user_id IN (SELECT user_id FROM profiles WHERE hide_location)) a
+    FROM announcements WHERE hide_location) a
   WHERE active AND expires_at > moment
     AND user_id NOT IN (
       SELECT id FROM users WHERE state <> 'active'

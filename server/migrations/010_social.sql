@@ -9,6 +9,7 @@ JOIN public_ensembles e ON e.id = v.ensemble_id
 WHERE v.is_public;
 CREATE INDEX ON events (ensemble_id, ends_at) WHERE is_public;
 
+CREATE INDEX users_public_names ON users USING gin (name_words(name)) WHERE NOT is_private;
 CREATE INDEX ON ensembles USING gin (name_words(name || ' ' || city)) WHERE is_public;
 
 -- Matches the name_words() in which every word of `search_text` is the prefix of some word.

@@ -53,7 +53,11 @@ export function SignUpForm({
       isPublic: false,
     },
     async onSubmit({ isPublic, ...values }) {
-      await signUp.mutateAsync({ ...values, isPrivate: !isPublic, inviteToken: invited?.token });
+      await signUp.mutateAsync({
+        ...values,
+        isPrivate: !isPublic || values.kind === 'audience',
+        inviteToken: invited?.token,
+      });
       onSignedUp?.();
     },
     guard: false,
@@ -86,7 +90,9 @@ export function SignUpForm({
           ]}
         />
       )}
-      <SwitchField name="isPublic" label={t('signUp.public')} hint={t('signUp.publicHint')} />
+      {form.watch('kind') === 'musician' && (
+        <SwitchField name="isPublic" label={t('signUp.public')} hint={t('signUp.publicHint')} />
+      )}
       <SubmitButton label={submitLabel} />
     </Form>
   );

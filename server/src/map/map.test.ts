@@ -110,6 +110,36 @@ it('gives someone who hides their location no pin, city or distance, but lists t
   expect(await nearbyFor(reader, { south: 45, north: 46 })).toEqual([]);
 });
 
+it('gives no pin to an announcement created after the location was hidden', async () => {
+  const author = await server.person();
+  await ok(author.patch('/me/profile', { hideLocation: true }));
+  await announce(author);
+  expect(await pinsFor(reader)).toEqual([]);
+});
+
+it('gives no pin to announcements created while the location is being hidden', async () => {
+  const author = await server.person();
+  await Promise.all([
+    announce(author),
+    ok(author.patch('/me/profile', { hideLocation: true })),
+    announce(author),
+  ]);
+  expect(await pinsFor(reader)).toEqual([]);
+});
+
+it('restores the pin when the location is no longer hidden', async () => {
+  const author = await server.person();
+  await announce(author);
+  for (const hideLocation of [true, false]) await ok(author.patch('/me/profile', { hideLocation }));
+  expect(await pinsFor(reader)).toMatchObject([LYON]);
+});
+
+it('gives no pin or list entry to a profile without an announcement', async () => {
+  await ok((await server.person()).patch('/me/profile', LYON));
+  expect(await pinsFor(reader)).toEqual([]);
+  expect(await namesFor(reader)).toEqual([]);
+});
+
 it('leaves out private ensembles, suspended accounts, and blocks in either direction', async () => {
   const secret = await bandOnMap(server);
   await secret.open('Horn 3');

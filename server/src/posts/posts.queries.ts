@@ -66,7 +66,9 @@ export async function listPostsByAuthor(
 ): Promise<PostPage> {
   await sql.one('SELECT author_type FROM find_visible_author($1, $2)', [viewerId, authorId]);
   const rows = await sql.rows<FeedPost>(
-    `${SELECT_VISIBLE_POSTS} WHERE p.author_id = $2 AND p.serial < $3 ORDER BY p.serial DESC LIMIT ${ROW_LIMIT}`,
+    `${SELECT_VISIBLE_POSTS} WHERE p.id = ANY (ARRAY(
+       SELECT id FROM posts WHERE author_id = $2 AND serial < $3 ORDER BY serial DESC LIMIT ${ROW_LIMIT}))
+     ORDER BY p.serial DESC`,
     [viewerId, authorId, before],
   );
   return buildPostPage(rows);

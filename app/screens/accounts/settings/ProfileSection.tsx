@@ -50,15 +50,19 @@ export function ProfileSection(): ReactNode {
         title={t('social:blocked.title')}
         onPress={() => navigation.navigate('BlockedUsers')}
       />
-      <Padded $gap={0}>
-        <Switch
-          label={t('account.private')}
-          value={isPrivate}
-          onChange={on => mutate({ isPrivate: on })}
-        />
-        <Detail>{t(isPrivate ? 'account.privateHint' : 'account.publicHint')}</Detail>
-      </Padded>
-      <Hairline />
+      {user.kind === 'musician' && (
+        <>
+          <Padded $gap={0}>
+            <Switch
+              label={t('account.private')}
+              value={isPrivate}
+              onChange={on => mutate({ isPrivate: on })}
+            />
+            <Detail>{t(isPrivate ? 'account.privateHint' : 'account.publicHint')}</Detail>
+          </Padded>
+          <Hairline />
+        </>
+      )}
     </Section>
   );
 }
