@@ -55,6 +55,9 @@ test('leaving a project by the sidebar keeps the way back', async ({ stage, open
 
 test('the keyboard cannot reach a tab that was left', async ({ stage, open }) => {
   const page = await open((await stage.band()).admin);
+  // An empty Home remounts its header when its data has loaded.
+  await expect(button(page, 'More')).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
   const onHome = await button(page, 'More').elementHandle();
   await place(page, 'Account').click();
   await expect(page).toHaveTitle('Account · Ripieno');
