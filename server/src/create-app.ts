@@ -6,6 +6,7 @@ import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fa
 import { LIMITS } from '@ripieno/contract/limits';
 import { AREAS } from './areas.ts';
 import { Database } from './platform/database.ts';
+import { refuseUndecodableQueries } from './platform/http/query-encoding.ts';
 import { sendRefusal } from './platform/http/refusal.filter.ts';
 import { useSecurityHeaders } from './platform/http/security-headers.ts';
 import { ApiDescription } from './platform/http/status.controller.ts';
@@ -37,6 +38,7 @@ export async function createApp(settings: Settings, ports: Ports): Promise<NestF
     { logger: ['warn', 'error', 'fatal'], abortOnError: false },
   );
   useSecurityHeaders(app, settings);
+  refuseUndecodableQueries(app);
   await app.getHttpAdapter().getInstance().register(multipart);
   await serveWebClient(app);
   app.get(ApiDescription).describe(app);

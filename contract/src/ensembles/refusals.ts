@@ -20,4 +20,5 @@ export const ENSEMBLE_REFUSALS = {
   workbook_too_large: 413,
   list_without_addresses: 400,
   list_open_quote: 400,
+  list_side_by_side: 400,
 } as const;

@@ -1,7 +1,7 @@
 import { holdsAddress } from './cells.ts';
 import type { LineUpReader } from './line-up-reader.ts';
 import type { ListRow } from './schemas.ts';
-import { plain, readHeader, readStatus, type Header } from './words.ts';
+import { isThirdPartyTitle, plain, readHeader, readStatus, type Header } from './words.ts';
 
 /** `name` is the whole name, or the first name where there is a `surname`. `part` is a role's number. */
 export const FIELDS = ['name', 'infix', 'surname', 'email', 'role', 'part', 'status'] as const;
@@ -54,10 +54,13 @@ function top(columns: readonly Column[], score: (column: Column) => number): Col
 }
 
 function findEmail(columns: readonly Column[]): Column | undefined {
-  const addresses = (column: Column): number => column.samples.filter(holdsAddress).length;
-  // A fuller column of, say, parents' addresses does not beat the one titled "Email".
-  const titled = columns.filter(column => column.header === 'email' && addresses(column) > 0);
-  return top(titled.length > 0 ? titled : columns, addresses);
+  const countAddresses = (column: Column): number => column.samples.filter(holdsAddress).length;
+  // A column of parents' addresses is often the fullest, so the title takes precedence.
+  const own = columns.filter(
+    column => countAddresses(column) > 0 && !isThirdPartyTitle(column.title),
+  );
+  const titled = own.filter(column => column.header === 'email');
+  return top(titled, countAddresses) ?? top(own, countAddresses) ?? top(columns, countAddresses);
 }
 
 function findRole(columns: readonly Column[], lineUp: LineUpReader): Column | undefined {

@@ -5,7 +5,7 @@ import { holdsAddress, readMailbox, readName } from './cells.ts';
 import type { Field, Mapping } from './columns.ts';
 import type { LineUpReader } from './line-up-reader.ts';
 import type { KnownAddress, ListRow } from './schemas.ts';
-import { readHeader, readStatus } from './words.ts';
+import { readActiveFlag, readHeader, readStatus, readStatusHeading } from './words.ts';
 
 /** Why a row gets no invitation. */
 export type Obstacle =
@@ -48,7 +48,21 @@ function joinName(name: string, infix: string, surname: string): string {
 
 function isHeading([text = '', ...more]: string[], lineUp: LineUpReader): boolean {
   if (more.length > 0 || holdsAddress(text)) return false;
-  return lineUp.namesGroup(text) || /:$|^[A-ZÀ-Þ]+$/.test(text);
+  return lineUp.namesGroup(text) || !!readStatusHeading(text) || /:$|^[A-ZÀ-Þ]+$/.test(text);
+}
+
+/**
+ * Whether the role column holds vertically merged cells, which a spreadsheet saves as one value
+ * followed by empty cells: it precedes the names, repeats no value, and is at least a third empty.
+ */
+function hasMergedRoles(body: readonly ListRow[], { role, name = 0 }: Mapping): boolean {
+  if (role === undefined || role > name) return false;
+  const cells = body.filter(row => row.cells.some(holdsAddress)).map(row => row.cells[role]);
+  const values = cells.filter(Boolean);
+  const isEachValueUnique = new Set(values).size === values.length;
+  return (
+    !!cells[0] && values.length > 1 && isEachValueUnique && values.length <= (2 / 3) * cells.length
+  );
 }
 
 /** One entry for every row. Those without a role take the heading above them, such as "Tubas". */
@@ -57,7 +71,9 @@ export function readPeople(
   mapping: Mapping,
   lineUp: LineUpReader,
 ): ListedPerson[] {
+  const isRoleMerged = hasMergedRoles(body, mapping);
   let group = '';
+  let groupStatus: ReturnType<typeof readStatus> = 'permanent';
   return body.map(({ line, cells }): ListedPerson => {
     const cell = (field: Field): string => cells[mapping[field] ?? -1] ?? '';
     const filled = cells.filter(Boolean);
@@ -67,12 +83,16 @@ export function readPeople(
       return { ...HEADING, line, name: whole };
     if (isHeading(filled, lineUp)) {
       group = lineUp.namesGroup(whole) ? whole : '';
+      groupStatus = readStatusHeading(whole) ?? 'permanent';
       return { ...HEADING, line, name: whole };
     }
+    if (isRoleMerged && cell('role')) group = cell('role');
     const mailbox = readMailbox(cell('email'));
     const name = joinName(cell('name'), cell('infix'), cell('surname')) || mailbox.name;
     const roleText = `${cell('role') || group} ${cell('part')}`.trim();
-    const status = cell('status') ? readStatus(cell('status')) : 'permanent';
+    const status = cell('status')
+      ? (readStatus(cell('status')) ?? readActiveFlag(cell('status')))
+      : groupStatus;
     return {
       line,
       name: name.length > LIMITS.nameLength ? '' : name,

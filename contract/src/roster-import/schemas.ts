@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { storableString } from '../values.ts';
 
 const listRowSchema = z.object({
   /** The row's number in the user's own file, from 1. */
@@ -22,5 +23,5 @@ export const openedListSchema = z.object({
 });
 export type OpenedList = z.infer<typeof openedListSchema>;
 
-export const pastedListInput = z.object({ text: z.string().regex(/\S/, 'required') });
+export const pastedListInput = z.object({ text: storableString.regex(/\S/, 'required') });
 export type PastedListInput = z.infer<typeof pastedListInput>;

@@ -42,8 +42,9 @@ export class ProgramService {
 
   /** The piece and its parts stay in the library. */
   drop(me: User, projectId: string, pieceId: string): Promise<void> {
-    return changeMusic(this.db, me, 'projects', projectId, tx =>
-      queries.dropPiece(tx, projectId, pieceId),
-    );
+    return changeMusic(this.db, me, 'projects', projectId, async tx => {
+      await requireStanding(tx, me.id, 'library_pieces', pieceId, 'organizer');
+      await queries.dropPiece(tx, projectId, pieceId);
+    });
   }
 }

@@ -5,6 +5,8 @@ const SAMPLE_LENGTH = 5000;
 const FIELD_NAME = /^\s*(to|cc|bcc|cci|à|an|aan|para)\s?:/i;
 /** Up to the next comma or semicolon outside quotes, with that separator. */
 const PIECE = /((?:"[^"]{0,300}"|[^,;]){1,300})([,;]?)/g;
+/** A line that holds one person, as in "Ann Lee, ann@example.org". */
+const NAME_COMMA_ADDRESS = /^([^,;@<]+), *([^\s,;<@]+@[^\s,;@]+)$/;
 
 // A mail program may have wrapped the line on either side of a bracket.
 const unwrap = (text: string): string =>
@@ -51,6 +53,11 @@ function toCells(listed: string): string[] {
 }
 
 function* entriesOf(line: string): Iterable<string> {
+  const [, name, address] = NAME_COMMA_ADDRESS.exec(line.trim()) ?? [];
+  if (address) {
+    yield `${name} <${address}>`;
+    return;
+  }
   // Outlook leaves "Surname, First name <address>" unquoted.
   let surname = '';
   for (const [, piece = '', separator] of line.replace(FIELD_NAME, '').matchAll(PIECE)) {

@@ -2,6 +2,7 @@ import { PEOPLE_LIMITS } from '@ripieno/contract/ensembles/terms';
 import { holdsAddress } from '@ripieno/contract/roster-import/cells';
 import { findHeader } from '@ripieno/contract/roster-import/columns';
 import type { ListRow, OpenedList } from '@ripieno/contract/roster-import/schemas';
+import { readHeader } from '@ripieno/contract/roster-import/words';
 import { Refusal } from '../platform/refusal.ts';
 import { readTables, splitCells } from '../tables/tables.ts';
 import type { Table } from '../tables/workbook.ts';
@@ -28,6 +29,12 @@ const tidy = (cell: string): string =>
     .trim()
     .normalize();
 
+/** Whether a name title and an email title each occur twice. One mapping would read only one list. */
+function hasSideBySideLists(titles: string[]): boolean {
+  const repeated = titles.filter((title, index) => titles.indexOf(title) < index).map(readHeader);
+  return repeated.includes('email') && (repeated.includes('name') || repeated.includes('surname'));
+}
+
 function toRows({ rows }: Table): ListRow[] {
   const filled: ListRow[] = [];
   for (const [index, row] of rows.entries()) {
@@ -36,7 +43,9 @@ function toRows({ rows }: Table): ListRow[] {
     if (width > 0) filled.push({ line: index + 1, cells: row.slice(0, width).map(tidy) });
     if (filled.length > 2 * PEOPLE_LIMITS.listRows) throw tooLong();
   }
-  if (filled.length - findHeader(filled) - 1 > PEOPLE_LIMITS.listRows) throw tooLong();
+  const headerIndex = findHeader(filled);
+  if (filled.length - headerIndex - 1 > PEOPLE_LIMITS.listRows) throw tooLong();
+  if (hasSideBySideLists(filled[headerIndex]?.cells ?? [])) throw new Refusal('list_side_by_side');
   return filled;
 }
 

@@ -3,10 +3,10 @@ import { findLayout } from '@ripieno/contract/roster-import/columns';
 import { createLineUpReader } from '@ripieno/contract/roster-import/line-up-reader';
 import { checkAddresses, readPeople } from '@ripieno/contract/roster-import/people';
 import fc from 'fast-check';
-import { zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
+import { createRowsXml, createWorkbook } from '../../../test/server/workbooks.ts';
 import { openFile } from './open-list.ts';
 
 const lineUp = createLineUpReader(
@@ -26,32 +26,6 @@ const invited = async file =>
   (await read(file))
     .filter(person => !person.obstacle)
     .map(({ name, email, roleId }) => [name, email, roleId]);
-
-const cellsXml = (rows: string[][]) =>
-  rows
-    .map(
-      (row, y) =>
-        `<row r="${y + 1}">${row.map((text, x) => `<c r="${'ABCDEF'[x]}${y + 1}" t="inlineStr"><is><t>${text}</t></is></c>`).join('')}</row>`,
-    )
-    .join('');
-
-function workbook(sheets: Record<string, string>) {
-  const names = Object.keys(sheets);
-  const type = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
-  const files = {
-    'xl/workbook.xml': `<workbook xmlns:r="${type}"><sheets>${names.map((name, n) => `<sheet name="${name}" sheetId="${n + 1}" r:id="s${n}"/>`).join('')}</sheets></workbook>`,
-    'xl/_rels/workbook.xml.rels': `<Relationships>${names.map((_, n) => `<Relationship Id="s${n}" Type="${type}/worksheet" Target="worksheets/${n}.xml"/>`).join('')}</Relationships>`,
-  };
-  names.forEach(
-    (name, n) =>
-      (files[`xl/worksheets/${n}.xml`] =
-        `<worksheet><sheetData>${sheets[name]}</sheetData></worksheet>`),
-  );
-  return zipSync(
-    Object.fromEntries(Object.entries(files).map(([path, xml]) => [path, Buffer.from(xml)])),
-    { level: 1 },
-  );
-}
 
 const BAND = [
   ['Zoé', 'Lecœur', 'zoe@example.org', 'Clarinet 2'],
@@ -107,15 +81,22 @@ it.each([
     'parents’ addresses first',
     `Parent email,Name,Email,Role\n${lines((f, l, e, r) => `p.${e},${f} ${l},${e},${r}`)}`,
   ],
+  [
+    'qualified titles',
+    `Student First Name,Student Last Name,Student Email,Primary Instrument\n${lines((...cells) => cells.join())}`,
+  ],
+  ['a note after the address', lines((f, l, e, r) => `${f} ${l},${e} (work),${r}`)],
+  ['a full stop after the address', lines((f, l, e, r) => `${f} ${l},${r},${e}.`)],
+  ['single quotes around the address', lines((f, l, e, r) => `${f} ${l},'${e}',${r}`)],
   ['name and address in one cell', lines((f, l, e, r) => `${f} ${l} <${e}>,${r}`)],
   ['quotes after a space', lines((f, l, e, r) => `"${f} ${l}", "${e}", "${r}"`)],
   ['a numbered note', lines((f, l, e, r) => `1. ${f} ${l} (${r}): ${e}`)],
   ['a typed note', lines((f, l, e, r) => `${f} ${l} - ${e} - ${r}`)],
   [
     'XLSX, on its second sheet',
-    workbook({
-      Notes: cellsXml([['Fees']]),
-      Band: cellsXml([['Band'], [], ['Name', 'Mail', 'Role'], ...EXPECTED]),
+    createWorkbook({
+      Notes: createRowsXml([['Fees']]),
+      Band: createRowsXml([['Band'], [], ['Name', 'Mail', 'Role'], ...EXPECTED]),
     }),
   ],
 ])('reads a list with roles: %s', async (_, file) => {
@@ -135,6 +116,56 @@ it.each([', ', ';', ' ', '\n', '\t'])('reads bare addresses divided by %j', asyn
   expect(await invited(lines((_f, _l, e) => e, between))).toEqual(
     EXPECTED.map(([, email]) => ['', email, null]),
   );
+});
+
+it.each([
+  ['Student Email', 'Parent Email'],
+  ['E-Mail privat', 'E-Mail Eltern'],
+  ['Where to write', 'Emergency contact'],
+])('prefers “%s” to the fuller column “%s”', async (ownTitle, otherTitle) => {
+  const people = await read(
+    `Name,${ownTitle},${otherTitle}\nAl,al@example.org,mum@example.org\nBo,,dad@example.org`,
+  );
+  expect(people.map(({ email }) => email)).toEqual(['al@example.org', '']);
+});
+
+it('gives a merged role cell to each row that it spans', async () => {
+  const people = await read(
+    'Section,Name,Email\nTuba,Al,al@example.org\n,Bo,bo@example.org\nEuphonium,Cy,cy@example.org\n,Di,di@example.org',
+  );
+  expect(people.map(({ roleId }) => roleId)).toEqual(['Tuba', 'Tuba', 'Euphonium', 'Euphonium']);
+});
+
+it('leaves a role empty where other rows repeat theirs', async () => {
+  const people = await read(
+    'Section,Name,Email\nTuba,Al,al@example.org\nTuba,Bo,bo@example.org\n,Cy,cy@example.org',
+  );
+  expect(people.map(({ roleId }) => roleId)).toEqual(['Tuba', 'Tuba', null]);
+});
+
+it('leaves out a “No” under “Active”, and ignores one under another title', async () => {
+  const people = await read(
+    'Name,Email,Paid,Active?\nAl,al@example.org,No,Yes\nBo,bo@example.org,Yes,No',
+  );
+  expect(people.map(({ obstacle }) => obstacle)).toEqual([undefined, 'inactive']);
+});
+
+it('gives the status in a heading to the rows below it', async () => {
+  const people = await read(
+    'Name,Email\nAl,al@example.org\nDeps\nBo,bo@example.org\nFormer members\nCy,cy@example.org',
+  );
+  expect(people.filter(({ email }) => email)).toMatchObject([
+    { status: 'permanent', obstacle: undefined },
+    { status: 'substitute', obstacle: undefined },
+    { obstacle: 'inactive' },
+  ]);
+});
+
+it('reads “name, address” as one person in a typed note', async () => {
+  const people = await invited(
+    'Al Li al@example.org\nBo Ng - bo@example.org\nCy Wu, cy@example.org',
+  );
+  expect(people.at(-1)).toEqual(['Cy Wu', 'cy@example.org', null]);
 });
 
 it('gives the reason for each row that is left out', async () => {
@@ -182,23 +213,29 @@ describe('refuses, and names the cause of', () => {
       'list_open_quote',
     ],
     [
+      'two lists side by side',
+      () => 'Name,Email,,Name,Email\nAl,al@example.org,,Bo,bo@example.org',
+      'list_side_by_side',
+    ],
+    ['a vCard file', () => 'BEGIN:VCARD\nEMAIL:al@example.org\nEND:VCARD', 'list_unreadable'],
+    [
       'an old Excel file',
       () => Buffer.from('d0cf11e0a1b11ae1'.padEnd(1024, '0'), 'hex'),
       'list_unreadable',
     ],
     [
       'a workbook cut short',
-      () => workbook({ Band: cellsXml(EXPECTED) }).subarray(0, 300),
+      () => createWorkbook({ Band: createRowsXml(EXPECTED) }).subarray(0, 300),
       'list_unreadable',
     ],
     [
       'a workbook that unpacks to a huge size',
-      () => workbook({ Band: ' '.repeat(30_000_000) }),
+      () => createWorkbook({ Band: ' '.repeat(30_000_000) }),
       'workbook_too_large',
     ],
     [
       'a cell at the far end of a sheet',
-      () => workbook({ Band: '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>' }),
+      () => createWorkbook({ Band: '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>' }),
       'workbook_too_large',
     ],
   ])('%s', async (_, file, code) => {

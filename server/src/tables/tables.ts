@@ -38,6 +38,7 @@ export async function readTables(
   if (bytes.toString('latin1', 0, 4) === ZIP_SIGNATURE) return readWorkbook(bytes);
   const encoding = chardet.detect(bytes) ?? '';
   const text = iconv.encodingExists(encoding) ? iconv.decode(bytes, encoding) : '\0';
-  if (text.includes('\0') || /^(%PDF|\{\\rtf)/.test(text)) throw new Refusal('list_unreadable');
+  if (text.includes('\0') || /^(%PDF|\{\\rtf|BEGIN:VCARD)/.test(text))
+    throw new Refusal('list_unreadable');
   return [{ name: '', rows: split(text) }];
 }

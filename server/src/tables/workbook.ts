@@ -50,6 +50,13 @@ function cellsSpanned(xml: Buffer): number {
   return height * width;
 }
 
+function countCharacters(tables: Table[]): number {
+  let count = 0;
+  for (const row of tables.flatMap(table => table.rows))
+    for (const cell of row) count += cell.length;
+  return count;
+}
+
 export async function readWorkbook(archive: Buffer): Promise<Table[]> {
   try {
     const files = unpackXml(archive);
@@ -60,11 +67,14 @@ export async function readWorkbook(archive: Buffer): Promise<Table[]> {
     if (!(spans.reduce((sum, span) => sum + span, 0) <= CELLS))
       throw new Refusal('workbook_too_large');
     // Packed anew, so that the reader sees only what was measured.
-    const sheets = await readXlsxFile(Buffer.from(zipSync(files, { level: 0 })));
-    return sheets.map(({ sheet, data }) => ({
+    const sheets = await readXlsxFile(Buffer.from(zipSync(files, { level: 0 })), { trim: false });
+    const tables = sheets.map(({ sheet, data }) => ({
       name: sheet,
       rows: data.map(row => row.map(cell => String(cell ?? ''))),
     }));
+    // A shared string is stored once, however many cells refer to it.
+    if (countCharacters(tables) > UNPACKED_BYTES) throw new Refusal('workbook_too_large');
+    return tables;
   } catch (error) {
     throw error instanceof Refusal ? error : new Refusal('list_unreadable');
   }

@@ -40,7 +40,11 @@ export default {
     call: async world => on(piece, { files: [await readFile(world)] })(world),
   },
   'DELETE /filing-files/{id}': { allowed: ORGANIZERS, call: on(readFile) },
-  'PUT /filing-files/{id}/parts/{page}': { allowed: ORGANIZERS, call: onSecondPage(SCORE) },
+  'PUT /filing-files/{id}/parts/{page}': {
+    allowed: ORGANIZERS,
+    call: world =>
+      onSecondPage({ fate: 'roles', roleIds: [world.band.roleId('Tuba')], label: '' })(world),
+  },
   'DELETE /filing-files/{id}/parts/{page}': { allowed: ORGANIZERS, call: onSecondPage() },
   'GET /filing-files/{id}/pages/{page}': { allowed: ORGANIZERS, call: onSecondPage() },
 } satisfies Expectations;
