@@ -1,6 +1,6 @@
-import { cp, readdir } from 'node:fs/promises';
+import { cp, mkdir, readdir, rename } from 'node:fs/promises';
 import { join } from 'node:path';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { ok } from '../server/client.ts';
 import { tinyPdf, upload } from '../server/files.ts';
 import { createDeployment, Deployment, runProgram } from './support/deployment.ts';
@@ -18,7 +18,7 @@ afterAll(() => source.destroy());
 /** Returns the piece, and the content of each of its parts by file key. */
 async function createPieceWithParts({ id, admin, project, sections }) {
   const piece = await ok(
-    admin.post(`/ensembles/${id}/submissions`, { title: 'March', composer: 'Anon' }),
+    admin.post(`/ensembles/${id}/submissions`, { title: `March ${id}`, composer: 'Anon' }),
   );
   await ok(admin.post(`/projects/${project.id}/program`, { pieceId: piece.id }));
   const contents = {};
@@ -67,4 +67,18 @@ test('a second backup into the same directory adds new files and removes deleted
   const listing = (await readdir(backupDirectory, { recursive: true })).join('\n');
   expect(listing).toContain(newFile.fileKey);
   expect(listing).not.toContain(deletedFile.fileKey);
+});
+
+test('a backup fails when the files directory is empty, as an unmounted volume is', async () => {
+  await createPieceWithParts(await createBand(source, server));
+  const { FILES_DIR } = source.settings;
+  await rename(FILES_DIR, `${FILES_DIR}-unmounted`);
+  await mkdir(FILES_DIR);
+  onTestFinished(() => cp(`${FILES_DIR}-unmounted`, FILES_DIR, { recursive: true }));
+
+  const backup = source.runHostCommand(
+    'create-backup',
+    join(source.directory, 'incomplete-backup'),
+  );
+  await expect(backup).rejects.toThrow('is incomplete');
 });

@@ -97,3 +97,33 @@ describe('when database connections are cut', () => {
     expect(band.users.map(countMessageIds)).toEqual(Array(6).fill(1));
   });
 });
+
+test('every acknowledged write survives PostgreSQL terminating connections under load', async () => {
+  const deployment = await createDeployment();
+  const band = await createBand(deployment, await deployment.startServer());
+  const acknowledgedIds = [];
+  let isWriting = true;
+  async function writeEvents() {
+    while (isWriting) {
+      const { status, body } = await band.postEvents();
+      expect([201, 503]).toContain(status);
+      if (status === 201) acknowledgedIds.push(body.events[0].id);
+    }
+  }
+  async function terminateConnections() {
+    for (let round = 0; round < 5; round++) {
+      const previousCount = acknowledgedIds.length;
+      await expect.poll(() => acknowledgedIds.length).toBeGreaterThan(previousCount + 3);
+      await deployment.queryRows(
+        `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+         WHERE datname = current_database() AND backend_type = 'client backend' AND pid <> pg_backend_pid()`,
+      );
+    }
+    isWriting = false;
+  }
+
+  await Promise.all([writeEvents(), writeEvents(), writeEvents(), terminateConnections()]);
+
+  const storedIds = (await deployment.queryRows('SELECT id FROM events')).map(row => row.id);
+  expect(storedIds).toEqual(expect.arrayContaining(acknowledgedIds));
+});

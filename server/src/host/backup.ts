@@ -79,11 +79,19 @@ export const createBackup: HostCommand = {
     const keysBeforeDump = await listFileKeys(db);
     await dumpDatabase(DATABASE_URL, `${dumpPath}.partial`);
     const keysAfterDump = await listFileKeys(db);
+    const attachedKeys = await db.column('SELECT key FROM files WHERE attached');
     await copyNewFiles(FILES_DIR, filesDirectory);
 
     // The previous backup stays complete until this rename.
     await rename(`${dumpPath}.partial`, dumpPath);
     await deleteFilesExcept(filesDirectory, new Set([...keysBeforeDump, ...keysAfterDump]));
+
+    const backupStore = folderStore(filesDirectory);
+    const missingKeys = attachedKeys.filter(key => !existsSync(backupStore.pathOf(key)));
+    if (missingKeys.length > 0)
+      throw new CommandError(
+        `The backup in ${directory} is incomplete. Files missing from ${FILES_DIR}: ${missingKeys.length}, such as ${missingKeys[0]}.`,
+      );
     return `The backup in ${directory} is complete. Files: ${keysAfterDump.length}.`;
   },
 };
