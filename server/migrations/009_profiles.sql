@@ -160,7 +160,7 @@ CREATE TABLE announcements (
   CHECK (is_point_or_none(lat, lng))
 );
 CREATE INDEX ON announcements (user_id);
-CREATE INDEX ON announcements (lat, lng) INCLUDE (user_id, expires_at, kind, instrument)
+CREATE INDEX ON announcements (lat, lng, instrument) INCLUDE (user_id, expires_at, kind)
   WHERE active AND NOT hide_location;
 
 -- Both triggers lock the user, so that a new announcement cannot miss a concurrent profile change.

@@ -59,7 +59,7 @@ export async function promoteSeniorMember(
   leaverId: string,
 ): Promise<void> {
   await tx.run(
-    `UPDATE memberships SET permission = 'admin' WHERE id = (
+    `UPDATE memberships SET permission = 'admin', next_state = NULL WHERE id = (
        SELECT id FROM active_members WHERE ensemble_id = $1 AND user_id <> $2
        ORDER BY permission = 'admin' DESC, organizes DESC, joined_at LIMIT 1)`,
     [ensembleId, leaverId],

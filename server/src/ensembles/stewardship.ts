@@ -59,7 +59,7 @@ export async function appointAdmin(
   membershipId: string,
 ): Promise<void> {
   await tx.one(
-    `UPDATE memberships SET permission = 'admin'
+    `UPDATE memberships SET permission = 'admin', next_state = NULL
      WHERE ensemble_id = $1 AND id = $2 AND state = 'active' RETURNING id`,
     [ensembleId, membershipId],
   );

@@ -44,7 +44,7 @@ async function upsertAdminMembership(tx: Sql, ensembleId: string, userId: string
     [ensembleId, userId, new Date()],
   );
   await tx.run(
-    `UPDATE memberships SET permission = 'admin' WHERE ensemble_id = $1 AND user_id = $2`,
+    `UPDATE memberships SET permission = 'admin', next_state = NULL WHERE ensemble_id = $1 AND user_id = $2`,
     [ensembleId, userId],
   );
 }

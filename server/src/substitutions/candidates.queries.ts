@@ -59,17 +59,21 @@ export interface NetworkSearch {
 }
 
 const LISTED = `
-  FROM listed_announcements($1, $2) WHERE kind <> 'join' AND instrument = ANY ($3::text[])`;
+  FROM listed_announcements($1, $2) WHERE kind <> 'join' AND instrument = searched`;
 
 /**
  * An announcement without a visible location matches on its instrument alone. Testing its radius
  * would let an admin locate its author by moving the ensemble's pin.
+ * OFFSET 0 keeps one scan per instrument, so that the index filters on it. The subquery around $3
+ * hides its length from the planner, which would otherwise plan every call anew.
  */
 const MATCHING_ANNOUNCEMENTS = `
-  SELECT *, distance_km(lat, lng, $4, $5) AS distance_km ${LISTED}
-    AND lat BETWEEN $6 AND $7 AND lng BETWEEN $8 AND $9 AND distance_km(lat, lng, $4, $5) <= radius_km
-  UNION ALL
-  SELECT *, NULL ${LISTED} AND lat IS NULL`;
+  SELECT matching.* FROM unnest((SELECT $3::text[])) searched, LATERAL (
+    SELECT *, distance_km(lat, lng, $4, $5) AS distance_km ${LISTED}
+      AND lat BETWEEN $6 AND $7 AND lng BETWEEN $8 AND $9 AND distance_km(lat, lng, $4, $5) <= radius_km
+    UNION ALL
+    SELECT *, NULL ${LISTED} AND lat IS NULL
+    OFFSET 0) matching`;
 
 function toParameters({ viewerId, now, instruments, origin }: NetworkSearch): unknown[] {
   const { south, north, west, east } = boundsAround(origin, PLACE_LIMITS.radiusKm);
