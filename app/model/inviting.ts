@@ -1,6 +1,7 @@
 import type { CandidateList } from '@ripieno/contract/ensembles/candidates';
 import type {
   EnsembleSummary,
+  InvitationChanges,
   InviteInput,
   InviteListInput,
   InviteUserInput,
@@ -49,6 +50,10 @@ export function useInviteList(ensembleId: string): PeopleChange<InviteListInput,
 
 export function useResend(ensembleId: string): PeopleChange<string[], SentCount> {
   return usePeopleChange((api, ids) => api.post(`${invitationsOf(ensembleId)}/resend`, { ids }));
+}
+
+export function useUpdateInvitation(invitationId: string): PeopleChange<InvitationChanges> {
+  return usePeopleChange((api, changes) => api.patch(`/invitations/${invitationId}`, changes));
 }
 
 export function useRevoke(): PeopleChange<string> {

@@ -65,6 +65,16 @@ test('a secretary moves 70 players in with their roles, in six taps on a phone',
     await mailbox.take(bob, /Flute 2/);
     expect(mailbox.to(players[0].email)).toHaveLength(1);
   });
+
+  await test.step('a pending invitation gets another role', async () => {
+    await page.getByPlaceholder('Name or role').fill('Bob');
+    await button(page, /^Bob/).click();
+    await button(page, 'Edit').click();
+    await button(page, /^Role/).click();
+    await choose(page, 'Piccolo');
+    await button(page, 'Save').click();
+    await expect(button(page, /^Bob.*Piccolo/)).toBeVisible();
+  });
 });
 
 test('a newcomer follows the join link through sign-up, and is approved', async ({

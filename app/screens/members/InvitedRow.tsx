@@ -16,6 +16,7 @@ import { useResendAction } from './use-resend-action.ts';
 interface InvitedRowProps {
   invitation: RosterInvitation;
   ensemble: EnsembleSummary;
+  onEdit(invitation: RosterInvitation): void;
 }
 
 const LOOKS = {
@@ -25,12 +26,13 @@ const LOOKS = {
   declined: { icon: 'close', tone: 'muted' },
 } as const;
 
-function InvitationActions({ invitation, ensemble }: InvitedRowProps): ReactNode {
+function InvitationActions({ invitation, ensemble, onEdit }: InvitedRowProps): ReactNode {
   const { t } = useTranslation('ensembles');
   const resend = useResendAction(ensemble.id, [invitation]);
   const revoke = useRevoke();
   return (
     <Inline $wrap $top>
+      <Button icon="pencil-outline" label={t('members.edit')} onPress={() => onEdit(invitation)} />
       <Button {...resend} />
       <HoldButton
         icon="email-remove-outline"
@@ -43,7 +45,7 @@ function InvitationActions({ invitation, ensemble }: InvitedRowProps): ReactNode
   );
 }
 
-export function InvitedRow({ invitation, ensemble }: InvitedRowProps): ReactNode {
+export function InvitedRow({ invitation, ensemble, onEdit }: InvitedRowProps): ReactNode {
   const { t } = useTranslation('ensembles');
   const date = useDates().date(toWallClock(invitation.expiresAt, ensemble.timeZone).date);
   const { state } = invitation;
@@ -57,7 +59,7 @@ export function InvitedRow({ invitation, ensemble }: InvitedRowProps): ReactNode
       }
     >
       <Facts entry={invitation} />
-      <InvitationActions invitation={invitation} ensemble={ensemble} />
+      <InvitationActions invitation={invitation} ensemble={ensemble} onEdit={onEdit} />
     </ExpandingRow>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { buildRoster, byName, type RosterEntry } from '../../model/roster.ts';
 import { Dialog } from '../../widgets/Dialog.tsx';
 import { SearchableList } from '../../widgets/SearchableList.tsx';
+import { InvitationForm } from './InvitationForm.tsx';
 import { InvitedRow } from './InvitedRow.tsx';
 import { MemberForm } from './MemberForm.tsx';
 import { MemberRow } from './MemberRow.tsx';
@@ -29,6 +30,8 @@ export function Roster({ ensemble, members, invitations, ...frame }: RosterProps
   const { t } = useTranslation('ensembles');
   const [editing, setEditing] = useState<Member>();
   const close = (): void => setEditing(undefined);
+  const [editedInvitation, setEditedInvitation] = useState<SentInvitation>();
+  const closeInvitation = (): void => setEditedInvitation(undefined);
   const onEdit = ensemble.permission === 'admin' ? setEditing : undefined;
   const entries = useMemo(
     () => buildRoster(ensemble.sections, members, invitations),
@@ -56,7 +59,7 @@ export function Roster({ ensemble, members, invitations, ...frame }: RosterProps
           entry.kind === 'member' ? (
             <MemberRow member={entry} onEdit={onEdit} />
           ) : (
-            <InvitedRow invitation={entry} ensemble={ensemble} />
+            <InvitedRow invitation={entry} ensemble={ensemble} onEdit={setEditedInvitation} />
           )
         }
         searchKeys={['name', 'roleName', 'sectionName', 'email', 'boardPosition']}
@@ -71,6 +74,19 @@ export function Roster({ ensemble, members, invitations, ...frame }: RosterProps
       {editing && (
         <Dialog open title={editing.name} onClose={close}>
           <MemberForm member={editing} sections={ensemble.sections} onDone={close} />
+        </Dialog>
+      )}
+      {editedInvitation && (
+        <Dialog
+          open
+          title={editedInvitation.name || (editedInvitation.email ?? '')}
+          onClose={closeInvitation}
+        >
+          <InvitationForm
+            invitation={editedInvitation}
+            sections={ensemble.sections}
+            onDone={closeInvitation}
+          />
         </Dialog>
       )}
     </>

@@ -76,6 +76,9 @@ export const memberChanges = place.extend({
 });
 export type MemberChanges = z.infer<typeof memberChanges>;
 
+export const invitationChanges = place;
+export type InvitationChanges = z.infer<typeof invitationChanges>;
+
 export const inviteInput = z.object({ email, name: shortText.optional(), ...place.shape });
 export type InviteInput = z.infer<typeof inviteInput>;
 

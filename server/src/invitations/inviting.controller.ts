@@ -1,4 +1,4 @@
-import { Body, Controller, Delete, Get, Post, Query } from '@nestjs/common';
+import { Body, Controller, Delete, Get, Patch, Post, Query } from '@nestjs/common';
 import type { User } from '@ripieno/contract/accounts/schemas';
 import {
   candidateListSchema,
@@ -7,6 +7,7 @@ import {
   type CandidateQuery,
 } from '@ripieno/contract/ensembles/candidates';
 import {
+  invitationChanges,
   inviteInput,
   inviteListInput,
   inviteUserInput,
@@ -14,6 +15,7 @@ import {
   sentCountSchema,
   sentInvitationListSchema,
   sentInvitationSchema,
+  type InvitationChanges,
   type InviteInput,
   type InviteListInput,
   type InviteUserInput,
@@ -88,6 +90,16 @@ export class InvitingController {
     @Body({ schema: resendInput }) input: ResendInput,
   ): Promise<SentCount> {
     return this.inviting.resend(me, ensembleId, input.ids);
+  }
+
+  @Patch('invitations/:id')
+  @RepliesEmpty()
+  updateInvitation(
+    @Me() me: User,
+    @Id() id: string,
+    @Body({ schema: invitationChanges }) changes: InvitationChanges,
+  ): Promise<void> {
+    return this.inviting.updateInvitation(me, id, changes);
   }
 
   @Delete('invitations/:id')

@@ -1,5 +1,9 @@
 import type { Candidate } from '@ripieno/contract/ensembles/candidates';
-import type { InviteInput, SentInvitation } from '@ripieno/contract/ensembles/schemas';
+import type {
+  InvitationChanges,
+  InviteInput,
+  SentInvitation,
+} from '@ripieno/contract/ensembles/schemas';
 import type { Sql } from '../platform/database.ts';
 import { hashToken } from '../platform/tokens.ts';
 
@@ -106,6 +110,20 @@ export function saveInvitations(
       JSON.stringify(rows),
       batch.again,
     ],
+  );
+}
+
+export function updateInvitation(
+  tx: Sql,
+  id: string,
+  { roleId, status, permission }: InvitationChanges,
+): Promise<{ userId: string | null }> {
+  return tx.one(
+    `UPDATE invitations i SET role_id = CASE WHEN $2 THEN $3 ELSE role_id END,
+       status = coalesce($4, status), permission = coalesce($5, permission)
+     WHERE id = $1 AND accepted_at IS NULL
+     RETURNING (SELECT id FROM users WHERE email = i.email AND email_confirmed) AS user_id`,
+    [id, roleId !== undefined, roleId, status, permission],
   );
 }
 

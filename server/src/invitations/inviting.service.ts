@@ -3,6 +3,7 @@ import type { User } from '@ripieno/contract/accounts/schemas';
 import { DAY } from '@ripieno/contract/durations';
 import type { CandidateList } from '@ripieno/contract/ensembles/candidates';
 import type {
+  InvitationChanges,
   InviteInput,
   InviteUserInput,
   SentCount,
@@ -80,6 +81,15 @@ export class InvitingService {
       if (invitees.length === 0) throw new Refusal('not_found');
       const sent = await this.issue(tx, me, ensembleId, invitees, { again: true });
       return { sent: sent.length };
+    });
+  }
+
+  /** Keeps the invitation's link and sends no email. */
+  updateInvitation(me: User, id: string, changes: InvitationChanges): Promise<void> {
+    return this.db.transaction(async tx => {
+      const { ensembleId } = await requireStanding(tx, me.id, 'invitations', id, 'admin');
+      const { userId } = await queries.updateInvitation(tx, id, changes);
+      await announceMembers(tx, ensembleId, userId ? [userId] : []);
     });
   }
 

@@ -58,6 +58,14 @@ describe('a member list', () => {
   });
 });
 
+it('changes the role of a pending invitation without another email', async () => {
+  const { admin, path, sent, roleId } = await inviting();
+  const { id, email } = await ok(admin.post(path, { email: newAddress(), status: 'extra' }));
+  await ok(admin.patch(`/invitations/${id}`, { roleId: roleId('Tuba') }));
+  expect(await sent()).toMatchObject([{ roleId: roleId('Tuba'), status: 'extra' }]);
+  expect(await server.takeMail(email)).toHaveLength(1);
+});
+
 it('shows a refused mail and an expired invitation, and renews the link when resending', async () => {
   const { admin, path, sent } = await inviting();
   server.beforeMail = () => {

@@ -83,6 +83,10 @@ export default {
     allowed: ADMINS,
     call: world => onBand({ ids: [world.invitation.id] })(world),
   },
+  'PATCH /invitations/{id}': {
+    allowed: ADMINS,
+    call: ({ invitation }) => ({ params: { id: invitation.id }, body: { status: 'extra' } }),
+  },
   'DELETE /invitations/{id}': {
     allowed: ADMINS,
     call: ({ invitation }) => ({ params: { id: invitation.id } }),
