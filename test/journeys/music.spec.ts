@@ -123,6 +123,24 @@ test('a librarian uploads a part, fills a hole with it and replaces it', async (
   await expect(stand.getByRole('img', { name: 'Page 1 of 2' })).toBeVisible();
 });
 
+test('a part is replaced from the grid', async ({ stage, open }) => {
+  const { admin, project, pieces, roleId } = await bandPlaying(stage, ['Pavane']);
+  const piecePath = `/pieces/${pieces[0].id}`;
+  const { fileKey } = await upload(admin);
+  await ok(admin.post(`${piecePath}/parts`, { fileKey, roleIds: [roleId('Piccolo')] }));
+  const page = await open(admin, `/app/projects/${project.id}?tab=parts`, PHONE);
+
+  await press(page, 'Piccolo has a part for Pavane');
+  await press(page, 'Replace Piccolo');
+  await chooseFile(page, 'Add files', 'Corrected.pdf', await tinyPdf());
+  await expect(page.getByRole('button', { name: 'Remove Corrected.pdf' })).toBeVisible();
+  await press(page, 'Save part');
+  await expect(page.getByText('Part saved')).toBeVisible();
+  expect((await ok(admin.get(piecePath))).parts).toMatchObject([
+    { file: { name: 'Corrected.pdf' } },
+  ]);
+});
+
 test('a player saves their folder and plays through it', async ({ stage, open }) => {
   const { admin, pieces, join, roleId } = await bandPlaying(stage, ['Overture', 'Tacet', 'Galop']);
   const player = await join({ role: 'Trumpet 2' });

@@ -7,6 +7,7 @@ it.each([
   ['1. Violine', 'violin', [1]],
   ['Corni I e II in Fa', 'horn', [1, 2]],
   ['Timpani in C, G', 'timpani', []],
+  ['Recorder 1 (Treble, Tenor)', 'recorder', [1]],
   ['Oboe 1 2', 'oboe', [1]],
   ['Violino II 14', 'violin', [2]],
 ])('reads the heading %s', (line, instrument, numbers) => {

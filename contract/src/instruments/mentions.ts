@@ -34,6 +34,7 @@ const CLEF_BY_NOTE: Record<string, Clef> = { sol: 'treble', fa: 'bass' };
 const RARE_KEY = /^(h|as|ab|lab|des|fis)$/;
 /** Beside an instrument and a number, "voice" means a part and no singer. */
 const VOICE_AS_PART = /^(voice|voix|voz|voce)$/;
+const RECORDER_SIZE = /^(soprano|alto|tenor|bass)$/;
 /** Before a name, these are articles and pronouns more often than keys. */
 const NO_KEY_BEFORE = /^(la|do|re|mi|sol|e)$/;
 
@@ -50,6 +51,8 @@ function opensNextName(tokens: readonly Token[], at: number): boolean {
 
 /** Whether a name only qualifies the one before it, as in "Trompeta voz 2" or "Corno in B basso". */
 function isQualifier({ name, details }: Mention, token: Token, next: Token | undefined): boolean {
+  // "Recorder 1 (Treble, Tenor)" lists the sizes that one player needs.
+  if (name.meaning === 'recorder' && RECORDER_SIZE.test(token.text)) return token.gap < GAP.dash;
   if (token.gap === GAP.dash || /[,&+/]/.test(token.separator)) return false;
   if (VOICE_AS_PART.test(token.text)) return details.numbers.length > 0 || next?.kind === 'number';
   return HORNS.includes(name.meaning) && Boolean(details.key) && /^(alto|basso)$/.test(token.text);

@@ -29,10 +29,22 @@ const ENTRY_COLUMNS = `${HEAD_COLUMNS}, left(g.body, ${EXCERPT_LENGTH}) AS body,
 const PINNED = `SELECT g.* FROM mine, LATERAL (
   SELECT g.*, ${IS_UNREAD} AS is_unread FROM ${MY_THREADS} AND g.is_pinned) g`;
 
-const IS_FOUND = `g.id IN (
+const TEXT_MATCHES = `t.folded ${likeAll('$3')}
+  AND (t.comment_id IS NULL OR EXISTS (SELECT FROM comments_for($1, t.message_id) WHERE id = t.comment_id))`;
+
+/** Collects every match from the trigram index, which is quick only if there are few. */
+const IS_MATCH = `g.id IN (
   SELECT t.message_id FROM message_texts t
-  WHERE t.ensemble_id = mine.ensemble_id AND t.folded LIKE fold_text(($3::text[])[1]) AND t.folded ${likeAll('$3')}
-    AND (t.comment_id IS NULL OR EXISTS (SELECT FROM comments_for($1, t.message_id) WHERE id = t.comment_id)))`;
+  WHERE t.ensemble_id = mine.ensemble_id AND t.folded LIKE fold_text(($3::text[])[1]) AND ${TEXT_MATCHES})`;
+
+const RECENT_THREAD_COUNT = 200;
+
+/** Tests recent threads one by one. All ensembles share one lower bound, so no match is skipped. */
+const IS_RECENT_MATCH = `g.activity > (
+    SELECT coalesce(max(bound.activity), 0) FROM mine, LATERAL (
+      SELECT activity FROM messages WHERE ensemble_id = mine.ensemble_id AND activity < $2
+      ORDER BY activity DESC OFFSET ${RECENT_THREAD_COUNT} LIMIT 1) bound)
+  AND (SELECT true FROM message_texts t WHERE t.message_id = g.id AND ${TEXT_MATCHES} LIMIT 1)`;
 
 // Each ensemble gives its own latest page from the index, so the size of the history costs nothing.
 const latestWhere = (conditions: string[]): string => `
@@ -46,14 +58,24 @@ export async function listInbox(
   userId: string,
   { before, q, unread }: InboxQuery,
 ): Promise<InboxPage> {
-  const filters = [q && IS_FOUND, unread && IS_UNREAD].flatMap(filter => filter || []);
-  const latest = latestWhere(filters.length > 0 ? filters : ['NOT g.is_pinned']);
-  const pinsLead = filters.length === 0 && before === Number.MAX_SAFE_INTEGER;
-  const rows = await sql.rows<InboxEntry>(
-    `WITH ${MY_INBOXES} SELECT ${ENTRY_COLUMNS}
-     FROM (${pinsLead ? `${PINNED} UNION ALL (${latest})` : latest}) g ORDER BY g.activity DESC`,
-    q ? [userId, before, patternsOf(q)] : [userId, before],
-  );
+  const selectEntries = (threads: string): Promise<InboxEntry[]> =>
+    sql.rows(
+      `WITH ${MY_INBOXES} SELECT ${ENTRY_COLUMNS} FROM (${threads}) g ORDER BY g.activity DESC`,
+      q ? [userId, before, patternsOf(q)] : [userId, before],
+    );
+  const pinsLead = !q && !unread && before === Number.MAX_SAFE_INTEGER;
+
+  async function selectPage(): Promise<InboxEntry[]> {
+    if (!q) {
+      const latest = latestWhere([unread ? IS_UNREAD : 'NOT g.is_pinned']);
+      return selectEntries(pinsLead ? `${PINNED} UNION ALL (${latest})` : latest);
+    }
+    const filters = unread ? [IS_UNREAD] : [];
+    const recent = await selectEntries(latestWhere([IS_RECENT_MATCH, ...filters]));
+    return recent.length > PAGE_SIZE ? recent : selectEntries(latestWhere([IS_MATCH, ...filters]));
+  }
+
+  const rows = await selectPage();
   const leading = rows.filter(row => pinsLead && row.isPinned);
   const others = rows.filter(row => !leading.includes(row));
   const [page, next] = toPage(others, PAGE_SIZE, row => row.activity);

@@ -58,6 +58,17 @@ it('searches text, comments and polls without case or accents, and takes wildcar
   expect(await find('_ \\')).toEqual([]);
 });
 
+it('pages through more matches than one page holds', async () => {
+  const band = await bandWithMessages(server);
+  const sent = [];
+  for (let index = 0; index < 23; index++) sent.push(await band.send({ body: `Pencil ${index}` }));
+  await band.send({ body: 'Mutes' });
+
+  const first = await ok(band.horn.get('/messages?q=pencil'));
+  const second = await ok(band.horn.get(`/messages?q=pencil&before=${first.next}`));
+  expect(bodies([...first.messages, ...second.messages])).toEqual(bodies(sent.reverse()));
+});
+
 it('counts a thread as unread exactly while it holds something by others that was not seen', async () => {
   const band = await bandWithMessages(server);
   const step = fc.tuple(
