@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { screenPath } from '@ripieno/contract/screen-paths';
 import type { PublicPage } from '@ripieno/contract/social/public-pages';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +9,6 @@ import { Inline } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { InlineSignIn } from '../accounts/InlineSignIn.tsx';
 import { FollowButton } from '../follows/FollowButton.tsx';
-import { CopyLinkButton } from '../network/CopyLinkButton.tsx';
 
 export function PublicPageActions({
   page,
@@ -67,7 +65,6 @@ export function PublicPageActions({
             onPress={() => navigation.navigate('NewPost', { authorId: page.id })}
           />
         )}
-        <CopyLinkButton path={screenPath.publicPage(page.id)} />
       </Inline>
       {isAnonymous && deferredAction && <InlineSignIn purpose={deferredAction} />}
     </>

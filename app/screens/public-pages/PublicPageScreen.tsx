@@ -1,3 +1,4 @@
+import { screenPath } from '@ripieno/contract/screen-paths';
 import type { PublicPage } from '@ripieno/contract/social/public-pages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,7 @@ import { LinkedText } from '../../widgets/LinkedText.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { AuthorPostList } from '../feed/AuthorPostList.tsx';
+import { CopyLinkButton } from '../network/CopyLinkButton.tsx';
 import { PositionOffer } from '../positions/PositionOffer.tsx';
 import { PublicEventList } from './PublicEventList.tsx';
 import { PublicPageActions } from './PublicPageActions.tsx';
@@ -61,7 +63,11 @@ export default function PublicPageScreen({ route }: ScreenProps<'PublicPage'>): 
   const { t } = useTranslation('social');
   const query = usePublicPage(route.params.ensembleId);
   return (
-    <Screen layout="fill" title={query.data?.name ?? t('publicPage.title')}>
+    <Screen
+      layout="fill"
+      title={query.data?.name ?? t('publicPage.title')}
+      actions={query.data && <CopyLinkButton path={screenPath.publicPage(query.data.id)} />}
+    >
       <QueryView query={query}>
         {page =>
           page ? (

@@ -6,7 +6,7 @@ import {
   type ReportInput,
   type ReportQueue,
 } from '@ripieno/contract/social/reports';
-import { ConfirmedOnly, Me, ModeratorsOnly } from '../platform/auth/auth.guard.ts';
+import { Me, ModeratorsOnly } from '../platform/auth/auth.guard.ts';
 import { Id, Replies, RepliesEmpty } from '../platform/http/decorators.ts';
 import { ReportsService } from './reports.service.ts';
 
@@ -15,7 +15,6 @@ export class ReportsController {
   constructor(private readonly reports: ReportsService) {}
 
   @Post()
-  @ConfirmedOnly()
   @RepliesEmpty()
   createReport(@Me() me: User, @Body({ schema: reportInput }) input: ReportInput): Promise<void> {
     return this.reports.createReport(me, input);

@@ -1,4 +1,3 @@
-import { ok } from '../../server/client.ts';
 import {
   createComment,
   createPost,
