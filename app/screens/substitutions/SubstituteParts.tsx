@@ -3,12 +3,17 @@ import type { Folder } from '@ripieno/contract/music/parts';
 import type { ReceivedOffer } from '@ripieno/contract/substitutions/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
 import { joinFacts } from '../../formatters/facts.ts';
 import { useMyParts } from '../../model/parts.ts';
 import { Body, Stack } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
 import { EventFact } from '../events/EventFact.tsx';
+
+const ButtonList = styled(Stack)`
+  padding-top: 8px;
+`;
 
 function PartButtons({
   folders,
@@ -25,7 +30,7 @@ function PartButtons({
     .filter(part => part.roleId === roleId);
   if (roleParts.length === 0) return <Body $tone="muted">{t('offer.noParts')}</Body>;
   return (
-    <Stack>
+    <ButtonList>
       {roleParts.map(({ id: partId, pieceId, projectId, title, label }) => (
         <Button
           key={`${projectId} ${partId}`}
@@ -35,7 +40,7 @@ function PartButtons({
           }
         />
       ))}
-    </Stack>
+    </ButtonList>
   );
 }
 

@@ -90,6 +90,15 @@ describe('expiry', () => {
     expect(await listRoleNames(outsider)).toEqual(['Horn 3']);
   });
 
+  it('keeps a newcomer who has succeeded the last admin', async () => {
+    await band.fillVacancy(outsider);
+    const { membershipId } = await band.answerOf(band.event, outsider);
+    await ok(band.admin.post('/me/suspend', { successors: { [band.id]: membershipId } }));
+    await runExpiryAt(server, band.event.endsAt);
+
+    expect((await ok(outsider.get(`/ensembles/${band.id}`))).permission).toBe('admin');
+  });
+
   it('keeps a newcomer who has accepted an invitation', async () => {
     const invitation = await ok(
       band.admin.post(`/ensembles/${band.id}/invitations`, {
