@@ -1,6 +1,6 @@
 import { SOCKET_SIGNED_OUT } from '@ripieno/contract/realtime';
 import { describe, expect, test } from 'vitest';
-import { ok, outcome } from '../../../test/server/client.ts';
+import { outcome } from '../../../test/server/client.ts';
 import { PASSWORD, testServer } from '../../../test/server/test-server.ts';
 import { findCommand } from './commands.ts';
 
