@@ -132,7 +132,7 @@ describe('an answer given offline', () => {
     await player.api.ask(rsvpSchema, `POST /events/${event.id}/rsvp`, { answer: 'no' });
 
     await restartApp();
-    await screen.findByText('You have given a newer answer since.');
+    await screen.findByText('A newer answer has been saved since.');
     await waitFor(() => expect(chosenAnswers()).toEqual(['No']));
   });
 

@@ -1,14 +1,37 @@
 import { APP_BASE } from '@ripieno/contract/screen-paths';
-import { createHandlerBoundToURL, precacheAndRoute } from 'workbox-precaching';
+import { cacheNames } from 'workbox-core';
+import {
+  createHandlerBoundToURL,
+  getCacheKeyForURL,
+  matchPrecache,
+  precacheAndRoute,
+} from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { StaleWhileRevalidate } from 'workbox-strategies';
 import { ACTIVATE_MESSAGE, type NotificationData } from './messages.ts';
 
 declare const self: ServiceWorkerGlobalScope;
 
+const PAGE_URL = 'index.html';
+
+/** The page's Content-Security-Policy header follows server settings, which change between releases. */
+async function refreshPageHeaders(): Promise<void> {
+  const cacheKey = getCacheKeyForURL(PAGE_URL);
+  const [cached, current] = await Promise.all([matchPrecache(PAGE_URL), fetch(PAGE_URL)]);
+  const isSameRelease = (await cached?.text()) === (await current.clone().text());
+  if (cacheKey && isSameRelease)
+    await (await caches.open(cacheNames.precache)).put(cacheKey, current);
+}
+
+// Added before Workbox's listener, which stops the event's propagation by responding.
+self.addEventListener('fetch', event => {
+  if (event.request.mode === 'navigate')
+    event.waitUntil(refreshPageHeaders().catch(() => undefined));
+});
+
 // Only the app's own files are cached here. The API is outside APP_BASE, so no user data is.
 precacheAndRoute(self.__WB_MANIFEST);
-registerRoute(new NavigationRoute(createHandlerBoundToURL('index.html')));
+registerRoute(new NavigationRoute(createHandlerBoundToURL(PAGE_URL)));
 registerRoute(
   ({ sameOrigin, url }) => sameOrigin && url.pathname.startsWith(`${APP_BASE}/pdfjs/`),
   new StaleWhileRevalidate(),
