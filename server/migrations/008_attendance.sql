@@ -1,5 +1,6 @@
 -- An event's answer counts, and the roles whose involved players have all answered no.
 -- The join is a left join in effect. As a full join, it reads the event's answers in one scan.
+-- OFFSET 0 has the view planned on its own, which drops its unused joins.
 CREATE FUNCTION summarize_answers(target_event_id uuid)
 RETURNS TABLE (counts json, missing_role_ids json) LANGUAGE sql STABLE AS $$
   SELECT json_build_object(
@@ -12,7 +13,7 @@ RETURNS TABLE (counts json, missing_role_ids json) LANGUAGE sql STABLE AS $$
            count(*) FILTER (WHERE r.answer = 'late')::int AS late,
            count(*) FILTER (WHERE r.answer = 'no')::int AS no,
            count(*) FILTER (WHERE r.answer IS NULL)::int AS pending
-    FROM (SELECT user_id, role_id FROM involvements WHERE event_id = target_event_id) i
+    FROM (SELECT user_id, role_id FROM involvements WHERE event_id = target_event_id OFFSET 0) i
     FULL JOIN (SELECT user_id, answer FROM rsvps WHERE event_id = target_event_id) r USING (user_id)
     WHERE num_nulls(i.user_id) = 0
     GROUP BY i.role_id

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProjectEvents } from '../../model/events.ts';
 import { useMusicTabs } from '../program/music-tabs.tsx';

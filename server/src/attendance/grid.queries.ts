@@ -27,7 +27,10 @@ export function listGridMembers(sql: Sql, projectId: string): Promise<MemberRow[
   );
 }
 
-/** The joins are left joins in effect. As full joins, each reads an event's rows in one scan. */
+/**
+ * The joins are left joins in effect. As full joins, each reads an event's rows in one scan.
+ * `OFFSET 0` drops the view's unused joins, and `(SELECT $3)` lets PostgreSQL reuse the plan.
+ */
 export function listGridEvents(
   sql: Sql,
   projectId: string,
@@ -41,8 +44,8 @@ export function listGridEvents(
               json_agg(presence) AS presences
        FROM (
          SELECT i.user_id IS NOT NULL AS is_involved, answer, presence
-         FROM unnest($3::uuid[]) WITH ORDINALITY AS member (user_id, ordinal)
-         FULL JOIN (SELECT user_id FROM involvements WHERE event_id = e.id) i ON i.user_id = member.user_id
+         FROM unnest((SELECT $3::uuid[])) WITH ORDINALITY AS member (user_id, ordinal)
+         FULL JOIN (SELECT user_id FROM involvements WHERE event_id = e.id OFFSET 0) i ON i.user_id = member.user_id
          FULL JOIN (SELECT user_id, answer FROM rsvps WHERE event_id = e.id) r ON r.user_id = member.user_id
          FULL JOIN (SELECT user_id, presence FROM roll_call_marks WHERE event_id = e.id) mark
            ON mark.user_id = member.user_id

@@ -2,11 +2,7 @@ import type { Attendee } from '@ripieno/contract/schedule/answers';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
-import {
-  countAnswers,
-  type SectionGroup,
-  type WithRoleName,
-} from '../../../model/attendance-sections.ts';
+import { countAnswers, type SectionGroup } from '../../../model/attendance-sections.ts';
 import { GUTTER } from '../../../theme/measures.ts';
 import { Body, Grow, Hairline, Inline, Strong } from '../../../theme/primitives.ts';
 import { AnswersBar } from '../../../widgets/AnswersBar.tsx';
