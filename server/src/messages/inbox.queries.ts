@@ -35,7 +35,7 @@ const TEXT_MATCHES = `t.folded ${likeAll('$3')}
 /** Collects every match from the trigram index, which is quick only if there are few. */
 const IS_MATCH = `g.id IN (
   SELECT t.message_id FROM message_texts t
-  WHERE t.ensemble_id = mine.ensemble_id AND t.folded LIKE fold_text(($3::text[])[1]) AND ${TEXT_MATCHES})`;
+  WHERE t.ensemble_id = mine.ensemble_id AND t.folded LIKE (SELECT fold_text(($3::text[])[1])) AND ${TEXT_MATCHES})`;
 
 const RECENT_THREAD_COUNT = 200;
 
