@@ -51,6 +51,6 @@ export async function startServer(
 ): Promise<NestFastifyApplication> {
   const app = await createApp(settings, ports);
   await app.listen(settings.PORT, settings.HOST);
-  app.get(Jobs).start();
+  if (settings.RUN_JOBS) app.get(Jobs).start();
   return app.enableShutdownHooks(['SIGTERM', 'SIGINT'], { useProcessExit: true });
 }

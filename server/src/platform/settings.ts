@@ -27,6 +27,7 @@ const settingsSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
   FILES_DIR: z.string().min(1),
+  RUN_JOBS: z.stringbool().default(true),
   JOB_CONCURRENCY: count.default(4),
   // The maximum keeps the recovery of a killed server's jobs under five minutes.
   JOB_LEASE_SECONDS: count.max(180).default(60),
