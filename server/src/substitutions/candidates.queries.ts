@@ -6,7 +6,7 @@ import type { MemberCandidate, NetworkCandidate } from '@ripieno/contract/substi
 import { SUBSTITUTION_LIMITS } from '@ripieno/contract/substitutions/terms';
 import { anyId, type Sql } from '../platform/database.ts';
 
-interface VacantRole {
+export interface VacantRole {
   id: string;
   name: string;
   ensembleId: string;

@@ -3,54 +3,58 @@ import { readRoles } from '@ripieno/contract/instruments/roles';
 import type { Instrument } from '@ripieno/contract/instruments/terms';
 import { pointOf } from '@ripieno/contract/places/points';
 import { playedOn } from '@ripieno/contract/places/terms';
-import type { CandidateList } from '@ripieno/contract/substitutions/schemas';
+import type { CandidateList, MemberCandidate } from '@ripieno/contract/substitutions/schemas';
 import type { Sql } from '../platform/database.ts';
 import * as queries from './candidates.queries.ts';
 
-export interface CandidateQuery {
+interface CandidateQuery {
   viewerId: string;
   roleId: string;
   now: Date;
-}
-
-interface PreparedSearch extends Omit<CandidateList, 'musicians'> {
-  ensembleId: string;
-  /** Undefined when `missingInput` is set. */
-  network?: queries.NetworkSearch;
 }
 
 function getInstruments(roleName: string, ensembleType: EnsembleType): Instrument[] {
   return readRoles([{ name: roleName }], ensembleType).map(part => playedOn(part.instrument));
 }
 
-async function prepareSearch(sql: Sql, query: CandidateQuery): Promise<PreparedSearch> {
-  const { viewerId, now } = query;
-  const role = await queries.readVacantRole(sql, query.roleId);
-  const { ensembleId, ensembleType } = role;
-  const instruments = getInstruments(role.name, ensembleType);
+async function listMemberCandidates(
+  sql: Sql,
+  { viewerId, now }: CandidateQuery,
+  role: queries.VacantRole,
+): Promise<MemberCandidate[]> {
+  const instruments = getInstruments(role.name, role.ensembleType);
 
   function canPlayRole({ roleId, roleName, profileInstruments }: queries.ReserveMember): boolean {
-    const played = [...getInstruments(roleName ?? '', ensembleType), ...profileInstruments];
-    return roleId === role.id || played.some(instrument => instruments.includes(instrument));
+    if (roleId === role.id) return true;
+    const played = [...getInstruments(roleName ?? '', role.ensembleType), ...profileInstruments];
+    return played.some(instrument => instruments.includes(instrument));
   }
 
-  const members = (await queries.listReserveMembers(sql, viewerId, ensembleId, now))
+  const members = await queries.listReserveMembers(sql, viewerId, role.ensembleId, now);
+  return members
     .filter(canPlayRole)
     .map(({ roleId, profileInstruments, ...candidate }) => candidate);
+}
+
+/** `search` is undefined exactly when `missingInput` is set. */
+function prepareNetworkSearch(
+  { viewerId, now }: CandidateQuery,
+  role: queries.VacantRole,
+): Pick<CandidateList, 'missingInput'> & { search?: queries.NetworkSearch } {
+  const instruments = getInstruments(role.name, role.ensembleType);
   const origin = pointOf(role);
-  if (instruments.length === 0) return { ensembleId, members, missingInput: 'instrument' };
-  if (!origin) return { ensembleId, members, missingInput: 'location' };
-  return {
-    ensembleId,
-    members,
-    missingInput: null,
-    network: { viewerId, now, instruments, origin },
-  };
+  if (instruments.length === 0) return { missingInput: 'instrument' };
+  if (!origin) return { missingInput: 'location' };
+  return { missingInput: null, search: { viewerId, now, instruments, origin } };
 }
 
 export async function listCandidates(sql: Sql, query: CandidateQuery): Promise<CandidateList> {
-  const { ensembleId, members, missingInput, network } = await prepareSearch(sql, query);
-  const musicians = network ? await queries.listNetworkCandidates(sql, network, ensembleId) : [];
+  const role = await queries.readVacantRole(sql, query.roleId);
+  const { search, missingInput } = prepareNetworkSearch(query, role);
+  const [members, musicians] = await Promise.all([
+    listMemberCandidates(sql, query, role),
+    search ? queries.listNetworkCandidates(sql, search, role.ensembleId) : [],
+  ]);
   return { members, musicians, missingInput };
 }
 
@@ -60,9 +64,11 @@ export async function partitionCandidates(
   query: CandidateQuery,
   userIds: string[],
 ): Promise<{ memberIds: string[]; outsiderIds: string[] }> {
-  const { members, network } = await prepareSearch(sql, query);
+  const role = await queries.readVacantRole(sql, query.roleId);
+  const members = await listMemberCandidates(sql, query, role);
   const memberIds = userIds.filter(userId => members.some(member => member.userId === userId));
   const otherIds = userIds.filter(userId => !memberIds.includes(userId));
-  const outsiderIds = network ? await queries.filterNetworkCandidates(sql, network, otherIds) : [];
-  return { memberIds, outsiderIds };
+  const { search } = prepareNetworkSearch(query, role);
+  if (!search || otherIds.length === 0) return { memberIds, outsiderIds: [] };
+  return { memberIds, outsiderIds: await queries.filterNetworkCandidates(sql, search, otherIds) };
 }
