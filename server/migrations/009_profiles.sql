@@ -64,6 +64,8 @@ CREATE TABLE follows (
   ensemble_id uuid REFERENCES ensembles ON DELETE CASCADE,
   approved boolean NOT NULL,
   created_at timestamptz NOT NULL,
+  -- Whether the follower could see the user's name when they asked. An approval also reveals it.
+  is_name_known boolean NOT NULL DEFAULT false,
   UNIQUE (follower_id, user_id),
   UNIQUE (follower_id, ensemble_id),
   CHECK (num_nonnulls(user_id, ensemble_id) = 1),
@@ -76,6 +78,8 @@ CREATE TABLE blocks (
   blocker_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   blocked_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   created_at timestamptz NOT NULL,
+  -- Whether the blocker could see the user's name when they blocked them.
+  is_name_known boolean NOT NULL DEFAULT false,
   PRIMARY KEY (blocker_id, blocked_id),
   CHECK (blocker_id <> blocked_id)
 );

@@ -71,10 +71,12 @@ CREATE TABLE post_comments (
 );
 CREATE INDEX ON post_comments (post_id, serial) INCLUDE (author_id);
 
--- Omits blocked authors. It does not check that `viewer` may see the post.
+-- Omits blocked, suspended and banned authors. It does not check that `viewer` may see the post.
 CREATE FUNCTION list_post_comments(viewer uuid, post uuid) RETURNS SETOF post_comments
 LANGUAGE sql STABLE AS $$
   SELECT * FROM post_comments c
   WHERE c.post_id = post AND (
-    c.author_id IS NULL OR c.author_id NOT IN (SELECT other_id FROM blocked_pairs WHERE user_id = viewer))
+    c.author_id IS NULL OR c.author_id NOT IN (
+      SELECT id FROM users WHERE state <> 'active'
+      UNION ALL SELECT other_id FROM blocked_pairs WHERE user_id = viewer))
 $$;

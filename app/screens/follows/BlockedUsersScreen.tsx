@@ -39,7 +39,9 @@ export default function BlockedUsersScreen(): ReactNode {
           <List
             items={users}
             keyOf={user => user.id}
-            renderItem={user => <BlockedUserRow key={user.id} {...user} />}
+            renderItem={user => (
+              <BlockedUserRow key={user.id} id={user.id} name={user.name ?? t('unnamedUser')} />
+            )}
             empty={
               <EmptyState
                 icon="cancel"

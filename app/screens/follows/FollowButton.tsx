@@ -43,7 +43,7 @@ export function FollowButton({
       icon={existing.approved ? 'check' : 'clock-outline'}
       label={t(`follow.${state}.label`)}
       busy={unfollow.isPending}
-      onPress={() => void confirmUnfollow(existing.name)}
+      onPress={() => void confirmUnfollow(existing.name ?? t('unnamedUser'))}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { PEOPLE_LIMITS } from '@ripieno/contract/ensembles/terms';
 import { LIMITS } from '@ripieno/contract/limits';
-import type { SearchResults } from '@ripieno/contract/social/follows';
+import type { FollowList, SearchResults } from '@ripieno/contract/social/follows';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
@@ -77,6 +77,8 @@ export default function FollowingScreen(): ReactNode {
   const followsQuery = useFollows();
   const [inputText, setInputText] = useState('');
   const searchText = inputText.trim().slice(0, LIMITS.nameLength);
+  const listAuthors = ({ follows }: FollowList): ListedAuthor[] =>
+    follows.map(follow => ({ ...follow, name: follow.name ?? t('unnamedUser') }));
   const empty = (
     <EmptyState
       icon="account-search-outline"
@@ -98,7 +100,7 @@ export default function FollowingScreen(): ReactNode {
         <SearchResultList searchText={searchText} />
       ) : (
         <QueryView query={followsQuery}>
-          {({ follows }) => <AuthorList authors={follows} empty={empty} />}
+          {followList => <AuthorList authors={listAuthors(followList)} empty={empty} />}
         </QueryView>
       )}
     </Screen>

@@ -53,7 +53,7 @@ function HiddenProfile({ userId }: { userId: string }): ReactNode {
     return (
       <EmptyState
         icon="cancel"
-        title={t('social:block.done', { name: blockedUser.name })}
+        title={t('social:block.done', { name: blockedUser.name ?? t('social:unnamedUser') })}
         action={{
           label: t('social:blocked.unblock'),
           busy: unblock.isPending,

@@ -5,11 +5,14 @@ import { profileInstrumentSchema } from '../places/profiles.ts';
 import { id } from '../values.ts';
 import { AUTHOR_TYPES } from './terms.ts';
 
+/** Null for a private user of whom the caller had only the id. */
+const knownName = z.string().nullable();
+
 const followSchema = z.object({
   type: z.enum(AUTHOR_TYPES),
   /** The id of the followed user or ensemble. */
   id,
-  name: z.string(),
+  name: knownName,
   /** False while a private profile's owner has not approved the request. */
   approved: z.boolean(),
 });
@@ -42,5 +45,5 @@ export const searchResultsSchema = z.object({
 });
 export type SearchResults = z.infer<typeof searchResultsSchema>;
 
-export const blockListSchema = z.object({ users: z.array(z.object({ id, name: z.string() })) });
+export const blockListSchema = z.object({ users: z.array(z.object({ id, name: knownName })) });
 export type BlockList = z.infer<typeof blockListSchema>;

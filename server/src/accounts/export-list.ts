@@ -105,7 +105,8 @@ export const EXPORT_LIST: Record<`${string}.${string}`, ExportEntry> = {
   ),
   'follows.follower_id': exported(
     'following',
-    `SELECT coalesce(u.name, e.name) AS name, f.approved, f.created_at
+    `SELECT CASE WHEN f.approved OR f.is_name_known THEN coalesce(u.name, e.name) END AS name,
+            f.approved, f.created_at
      FROM follows f LEFT JOIN users u ON u.id = f.user_id LEFT JOIN ensembles e ON e.id = f.ensemble_id
      WHERE f.follower_id = $1`,
   ),
@@ -116,7 +117,8 @@ export const EXPORT_LIST: Record<`${string}.${string}`, ExportEntry> = {
   ),
   'blocks.blocker_id': exported(
     'blocked',
-    'SELECT u.name, b.created_at FROM blocks b JOIN users u ON u.id = b.blocked_id WHERE b.blocker_id = $1',
+    `SELECT CASE WHEN b.is_name_known THEN u.name END AS name, b.created_at
+     FROM blocks b JOIN users u ON u.id = b.blocked_id WHERE b.blocker_id = $1`,
   ),
   'blocks.blocked_id': leftOut('Nobody learns who has blocked them.'),
 

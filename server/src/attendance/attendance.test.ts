@@ -80,10 +80,16 @@ describe('roll call', () => {
     expect(await listPresences()).toEqual(['present', 'late', 'absent', null]);
   });
 
-  test('ignores a mark for a user outside the ensemble', async () => {
-    const { saveMark, listPresences } = await createStartedSectional();
-    await ok(saveMark(await server.person(), 'present'));
-    expect(await listPresences()).toHaveLength(3);
+  test('refuses a mark for a user outside the ensemble', async () => {
+    const { saveMark } = await createStartedSectional();
+    expect(await outcome(saveMark(await server.person(), 'present'))).toBe('404 not_found');
+  });
+
+  test('ignores a mark for a member who has just left', async () => {
+    const { band, cat, saveMark, listPresences } = await createStartedSectional();
+    await ok(cat.post(`/ensembles/${band.id}/leave`));
+    await ok(saveMark(cat, 'present'));
+    expect(await listPresences()).toEqual(['present', 'late']);
   });
 });
 

@@ -38,3 +38,18 @@ export async function upsertMarks(tx: Sql, eventId: string, marks: RollCallMark[
     [eventId, JSON.stringify(marks)],
   );
 }
+
+/** Whether any of `userIds` never had a membership in the ensemble. A deleted user may have. */
+export async function includesOutsider(
+  sql: Sql,
+  ensembleId: string,
+  userIds: string[],
+): Promise<boolean> {
+  const rowCount = await sql.run(
+    `SELECT FROM unnest($2::uuid[]) AS marked (id)
+     WHERE NOT EXISTS (SELECT FROM memberships WHERE ensemble_id = $1 AND user_id = marked.id)
+       AND NOT EXISTS (SELECT FROM users WHERE id = marked.id AND state = 'deleted')`,
+    [ensembleId, userIds],
+  );
+  return rowCount > 0;
+}

@@ -14,7 +14,12 @@ import { Database, type Sql } from '../platform/database.ts';
 import { Clock } from '../platform/ports.ts';
 import { publish, Realtime } from '../platform/realtime/realtime.ts';
 import { Refusal } from '../platform/refusal.ts';
-import { listRollCallEntries, lockEvent, upsertMarks } from './roll-call.queries.ts';
+import {
+  includesOutsider,
+  listRollCallEntries,
+  lockEvent,
+  upsertMarks,
+} from './roll-call.queries.ts';
 
 const PRESENCE_BY_ANSWER: Record<AnswerState, Presence> = {
   yes: 'present',
@@ -49,7 +54,7 @@ export class RollCallService {
     return buildRollCall(this.db, eventId);
   }
 
-  /** A mark for a user who is not on the roll, such as one who has just left, is ignored. */
+  /** A mark for a member who is not on the roll, such as one who has just left, is ignored. */
   saveRollCall(me: User, eventId: string, input: RollCallInput): Promise<RollCall> {
     return this.db.transaction(async tx => {
       const { ensembleId } = await requireOrganizedEvent(tx, me.id, eventId);
@@ -60,6 +65,8 @@ export class RollCallService {
         throw new Refusal('roll_call_too_early', { hours: ROLL_CALL_LEAD_HOURS });
 
       const changes = new Map(input.marks.map(({ userId, presence }) => [userId, presence]));
+      if (await includesOutsider(tx, ensembleId, [...changes.keys()]))
+        throw new Refusal('not_found');
       const current = await buildRollCall(tx, eventId);
       const entries = current.entries.map(entry => ({
         ...entry,

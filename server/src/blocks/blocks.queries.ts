@@ -1,9 +1,11 @@
 import type { BlockList } from '@ripieno/contract/social/follows';
 import type { Sql } from '../platform/database.ts';
+import { isNameKnown } from '../profiles/known-names.queries.ts';
 
 export function listBlockedUsers(sql: Sql, blockerId: string): Promise<BlockList['users']> {
   return sql.rows(
-    'SELECT u.id, u.name FROM blocks b JOIN users u ON u.id = b.blocked_id WHERE b.blocker_id = $1 ORDER BY u.name',
+    `SELECT u.id, CASE WHEN b.is_name_known THEN u.name END AS name
+     FROM blocks b JOIN users u ON u.id = b.blocked_id WHERE b.blocker_id = $1 ORDER BY 2, 1`,
     [blockerId],
   );
 }
@@ -16,10 +18,10 @@ export async function upsertBlock(
   now: Date,
 ): Promise<void> {
   await tx.one(
-    `INSERT INTO blocks (blocker_id, blocked_id, created_at)
-     SELECT $1, id, $3 FROM users WHERE id = $2 AND id <> $1 AND state <> 'deleted'
+    `INSERT INTO blocks (blocker_id, blocked_id, created_at, is_name_known)
+     SELECT $1, id, $3, $4 FROM users WHERE id = $2 AND id <> $1 AND state <> 'deleted'
      ON CONFLICT (blocker_id, blocked_id) DO UPDATE SET created_at = blocks.created_at RETURNING blocked_id`,
-    [blockerId, blockedId, now],
+    [blockerId, blockedId, now, await isNameKnown(tx, blockerId, blockedId, now)],
   );
 }
 

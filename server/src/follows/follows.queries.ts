@@ -15,7 +15,7 @@ export function listFollows(sql: Sql, followerId: string): Promise<FollowList['f
     `SELECT 'ensemble' AS type, e.id, e.name, f.approved
      FROM follows f JOIN public_ensembles e ON e.id = f.ensemble_id WHERE f.follower_id = $1
      UNION ALL
-     SELECT 'user', u.id, u.name, f.approved
+     SELECT 'user', u.id, CASE WHEN f.approved OR f.is_name_known THEN u.name END, f.approved
      FROM follows f JOIN users u ON u.id = f.user_id AND u.state = 'active' WHERE f.follower_id = $1
      ORDER BY type, name`,
     [followerId],
@@ -65,6 +65,7 @@ export interface NewFollow {
   userId?: string;
   ensembleId?: string;
   approved: boolean;
+  isNameKnown: boolean;
 }
 
 /** Returns the new row's id, or undefined if the follow already exists. */
@@ -74,9 +75,9 @@ export async function insertFollow(
   now: Date,
 ): Promise<string | undefined> {
   const [followId] = await tx.column(
-    `INSERT INTO follows (follower_id, user_id, ensemble_id, approved, created_at)
-     VALUES ($1, $2, $3, $4, $5) ON CONFLICT DO NOTHING RETURNING id`,
-    [follow.followerId, follow.userId, follow.ensembleId, follow.approved, now],
+    `INSERT INTO follows (follower_id, user_id, ensemble_id, approved, is_name_known, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT DO NOTHING RETURNING id`,
+    [follow.followerId, follow.userId, follow.ensembleId, follow.approved, follow.isNameKnown, now],
   );
   return followId;
 }

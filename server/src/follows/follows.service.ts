@@ -14,6 +14,7 @@ import { Notices } from '../platform/notices/notices.ts';
 import { Clock } from '../platform/ports.ts';
 import { Refusal } from '../platform/refusal.ts';
 import { isEnsemblePublic } from '../posts/posts.queries.ts';
+import { isNameKnown } from '../profiles/known-names.queries.ts';
 import { followRequestNotice } from './follow-request.notice.ts';
 import * as queries from './follows.queries.ts';
 import { searchEnsembles, searchMusicians } from './search.queries.ts';
@@ -50,6 +51,7 @@ export class FollowsService {
         followerId: me.id,
         userId,
         approved: !isPrivate,
+        isNameKnown: !isPrivate || (await isNameKnown(tx, me.id, userId, this.clock.now())),
       });
       if (!followId || !isPrivate) return;
       await this.allowances.spend(tx, REQUEST_RATE_LIMIT, `${me.id} ${userId.toLowerCase()}`);
@@ -61,7 +63,12 @@ export class FollowsService {
     return this.db.transaction(async tx => {
       if (!(await isEnsemblePublic(tx, ensembleId))) throw new Refusal('not_found');
       await queries.lockUsers(tx, [me.id]);
-      await this.addFollow(tx, { followerId: me.id, ensembleId, approved: true });
+      await this.addFollow(tx, {
+        followerId: me.id,
+        ensembleId,
+        approved: true,
+        isNameKnown: true,
+      });
     });
   }
 

@@ -44,3 +44,36 @@ test('a failed mail is deleted after 14 days', async () => {
   await server.runJobs('sweep_addressees');
   expect(await listFailedMail.run(server.db)).toBe('Failed emails: 0.');
 });
+
+/** Returns the address of a reset mail that the mail server has answered with 550 to `command`. */
+async function createRefusedMail(command: string) {
+  const { email } = await server.person();
+  await ok(server.anonymous.post('/auth/reset/request', { email }));
+  server.beforeMail = () => {
+    throw Object.assign(new Error('Refused'), { code: 'EENVELOPE', responseCode: 550, command });
+  };
+  await server.runJobs();
+  await expect.poll(() => listFailedMail.run(server.db)).toContain(email);
+  server.beforeMail = undefined;
+  return email;
+}
+
+test('a mail whose recipient is refused with 550 is attempted once', async () => {
+  const email = await createRefusedMail('RCPT TO');
+  expect(await listFailedMail.run(server.db)).toContain(
+    `${email}  code  Mail not sent: EENVELOPE 550  attempts: 1  no attempt left`,
+  );
+});
+
+test('a mail whose sender is refused with 550 is retried', async () => {
+  const email = await createRefusedMail('MAIL FROM');
+  expect(await listFailedMail.run(server.db)).toContain(
+    `${email}  code  Mail not sent: EENVELOPE 550  attempts: 1  next attempt`,
+  );
+});
+
+test('retry-failed-mail sends a mail whose recipient was refused', async () => {
+  const email = await createRefusedMail('RCPT TO');
+  await retryFailedMail.run(server.db);
+  expect(await server.takeMail(email)).toHaveLength(1);
+});

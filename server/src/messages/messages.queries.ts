@@ -123,6 +123,15 @@ const RECIPIENT_COLUMNS =
   'm.user_id, u.name, m.organizes, (SELECT name FROM roles WHERE id = m.role_id) AS role_name';
 const RECIPIENTS = `active_members m JOIN users u ON u.id = m.user_id AND u.state = 'active'`;
 
+/** Counts the `targetIds` that are not sections or roles of the ensemble, as `targetKind` requires. */
+export function countUnknownTargets(sql: Sql, target: TargetInput): Promise<number> {
+  const table = target.targetKind === 'roles' ? 'roles' : 'sections';
+  return sql.run(
+    `SELECT unnest($2::uuid[]) EXCEPT SELECT id FROM ${table} WHERE ensemble_id = $1`,
+    [target.ensembleId, target.targetIds],
+  );
+}
+
 export function previewRecipients(
   sql: Sql,
   authorId: string,

@@ -111,6 +111,7 @@ export class MessagesService {
 
   async previewRecipients(me: User, target: TargetInput): Promise<RecipientList> {
     await requireStanding(this.db, me.id, 'ensembles', target.ensembleId, 'organizer');
+    if ((await queries.countUnknownTargets(this.db, target)) > 0) throw new Refusal('not_found');
     return { recipients: await queries.previewRecipients(this.db, me.id, target) };
   }
 

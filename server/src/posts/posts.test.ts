@@ -192,3 +192,11 @@ describe('comments', () => {
     ]);
   });
 });
+
+it('hides the post comments of a suspended user', async () => {
+  const [author, commenter] = [await server.person({ isPrivate: false }), await server.person()];
+  const post = await createPost(author);
+  await createComment(commenter, post);
+  await ok(commenter.post('/me/suspend'));
+  expect((await ok(author.get(`/posts/${post.id}/comments`))).comments).toEqual([]);
+});

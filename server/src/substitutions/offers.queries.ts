@@ -1,6 +1,7 @@
 import type { ReceivedOffer } from '@ripieno/contract/substitutions/schemas';
 import type { SentOfferState } from '@ripieno/contract/substitutions/terms';
 import type { Sql } from '../platform/database.ts';
+import { Refusal } from '../platform/refusal.ts';
 import { SUMMARIES, SUMMARY_COLUMNS } from './substitutions.queries.ts';
 
 export interface OfferKey {
@@ -111,4 +112,17 @@ export function listOfferedSubstitutionIds(
      WHERE s.ensemble_id = $1 AND s.state = 'active' AND o.user_id = $2`,
     [ensembleId, userId],
   );
+}
+
+/** Refuses with `not_found` unless each of `userIds` has an offer, in any state. */
+export async function requireOffers(
+  sql: Sql,
+  substitutionId: string,
+  userIds: string[],
+): Promise<void> {
+  const missingCount = await sql.run(
+    'SELECT unnest($2::uuid[]) EXCEPT SELECT user_id FROM substitution_offers WHERE substitution_id = $1',
+    [substitutionId, userIds],
+  );
+  if (missingCount > 0) throw new Refusal('not_found');
 }

@@ -16,7 +16,12 @@ import { Clock } from '../platform/ports.ts';
 import { Refusal } from '../platform/refusal.ts';
 import { offerNotice } from './candidate.notice.ts';
 import { listCandidates, partitionCandidates } from './candidates.ts';
-import { listActiveOffers, transitionOffers, upsertOffers } from './offers.queries.ts';
+import {
+  listActiveOffers,
+  requireOffers,
+  transitionOffers,
+  upsertOffers,
+} from './offers.queries.ts';
 import { SubstitutionNotifier } from './substitution-notifier.ts';
 import * as queries from './substitutions.queries.ts';
 
@@ -102,6 +107,7 @@ export class SubstitutionsService {
   /** Sends the offers of those who are still candidates, and discards the others. */
   approveOffers(me: User, substitutionId: string, userIds: string[]): Promise<Substitution> {
     return this.updateOpenSubstitution(me, substitutionId, 'admin', async (tx, { roleId }) => {
+      await requireOffers(tx, substitutionId, userIds);
       const query = { viewerId: me.id, roleId, now: this.clock.now() };
       const { memberIds, outsiderIds } = await partitionCandidates(tx, query, userIds);
       const from = 'awaiting_approval';
@@ -117,6 +123,7 @@ export class SubstitutionsService {
 
   rejectOffers(me: User, substitutionId: string, userIds: string[]): Promise<Substitution> {
     return this.updateOpenSubstitution(me, substitutionId, 'admin', async (tx, locked) => {
+      await requireOffers(tx, substitutionId, userIds);
       const rejected = await transitionOffers(tx, substitutionId, {
         from: 'awaiting_approval',
         to: 'not_sent',

@@ -28,6 +28,19 @@ export async function recordMailFailure(sql: Sql, failure: MailFailure): Promise
   );
 }
 
+/**
+ * Adds a mail job with no attempt left, and returns its id. The queue cannot end a running job's
+ * retries, so this copy is what the host lists and retries.
+ */
+export async function addFailedMailJob(tx: Sql, payload: object, message: string): Promise<string> {
+  const { jobId } = await tx.one<{ jobId: string }>(
+    `SELECT id::text AS job_id FROM graphile_worker.add_job('send_mail', $1, max_attempts => 1)`,
+    [JSON.stringify(payload)],
+  );
+  await tx.run('SELECT FROM graphile_worker.permanently_fail_jobs($1, $2)', [[jobId], message]);
+  return jobId;
+}
+
 export function selectFailedMail(sql: Sql): Promise<FailedMail[]> {
   return sql.rows(
     `SELECT j.created_at, coalesce(a.email, u.email) AS email, f.notice, j.attempts AS attempt_count,
@@ -49,12 +62,15 @@ export function rescheduleFailedMail(sql: Sql): Promise<number> {
   );
 }
 
-/** Also deletes the failure records of mail that has since been sent. */
-export async function deleteFailedMailBefore(sql: Sql, time: Date): Promise<void> {
+/**
+ * Covers jobs of every task, since a payload may hold a deleted user's id or device token.
+ * Also deletes the failure records of mail that has since been sent.
+ */
+export async function deleteFailedJobsBefore(sql: Sql, time: Date): Promise<void> {
   await sql.run(
     `SELECT FROM graphile_worker.complete_jobs(ARRAY(
        SELECT j.id FROM graphile_worker.jobs j
-       WHERE ${IS_FAILED_MAIL} AND j.attempts >= j.max_attempts AND j.created_at < $1))`,
+       WHERE j.locked_at IS NULL AND j.attempts >= j.max_attempts AND j.created_at < $1))`,
     [time],
   );
   await sql.run(

@@ -2,9 +2,10 @@ import { Inject, Injectable } from '@nestjs/common';
 import { Database } from '../database.ts';
 import { LoggableError } from '../errors.ts';
 import type { Attempt } from '../jobs.ts';
+import { logError } from '../logging.ts';
 import { MailTransport } from '../ports.ts';
 import { SETTINGS, type Settings } from '../settings.ts';
-import { recordMailFailure } from './failed-mail.queries.ts';
+import { addFailedMailJob, recordMailFailure } from './failed-mail.queries.ts';
 import { Letters, type Unwritten } from './letters.ts';
 import { letterAsHtml, letterAsText } from './mail-layout.ts';
 import { noticeNamed } from './notice.ts';
@@ -19,11 +20,16 @@ export interface MailDelivery extends Unwritten {
 interface MailError {
   code?: string;
   responseCode?: number;
+  /** The SMTP command that failed. */
+  command?: string;
 }
 
-/** The mail server will never take this mail; a refused sign-in, by contrast, the host can mend. */
-function isRefusedForGood({ code, responseCode = 0 }: MailError): boolean {
-  return responseCode >= 500 && (code === 'EENVELOPE' || code === 'EMESSAGE');
+class PermanentMailError extends LoggableError {}
+
+/** A 5xx reply to the recipient or the content. The host can fix a refused login or sender. */
+function isPermanentFailure({ code, command, responseCode = 0 }: MailError): boolean {
+  const isRecipientRefused = code === 'EENVELOPE' && command !== 'MAIL FROM';
+  return responseCode >= 500 && (isRecipientRefused || code === 'EMESSAGE');
 }
 
 /** Writes and sends one mail. */
@@ -37,14 +43,18 @@ export class Mailer {
   ) {}
 
   async deliver(delivery: MailDelivery, attempt: Attempt): Promise<void> {
-    await this.send(delivery, attempt);
-    if (!delivery.to) await deleteAddressee(this.db, delivery.letterId);
+    try {
+      await this.send(delivery, attempt);
+      if (!delivery.to) await deleteAddressee(this.db, delivery.letterId);
+    } catch (error) {
+      // A rethrown error makes the queue retry the job.
+      if (!(error instanceof PermanentMailError)) throw error;
+      logError('Mailer', `Job ${attempt.jobId} failed permanently`, error);
+    }
   }
 
-  private async send(
-    { to, letterId, payload, ...delivery }: MailDelivery,
-    attempt: Attempt,
-  ): Promise<void> {
+  private async send(delivery: MailDelivery, attempt: Attempt): Promise<void> {
+    const { to, letterId, payload } = delivery;
     const notice = noticeNamed(delivery.notice);
     const recipient = await (to
       ? findRecipient(this.db, to, notice)
@@ -70,16 +80,20 @@ export class Mailer {
       });
     } catch (error) {
       const { code, responseCode } = error as MailError;
-      await recordMailFailure(this.db, {
-        jobId: attempt.jobId,
-        letterId,
-        userId: recipient.userId,
-        notice: notice.name,
-      });
-      if (attempt.isLast || isRefusedForGood({ code, responseCode }))
-        await notice.onUndeliverable?.(payload, context);
       // The SMTP response text often quotes the address, which must not be logged.
-      throw new LoggableError(`Mail not sent: ${code ?? 'error'} ${responseCode ?? ''}`.trim());
+      const message = `Mail not sent: ${code ?? 'error'} ${responseCode ?? ''}`.trim();
+      const isPermanent = isPermanentFailure(error as MailError);
+      if (attempt.isLast || isPermanent) await notice.onUndeliverable?.(payload, context);
+      await this.db.transaction(async tx => {
+        const jobId = isPermanent ? await addFailedMailJob(tx, delivery, message) : attempt.jobId;
+        await recordMailFailure(tx, {
+          jobId,
+          letterId,
+          userId: recipient.userId,
+          notice: notice.name,
+        });
+      });
+      throw isPermanent ? new PermanentMailError(message) : new LoggableError(message);
     }
   }
 }

@@ -5,7 +5,7 @@ import { Database, type Sql } from '../database.ts';
 import { Jobs, type Job } from '../jobs.ts';
 import { Clock, fromNow, PushSender } from '../ports.ts';
 import { publish } from '../realtime/realtime.ts';
-import { deleteFailedMailBefore } from './failed-mail.queries.ts';
+import { deleteFailedJobsBefore } from './failed-mail.queries.ts';
 import { Letters, type Unwritten } from './letters.ts';
 import { Mailer, type MailDelivery } from './mailer.ts';
 import { noticeNamed, type Notice, type Recipient } from './notice.ts';
@@ -79,7 +79,7 @@ export class Notices {
     const deleteUnsentMail = async (): Promise<void> => {
       const cutoff = fromNow(clock, -UNSENT_MAIL_RETENTION);
       await queries.deleteAddresseesBefore(db, cutoff);
-      await deleteFailedMailBefore(db, cutoff);
+      await deleteFailedJobsBefore(db, cutoff);
     };
     jobs.define('sweep_addressees', deleteUnsentMail, { cron: '25 3 * * *' });
   }
