@@ -4,14 +4,9 @@ import type {
   AbsenceList,
   AbsencePreview,
 } from '@ripieno/contract/attendance/absences';
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
-import { useRefreshSchedule } from './schedule-cache.ts';
+import { type Mutation, useScheduleMutation } from './mutations.ts';
 
 export function useAbsences(): UseQueryResult<AbsenceList> {
   const api = useApi();
@@ -21,25 +16,17 @@ export function useAbsences(): UseQueryResult<AbsenceList> {
   });
 }
 
-export function usePreviewAbsence(): UseMutationResult<AbsencePreview, Error, AbsenceInput> {
+export function usePreviewAbsence(): Mutation<AbsenceInput, AbsencePreview> {
   const api = useApi();
   return useMutation({
     mutationFn: input => api.post<AbsencePreview>('/me/absences/preview', input),
   });
 }
 
-export function useCreateAbsence(): UseMutationResult<Absence, Error, AbsenceInput> {
-  const api = useApi();
-  return useMutation({
-    mutationFn: input => api.post<Absence>('/me/absences', input),
-    onSuccess: useRefreshSchedule(),
-  });
+export function useCreateAbsence(): Mutation<AbsenceInput, Absence> {
+  return useScheduleMutation((api, input) => api.post<Absence>('/me/absences', input));
 }
 
-export function useDeleteAbsence(absenceId: string): UseMutationResult<void, Error, void> {
-  const api = useApi();
-  return useMutation({
-    mutationFn: () => api.delete(`/me/absences/${absenceId}`),
-    onSuccess: useRefreshSchedule(),
-  });
+export function useDeleteAbsence(absenceId: string): Mutation {
+  return useScheduleMutation(api => api.delete(`/me/absences/${absenceId}`));
 }

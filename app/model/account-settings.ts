@@ -6,20 +6,12 @@ import type {
   DepartureInput,
   HandoverList,
 } from '@ripieno/contract/accounts/settings';
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useApi, useSession } from '../contexts/session.tsx';
 import type { Api } from '../services/api.ts';
+import type { Mutation } from './mutations.ts';
 
-function useUserChange<Input>(
-  method: 'patch' | 'put',
-  path: string,
-): UseMutationResult<User, Error, Input> {
+function useUserChange<Input>(method: 'patch' | 'put', path: string): Mutation<Input, User> {
   const { api, setUser } = useSession();
   const client = useQueryClient();
   return useMutation({
@@ -35,19 +27,19 @@ function useUserChange<Input>(
   });
 }
 
-export function useChangeAccount(): UseMutationResult<User, Error, AccountChanges> {
+export function useChangeAccount(): Mutation<AccountChanges, User> {
   return useUserChange('patch', '/me');
 }
 
-export function useChangePassword(): UseMutationResult<User, Error, ChangePasswordInput> {
+export function useChangePassword(): Mutation<ChangePasswordInput, User> {
   return useUserChange('put', '/me/password');
 }
 
-export function useConfirmNewEmail(): UseMutationResult<User, Error, AddressProof> {
+export function useConfirmNewEmail(): Mutation<AddressProof, User> {
   return useUserChange('put', '/me/email');
 }
 
-export function useRequestNewEmail(): UseMutationResult<void, Error, ChangeEmailInput> {
+export function useRequestNewEmail(): Mutation<ChangeEmailInput> {
   const api = useApi();
   return useMutation({
     mutationFn: (input: ChangeEmailInput) => api.post('/me/email/request', input),
@@ -55,7 +47,7 @@ export function useRequestNewEmail(): UseMutationResult<void, Error, ChangeEmail
   });
 }
 
-export function useSignOutEverywhere(): UseMutationResult<void, Error, void> {
+export function useSignOutEverywhere(): Mutation {
   const { api, signOut } = useSession();
   return useMutation({ mutationFn: () => api.delete('/me/sessions'), onSuccess: () => signOut() });
 }
@@ -75,7 +67,7 @@ export function useHandovers(): UseQueryResult<HandoverList> {
   });
 }
 
-export function useSuspendAccount(): UseMutationResult<void, Error, DepartureInput> {
+export function useSuspendAccount(): Mutation<DepartureInput> {
   const api = useApi();
   return useMutation({
     mutationFn: (input: DepartureInput) => api.post('/me/suspend', input),
@@ -84,7 +76,7 @@ export function useSuspendAccount(): UseMutationResult<void, Error, DepartureInp
   });
 }
 
-export function useDeleteAccount(): UseMutationResult<void, Error, DepartureInput> {
+export function useDeleteAccount(): Mutation<DepartureInput> {
   const api = useOwnerApi();
   const { closeAsDeleted } = useSession();
   return useMutation({

@@ -10,16 +10,11 @@ import type {
   User,
 } from '@ripieno/contract/accounts/schemas';
 import type { ReactivateInput } from '@ripieno/contract/accounts/settings';
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useApi, useSession } from '../contexts/session.tsx';
+import type { Mutation } from './mutations.ts';
 
-function useSessionStart<Input>(path: string): UseMutationResult<Session, Error, Input> {
+function useSessionStart<Input>(path: string): Mutation<Input, Session> {
   const { openApi, begin } = useSession();
   return useMutation({
     mutationFn: (input: Input) => openApi.post<Session>(path, input),
@@ -30,7 +25,7 @@ function useSessionStart<Input>(path: string): UseMutationResult<Session, Error,
   });
 }
 
-export function useSignIn(): UseMutationResult<Session, Error, SignInInput> {
+export function useSignIn(): Mutation<SignInInput, Session> {
   return useSessionStart('/auth/login');
 }
 
@@ -42,25 +37,23 @@ export function useSignUpPolicy(): UseQueryResult<SignUpPolicy> {
   });
 }
 
-export function useSignUp(): UseMutationResult<Session, Error, SignUpInput> {
+export function useSignUp(): Mutation<SignUpInput, Session> {
   return useSessionStart('/auth/signup');
 }
 
-export function useResetPassword(): UseMutationResult<Session, Error, ResetPasswordInput> {
+export function useResetPassword(): Mutation<ResetPasswordInput, Session> {
   return useSessionStart('/auth/reset');
 }
 
-export function useSignInByCode(): UseMutationResult<Session, Error, AddressProof> {
+export function useSignInByCode(): Mutation<AddressProof, Session> {
   return useSessionStart('/auth/code');
 }
 
-export function useReactivate(): UseMutationResult<Session, Error, ReactivateInput> {
+export function useReactivate(): Mutation<ReactivateInput, Session> {
   return useSessionStart('/auth/reactivate');
 }
 
-export function useRequestCode(
-  use: 'reset' | 'signIn',
-): UseMutationResult<void, Error, AddressInput> {
+export function useRequestCode(use: 'reset' | 'signIn'): Mutation<AddressInput> {
   const path = use === 'reset' ? '/auth/reset/request' : '/auth/code/request';
   const { openApi } = useSession();
   return useMutation({
@@ -68,7 +61,7 @@ export function useRequestCode(
   });
 }
 
-export function useConfirmEmail(): UseMutationResult<User, Error, ConfirmEmailInput> {
+export function useConfirmEmail(): Mutation<ConfirmEmailInput, User> {
   const { api, setUser } = useSession();
   const client = useQueryClient();
   return useMutation({
@@ -80,7 +73,7 @@ export function useConfirmEmail(): UseMutationResult<User, Error, ConfirmEmailIn
   });
 }
 
-export function useResendConfirmation(): UseMutationResult<void, Error, void> {
+export function useResendConfirmation(): Mutation {
   const api = useApi();
   return useMutation({ mutationFn: () => api.post('/auth/confirm/resend') });
 }

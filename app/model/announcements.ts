@@ -4,9 +4,9 @@ import type {
   OwnAnnouncementList,
 } from '@ripieno/contract/places/announcements';
 import type { ListedAnnouncements } from '@ripieno/contract/places/map';
-import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi, useSession, useUser } from '../contexts/session.tsx';
-import { useNetworkChange } from './network-change.ts';
+import { type Mutation, useNetworkMutation } from './mutations.ts';
 
 export type AnnouncementState = 'live' | 'paused' | 'expired';
 export type AnnouncementStep = 'pause' | 'resume' | 'renew';
@@ -33,25 +33,23 @@ export function useAnnouncementsBy(userId: string): UseQueryResult<ListedAnnounc
 }
 
 /** Creates the announcement when there is no `id` yet. */
-export function useSaveAnnouncement(
-  id?: string,
-): UseMutationResult<void, Error, AnnouncementInput> {
+export function useSaveAnnouncement(id?: string): Mutation<AnnouncementInput> {
   const { setUser } = useSession();
   const user = useUser();
-  return useNetworkChange(async (api, input: AnnouncementInput) => {
+  return useNetworkMutation(async (api, input: AnnouncementInput) => {
     await (id ? api.put(`/announcements/${id}`, input) : api.post('/announcements', input));
     if (input.makeProfilePublic) setUser({ ...user, isPrivate: false });
   });
 }
 
-export function useAnnouncementStep(id: string): UseMutationResult<void, Error, AnnouncementStep> {
-  return useNetworkChange((api, step: AnnouncementStep) =>
+export function useAnnouncementStep(id: string): Mutation<AnnouncementStep> {
+  return useNetworkMutation((api, step: AnnouncementStep) =>
     step === 'renew'
       ? api.post(`/announcements/${id}/renew`)
       : api.patch(`/announcements/${id}`, { active: step === 'resume' }),
   );
 }
 
-export function useDeleteAnnouncement(id: string): UseMutationResult<void, Error, void> {
-  return useNetworkChange(api => api.delete(`/announcements/${id}`));
+export function useDeleteAnnouncement(id: string): Mutation {
+  return useNetworkMutation(api => api.delete(`/announcements/${id}`));
 }

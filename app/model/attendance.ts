@@ -1,12 +1,8 @@
 import type { Asked, Attendance, ProxyAnswerInput, Rsvp } from '@ripieno/contract/schedule/answers';
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
-import { scheduleKeys, useRefreshSchedule } from './schedule-cache.ts';
+import { type Mutation, useScheduleMutation } from './mutations.ts';
+import { scheduleKeys } from './query-keys.ts';
 
 export function useAttendance(eventId: string): UseQueryResult<Attendance> {
   const api = useApi();
@@ -16,7 +12,7 @@ export function useAttendance(eventId: string): UseQueryResult<Attendance> {
   });
 }
 
-export function useAskNow(eventId: string): UseMutationResult<Asked, Error, void> {
+export function useAskNow(eventId: string): Mutation<void, Asked> {
   const api = useApi();
   return useMutation({ mutationFn: () => api.post<Asked>(`/events/${eventId}/ask`, {}) });
 }
@@ -24,10 +20,8 @@ export function useAskNow(eventId: string): UseMutationResult<Asked, Error, void
 export function useRecordProxyAnswer(
   eventId: string,
   userId: string,
-): UseMutationResult<Rsvp, Error, ProxyAnswerInput> {
-  const api = useApi();
-  return useMutation({
-    mutationFn: input => api.put<Rsvp>(`/events/${eventId}/rsvps/${userId}`, input),
-    onSuccess: useRefreshSchedule(),
-  });
+): Mutation<ProxyAnswerInput, Rsvp> {
+  return useScheduleMutation((api, input) =>
+    api.put<Rsvp>(`/events/${eventId}/rsvps/${userId}`, input),
+  );
 }

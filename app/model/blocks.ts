@@ -1,8 +1,8 @@
 import type { BlockList } from '@ripieno/contract/social/follows';
-import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
 import type { Topic } from '../services/live-topics.ts';
-import { useNetworkChange } from './network-change.ts';
+import { type Mutation, useNetworkMutation } from './mutations.ts';
 
 const AFFECTED_TOPICS: readonly Topic[] = [
   'network',
@@ -24,15 +24,15 @@ export function useBlockedUsers(): UseQueryResult<BlockList> {
 }
 
 /** `onBlocked` runs before the refetch, which unmounts the blocked user's content. */
-export function useBlockUser(onBlocked: () => void): UseMutationResult<void, Error, string> {
-  return useNetworkChange(
+export function useBlockUser(onBlocked: () => void): Mutation<string> {
+  return useNetworkMutation(
     (api, userId: string) => api.post(`/users/${userId}/block`).then(onBlocked),
     AFFECTED_TOPICS,
   );
 }
 
-export function useUnblockUser(): UseMutationResult<void, Error, string> {
-  return useNetworkChange(
+export function useUnblockUser(): Mutation<string> {
+  return useNetworkMutation(
     (api, userId: string) => api.delete(`/me/blocks/${userId}`),
     AFFECTED_TOPICS,
   );

@@ -1,12 +1,7 @@
 import type { CalendarLink } from '@ripieno/contract/schedule/events';
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
+import type { Mutation } from './mutations.ts';
 
 const CALENDAR_KEY = ['calendar'];
 
@@ -15,7 +10,7 @@ export function useCalendarLink(): UseQueryResult<CalendarLink> {
   return useQuery({ queryKey: CALENDAR_KEY, queryFn: () => api.get<CalendarLink>('/me/calendar') });
 }
 
-export function useRegenerateCalendarLink(): UseMutationResult<CalendarLink, Error, void> {
+export function useRegenerateCalendarLink(): Mutation<void, CalendarLink> {
   const api = useApi();
   const client = useQueryClient();
   return useMutation({

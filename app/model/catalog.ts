@@ -4,11 +4,10 @@ import {
   keepPreviousData,
   useMutation,
   useQuery,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
-import { useMusicChange, type MusicChange } from './music-change.ts';
+import { type Mutation, useMusicMutation } from './mutations.ts';
 
 /** The last matches stay on screen while those for the next letter load. */
 export function useCatalogSearch(ensembleId: string, text: string): UseQueryResult<CatalogMatches> {
@@ -23,9 +22,7 @@ export function useCatalogSearch(ensembleId: string, text: string): UseQueryResu
   });
 }
 
-export function useFindNearMatches(
-  ensembleId: string,
-): UseMutationResult<CatalogMatches, Error, PieceName> {
+export function useFindNearMatches(ensembleId: string): Mutation<PieceName, CatalogMatches> {
   const api = useApi();
   return useMutation({
     mutationFn({ title, composer }) {
@@ -39,11 +36,8 @@ export function useFindNearMatches(
 export type PieceChoice = LibraryPieceInput | PieceName;
 
 /** Adds to the library, and to a project's program if one is given. */
-export function useAddPiece(
-  ensembleId: string,
-  projectId?: string,
-): MusicChange<PieceChoice, Piece> {
-  return useMusicChange(async (api, choice) => {
+export function useAddPiece(ensembleId: string, projectId?: string): Mutation<PieceChoice, Piece> {
+  return useMusicMutation(async (api, choice) => {
     const route = 'title' in choice ? 'submissions' : 'pieces';
     const piece = await api.post<Piece>(`/ensembles/${ensembleId}/${route}`, choice);
     if (projectId)
@@ -70,12 +64,12 @@ export function useSubmissionMatches(id: string): UseQueryResult<CatalogMatches>
   });
 }
 
-export function useApprove(id: string): MusicChange<PieceName> {
-  return useMusicChange((api, { title, composer, arranger }) =>
+export function useApproveSubmission(id: string): Mutation<PieceName> {
+  return useMusicMutation((api, { title, composer, arranger }) =>
     api.post(`/submissions/${id}/approve`, { title, composer, arranger }),
   );
 }
 
-export function useReject(id: string): MusicChange<string> {
-  return useMusicChange((api, reason) => api.post(`/submissions/${id}/reject`, { reason }));
+export function useRejectSubmission(id: string): Mutation<string> {
+  return useMusicMutation((api, reason) => api.post(`/submissions/${id}/reject`, { reason }));
 }

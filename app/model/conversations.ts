@@ -7,7 +7,7 @@ import type {
 } from '@ripieno/contract/messages/conversations';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
-import { useInboxChange, type InboxChange } from './inbox-change.ts';
+import { type Mutation, useInboxMutation } from './mutations.ts';
 import { usePages, type Pages } from './pages.ts';
 
 export const conversationPath = (id: string): string => `/conversations/${encodeURIComponent(id)}`;
@@ -38,8 +38,8 @@ export function useContacts(): UseQueryResult<ContactList> {
 
 export function useOpenConversation(
   onOpen: (conversationId: string) => void,
-): InboxChange<OpeningInput> {
-  return useInboxChange(
+): Mutation<OpeningInput> {
+  return useInboxMutation(
     async (api, opening) => onOpen((await api.post<Conversation>('/conversations', opening)).id),
     { topics: ['conversations'] },
   );

@@ -6,7 +6,6 @@ import type {
 import {
   skipToken,
   useMutation,
-  type UseMutationResult,
   useQuery,
   useQueryClient,
   type UseQueryResult,
@@ -14,7 +13,7 @@ import {
 import { useEnsembleChoice } from '../contexts/ensemble-choice.tsx';
 import { useApi } from '../contexts/session.tsx';
 import { refetchTopics } from '../services/live-topics.ts';
-import { usePeopleChange, type PeopleChange } from './people-change.ts';
+import { type Mutation, useMembershipMutation } from './mutations.ts';
 import { ensembleKeys } from './query-keys.ts';
 
 /** An ensemble with its sections and roles. Waits while the id is not known. */
@@ -29,7 +28,7 @@ export function useEnsemble(ensembleId: string | undefined): UseQueryResult<Ense
 }
 
 /** The new ensemble becomes the chosen one. */
-export function useCreateEnsemble(): UseMutationResult<Ensemble, Error, CreateEnsembleInput> {
+export function useCreateEnsemble(): Mutation<CreateEnsembleInput, Ensemble> {
   const api = useApi();
   const client = useQueryClient();
   const { choose } = useEnsembleChoice();
@@ -42,14 +41,14 @@ export function useCreateEnsemble(): UseMutationResult<Ensemble, Error, CreateEn
   });
 }
 
-export function useChangeEnsemble(ensembleId: string): PeopleChange<EnsembleChanges> {
-  return usePeopleChange((api, changes) => api.patch(`/ensembles/${ensembleId}`, changes));
+export function useChangeEnsemble(ensembleId: string): Mutation<EnsembleChanges> {
+  return useMembershipMutation((api, changes) => api.patch(`/ensembles/${ensembleId}`, changes));
 }
 
-export function useDeleteEnsemble(ensembleId: string): PeopleChange {
-  return usePeopleChange(api => api.delete(`/ensembles/${ensembleId}`));
+export function useDeleteEnsemble(ensembleId: string): Mutation {
+  return useMembershipMutation(api => api.delete(`/ensembles/${ensembleId}`));
 }
 
-export function useLeaveEnsemble(ensembleId: string): PeopleChange {
-  return usePeopleChange(api => api.post(`/ensembles/${ensembleId}/leave`));
+export function useLeaveEnsemble(ensembleId: string): Mutation {
+  return useMembershipMutation(api => api.post(`/ensembles/${ensembleId}/leave`));
 }

@@ -6,16 +6,12 @@ import type {
   EventList,
   ProjectEventList,
 } from '@ripieno/contract/schedule/events';
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
+import { refetchTopics, SCHEDULE_TOPICS } from '../services/live-topics.ts';
 import { useUnsentAnswers, useUnsentAnswersInList } from './answers.ts';
-import { scheduleKeys, useRefreshSchedule } from './schedule-cache.ts';
+import { type Mutation, type SendRequest, useApiMutation } from './mutations.ts';
+import { scheduleKeys } from './query-keys.ts';
 
 export function useProjectEvents(projectId: string): UseQueryResult<ProjectEventList> {
   const api = useApi();
@@ -35,32 +31,28 @@ export function useEvent(eventId: string): UseQueryResult<EventDetail> {
   });
 }
 
-type EventsChange<Input> = UseMutationResult<EventList, Error, Input>;
-
-function useEventsChange<Input>(send: (input: Input) => Promise<EventList>): EventsChange<Input> {
+/** Also writes the returned events to the cache. */
+function useEventsMutation<Input>(send: SendRequest<Input, EventList>): Mutation<Input, EventList> {
   const client = useQueryClient();
-  const refresh = useRefreshSchedule();
-  return useMutation({
-    mutationFn: send,
+  return useApiMutation(send, {
     meta: { shownInPlace: ['event_changed'] },
     onSuccess({ events }) {
-      refresh();
+      void refetchTopics(client, SCHEDULE_TOPICS);
       for (const event of events) client.setQueryData(scheduleKeys.event(event.id), event);
     },
   });
 }
 
-export function useCreateEvents(projectId: string): EventsChange<CreateEventsInput> {
-  const api = useApi();
-  return useEventsChange(input => api.post<EventList>(`/projects/${projectId}/events`, input));
+export function useCreateEvents(projectId: string): Mutation<CreateEventsInput, EventList> {
+  return useEventsMutation((api, input) =>
+    api.post<EventList>(`/projects/${projectId}/events`, input),
+  );
 }
 
-export function useEditEvent(eventId: string): EventsChange<EditEventInput> {
-  const api = useApi();
-  return useEventsChange(input => api.put<EventList>(`/events/${eventId}`, input));
+export function useEditEvent(eventId: string): Mutation<EditEventInput, EventList> {
+  return useEventsMutation((api, input) => api.put<EventList>(`/events/${eventId}`, input));
 }
 
-export function useCancelEvent(eventId: string): EventsChange<CancelEventInput> {
-  const api = useApi();
-  return useEventsChange(input => api.post<EventList>(`/events/${eventId}/cancel`, input));
+export function useCancelEvent(eventId: string): Mutation<CancelEventInput, EventList> {
+  return useEventsMutation((api, input) => api.post<EventList>(`/events/${eventId}/cancel`, input));
 }

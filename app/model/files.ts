@@ -1,14 +1,10 @@
 import type { FileInfo, FileLink } from '@ripieno/contract/files/schemas';
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../contexts/device.tsx';
 import { useApi } from '../contexts/session.tsx';
 import { fetchInto } from '../services/fetch-into.ts';
+import type { Mutation } from './mutations.ts';
 
 export const fileInfoKey = (fileKey: string): string[] => ['file', fileKey];
 
@@ -36,7 +32,7 @@ export function usePictureUri(fileKey: string, full = false): UseQueryResult<str
 }
 
 /** Asks for a short-lived address that a player can stream from. */
-export function useMediaUrl(fileKey: string): UseMutationResult<string, Error, void> {
+export function useMediaUrl(fileKey: string): Mutation<void, string> {
   const api = useApi();
   const { serverUrl } = useDevice();
   return useMutation({

@@ -1,20 +1,13 @@
 import type { Confirmation, Decision, DraftFile, Filing } from '@ripieno/contract/filing/schemas';
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { Image, type ImageSize } from 'react-native';
 import { useDevice } from '../contexts/device.tsx';
 import { useApi } from '../contexts/session.tsx';
-import type { Api } from '../services/api.ts';
 import { fetchInto } from '../services/fetch-into.ts';
 import { ON_DEVICE } from './files.ts';
-import { useMusicChange, type MusicChange } from './music-change.ts';
+import { type Mutation, type SendRequest, useApiMutation, useMusicMutation } from './mutations.ts';
 
-type FilingChange<Input> = UseMutationResult<unknown, Error, Input>;
+type FilingMutation<Input> = Mutation<Input, Update>;
 type Update = (files: DraftFile[]) => DraftFile[];
 
 interface PartAddress {
@@ -43,16 +36,14 @@ export function useFiling(pieceId: string): UseQueryResult<Filing> {
 }
 
 /** A piece's changes go out in order, and each reply updates the files in the cache. */
-function useFilingChange<Input>(
+function useFilingMutation<Input>(
   pieceId: string,
-  send: (api: Api, input: Input) => Promise<Update>,
-): FilingChange<Input> {
-  const api = useApi();
+  send: SendRequest<Input, Update>,
+): FilingMutation<Input> {
   const client = useQueryClient();
   const queryKey = keyOf(pieceId);
-  return useMutation({
+  return useApiMutation(send, {
     scope: { id: queryKey.join() },
-    mutationFn: (input: Input) => send(api, input),
     async onSuccess(update) {
       await client.cancelQueries({ queryKey });
       client.setQueryData<Filing>(queryKey, filing => ({ files: update(filing?.files ?? []) }));
@@ -66,42 +57,42 @@ const replacing =
   files =>
     files.map(file => (file.id === changed.id ? changed : file));
 
-export function useAddToFiling(pieceId: string): FilingChange<string[]> {
-  return useFilingChange(pieceId, async (api, fileKeys) => {
+export function useAddToFiling(pieceId: string): FilingMutation<string[]> {
+  return useFilingMutation(pieceId, async (api, fileKeys) => {
     const { files } = await api.post<Filing>(pathOf(pieceId), { fileKeys });
     return () => files;
   });
 }
 
 /** Cuts the file, if no part starts on that page yet. */
-export function useDecide(pieceId: string): FilingChange<PartAddress & { decision: Decision }> {
-  return useFilingChange(pieceId, async (api, { decision, ...part }) =>
+export function useDecide(pieceId: string): FilingMutation<PartAddress & { decision: Decision }> {
+  return useFilingMutation(pieceId, async (api, { decision, ...part }) =>
     replacing(await api.put<DraftFile>(partPath(part), decision)),
   );
 }
 
-export function useJoinToPrevious(pieceId: string): FilingChange<PartAddress> {
-  return useFilingChange(pieceId, async (api, part) =>
+export function useJoinToPrevious(pieceId: string): FilingMutation<PartAddress> {
+  return useFilingMutation(pieceId, async (api, part) =>
     replacing(await api.delete<DraftFile>(partPath(part))),
   );
 }
 
-export function useRemoveDraftFile(pieceId: string): FilingChange<string> {
-  return useFilingChange(pieceId, async (api, fileId) => {
+export function useRemoveDraftFile(pieceId: string): FilingMutation<string> {
+  return useFilingMutation(pieceId, async (api, fileId) => {
     await api.delete(`/filing-files/${fileId}`);
     return files => files.filter(({ id }) => id !== fileId);
   });
 }
 
-export function useDiscardFiling(pieceId: string): FilingChange<void> {
-  return useFilingChange(pieceId, async api => {
+export function useDiscardFiling(pieceId: string): FilingMutation<void> {
+  return useFilingMutation(pieceId, async api => {
     await api.delete(pathOf(pieceId));
     return () => [];
   });
 }
 
-export function useConfirmFiling(pieceId: string): MusicChange<DraftFile[]> {
-  return useMusicChange((api, files) => {
+export function useConfirmFiling(pieceId: string): Mutation<DraftFile[]> {
+  return useMusicMutation((api, files) => {
     const seen: Confirmation = { files: files.map(({ id, revision }) => ({ id, revision })) };
     return api.post(`${pathOf(pieceId)}/confirm`, seen);
   });

@@ -1,13 +1,8 @@
 import type { FollowerPage, FollowList, SearchResults } from '@ripieno/contract/social/follows';
 import type { AuthorType } from '@ripieno/contract/social/terms';
-import {
-  keepPreviousData,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
-import { useNetworkChange } from './network-change.ts';
+import { type Mutation, useNetworkMutation } from './mutations.ts';
 import { usePages, type Pages } from './pages.ts';
 
 export interface FollowTarget {
@@ -32,29 +27,29 @@ export function useFollows(): UseQueryResult<FollowList> {
   });
 }
 
-export function useFollow(): UseMutationResult<void, Error, FollowTarget> {
-  return useNetworkChange((api, { type, id }: FollowTarget) =>
+export function useFollow(): Mutation<FollowTarget> {
+  return useNetworkMutation((api, { type, id }: FollowTarget) =>
     api.post(`/${type === 'user' ? 'users' : 'ensembles'}/${encodeURIComponent(id)}/follow`),
   );
 }
 
-export function useUnfollow(): UseMutationResult<void, Error, string> {
-  return useNetworkChange((api, targetId: string) => api.delete(`/me/follows/${targetId}`));
+export function useUnfollow(): Mutation<string> {
+  return useNetworkMutation((api, targetId: string) => api.delete(`/me/follows/${targetId}`));
 }
 
 export function useFollowers(pending: boolean): Pages<FollowerPage> {
   return usePages(['followers', pending], `/me/followers?pending=${pending}`);
 }
 
-export function useApproveFollower(): UseMutationResult<void, Error, string> {
-  return useNetworkChange(
+export function useApproveFollower(): Mutation<string> {
+  return useNetworkMutation(
     (api, userId: string) => api.post(`/me/followers/${userId}/approve`),
     ['followers', 'notifications', 'home'],
   );
 }
 
-export function useRemoveFollower(): UseMutationResult<void, Error, string> {
-  return useNetworkChange(
+export function useRemoveFollower(): Mutation<string> {
+  return useNetworkMutation(
     (api, userId: string) => api.delete(`/me/followers/${userId}`),
     ['followers', 'notifications', 'home'],
   );

@@ -3,7 +3,7 @@ import { useQuery, type FetchQueryOptions, type UseQueryResult } from '@tanstack
 import { useApi } from '../contexts/session.tsx';
 import type { Api } from '../services/api.ts';
 import { useUnsentAnswersInList } from './answers.ts';
-import { scheduleKeys } from './schedule-cache.ts';
+import { scheduleKeys } from './query-keys.ts';
 
 export function getHomeQueryOptions(api: Api): FetchQueryOptions<Home> {
   return { queryKey: scheduleKeys.home, queryFn: () => api.get<Home>('/home') };

@@ -3,17 +3,12 @@ import type {
   InvitationLink,
   ReceivedInvitation,
 } from '@ripieno/contract/ensembles/schemas';
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEnsembleChoice } from '../contexts/ensemble-choice.tsx';
 import { useApi, useSession } from '../contexts/session.tsx';
 import { isRefusal } from '../services/failures.ts';
 import { refetchTopics } from '../services/live-topics.ts';
+import type { Mutation } from './mutations.ts';
 
 export function useInvitationLink(token: string): UseQueryResult<InvitationLink> {
   const { openApi } = useSession();
@@ -34,7 +29,7 @@ export function isGone(error: unknown): boolean {
 export function useAcceptInvitation(
   invitation: ReceivedInvitation,
   onJoined: () => void,
-): UseMutationResult<void, Error, AcceptInvitationInput> {
+): Mutation<AcceptInvitationInput> {
   const { api, user, setUser } = useSession();
   const client = useQueryClient();
   const { chosen, choose } = useEnsembleChoice();
@@ -51,9 +46,7 @@ export function useAcceptInvitation(
   });
 }
 
-export function useDeclineInvitation(
-  invitation: ReceivedInvitation,
-): UseMutationResult<void, Error, void> {
+export function useDeclineInvitation(invitation: ReceivedInvitation): Mutation {
   const api = useApi();
   const client = useQueryClient();
   return useMutation({

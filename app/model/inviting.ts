@@ -12,7 +12,7 @@ import type {
 import { permits } from '@ripieno/contract/ensembles/terms';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
-import { usePeopleChange, type PeopleChange } from './people-change.ts';
+import { type Mutation, useMembershipMutation } from './mutations.ts';
 
 const invitationsOf = (ensembleId: string): string => `/ensembles/${ensembleId}/invitations`;
 
@@ -36,26 +36,34 @@ export function useCandidates(ensembleId: string, typed: string): UseQueryResult
   });
 }
 
-export function useInvite(ensembleId: string): PeopleChange<InviteInput, SentInvitation> {
-  return usePeopleChange((api, input) => api.post(invitationsOf(ensembleId), input));
+export function useInvite(ensembleId: string): Mutation<InviteInput, SentInvitation> {
+  return useMembershipMutation((api, input) => api.post(invitationsOf(ensembleId), input));
 }
 
-export function useInviteUser(ensembleId: string): PeopleChange<InviteUserInput> {
-  return usePeopleChange((api, input) => api.post(`${invitationsOf(ensembleId)}/user`, input));
+export function useInviteUser(ensembleId: string): Mutation<InviteUserInput> {
+  return useMembershipMutation((api, input) =>
+    api.post(`${invitationsOf(ensembleId)}/user`, input),
+  );
 }
 
-export function useInviteList(ensembleId: string): PeopleChange<InviteListInput, SentCount> {
-  return usePeopleChange((api, input) => api.post(`${invitationsOf(ensembleId)}/list`, input));
+export function useInviteList(ensembleId: string): Mutation<InviteListInput, SentCount> {
+  return useMembershipMutation((api, input) =>
+    api.post(`${invitationsOf(ensembleId)}/list`, input),
+  );
 }
 
-export function useResend(ensembleId: string): PeopleChange<string[], SentCount> {
-  return usePeopleChange((api, ids) => api.post(`${invitationsOf(ensembleId)}/resend`, { ids }));
+export function useResend(ensembleId: string): Mutation<string[], SentCount> {
+  return useMembershipMutation((api, ids) =>
+    api.post(`${invitationsOf(ensembleId)}/resend`, { ids }),
+  );
 }
 
-export function useUpdateInvitation(invitationId: string): PeopleChange<InvitationChanges> {
-  return usePeopleChange((api, changes) => api.patch(`/invitations/${invitationId}`, changes));
+export function useUpdateInvitation(invitationId: string): Mutation<InvitationChanges> {
+  return useMembershipMutation((api, changes) =>
+    api.patch(`/invitations/${invitationId}`, changes),
+  );
 }
 
-export function useRevoke(): PeopleChange<string> {
-  return usePeopleChange((api, invitationId) => api.delete(`/invitations/${invitationId}`));
+export function useRevoke(): Mutation<string> {
+  return useMembershipMutation((api, invitationId) => api.delete(`/invitations/${invitationId}`));
 }

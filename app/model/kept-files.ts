@@ -1,10 +1,9 @@
 import {
+  type FetchQueryOptions,
+  type QueryClient,
   useMutation,
   useQuery,
   useQueryClient,
-  type FetchQueryOptions,
-  type QueryClient,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useDevice } from '../contexts/device.tsx';
@@ -13,6 +12,7 @@ import type { Api } from '../services/api.ts';
 import type { CachedFile, FileCache } from '../services/device-files.ts';
 import { fetchInto } from '../services/fetch-into.ts';
 import { ON_DEVICE } from './files.ts';
+import type { Mutation } from './mutations.ts';
 
 const LIST_KEY = [ON_DEVICE, 'keptFiles'];
 const getFileQueryKey = (fileKey: string): string[] => [ON_DEVICE, 'kept', fileKey];
@@ -73,7 +73,7 @@ export function useKeptFiles(): UseQueryResult<CachedFile[]> {
 }
 
 /** Downloads the files sequentially, in the order of `fileKeys`. */
-export function useKeepFiles(): UseMutationResult<void, Error, readonly string[]> {
+export function useKeepFiles(): Mutation<readonly string[]> {
   const services = useKeptFileServices();
   return useMutation({
     async mutationFn(fileKeys) {
@@ -82,7 +82,7 @@ export function useKeepFiles(): UseMutationResult<void, Error, readonly string[]
   });
 }
 
-export function useForgetFiles(): UseMutationResult<void, Error, readonly string[]> {
+export function useForgetFiles(): Mutation<readonly string[]> {
   const services = useKeptFileServices();
   return useMutation({
     async mutationFn(fileKeys) {

@@ -1,21 +1,23 @@
 import type { RoleChanges, UseList } from '@ripieno/contract/ensembles/line-up-edits';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
-import { usePeopleChange, type PeopleChange } from './people-change.ts';
+import { type Mutation, useMembershipMutation } from './mutations.ts';
 
 export type Level = 'sections' | 'roles';
 
-export function useAddToLineUp(ensembleId: string, level: Level): PeopleChange<RoleChanges> {
-  return usePeopleChange((api, input) => api.post(`/ensembles/${ensembleId}/${level}`, input));
+export function useAddToLineUp(ensembleId: string, level: Level): Mutation<RoleChanges> {
+  return useMembershipMutation((api, input) =>
+    api.post(`/ensembles/${ensembleId}/${level}`, input),
+  );
 }
 
-export function useChangeLineUp(level: Level): PeopleChange<RoleChanges & { id: string }> {
-  return usePeopleChange((api, { id, ...changes }) => api.patch(`/${level}/${id}`, changes));
+export function useChangeLineUp(level: Level): Mutation<RoleChanges & { id: string }> {
+  return useMembershipMutation((api, { id, ...changes }) => api.patch(`/${level}/${id}`, changes));
 }
 
 /** Takes the section or role that takes over, if any. */
-export function useRemoveFromLineUp(level: Level, id: string): PeopleChange<string | null> {
-  return usePeopleChange((api, moveTo) =>
+export function useRemoveFromLineUp(level: Level, id: string): Mutation<string | null> {
+  return useMembershipMutation((api, moveTo) =>
     api.delete(`/${level}/${id}${moveTo ? `?moveTo=${moveTo}` : ''}`),
   );
 }

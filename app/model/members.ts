@@ -1,7 +1,7 @@
 import type { MemberChanges, MemberList } from '@ripieno/contract/ensembles/schemas';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
-import { usePeopleChange, type PeopleChange } from './people-change.ts';
+import { type Mutation, useMembershipMutation } from './mutations.ts';
 
 export function useMembers(ensembleId: string): UseQueryResult<MemberList> {
   const api = useApi();
@@ -11,10 +11,10 @@ export function useMembers(ensembleId: string): UseQueryResult<MemberList> {
   });
 }
 
-export function useChangeMember(memberId: string): PeopleChange<MemberChanges> {
-  return usePeopleChange((api, changes) => api.patch(`/members/${memberId}`, changes));
+export function useChangeMember(memberId: string): Mutation<MemberChanges> {
+  return useMembershipMutation((api, changes) => api.patch(`/members/${memberId}`, changes));
 }
 
-export function useRemoveMember(): PeopleChange<string> {
-  return usePeopleChange((api, memberId) => api.delete(`/members/${memberId}`));
+export function useRemoveMember(): Mutation<string> {
+  return useMembershipMutation((api, memberId) => api.delete(`/members/${memberId}`));
 }

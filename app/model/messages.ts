@@ -15,7 +15,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
-import { useInboxChange, type InboxChange } from './inbox-change.ts';
+import { type Mutation, useInboxMutation } from './mutations.ts';
 import { usePages, type Pages } from './pages.ts';
 
 export const messagePath = (id: string): string => `/messages/${encodeURIComponent(id)}`;
@@ -57,21 +57,21 @@ export function useRecipientPreview(target: TargetInput): UseQueryResult<Recipie
   });
 }
 
-export function useSendMessage(): InboxChange<MessageInput> {
-  return useInboxChange((api, input) => api.post('/messages', input), { topics: ['inbox'] });
+export function useSendMessage(): Mutation<MessageInput> {
+  return useInboxMutation((api, input) => api.post('/messages', input), { topics: ['inbox'] });
 }
 
-export function useEditMessage(id: string): InboxChange<MessageChanges> {
-  return useInboxChange((api, changes) => api.patch(messagePath(id), changes));
+export function useEditMessage(id: string): Mutation<MessageChanges> {
+  return useInboxMutation((api, changes) => api.patch(messagePath(id), changes));
 }
 
-export function usePinMessage(id: string): InboxChange<boolean> {
-  return useInboxChange((api, isPinned) => api.put(`${messagePath(id)}/pin`, { isPinned }));
+export function usePinMessage(id: string): Mutation<boolean> {
+  return useInboxMutation((api, isPinned) => api.put(`${messagePath(id)}/pin`, { isPinned }));
 }
 
-export function useDeleteMessage(id: string, onDeleted: () => void): InboxChange<void> {
+export function useDeleteMessage(id: string, onDeleted: () => void): Mutation<void> {
   const client = useQueryClient();
-  return useInboxChange(async api => {
+  return useInboxMutation(async api => {
     await api.delete(messagePath(id));
     // Its screen is still open, and a refetch for it would be refused with a toast.
     client.removeQueries({ queryKey: messageKey(id) });
@@ -79,6 +79,6 @@ export function useDeleteMessage(id: string, onDeleted: () => void): InboxChange
   });
 }
 
-export function useMarkAllRead(): InboxChange<number> {
-  return useInboxChange((api, upTo) => api.post('/messages/read', { upTo }));
+export function useMarkAllRead(): Mutation<number> {
+  return useInboxMutation((api, upTo) => api.post('/messages/read', { upTo }));
 }

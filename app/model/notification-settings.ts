@@ -5,7 +5,6 @@ import type {
 import {
   focusManager,
   useMutation,
-  type UseMutationResult,
   useQuery,
   useQueryClient,
   type UseQueryResult,
@@ -15,6 +14,7 @@ import { useCallback, useState } from 'react';
 import { useDevice } from '../contexts/device.tsx';
 import { useApi } from '../contexts/session.tsx';
 import type { NotifierPermission } from '../services/device.ts';
+import type { Mutation } from './mutations.ts';
 
 const SETTINGS_KEY = ['notification-settings'];
 
@@ -28,7 +28,7 @@ export function useNotificationSettings(): UseQueryResult<NotificationSettings> 
   });
 }
 
-export function useChangePref(): UseMutationResult<void, Error, PrefChange> {
+export function useChangePref(): Mutation<PrefChange> {
   const api = useApi();
   const client = useQueryClient();
   return useMutation({

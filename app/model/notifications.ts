@@ -32,7 +32,7 @@ export function useNotifications(enabled = true): UseInfiniteQueryResult<ListedN
 }
 
 /** Home's count costs little but may be too high. The list is fetched only when it is above zero. */
-export function useUnreadCount(atMost?: number): number {
+export function useUnreadNotificationCount(atMost?: number): number {
   const { data = [], hasNextPage } = useNotifications(atMost !== 0);
   const unread = data.filter(({ isRead }) => !isRead).length;
   const goesOn = hasNextPage && !data.at(-1)?.isRead;
@@ -44,7 +44,7 @@ export function cachedUnread(client: QueryClient): ListedNotification[] {
   return cached ? flatten(cached).filter(({ isRead }) => !isRead) : [];
 }
 
-export function useMarkRead(): (which: MarkReadInput) => void {
+export function useMarkNotificationsRead(): (which: MarkReadInput) => void {
   const api = useApi();
   const client = useQueryClient();
   return useMutation({

@@ -2,8 +2,7 @@ import type { PieceDetail } from '@ripieno/contract/music/parts';
 import type { OfflineSnapshot } from '@ripieno/contract/offline/snapshot';
 import { hashKey, partialMatchKey, type Query, type QueryClient } from '@tanstack/react-query';
 import { findOfflineQueries, setOfflineData, type CacheEntry } from '../services/offline-cache.ts';
-import { ensembleKeys, musicKeys } from './query-keys.ts';
-import { scheduleKeys } from './schedule-cache.ts';
+import { ensembleKeys, musicKeys, scheduleKeys } from './query-keys.ts';
 
 const TOPICS_OUTSIDE_SNAPSHOT: readonly unknown[] = ['home', 'offline'];
 

@@ -1,7 +1,7 @@
 import type { MyParts, PartGrid, PartInput } from '@ripieno/contract/music/parts';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
-import { useMusicChange, type MusicChange } from './music-change.ts';
+import { type Mutation, useMusicMutation } from './mutations.ts';
 import { musicKeys } from './query-keys.ts';
 
 /** The user's folders in all their ensembles. */
@@ -19,16 +19,16 @@ export function usePartGrid(projectId: string): UseQueryResult<PartGrid> {
 }
 
 /** With a `partId`, changes that part's file for every role that it serves. */
-export function useSavePart(pieceId: string, partId?: string): MusicChange<PartInput> {
-  return useMusicChange((api, part) =>
+export function useSavePart(pieceId: string, partId?: string): Mutation<PartInput> {
+  return useMusicMutation((api, part) =>
     partId ? api.put(`/parts/${partId}`, part) : api.post(`/pieces/${pieceId}/parts`, part),
   );
 }
 
-export function useRemovePart(): MusicChange<string> {
-  return useMusicChange((api, partId) => api.delete(`/parts/${partId}`));
+export function useRemovePart(): Mutation<string> {
+  return useMusicMutation((api, partId) => api.delete(`/parts/${partId}`));
 }
 
-export function useLendPart(roleId: string): MusicChange<string> {
-  return useMusicChange((api, partId) => api.post(`/parts/${partId}/lend`, { roleId }));
+export function useLendPart(roleId: string): Mutation<string> {
+  return useMusicMutation((api, partId) => api.post(`/parts/${partId}/lend`, { roleId }));
 }

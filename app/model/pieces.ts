@@ -2,7 +2,7 @@ import type { PieceDetail } from '@ripieno/contract/music/parts';
 import type { PieceList } from '@ripieno/contract/music/pieces';
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
-import { useMusicChange, type MusicChange } from './music-change.ts';
+import { type Mutation, useMusicMutation } from './mutations.ts';
 import { musicKeys } from './query-keys.ts';
 
 export function useLibrary(ensembleId: string): UseQueryResult<PieceList> {
@@ -24,14 +24,16 @@ export function usePiece(pieceId: string | undefined): UseQueryResult<PieceDetai
   });
 }
 
-export function useRemovePiece(): MusicChange<string> {
-  return useMusicChange((api, pieceId) => api.delete(`/pieces/${pieceId}`));
+export function useRemovePiece(): Mutation<string> {
+  return useMusicMutation((api, pieceId) => api.delete(`/pieces/${pieceId}`));
 }
 
-export function useAddRecordings(pieceId: string): MusicChange<string[]> {
-  return useMusicChange((api, fileKeys) => api.post(`/pieces/${pieceId}/recordings`, { fileKeys }));
+export function useAddRecordings(pieceId: string): Mutation<string[]> {
+  return useMusicMutation((api, fileKeys) =>
+    api.post(`/pieces/${pieceId}/recordings`, { fileKeys }),
+  );
 }
 
-export function useRemoveRecording(): MusicChange<string> {
-  return useMusicChange((api, id) => api.delete(`/recordings/${id}`));
+export function useRemoveRecording(): Mutation<string> {
+  return useMusicMutation((api, id) => api.delete(`/recordings/${id}`));
 }

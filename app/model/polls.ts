@@ -1,21 +1,16 @@
 import type { Message } from '@ripieno/contract/messages/messages';
 import type { Poll } from '@ripieno/contract/messages/polls';
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
-import { useApi } from '../contexts/session.tsx';
-import type { Api } from '../services/api.ts';
+import { useQueryClient } from '@tanstack/react-query';
 import { refetchTopics } from '../services/live-topics.ts';
 import { messageKey } from './messages.ts';
+import { type Mutation, type SendRequest, useApiMutation } from './mutations.ts';
 
-type PollChange<Input> = UseMutationResult<Poll, Error, Input>;
-
-function usePollChange<Input>(
+function usePollMutation<Input>(
   messageId: string,
-  send: (api: Api, input: Input) => Promise<Poll>,
-): PollChange<Input> {
-  const api = useApi();
+  send: SendRequest<Input, Poll>,
+): Mutation<Input, Poll> {
   const client = useQueryClient();
-  return useMutation({
-    mutationFn: input => send(api, input),
+  return useApiMutation(send, {
     // Quick taps reach the server in the order in which they were made.
     scope: { id: `poll:${messageId}` },
     onSuccess(poll) {
@@ -28,10 +23,10 @@ function usePollChange<Input>(
   });
 }
 
-export function useVote(messageId: string, pollId: string): PollChange<number | null> {
-  return usePollChange(messageId, (api, option) => api.post(`/polls/${pollId}/vote`, { option }));
+export function useVote(messageId: string, pollId: string): Mutation<number | null, Poll> {
+  return usePollMutation(messageId, (api, option) => api.post(`/polls/${pollId}/vote`, { option }));
 }
 
-export function useClosePoll(messageId: string, pollId: string): PollChange<boolean> {
-  return usePollChange(messageId, (api, isClosed) => api.patch(`/polls/${pollId}`, { isClosed }));
+export function useClosePoll(messageId: string, pollId: string): Mutation<boolean, Poll> {
+  return usePollMutation(messageId, (api, isClosed) => api.patch(`/polls/${pollId}`, { isClosed }));
 }

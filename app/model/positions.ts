@@ -4,9 +4,9 @@ import type {
   PositionInput,
   PositionList,
 } from '@ripieno/contract/places/positions';
-import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
-import { useNetworkChange } from './network-change.ts';
+import { type Mutation, useNetworkMutation } from './mutations.ts';
 
 export function usePositions(ensembleId: string): UseQueryResult<PositionList> {
   const api = useApi();
@@ -20,16 +20,16 @@ export function usePositions(ensembleId: string): UseQueryResult<PositionList> {
 export function useSavePosition(
   ensembleId: string,
   id?: string,
-): UseMutationResult<void, Error, PositionInput | PositionChange> {
-  return useNetworkChange((api, input: PositionChange) =>
+): Mutation<PositionInput | PositionChange> {
+  return useNetworkMutation((api, input: PositionChange) =>
     id
       ? api.patch(`/positions/${id}`, input)
       : api.post(`/ensembles/${ensembleId}/positions`, input),
   );
 }
 
-export function useDeletePosition(id: string): UseMutationResult<void, Error, void> {
-  return useNetworkChange(api => api.delete(`/positions/${id}`));
+export function useDeletePosition(id: string): Mutation {
+  return useNetworkMutation(api => api.delete(`/positions/${id}`));
 }
 
 export function useListing(ensembleId: string): UseQueryResult<Listing> {
@@ -40,8 +40,8 @@ export function useListing(ensembleId: string): UseQueryResult<Listing> {
   });
 }
 
-export function useSaveListing(ensembleId: string): UseMutationResult<void, Error, Listing> {
-  return useNetworkChange((api, listing: Listing) =>
+export function useSaveListing(ensembleId: string): Mutation<Listing> {
+  return useNetworkMutation((api, listing: Listing) =>
     api.put(`/ensembles/${ensembleId}/listing`, listing),
   );
 }

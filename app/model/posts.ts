@@ -2,16 +2,15 @@ import type { CommentPage } from '@ripieno/contract/messages/messages';
 import type { FeedPost, PostInput, PostPage } from '@ripieno/contract/social/posts';
 import type { ReactionKind } from '@ripieno/contract/social/terms';
 import {
+  type InfiniteData,
   useMutation,
   useQuery,
   useQueryClient,
-  type InfiniteData,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useAdmittedUserId, useApi } from '../contexts/session.tsx';
-import { useNetworkChange } from './network-change.ts';
 import { getOrNull } from './get-or-null.ts';
+import { type Mutation, useNetworkMutation } from './mutations.ts';
 import { usePages, type Pages } from './pages.ts';
 
 const POST_LISTS_KEY = ['network', 'posts'];
@@ -52,20 +51,18 @@ export function usePostComments(postId: string): Pages<CommentPage> {
 }
 
 /** Creates the post when `postId` is undefined. */
-export function useSavePost(postId?: string): UseMutationResult<void, Error, PostInput> {
-  return useNetworkChange((api, input: PostInput) =>
+export function useSavePost(postId?: string): Mutation<PostInput> {
+  return useNetworkMutation((api, input: PostInput) =>
     postId ? api.put(getPostPath(postId), input) : api.post('/posts', input),
   );
 }
 
-export function useDeletePost(): UseMutationResult<void, Error, string> {
-  return useNetworkChange((api, postId: string) => api.delete(getPostPath(postId)));
+export function useDeletePost(): Mutation<string> {
+  return useNetworkMutation((api, postId: string) => api.delete(getPostPath(postId)));
 }
 
 /** Writes the reply into the cached lists instead of refetching every loaded page. */
-export function useSetReaction(
-  postId: string,
-): UseMutationResult<FeedPost, Error, ReactionKind | null> {
+export function useSetReaction(postId: string): Mutation<ReactionKind | null, FeedPost> {
   const api = useApi();
   const client = useQueryClient();
   return useMutation({

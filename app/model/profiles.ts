@@ -1,8 +1,8 @@
 import type { OwnProfile, Profile, ProfileInput } from '@ripieno/contract/places/profiles';
-import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi, useSession, useUser } from '../contexts/session.tsx';
 import { getOrNull } from './get-or-null.ts';
-import { useNetworkChange } from './network-change.ts';
+import { type Mutation, useNetworkMutation } from './mutations.ts';
 
 export function useOwnProfile(): UseQueryResult<OwnProfile> {
   const api = useApi();
@@ -20,10 +20,10 @@ export function useProfile(userId: string): UseQueryResult<Profile | null> {
   });
 }
 
-export function useSaveProfile(): UseMutationResult<void, Error, ProfileInput> {
+export function useSaveProfile(): Mutation<ProfileInput> {
   const { setUser } = useSession();
   const user = useUser();
-  return useNetworkChange(async (api, input: ProfileInput) => {
+  return useNetworkMutation(async (api, input: ProfileInput) => {
     const { isPrivate } = await api.patch<OwnProfile>('/me/profile', input);
     setUser({ ...user, isPrivate });
   });

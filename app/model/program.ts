@@ -9,7 +9,7 @@ import {
 } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
 import { refetchTopics } from '../services/live-topics.ts';
-import { useMusicChange, type MusicChange } from './music-change.ts';
+import { type Mutation, useMusicMutation } from './mutations.ts';
 import { musicKeys } from './query-keys.ts';
 
 interface Move {
@@ -52,6 +52,8 @@ export function useMovePiece(projectId: string): (move: Move) => void {
   };
 }
 
-export function useDropPiece(projectId: string): MusicChange<string> {
-  return useMusicChange((api, pieceId) => api.delete(`/projects/${projectId}/program/${pieceId}`));
+export function useDropPiece(projectId: string): Mutation<string> {
+  return useMusicMutation((api, pieceId) =>
+    api.delete(`/projects/${projectId}/program/${pieceId}`),
+  );
 }

@@ -4,11 +4,12 @@ import {
   useMutation,
   useQuery,
   useQueryClient,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
-import { scheduleKeys, useRefreshSchedule } from './schedule-cache.ts';
+import { refetchTopics, SCHEDULE_TOPICS } from '../services/live-topics.ts';
+import type { Mutation } from './mutations.ts';
+import { scheduleKeys } from './query-keys.ts';
 
 export function useProjects(ensembleId: string): UseQueryResult<ProjectList> {
   const api = useApi();
@@ -32,23 +33,22 @@ export function useProject(projectId: string | undefined): UseQueryResult<Projec
 export function useSaveProject(
   ensembleId: string,
   projectId?: string,
-): UseMutationResult<Project, Error, ProjectInput> {
+): Mutation<ProjectInput, Project> {
   const api = useApi();
   const client = useQueryClient();
-  const refresh = useRefreshSchedule();
   return useMutation({
     mutationFn: input =>
       projectId
         ? api.put<Project>(`/projects/${projectId}`, input)
         : api.post<Project>(`/ensembles/${ensembleId}/projects`, input),
     onSuccess(project) {
-      refresh();
+      void refetchTopics(client, SCHEDULE_TOPICS);
       client.setQueryData(scheduleKeys.project(project.id), project);
     },
   });
 }
 
-export function useDeleteProject(project: Project): UseMutationResult<void, Error, void> {
+export function useDeleteProject(project: Project): Mutation {
   const api = useApi();
   const client = useQueryClient();
   return useMutation({

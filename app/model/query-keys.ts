@@ -1,4 +1,13 @@
-// Keys that the offline snapshot writes to, beside those in schedule-cache.ts.
+// The query keys that several modules use.
+
+export const scheduleKeys = {
+  home: ['home'] as const,
+  projects: (ensembleId: string) => ['projects', 'of', ensembleId] as const,
+  project: (projectId?: string) => ['projects', 'one', projectId] as const,
+  events: (projectId: string) => ['events', 'of', projectId] as const,
+  event: (eventId: string) => ['events', 'one', eventId] as const,
+  attendance: (eventId: string) => ['events', 'attendance', eventId] as const,
+};
 
 export const ensembleKeys = {
   ensemble: (ensembleId?: string) => ['ensembles', ensembleId] as const,

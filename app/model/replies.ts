@@ -1,6 +1,6 @@
 import type { CommentInput } from '@ripieno/contract/comments';
 import type { Topic } from '../services/live-topics.ts';
-import { useInboxChange } from './inbox-change.ts';
+import { useInboxMutation } from './mutations.ts';
 
 interface Rewrite {
   id: string;
@@ -19,11 +19,15 @@ export function useReplying(
   itemsPath: string,
   topics?: readonly Topic[],
 ): Replying {
-  const send = useInboxChange((api, input: CommentInput) => api.post(listPath, input), { topics });
-  const edit = useInboxChange(
+  const send = useInboxMutation((api, input: CommentInput) => api.post(listPath, input), {
+    topics,
+  });
+  const edit = useInboxMutation(
     (api, { id, body }: Rewrite) => api.patch(`${itemsPath}/${id}`, { body }),
     { topics },
   );
-  const remove = useInboxChange((api, id: string) => api.delete(`${itemsPath}/${id}`), { topics });
+  const remove = useInboxMutation((api, id: string) => api.delete(`${itemsPath}/${id}`), {
+    topics,
+  });
   return { send: send.mutateAsync, onEdit: edit.mutateAsync, onDelete: remove.mutate };
 }

@@ -1,10 +1,10 @@
 import type { ReportInput, ReportQueue } from '@ripieno/contract/social/reports';
-import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
-import { useNetworkChange } from './network-change.ts';
+import { type Mutation, useNetworkMutation } from './mutations.ts';
 
-export function useSendReport(): UseMutationResult<void, Error, ReportInput> {
-  return useNetworkChange((api, input: ReportInput) => api.post('/reports', input), ['reports']);
+export function useSendReport(): Mutation<ReportInput> {
+  return useNetworkMutation((api, input: ReportInput) => api.post('/reports', input), ['reports']);
 }
 
 export function useReportQueue(): UseQueryResult<ReportQueue> {
@@ -12,15 +12,15 @@ export function useReportQueue(): UseQueryResult<ReportQueue> {
   return useQuery({ queryKey: ['reports'], queryFn: () => api.get<ReportQueue>('/reports') });
 }
 
-export function useDismissReport(): UseMutationResult<void, Error, string> {
-  return useNetworkChange(
+export function useDismissReport(): Mutation<string> {
+  return useNetworkMutation(
     (api, reportId: string) => api.post(`/reports/${reportId}/dismiss`),
     ['reports'],
   );
 }
 
-export function useRemoveReportedContent(): UseMutationResult<void, Error, string> {
-  return useNetworkChange(
+export function useRemoveReportedContent(): Mutation<string> {
+  return useNetworkMutation(
     (api, reportId: string) => api.post(`/reports/${reportId}/remove-content`),
     ['reports', 'network', 'postComments'],
   );

@@ -10,7 +10,7 @@ import type { EnsembleSummary } from '@ripieno/contract/ensembles/schemas';
 import { permits } from '@ripieno/contract/ensembles/terms';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi, useSession } from '../contexts/session.tsx';
-import { usePeopleChange, type PeopleChange } from './people-change.ts';
+import { type Mutation, useMembershipMutation } from './mutations.ts';
 
 export function useJoinTarget(token: string): UseQueryResult<JoinTarget> {
   const { openApi } = useSession();
@@ -30,12 +30,14 @@ export function useJoinOffer(ensembleId: string, joinToken?: string): UseQueryRe
   });
 }
 
-export function useAskToJoin(ensembleId: string): PeopleChange<JoinRequestInput> {
-  return usePeopleChange((api, input) => api.post(`/ensembles/${ensembleId}/requests`, input));
+export function useAskToJoin(ensembleId: string): Mutation<JoinRequestInput> {
+  return useMembershipMutation((api, input) =>
+    api.post(`/ensembles/${ensembleId}/requests`, input),
+  );
 }
 
-export function useWithdrawRequest(requestId: string): PeopleChange {
-  return usePeopleChange(api => api.delete(`/requests/${requestId}`));
+export function useWithdrawRequest(requestId: string): Mutation {
+  return useMembershipMutation(api => api.delete(`/requests/${requestId}`));
 }
 
 /** Has data for the ensemble's admins only. */
@@ -48,12 +50,12 @@ export function useRequests(ensemble: EnsembleSummary): UseQueryResult<JoinReque
   });
 }
 
-export function useApprove(requestId: string): PeopleChange<ApprovalInput> {
-  return usePeopleChange((api, input) => api.post(`/requests/${requestId}/approve`, input));
+export function useApproveRequest(requestId: string): Mutation<ApprovalInput> {
+  return useMembershipMutation((api, input) => api.post(`/requests/${requestId}/approve`, input));
 }
 
-export function useReject(requestId: string): PeopleChange {
-  return usePeopleChange(api => api.post(`/requests/${requestId}/reject`));
+export function useRejectRequest(requestId: string): Mutation {
+  return useMembershipMutation(api => api.post(`/requests/${requestId}/reject`));
 }
 
 export function useJoinLink(ensembleId: string): UseQueryResult<JoinLink> {
@@ -64,7 +66,9 @@ export function useJoinLink(ensembleId: string): UseQueryResult<JoinLink> {
   });
 }
 
-export function useSetJoinLink(ensembleId: string): PeopleChange<'renew' | 'revoke'> {
+export function useSetJoinLink(ensembleId: string): Mutation<'renew' | 'revoke'> {
   const path = `/ensembles/${ensembleId}/join-link`;
-  return usePeopleChange((api, wish) => (wish === 'renew' ? api.post(path) : api.delete(path)));
+  return useMembershipMutation((api, wish) =>
+    wish === 'renew' ? api.post(path) : api.delete(path),
+  );
 }

@@ -1,13 +1,8 @@
 import type { AttendanceGrid } from '@ripieno/contract/attendance/grid';
 import type { RollCall, RollCallInput } from '@ripieno/contract/attendance/roll-call';
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
-import { useRefreshSchedule } from './schedule-cache.ts';
+import { type Mutation, useScheduleMutation } from './mutations.ts';
 
 export function useRollCall(eventId: string): UseQueryResult<RollCall> {
   const api = useApi();
@@ -17,14 +12,10 @@ export function useRollCall(eventId: string): UseQueryResult<RollCall> {
   });
 }
 
-export function useSaveRollCall(
-  eventId: string,
-): UseMutationResult<RollCall, Error, RollCallInput> {
-  const api = useApi();
-  return useMutation({
-    mutationFn: input => api.put<RollCall>(`/events/${eventId}/roll-call`, input),
-    onSuccess: useRefreshSchedule(),
-  });
+export function useSaveRollCall(eventId: string): Mutation<RollCallInput, RollCall> {
+  return useScheduleMutation((api, input) =>
+    api.put<RollCall>(`/events/${eventId}/roll-call`, input),
+  );
 }
 
 export function useAttendanceGrid(projectId: string): UseQueryResult<AttendanceGrid> {

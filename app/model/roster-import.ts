@@ -7,14 +7,15 @@ import {
   type ListedPerson,
 } from '@ripieno/contract/roster-import/people';
 import type { OpenedList, PastedListInput } from '@ripieno/contract/roster-import/schemas';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useApi } from '../contexts/session.tsx';
 import type { LocalFile } from '../services/device-files.ts';
+import type { Mutation } from './mutations.ts';
 
 type Source = PastedListInput | { file: LocalFile };
 
-export function useOpenList(ensembleId: string): UseMutationResult<OpenedList, Error, Source> {
+export function useOpenList(ensembleId: string): Mutation<Source, OpenedList> {
   const api = useApi();
   const path = `/ensembles/${ensembleId}/member-list`;
   return useMutation({

@@ -1,22 +1,7 @@
 import type { Rsvp } from '@ripieno/contract/schedule/answers';
 import type { EventDetail, EventSummary } from '@ripieno/contract/schedule/events';
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
-import { refetchTopics } from '../services/live-topics.ts';
-
-export const scheduleKeys = {
-  home: ['home'] as const,
-  projects: (ensembleId: string) => ['projects', 'of', ensembleId] as const,
-  project: (projectId?: string) => ['projects', 'one', projectId] as const,
-  events: (projectId: string) => ['events', 'of', projectId] as const,
-  event: (eventId: string) => ['events', 'one', eventId] as const,
-  attendance: (eventId: string) => ['events', 'attendance', eventId] as const,
-};
-
-/** For after a write that may change any list of projects or events. */
-export function useRefreshSchedule(): () => void {
-  const client = useQueryClient();
-  return () => void refetchTopics(client, ['home', 'projects', 'events']);
-}
+import type { QueryClient } from '@tanstack/react-query';
+import { scheduleKeys } from './query-keys.ts';
 
 /** Writes the server's record of an answer into every cached copy of its event. */
 export function storeAnswer(client: QueryClient, projectId: string, rsvp: Rsvp): void {

@@ -6,14 +6,14 @@ import type {
   ProjectSeating,
 } from '@ripieno/contract/seating/schemas';
 import {
+  type QueryClient,
   useMutation,
   useQuery,
   useQueryClient,
-  type QueryClient,
-  type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
+import type { Mutation } from './mutations.ts';
 
 export const seatingKeys = {
   project: (projectId: string) => ['projects', 'seating', projectId] as const,
@@ -57,7 +57,7 @@ export function storePlan(client: QueryClient, projectId: string, plan: Plan | n
 export function useCreatePlan(
   projectId: string,
   onCreated: () => void,
-): UseMutationResult<Plan, Error, NewPlanInput> {
+): Mutation<NewPlanInput, Plan> {
   const api = useApi();
   const client = useQueryClient();
   return useMutation({
@@ -69,10 +69,7 @@ export function useCreatePlan(
   });
 }
 
-export function useDeletePlan(
-  plan: Plan,
-  onDeleted: () => void,
-): UseMutationResult<void, Error, void> {
+export function useDeletePlan(plan: Plan, onDeleted: () => void): Mutation {
   const api = useApi();
   const client = useQueryClient();
   return useMutation({

@@ -8,7 +8,7 @@ import type {
 } from '@ripieno/contract/substitutions/schemas';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi, useUser } from '../contexts/session.tsx';
-import { usePeopleChange, type PeopleChange } from './people-change.ts';
+import { type Mutation, useMembershipMutation } from './mutations.ts';
 
 export function useOwnSubstitutions(): UseQueryResult<OwnSubstitutions> {
   const api = useApi();
@@ -44,12 +44,12 @@ export function useRoleCandidates(roleId = ''): UseQueryResult<CandidateList> {
   });
 }
 
-export function useCreateSubstitution(): PeopleChange<SubstitutionInput, Substitution> {
-  return usePeopleChange((api, input) => api.post<Substitution>('/substitutions', input));
+export function useCreateSubstitution(): Mutation<SubstitutionInput, Substitution> {
+  return useMembershipMutation((api, input) => api.post<Substitution>('/substitutions', input));
 }
 
-export function useAddOffers(substitutionId: string): PeopleChange<OffersInput> {
-  return usePeopleChange((api, input) =>
+export function useAddOffers(substitutionId: string): Mutation<OffersInput> {
+  return useMembershipMutation((api, input) =>
     api.post(`/substitutions/${substitutionId}/offers`, input),
   );
 }
@@ -57,31 +57,28 @@ export function useAddOffers(substitutionId: string): PeopleChange<OffersInput> 
 export function useDecideOffers(
   substitutionId: string,
   decision: 'approve' | 'reject',
-): PeopleChange<OffersInput> {
-  return usePeopleChange((api, input) =>
+): Mutation<OffersInput> {
+  return useMembershipMutation((api, input) =>
     api.post(`/substitutions/${substitutionId}/${decision}`, input),
   );
 }
 
-export function useWithdrawSubstitution(substitutionId: string): PeopleChange {
-  return usePeopleChange(api => api.delete(`/substitutions/${substitutionId}`));
+export function useWithdrawSubstitution(substitutionId: string): Mutation {
+  return useMembershipMutation(api => api.delete(`/substitutions/${substitutionId}`));
 }
 
 /** `onAccepted` runs before the refetch, which unmounts the caller. */
-export function useAcceptOffer(
-  { id, version }: ReceivedOffer,
-  onAccepted?: () => void,
-): PeopleChange {
-  return usePeopleChange(async api => {
+export function useAcceptOffer({ id, version }: ReceivedOffer, onAccepted?: () => void): Mutation {
+  return useMembershipMutation(async api => {
     await api.post(`/substitution-offers/${id}/accept`, { version });
     onAccepted?.();
   });
 }
 
-export function useDeclineOffer(offerId: string): PeopleChange {
-  return usePeopleChange(api => api.post(`/substitution-offers/${offerId}/decline`));
+export function useDeclineOffer(offerId: string): Mutation {
+  return useMembershipMutation(api => api.post(`/substitution-offers/${offerId}/decline`));
 }
 
-export function useRetractAcceptance(offerId: string): PeopleChange {
-  return usePeopleChange(api => api.post(`/substitution-offers/${offerId}/back-out`));
+export function useRetractAcceptance(offerId: string): Mutation {
+  return useMembershipMutation(api => api.post(`/substitution-offers/${offerId}/back-out`));
 }

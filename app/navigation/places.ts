@@ -1,7 +1,7 @@
 import type { User } from '@ripieno/contract/accounts/schemas';
 import { useSession } from '../contexts/session.tsx';
 import type common from '../locales/en/common.json';
-import { useUnreadCount } from '../model/unread.ts';
+import { useUnreadMessageCount } from '../model/unread.ts';
 import type { GlyphProps } from '../services/device.ts';
 import type { ScreenName } from './route-table.ts';
 
@@ -23,7 +23,13 @@ const PLACES: readonly Place[] = [
   { name: 'Home', icon: 'calendar-month', spot: 'tab', only: 'musician' },
   { name: 'Projects', icon: 'folder-music-outline', spot: 'tab', only: 'musician' },
   { name: 'Parts', icon: 'music-clef-treble', spot: 'tab', only: 'musician' },
-  { name: 'Inbox', icon: 'email-outline', spot: 'tab', only: 'musician', useBadge: useUnreadCount },
+  {
+    name: 'Inbox',
+    icon: 'email-outline',
+    spot: 'tab',
+    only: 'musician',
+    useBadge: useUnreadMessageCount,
+  },
   { name: 'Network', icon: 'map-marker-radius-outline', spot: 'tab', only: 'musician' },
   { name: 'Feed', icon: 'newspaper-variant-outline', spot: 'tab', only: 'audience' },
   { name: 'Map', icon: 'map-marker-radius-outline', spot: 'tab', only: 'audience' },

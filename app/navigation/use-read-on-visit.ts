@@ -1,6 +1,6 @@
 import type { NavigationState } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { cachedUnread, useMarkRead } from '../model/notifications.ts';
+import { cachedUnread, useMarkNotificationsRead } from '../model/notifications.ts';
 import { focusedTarget, pathOf, targetOf, type Target } from './links.ts';
 
 const addressOf = (target?: Target): string | undefined => target && pathOf(target);
@@ -8,7 +8,7 @@ const addressOf = (target?: Target): string | undefined => target && pathOf(targ
 /** Opening a screen by any way marks the notifications that lead to it as read. */
 export function useReadOnVisit(): (state?: NavigationState) => void {
   const client = useQueryClient();
-  const markRead = useMarkRead();
+  const markRead = useMarkNotificationsRead();
   return state => {
     const unread = cachedUnread(client);
     if (!state || unread.length === 0) return;

@@ -19,37 +19,37 @@ export type Topic =
   | 'substitutions'
   | 'events';
 
-const SCHEDULE: readonly Topic[] = ['home', 'projects', 'events'];
-const MESSAGES: readonly Topic[] = ['home', 'inbox', 'threads'];
-export const MEMBERSHIP: readonly Topic[] = [
-  ...MESSAGES,
+export const SCHEDULE_TOPICS: readonly Topic[] = ['home', 'projects', 'events'];
+const MESSAGE_TOPICS: readonly Topic[] = ['home', 'inbox', 'threads'];
+export const MEMBERSHIP_TOPICS: readonly Topic[] = [
+  ...MESSAGE_TOPICS,
   'conversations',
   'ensembles',
   'music',
   'members',
   'network',
   'substitutions',
-  ...SCHEDULE,
+  ...SCHEDULE_TOPICS,
 ];
 
 const STALE_AFTER: Record<LiveEvent['type'], readonly Topic[]> = {
   'notification.new': ['home', 'notifications', 'followers', 'postComments'],
   'message.new': ['home', 'inbox'],
-  'comment.new': MESSAGES,
-  'message.changed': MESSAGES,
+  'comment.new': MESSAGE_TOPICS,
+  'message.changed': MESSAGE_TOPICS,
   'poll.changed': ['threads'],
   'dm.new': ['home', 'conversations'],
   'dm.changed': ['home', 'conversations'],
-  'inbox.changed': [...MESSAGES, 'conversations', 'notifications'],
-  'rsvp.changed': SCHEDULE,
+  'inbox.changed': [...MESSAGE_TOPICS, 'conversations', 'notifications'],
+  'rsvp.changed': SCHEDULE_TOPICS,
   'music.changed': ['music'],
   'rollcall.changed': ['events'],
   'seating.changed': ['projects', 'events'],
   'substitution.changed': ['substitutions'],
-  'event.cancelled': ['substitutions', ...SCHEDULE],
-  'schedule.changed': ['music', 'substitutions', ...SCHEDULE],
-  'members.changed': MEMBERSHIP,
-  'standing.changed': ['notifications', ...MEMBERSHIP],
+  'event.cancelled': ['substitutions', ...SCHEDULE_TOPICS],
+  'schedule.changed': ['music', 'substitutions', ...SCHEDULE_TOPICS],
+  'members.changed': MEMBERSHIP_TOPICS,
+  'standing.changed': ['notifications', ...MEMBERSHIP_TOPICS],
   'request.new': ['home', 'members'],
 };
 

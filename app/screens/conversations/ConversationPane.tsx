@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { conversationPath, useConversation, useDirectMessages } from '../../model/conversations.ts';
-import { useMarkRead } from '../../model/inbox-change.ts';
+import { useReadReceipt } from '../../model/use-read-receipt.ts';
 import type { Pages } from '../../model/pages.ts';
 import { useReplying } from '../../model/replies.ts';
 import { Composer } from '../../widgets/comments/Composer.tsx';
@@ -30,7 +30,7 @@ function Exchange({ conversation, pages }: ExchangeProps): ReactNode {
   const { scrollProps, follow, holdPlace } = useFollowingScroll(true);
   const { send, ...changing } = useReplying(`${conversationPath(id)}/messages`, '/direct-messages');
   const messages = pages.data?.pages.flatMap(page => page.messages).reverse() ?? [];
-  useMarkRead(conversationPath(id), unreadCount > 0 ? messages.at(-1)?.serial : undefined);
+  useReadReceipt(conversationPath(id), unreadCount > 0 ? messages.at(-1)?.serial : undefined);
 
   const footer = canWrite ? (
     <Composer

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { useHome } from '../../model/home.ts';
-import { useUnreadCount } from '../../model/unread.ts';
+import { useUnreadMessageCount } from '../../model/unread.ts';
 import { GUTTER, TOUCH_TARGET } from '../../theme/measures.ts';
 import { Detail, Inline } from '../../theme/primitives.ts';
 import type { Action } from '../../widgets/Button.tsx';
@@ -36,7 +36,7 @@ function Count({ label, icon, tone, onPress }: Action): ReactNode {
 function UnreadCount(): ReactNode {
   const { t } = useTranslation('messages');
   const navigation = useNavigation();
-  const count = useUnreadCount();
+  const count = useUnreadMessageCount();
   const tab = useHome().data?.unreadMessages ? 'messages' : 'private';
   if (count === 0) return null;
   return (

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { pieceCredit } from '../../formatters/piece-credit.ts';
 import { useDates } from '../../formatters/use-dates.ts';
-import { useApprove, useSubmissionMatches } from '../../model/catalog.ts';
+import { useApproveSubmission, useSubmissionMatches } from '../../model/catalog.ts';
 import { Body, Caption, Detail, Grow, Inline } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { useConfirm } from '../../widgets/confirm.tsx';
@@ -16,7 +16,7 @@ export function SubmissionReview({ submission }: { submission: Submission }): Re
   const dates = useDates();
   const confirm = useConfirm();
   const matches = useSubmissionMatches(submission.id).data?.pieces;
-  const approve = useApprove(submission.id);
+  const approve = useApproveSubmission(submission.id);
   const [form, setForm] = useState<'correct' | 'reject'>();
   const close = (): void => setForm(undefined);
 

@@ -2,7 +2,7 @@ import { pieceNameInput, rejectionInput, type Submission } from '@ripieno/contra
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
-import { useApprove, useReject } from '../../model/catalog.ts';
+import { useApproveSubmission, useRejectSubmission } from '../../model/catalog.ts';
 import { Form } from '../../widgets/fields/Form.tsx';
 import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
 import { TextField } from '../../widgets/fields/TextField.tsx';
@@ -16,7 +16,7 @@ interface VerdictFormProps {
 
 export function CorrectionForm({ submission, onDone }: VerdictFormProps): ReactNode {
   const { t } = useTranslation('music');
-  const approve = useApprove(submission.id);
+  const approve = useApproveSubmission(submission.id);
   const { title, composer, arranger } = submission;
   const form = useSchemaForm({
     schema: pieceNameInput,
@@ -37,7 +37,7 @@ export function CorrectionForm({ submission, onDone }: VerdictFormProps): ReactN
 
 export function RejectionForm({ submission, onDone }: VerdictFormProps): ReactNode {
   const { t } = useTranslation('music');
-  const reject = useReject(submission.id);
+  const reject = useRejectSubmission(submission.id);
   const form = useSchemaForm({
     schema: rejectionInput,
     defaultValues: { reason: '' },

@@ -1,13 +1,13 @@
-import type { UseMutationResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Mutation } from '../../model/mutations.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { useConfirm } from '../../widgets/confirm.tsx';
 
 interface EditAndDeleteProps {
   /** Asked before deleting. */
   question: string;
-  deletion: UseMutationResult<void, Error, void>;
+  deletion: Mutation;
   onEdit(): void;
 }
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
-import { useUnreadCount } from '../../model/notifications.ts';
+import { useUnreadNotificationCount } from '../../model/notifications.ts';
 import { Badge } from '../../widgets/Badge.tsx';
 import { Button } from '../../widgets/Button.tsx';
 
@@ -18,7 +18,7 @@ const Corner = styled.View`
 export function NotificationBell({ atMost }: { atMost?: number }): ReactNode {
   const { t } = useTranslation('notifications');
   const navigation = useNavigation();
-  const count = useUnreadCount(atMost);
+  const count = useUnreadNotificationCount(atMost);
   return (
     <View>
       <Button

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../contexts/device.tsx';
 import { useDates } from '../../formatters/use-dates.ts';
 import { toWallClock } from '../../formatters/zones.ts';
-import { useMarkRead, useNotifications } from '../../model/notifications.ts';
+import { useMarkNotificationsRead, useNotifications } from '../../model/notifications.ts';
 import { type Action, Button } from '../../widgets/Button.tsx';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { List } from '../../widgets/List.tsx';
@@ -16,7 +16,7 @@ import { PermissionBanner } from './PermissionNotice.tsx';
 
 /** Seeing the list clears the badge. What was unread stays marked as new until the user leaves. */
 function useNewThisVisit(notifications: ListedNotification[] = []): readonly string[] {
-  const markRead = useMarkRead();
+  const markRead = useMarkNotificationsRead();
   const isFocused = useIsFocused();
   const [newIds, setNewIds] = useState<readonly string[]>([]);
   const unread = notifications.filter(({ isRead }) => !isRead);

@@ -7,7 +7,7 @@ import Toast from 'react-native-toast-message';
 import { styled } from 'styled-components/native';
 import { useDates } from '../../formatters/use-dates.ts';
 import { toWallClock } from '../../formatters/zones.ts';
-import { useApprove, useReject } from '../../model/requests.ts';
+import { useApproveRequest, useRejectRequest } from '../../model/requests.ts';
 import { FORM_WIDTH } from '../../theme/measures.ts';
 import { Body, Detail, Inline, Stack } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
@@ -33,8 +33,8 @@ const Narrow = styled(Stack)`
 function Decision({ request: { id, name, roleId }, ensemble }: RequestRowProps): ReactNode {
   const { t } = useTranslation('ensembles');
   const confirm = useConfirm();
-  const approve = useApprove(id);
-  const reject = useReject(id);
+  const approve = useApproveRequest(id);
+  const reject = useRejectRequest(id);
   const form = useSchemaForm({
     schema: approvalInput,
     defaultValues: { roleId, status: 'permanent' },

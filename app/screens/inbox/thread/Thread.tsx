@@ -6,7 +6,7 @@ import { ScrollView } from 'react-native';
 import { joinFacts } from '../../../formatters/facts.ts';
 import { usePersonName } from '../../../formatters/use-person-name.ts';
 import { useSentAt } from '../../../formatters/use-sent-at.ts';
-import { useMarkRead } from '../../../model/inbox-change.ts';
+import { useReadReceipt } from '../../../model/use-read-receipt.ts';
 import { messagePath } from '../../../model/messages.ts';
 import type { Pages } from '../../../model/pages.ts';
 import { useReplying } from '../../../model/replies.ts';
@@ -45,7 +45,10 @@ export function Thread({ message, comments, onDeleted }: ThreadProps): ReactNode
   const privateReplyTo = usePrivateReply();
   const { scrollProps, follow } = useFollowingScroll(false);
   const { send, ...changing } = useReplying(`${messagePath(id)}/comments`, '/message-comments');
-  useMarkRead(messagePath(id), comments.data && activity > message.readUpTo ? activity : undefined);
+  useReadReceipt(
+    messagePath(id),
+    comments.data && activity > message.readUpTo ? activity : undefined,
+  );
 
   const [replyToAuthor] = privateReplyTo(message.authorId);
   const moreItems = (comment: Comment): MenuItem[] => privateReplyTo(comment.authorId);
