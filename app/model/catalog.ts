@@ -7,6 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
+import { appendQuery } from '../services/query-string.ts';
 import { type Mutation, useMusicMutation } from './mutations.ts';
 
 /** The last matches stay on screen while those for the next letter load. */
@@ -15,7 +16,7 @@ export function useCatalogSearch(ensembleId: string, text: string): UseQueryResu
   return useQuery({
     queryKey: ['music', 'catalog', ensembleId, text],
     queryFn: () =>
-      api.get<CatalogMatches>(`/ensembles/${ensembleId}/catalog?q=${encodeURIComponent(text)}`),
+      api.get<CatalogMatches>(appendQuery(`/ensembles/${ensembleId}/catalog`, { q: text })),
     enabled: text !== '',
     placeholderData: keepPreviousData,
     gcTime: 0,
@@ -26,8 +27,8 @@ export function useFindNearMatches(ensembleId: string): Mutation<PieceName, Cata
   const api = useApi();
   return useMutation({
     mutationFn({ title, composer }) {
-      const query = `title=${encodeURIComponent(title)}&composer=${encodeURIComponent(composer)}`;
-      return api.get<CatalogMatches>(`/ensembles/${ensembleId}/catalog/near-matches?${query}`);
+      const path = `/ensembles/${ensembleId}/catalog/near-matches`;
+      return api.get<CatalogMatches>(appendQuery(path, { title, composer }));
     },
   });
 }

@@ -2,6 +2,7 @@ import type { FollowerPage, FollowList, SearchResults } from '@ripieno/contract/
 import type { AuthorType } from '@ripieno/contract/social/terms';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
+import { appendQuery } from '../services/query-string.ts';
 import { type Mutation, useNetworkMutation } from './mutations.ts';
 import { usePages, type Pages } from './pages.ts';
 
@@ -14,7 +15,7 @@ export function useNetworkSearch(searchText: string): UseQueryResult<SearchResul
   const api = useApi();
   return useQuery({
     queryKey: ['network', 'search', searchText],
-    queryFn: () => api.get<SearchResults>(`/network/search?q=${encodeURIComponent(searchText)}`),
+    queryFn: () => api.get<SearchResults>(appendQuery('/network/search', { q: searchText })),
     placeholderData: keepPreviousData,
   });
 }
@@ -38,7 +39,7 @@ export function useUnfollow(): Mutation<string> {
 }
 
 export function useFollowers(pending: boolean): Pages<FollowerPage> {
-  return usePages(['followers', pending], `/me/followers?pending=${pending}`);
+  return usePages(['followers', pending], appendQuery('/me/followers', { pending }));
 }
 
 export function useApproveFollower(): Mutation<string> {

@@ -12,6 +12,7 @@ import type {
 import { permits } from '@ripieno/contract/ensembles/terms';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
+import { appendQuery } from '../services/query-string.ts';
 import { type Mutation, useMembershipMutation } from './mutations.ts';
 
 const invitationsOf = (ensembleId: string): string => `/ensembles/${ensembleId}/invitations`;
@@ -26,12 +27,15 @@ export function useSentInvitations(ensemble: EnsembleSummary): UseQueryResult<Se
   });
 }
 
-export function useCandidates(ensembleId: string, typed: string): UseQueryResult<CandidateList> {
+export function useCandidates(
+  ensembleId: string,
+  searchText: string,
+): UseQueryResult<CandidateList> {
   const api = useApi();
   return useQuery({
-    queryKey: ['members', ensembleId, 'candidates', typed],
+    queryKey: ['members', ensembleId, 'candidates', searchText],
     queryFn: () =>
-      api.get<CandidateList>(`/ensembles/${ensembleId}/candidates?q=${encodeURIComponent(typed)}`),
+      api.get<CandidateList>(appendQuery(`/ensembles/${ensembleId}/candidates`, { q: searchText })),
     placeholderData: keepPreviousData,
   });
 }

@@ -1,6 +1,7 @@
 import type { RoleChanges, UseList } from '@ripieno/contract/ensembles/line-up-edits';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
+import { appendQuery } from '../services/query-string.ts';
 import { type Mutation, useMembershipMutation } from './mutations.ts';
 
 export type Level = 'sections' | 'roles';
@@ -18,7 +19,7 @@ export function useChangeLineUp(level: Level): Mutation<RoleChanges & { id: stri
 /** Takes the section or role that takes over, if any. */
 export function useRemoveFromLineUp(level: Level, id: string): Mutation<string | null> {
   return useMembershipMutation((api, moveTo) =>
-    api.delete(`/${level}/${id}${moveTo ? `?moveTo=${moveTo}` : ''}`),
+    api.delete(appendQuery(`/${level}/${id}`, { moveTo })),
   );
 }
 

@@ -19,12 +19,8 @@ import {
 import { useDevice } from '../contexts/device.tsx';
 import { useApi } from '../contexts/session.tsx';
 import type { Viewport } from '../services/map-view.ts';
+import { appendQuery } from '../services/query-string.ts';
 import { areaToFetch } from './map-geometry.ts';
-
-function withQuery(path: string, query: object): string {
-  const given = Object.entries(query).filter(([, value]) => value !== undefined);
-  return `${path}?${new URLSearchParams(given).toString()}`;
-}
 
 export function useMapSettings(): UseQueryResult<MapSettings> {
   const api = useApi();
@@ -58,7 +54,7 @@ export function usePins(
   const query = viewport && { ...filter, ...areaToFetch(viewport) };
   return useQuery({
     queryKey: ['network', 'pins', query],
-    queryFn: query ? () => api.get<MapPins>(withQuery('/map', query)) : skipToken,
+    queryFn: query ? () => api.get<MapPins>(appendQuery('/map', query)) : skipToken,
     placeholderData: keepPreviousData,
   });
 }
@@ -74,7 +70,7 @@ export function useNearby(query: NearbyQuery): UseInfiniteQueryResult<NearbyResu
   return useInfiniteQuery({
     queryKey: ['network', 'nearby', query],
     queryFn: ({ pageParam: offset }) =>
-      api.get<NearbyPage>(withQuery('/map/nearby', { ...query, offset })),
+      api.get<NearbyPage>(appendQuery('/map/nearby', { ...query, offset })),
     initialPageParam: 0,
     getNextPageParam: page => page.nextOffset,
     select: joinPages,

@@ -1,3 +1,4 @@
+import { permits } from '@ripieno/contract/ensembles/terms';
 import type { PieceDetail } from '@ripieno/contract/music/parts';
 import type { OfflineSnapshot } from '@ripieno/contract/offline/snapshot';
 import { hashKey, partialMatchKey, type Query, type QueryClient } from '@tanstack/react-query';
@@ -23,7 +24,7 @@ function listCacheEntries(snapshot: OfflineSnapshot): CacheEntry[] {
       [scheduleKeys.projects(ensemble.id), { projects: snapshot.projects.filter(isInEnsemble) }],
     );
     // A folder lists only the user's own parts. An organizer's view of a piece has all parts.
-    if (ensemble.permission !== 'member') continue;
+    if (permits(ensemble.permission, 'organizer')) continue;
     for (const piece of folderPieces.filter(isInEnsemble))
       entries.push([musicKeys.piece(piece.id), piece]);
   }

@@ -7,6 +7,7 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { useSession } from '../contexts/session.tsx';
+import { appendQuery } from '../services/query-string.ts';
 
 type Cursor = string | number | null;
 
@@ -22,18 +23,14 @@ export function usePages<Page extends { next: Cursor }>(
 ): Pages<Page> {
   const session = useSession();
   const api = anonymous ? session.openApi : session.api;
-  function pathOf(before: Cursor): string {
-    const query = Object.entries({ ...filters, before })
-      .flatMap(([name, value]) =>
-        value || value === 0 ? `${name}=${encodeURIComponent(value)}` : [],
-      )
-      .join('&');
-    return query ? `${path}${path.includes('?') ? '&' : '?'}${query}` : path;
-  }
+  const activeFilters = Object.fromEntries(
+    Object.entries(filters ?? {}).filter(([, value]) => value),
+  );
   return useInfiniteQuery({
     queryKey: filters ? [...queryKey, filters] : queryKey,
     placeholderData: filters && keepPreviousData,
-    queryFn: ({ pageParam }) => api.get<Page>(pathOf(pageParam)),
+    queryFn: ({ pageParam: before }) =>
+      api.get<Page>(appendQuery(path, { ...activeFilters, before })),
     initialPageParam: null as Cursor,
     getNextPageParam: page => page.next,
     meta,

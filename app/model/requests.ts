@@ -10,6 +10,7 @@ import type { EnsembleSummary } from '@ripieno/contract/ensembles/schemas';
 import { permits } from '@ripieno/contract/ensembles/terms';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi, useSession } from '../contexts/session.tsx';
+import { appendQuery } from '../services/query-string.ts';
 import { type Mutation, useMembershipMutation } from './mutations.ts';
 
 export function useJoinTarget(token: string): UseQueryResult<JoinTarget> {
@@ -22,11 +23,10 @@ export function useJoinTarget(token: string): UseQueryResult<JoinTarget> {
 
 export function useJoinOffer(ensembleId: string, joinToken?: string): UseQueryResult<JoinOffer> {
   const api = useApi();
-  const query = joinToken ? `?joinToken=${encodeURIComponent(joinToken)}` : '';
+  const path = appendQuery(`/ensembles/${encodeURIComponent(ensembleId)}/joining`, { joinToken });
   return useQuery({
     queryKey: ['members', ensembleId, 'joining', joinToken],
-    queryFn: () =>
-      api.get<JoinOffer>(`/ensembles/${encodeURIComponent(ensembleId)}/joining${query}`),
+    queryFn: () => api.get<JoinOffer>(path),
   });
 }
 

@@ -1,5 +1,6 @@
 // Hermes has no `Intl.supportedValuesOf`, and this list also knows each zone's country and towns.
 import { rawTimeZones } from '@vvo/tzdb';
+import { zoneName } from '../formatters/zones.ts';
 
 interface ZoneOption {
   value: string;
@@ -8,16 +9,12 @@ interface ZoneOption {
   keywords?: string[];
 }
 
-function townOf(zone: string): string {
-  return zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ');
-}
-
 /** The device's zone, also if it goes by an old or unlisted name, and then the rest by country. */
 export function timeZoneOptions(deviceZone: string): [ZoneOption, ...ZoneOption[]] {
   const listed = rawTimeZones
     .map(zone => ({
       value: zone.name,
-      label: `${townOf(zone.name)} (${zone.alternativeName})`,
+      label: `${zoneName(zone.name)} (${zone.alternativeName})`,
       group: zone.countryName,
       keywords: [...zone.group, ...zone.mainCities],
     }))

@@ -9,6 +9,7 @@ import { useApi } from '../contexts/session.tsx';
 import type { Api } from '../services/api.ts';
 import type { LocalFile } from '../services/device-files.ts';
 import { Refusal } from '../services/failures.ts';
+import { appendQuery } from '../services/query-string.ts';
 import { UploadQueue, type Upload } from '../services/upload-queue.ts';
 import { fileInfoKey } from './files.ts';
 
@@ -61,21 +62,21 @@ export function useUploads({ ensembleId, kinds }: UploadOptions = {}): Uploads {
   const client = useQueryClient();
   const device = useDevice();
   // As text, so that a list written in place does not start a new batch on each render.
-  const wanted = kinds?.join();
+  const allowedKinds = kinds?.join();
 
   const queue = useMemo(() => {
-    const path = ensembleId ? `/uploads?ensembleId=${ensembleId}` : '/uploads';
+    const path = appendQuery('/uploads', { ensembleId });
     return new UploadQueue(async (local, transfer) => {
       refuseIfTooLarge(local);
       const file = await api.upload<FileInfo>(path, local, transfer);
-      if (wanted && !wanted.includes(file.kind)) {
+      if (allowedKinds && !allowedKinds.includes(file.kind)) {
         withdraw(api, file.fileKey);
-        throw wrongKind(file, wanted);
+        throw wrongKind(file, allowedKinds);
       }
       client.setQueryData(fileInfoKey(file.fileKey), file);
       return file;
     });
-  }, [api, client, ensembleId, wanted]);
+  }, [api, client, ensembleId, allowedKinds]);
 
   const uploads = useSyncExternalStore(queue.subscribe, queue.snapshot);
   const busy = uploads.some(({ state }) => state === 'waiting' || state === 'sending');

@@ -1,3 +1,4 @@
+import { ANSWER_STATES } from '@ripieno/contract/schedule/terms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,8 +7,6 @@ import { styled, useTheme } from 'styled-components/native';
 interface AnswersBarProps {
   counts: { yes: number; late: number; no: number; pending: number };
 }
-
-const ANSWERS = ['yes', 'late', 'no', 'pending'] as const;
 
 // The gaps keep the parts apart for those who see their colours alike.
 const Track = styled.View`
@@ -22,7 +21,7 @@ export function AnswersBar({ counts }: AnswersBarProps): ReactNode {
   const theme = useTheme();
   return (
     <Track accessible role="img" aria-label={t('answersBar', { ...counts })}>
-      {ANSWERS.filter(answer => counts[answer] > 0).map(answer => (
+      {ANSWER_STATES.filter(answer => counts[answer] > 0).map(answer => (
         <View
           key={answer}
           style={{

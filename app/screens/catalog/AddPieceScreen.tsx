@@ -1,10 +1,10 @@
-import { LIMITS } from '@ripieno/contract/limits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCatalogSearch } from '../../model/catalog.ts';
 import { useEnsemble } from '../../model/ensembles.ts';
 import { useLibrary } from '../../model/pieces.ts';
 import { useProject } from '../../model/projects.ts';
+import { normalizeSearchText } from '../../model/search-text.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { Padded } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
@@ -45,7 +45,7 @@ function PieceFinder({
   const project = useProject(projectId).data;
   const [typed, setTyped] = useState('');
   const [submitting, setSubmitting] = useState(false);
-  const text = [...typed.trim()].slice(0, LIMITS.nameLength).join('');
+  const text = normalizeSearchText(typed);
   const adding = usePieceAdding(ensembleId, projectId, () => {
     setTyped('');
     setSubmitting(false);

@@ -1,3 +1,4 @@
+import { permits } from '@ripieno/contract/ensembles/terms';
 import { postInput, type FeedPost } from '@ripieno/contract/social/posts';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +32,7 @@ export function PostEditor({ post, authorId }: PostEditorProps): ReactNode {
   const savePost = useSavePost(post?.id);
   const [clientKey] = useState(newClientKey);
   const ensembles = useEnsembleChoice().ensembles.filter(
-    ({ isPublic, permission }) => isPublic && permission !== 'member',
+    ({ isPublic, permission }) => isPublic && permits(permission, 'organizer'),
   );
   const form = useSchemaForm({
     schema: postInput,

@@ -9,8 +9,8 @@ import { ZoomablePictures } from '../../widgets/files/Gallery.tsx';
 import { MediaPlayer } from '../../widgets/files/MediaPlayer.tsx';
 import { PdfReader } from '../../widgets/files/PdfReader.tsx';
 import { SaveButton } from '../../widgets/files/SaveButton.tsx';
-import { QueryView } from '../../widgets/QueryView.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
+import { WaitingScreen } from '../../widgets/WaitingScreen.tsx';
 
 function OpenedFile({ file }: { file: FileInfo }): ReactNode {
   const { t } = useTranslation('files');
@@ -49,9 +49,5 @@ export default function FileScreen({ route }: ScreenProps<'File'>): ReactNode {
   const { t } = useTranslation('files');
   const query = useFileInfo(route.params.fileKey);
   if (query.data) return <OpenedFile key={query.data.fileKey} file={query.data} />;
-  return (
-    <Screen title={t('file')}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <WaitingScreen title={t('file')} queries={[query]} />;
 }

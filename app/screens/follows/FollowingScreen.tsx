@@ -1,5 +1,4 @@
 import { PEOPLE_LIMITS } from '@ripieno/contract/ensembles/terms';
-import { LIMITS } from '@ripieno/contract/limits';
 import type { FollowList, SearchResults } from '@ripieno/contract/social/follows';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { styled } from 'styled-components/native';
 import { useUser } from '../../contexts/session.tsx';
 import { joinFacts } from '../../formatters/facts.ts';
 import { useFollows, useNetworkSearch } from '../../model/follows.ts';
+import { normalizeSearchText } from '../../model/search-text.ts';
 import { GUTTER } from '../../theme/measures.ts';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { List } from '../../widgets/List.tsx';
@@ -76,7 +76,7 @@ export default function FollowingScreen(): ReactNode {
   const { kind } = useUser();
   const followsQuery = useFollows();
   const [inputText, setInputText] = useState('');
-  const searchText = inputText.trim().slice(0, LIMITS.nameLength);
+  const searchText = normalizeSearchText(inputText);
   const listAuthors = ({ follows }: FollowList): ListedAuthor[] =>
     follows.map(follow => ({ ...follow, name: follow.name ?? t('unnamedUser') }));
   const empty = (

@@ -1,11 +1,11 @@
 import type { Candidate } from '@ripieno/contract/ensembles/candidates';
 import { inviteUserInput, type Ensemble } from '@ripieno/contract/ensembles/schemas';
 import { PEOPLE_LIMITS } from '@ripieno/contract/ensembles/terms';
-import { LIMITS } from '@ripieno/contract/limits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 import { useCandidates, useInviteUser } from '../../model/inviting.ts';
+import { normalizeSearchText } from '../../model/search-text.ts';
 import { Detail, Stack } from '../../theme/primitives.ts';
 import { Dialog } from '../../widgets/Dialog.tsx';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
@@ -48,9 +48,9 @@ function CandidateForm({
   );
 }
 
-function Matches({ ensemble, typed }: { ensemble: Ensemble; typed: string }): ReactNode {
+function Matches({ ensemble, searchText }: { ensemble: Ensemble; searchText: string }): ReactNode {
   const { t } = useTranslation('ensembles');
-  const query = useCandidates(ensemble.id, typed);
+  const query = useCandidates(ensemble.id, searchText);
   const instrumentsLine = useInstrumentsLine();
   const [picked, setPicked] = useState<Candidate>();
   const close = (): void => setPicked(undefined);
@@ -87,14 +87,14 @@ function Matches({ ensemble, typed }: { ensemble: Ensemble; typed: string }): Re
 export function CandidateSearch({ ensemble }: { ensemble: Ensemble }): ReactNode {
   const { t } = useTranslation('ensembles');
   const [text, setText] = useState('');
-  const typed = text.trim().slice(0, LIMITS.nameLength);
+  const searchText = normalizeSearchText(text);
   return (
     <>
       <SearchBox label={t('invite.search')} value={text} onChange={setText} />
-      {typed.length < PEOPLE_LIMITS.searchLetters ? (
+      {searchText.length < PEOPLE_LIMITS.searchLetters ? (
         <Detail>{t('invite.searchHint')}</Detail>
       ) : (
-        <Matches ensemble={ensemble} typed={typed} />
+        <Matches ensemble={ensemble} searchText={searchText} />
       )}
     </>
   );

@@ -1,4 +1,5 @@
 import type { Ensemble, Member, SentInvitation } from '@ripieno/contract/ensembles/schemas';
+import { permits } from '@ripieno/contract/ensembles/terms';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildRoster, byName, type RosterEntry } from '../../model/roster.ts';
@@ -23,7 +24,7 @@ const FILTERS = {
   undeliveredOnly: entry => entry.kind === 'invitation' && entry.state === 'undelivered',
   withoutRole: entry => entry.roleName === null,
   substitutes: entry => entry.status !== 'permanent',
-  organizers: entry => entry.permission !== 'member',
+  organizers: entry => permits(entry.permission, 'organizer'),
 } satisfies Record<string, (entry: RosterEntry) => boolean>;
 
 export function Roster({ ensemble, members, invitations, ...frame }: RosterProps): ReactNode {
@@ -32,7 +33,7 @@ export function Roster({ ensemble, members, invitations, ...frame }: RosterProps
   const close = (): void => setEditing(undefined);
   const [editedInvitation, setEditedInvitation] = useState<SentInvitation>();
   const closeInvitation = (): void => setEditedInvitation(undefined);
-  const onEdit = ensemble.permission === 'admin' ? setEditing : undefined;
+  const onEdit = permits(ensemble.permission, 'admin') ? setEditing : undefined;
   const entries = useMemo(
     () => buildRoster(ensemble.sections, members, invitations),
     [ensemble.sections, members, invitations],

@@ -1,3 +1,4 @@
+import { permits } from '@ripieno/contract/ensembles/terms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEnsembleChoice } from '../../contexts/ensemble-choice.tsx';
@@ -14,7 +15,7 @@ export default function NetworkScreen({ route, navigation }: ScreenProps<'Networ
   const wide = useWide();
   const announce = useAnnounceAction();
   const positions = useEnsembleChoice()
-    .ensembles.filter(({ permission }) => permission === 'admin')
+    .ensembles.filter(({ permission }) => permits(permission, 'admin'))
     .map(({ id, name }): Action => ({
       icon: 'seat',
       label: t('places:positions.of', { ensemble: name }),

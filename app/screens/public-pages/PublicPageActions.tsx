@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { permits } from '@ripieno/contract/ensembles/terms';
 import type { PublicPage } from '@ripieno/contract/social/public-pages';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +23,7 @@ export function PublicPageActions({
   const isAnonymous = !useSession().user;
   const isSignedIn = useAdmittedUserId() !== null;
   const canPost = useEnsembleChoice().ensembles.some(
-    ({ id, permission }) => id === page.id && permission !== 'member',
+    ({ id, permission }) => id === page.id && permits(permission, 'organizer'),
   );
   const { mutate: follow } = useFollow();
   // What an anonymous visitor chose. It runs once they have signed in.

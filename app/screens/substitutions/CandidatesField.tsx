@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { EnsembleSummary } from '@ripieno/contract/ensembles/schemas';
+import { permits } from '@ripieno/contract/ensembles/terms';
 import type {
   CandidateList,
   MemberCandidate,
@@ -74,7 +75,7 @@ function NetworkNotice({
 }: Omit<CandidatesFieldProps, 'eventIds'>): ReactNode {
   const { t } = useTranslation('substitutions');
   const navigation = useNavigation();
-  const isAdmin = ensemble.permission === 'admin';
+  const isAdmin = permits(ensemble.permission, 'admin');
   if (candidates.missingInput === 'instrument')
     return <Notice>{t('find.missingInstrument')}</Notice>;
   if (candidates.missingInput === 'location') {

@@ -1,3 +1,4 @@
+import { permits } from '@ripieno/contract/ensembles/terms';
 import type { Substitution } from '@ripieno/contract/substitutions/schemas';
 import type { SentOfferState } from '@ripieno/contract/substitutions/terms';
 import type { ReactNode } from 'react';
@@ -92,7 +93,7 @@ export default function SubstitutionScreen({
   const { t } = useTranslation('substitutions');
   const query = useSubstitution(substitutionId);
   const substitution = query.data;
-  const isAdmin = useEnsemble(substitution?.ensembleId).data?.permission === 'admin';
+  const isAdmin = permits(useEnsemble(substitution?.ensembleId).data?.permission, 'admin');
   if (!substitution) return <WaitingScreen title={t('find.title')} queries={[query]} />;
 
   const isOpen = substitution.state === 'open';

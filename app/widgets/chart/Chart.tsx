@@ -4,13 +4,13 @@ import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { styled, useTheme } from 'styled-components/native';
+import useLatestCallback from 'use-latest-callback';
 import { RADIUS } from '../../theme/measures.ts';
 import { SeatDisc, type SeatFace } from './SeatDisc.tsx';
 import { useArrowKeys } from './use-arrow-keys.ts';
 import type { Camera } from './use-camera.ts';
 import { usePressAfterDrag } from './use-carrying.ts';
 import { useChartGestures, type Lifting } from './use-chart-gestures.ts';
-import { useSteady } from './use-steady.ts';
 
 interface ChartProps {
   label: string;
@@ -46,7 +46,7 @@ export function Chart({
   const { shot, zoom, framing } = camera;
   const { press, setDragging } = usePressAfterDrag(onPress);
   const arrowKeys = useArrowKeys(floor.spots);
-  const handleFocus = useSteady((index: number) => {
+  const handleFocus = useLatestCallback((index: number) => {
     arrowKeys.setFocusedIndex(index);
     camera.reveal(floor.spots[index]!);
   });

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
 import { usePressAfterDrag, type Carrying } from './use-carrying.ts';
-import { useSteady } from './use-steady.ts';
 
 interface DraggableProps {
   carrying: Carrying;
@@ -26,7 +26,7 @@ export function Draggable({
 }: DraggableProps): ReactNode {
   const { origin, pointer, measure, drop } = carrying;
   const { press, setDragging } = usePressAfterDrag(onPress);
-  const lift = useSteady(onLift);
+  const lift = useLatestCallback(onLift);
 
   const pan = usePanGesture({
     activeOffsetX: sideways ? undefined : ACROSS,

@@ -2,8 +2,8 @@ import type { Point } from '@ripieno/contract/seating/geometry';
 import { useMemo, useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 import { toFloor, type Camera } from './use-camera.ts';
-import { useSteady } from './use-steady.ts';
 
 /** In seat widths: a drop this near a seat lands on it. */
 export const DROP_REACH = 0.75;
@@ -46,7 +46,7 @@ export function useCarrying(camera: Camera, { onDrop, onCancel }: Drops): Carryi
   const origin = useSharedValue<Point>({ x: 0, y: 0 });
   const pointer = useSharedValue<Point | null>(null);
 
-  const drop = useSteady((point: Point | null) => {
+  const drop = useLatestCallback((point: Point | null) => {
     if (!point) return onCancel();
     const { width, height } = camera.framing.room;
     const inside = point.x >= 0 && point.y >= 0 && point.x <= width && point.y <= height;
@@ -66,8 +66,8 @@ export function usePressAfterDrag<Args extends unknown[]>(
 ): { press(...args: Args): void; setDragging(dragging: boolean): void } {
   const dragging = useRef(false);
   return {
-    press: useSteady((...args: Args) => dragging.current || onPress(...args)),
-    setDragging: useSteady((now: boolean) => {
+    press: useLatestCallback((...args: Args) => dragging.current || onPress(...args)),
+    setDragging: useLatestCallback((now: boolean) => {
       if (now) dragging.current = true;
       else setTimeout(() => (dragging.current = false));
     }),

@@ -4,12 +4,12 @@ import { SEATING_LIMITS } from '@ripieno/contract/seating/terms';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
+import useLatestCallback from 'use-latest-callback';
 import { useDevice } from '../../../contexts/device.tsx';
 import type { PlanEditing } from '../../../model/plan-editing.ts';
 import type { Camera } from '../../../widgets/chart/use-camera.ts';
 import { DROP_REACH, nearest, useCarrying } from '../../../widgets/chart/use-carrying.ts';
 import type { Lifting } from '../../../widgets/chart/use-chart-gestures.ts';
-import { useSteady } from '../../../widgets/chart/use-steady.ts';
 
 export const PODIUM = 'podium';
 
@@ -36,7 +36,7 @@ export function useMoves(
   // A quick drag can end before React has drawn its start.
   const inHand = useRef<Held>(undefined);
 
-  const hold = useSteady((held: Held) => {
+  const hold = useLatestCallback((held: Held) => {
     if (held) device.haptic('selection');
     onHold((inHand.current = held));
   });
@@ -80,7 +80,7 @@ export function useMoves(
   return {
     carrying,
     handles,
-    onLift: useSteady((handle: number) => hold(seats[handle]?.membershipId ?? PODIUM)),
+    onLift: useLatestCallback((handle: number) => hold(seats[handle]?.membershipId ?? PODIUM)),
     hold,
     tapSeat: at => (inHand.current ? putDown(at) : hold(seats[at]?.membershipId ?? undefined)),
     unseatHeld,
