@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { EnsembleList, EnsembleSummary } from '@ripieno/contract/ensembles/schemas';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { createContext, type ReactNode, useCallback } from 'react';
+import { useDevice } from './device.tsx';
 import { useRequiredContext } from './required-context.ts';
 import { useAdmittedUserId, useApi } from './session.tsx';
 
@@ -59,4 +60,11 @@ export function EnsembleChoiceProvider({ children }: { children: ReactNode }): R
 
 export function useEnsembleChoice(): EnsembleChoice {
   return useRequiredContext(EnsembleChoiceContext, 'DataProviders');
+}
+
+/** Falls back to the device's time zone while the ensemble is unknown. */
+export function useEnsembleTimeZone(ensembleId: string | undefined): string {
+  const device = useDevice();
+  const ensemble = useEnsembleChoice().ensembles.find(({ id }) => id === ensembleId);
+  return ensemble?.timeZone ?? device.timeZone();
 }

@@ -15,9 +15,13 @@ export type RosterEntry = RosterMember | RosterInvitation;
 const NO_CHAIR: Chair = { roleName: null, sectionName: null, rank: -1 };
 const alphabet = new Intl.Collator();
 
+/** An invitation may have only an email address. */
+export function getDisplayName({ name, email }: Member | SentInvitation): string {
+  return name || (email ?? '');
+}
+
 export function byName(a: RosterEntry, b: RosterEntry): number {
-  const shownName = (entry: RosterEntry): string => entry.name || (entry.email ?? '');
-  return alphabet.compare(shownName(a), shownName(b));
+  return alphabet.compare(getDisplayName(a), getDisplayName(b));
 }
 
 function inScoreOrder(a: RosterEntry, b: RosterEntry): number {

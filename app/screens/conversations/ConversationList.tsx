@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ListedConversation } from '@ripieno/contract/messages/conversations';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { collapseWhitespace } from '../../formatters/text.ts';
 import { useSentAt } from '../../formatters/use-sent-at.ts';
 import { useConversations } from '../../model/conversations.ts';
+import { normalizeSearchText } from '../../model/search-text.ts';
 import { Body, Detail, Inline } from '../../theme/primitives.ts';
 import { Badge } from '../../widgets/Badge.tsx';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
@@ -28,7 +30,7 @@ function ConversationRow({
   const { t } = useTranslation('messages');
   const { name, about } = useConversationWords(conversation);
   const sentAt = useSentAt();
-  const text = conversation.lastBody.replace(/\s+/g, ' ');
+  const text = collapseWhitespace(conversation.lastBody);
   const isUnread = unreadCount > 0;
   return (
     <Row
@@ -57,7 +59,7 @@ export function ConversationList(props: ConversationListProps): ReactNode {
   const { t } = useTranslation('messages');
   const navigation = useNavigation();
   const [search, setSearch] = useState(NO_SEARCH);
-  const q = search.text.trim();
+  const q = normalizeSearchText(search.text);
   const query = useConversations({ q, unread: search.unread });
   const empty =
     q || search.unread ? (

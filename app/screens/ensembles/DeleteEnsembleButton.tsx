@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 import * as z from 'zod';
+import { createPhraseSchema } from '../../model/confirmation-phrase.ts';
 import { useDeleteEnsemble } from '../../model/ensembles.ts';
 import { Body } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
@@ -12,19 +13,15 @@ import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
 import { TextField } from '../../widgets/fields/TextField.tsx';
 import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
 
-// Phones turn a typed apostrophe into a curly one.
-const loosely = (text: string): string =>
-  text.trim().toLowerCase().replace(/[‘’]/g, "'").replace(/\s+/g, ' ');
-
 function DeleteForm({ ensemble: { id, name } }: { ensemble: EnsembleSummary }): ReactNode {
   const { t } = useTranslation('ensembles');
   const remove = useDeleteEnsemble(id);
   const phrase = t('settings.deletePhrase', { name });
   const form = useSchemaForm({
     schema: z.object({
-      typed: z.string().refine(typed => loosely(typed) === loosely(phrase), 'phrase'),
+      confirmation: createPhraseSchema(phrase),
     }),
-    defaultValues: { typed: '' },
+    defaultValues: { confirmation: '' },
     async onSubmit() {
       await remove.mutateAsync();
       Toast.show({ type: 'success', text1: t('settings.deleted', { name }) });
@@ -35,7 +32,7 @@ function DeleteForm({ ensemble: { id, name } }: { ensemble: EnsembleSummary }): 
     <Form form={form}>
       <Body>{t('settings.deleteText', { name })}</Body>
       <TextField
-        name="typed"
+        name="confirmation"
         label={t('settings.deleteLabel', { phrase })}
         autoCapitalize="none"
         autoCorrect={false}

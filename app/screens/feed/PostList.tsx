@@ -7,9 +7,9 @@ import { useAdmittedUserId } from '../../contexts/session.tsx';
 import type { Pages } from '../../model/pages.ts';
 import { refetchTopics } from '../../services/live-topics.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { ContentColumn } from '../../widgets/columns.ts';
 import { List } from '../../widgets/List.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
-import { ContentColumn } from '../network/ContentColumn.ts';
 import { AnonymousPostView } from './AnonymousPostView.tsx';
 import { PostView } from './PostView.tsx';
 

@@ -7,6 +7,7 @@ import { getPostPath, usePostComments } from '../../model/posts.ts';
 import { useReplying } from '../../model/replies.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { Stack } from '../../theme/primitives.ts';
+import { ContentColumn } from '../../widgets/columns.ts';
 import { CommentList } from '../../widgets/comments/CommentList.tsx';
 import { Composer } from '../../widgets/comments/Composer.tsx';
 import { GroupHeading } from '../../widgets/GroupHeading.tsx';
@@ -16,7 +17,6 @@ import { Remark } from '../../widgets/Remark.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { ConfirmBanner } from '../accounts/ConfirmBanner.tsx';
 import { useFollowingScroll } from '../inbox/use-following-scroll.ts';
-import { ContentColumn } from '../network/ContentColumn.ts';
 import { PostLoader } from './PostLoader.tsx';
 import { PostView } from './PostView.tsx';
 

@@ -3,8 +3,8 @@ import { styled } from 'styled-components/native';
 import type { FollowTarget } from '../../model/follows.ts';
 import { GUTTER, TOUCH_TARGET } from '../../theme/measures.ts';
 import { Body, Hairline, Inline, RowTitle } from '../../theme/primitives.ts';
+import { ContentColumn } from '../../widgets/columns.ts';
 import { Touchable } from '../../widgets/Touchable.tsx';
-import { ContentColumn } from '../network/ContentColumn.ts';
 import { useOpenAuthor } from '../network/use-open-author.ts';
 
 export interface ListedAuthor extends FollowTarget {

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBlockedUsers, useUnblockUser } from '../../model/blocks.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { ContentColumn } from '../../widgets/columns.ts';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { List } from '../../widgets/List.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
 import { Row } from '../../widgets/Row.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
-import { ContentColumn } from '../network/ContentColumn.ts';
 
 function BlockedUserRow({ id, name }: { id: string; name: string }): ReactNode {
   const { t } = useTranslation('social');

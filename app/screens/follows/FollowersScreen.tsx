@@ -9,7 +9,7 @@ import { List } from '../../widgets/List.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { useConfirm } from '../../widgets/confirm.tsx';
-import { useInstrumentsLine } from '../invitations/use-instruments-line.ts';
+import { useInstrumentsFormatter } from '../../formatters/use-instruments-formatter.ts';
 import { AuthorRow } from './AuthorRow.tsx';
 
 type ListName = 'followers' | 'followRequests';
@@ -22,7 +22,7 @@ function FollowerRow({
   listName: ListName;
 }): ReactNode {
   const { t } = useTranslation('social');
-  const formatInstruments = useInstrumentsLine();
+  const formatInstruments = useInstrumentsFormatter();
   const confirm = useConfirm();
   const approve = useApproveFollower();
   const remove = useRemoveFollower();

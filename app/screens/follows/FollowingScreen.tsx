@@ -8,13 +8,13 @@ import { joinFacts } from '../../formatters/facts.ts';
 import { useFollows, useNetworkSearch } from '../../model/follows.ts';
 import { normalizeSearchText } from '../../model/search-text.ts';
 import { GUTTER } from '../../theme/measures.ts';
+import { ContentColumn } from '../../widgets/columns.ts';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { List } from '../../widgets/List.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { SearchBox } from '../../widgets/SearchBox.tsx';
-import { useInstrumentsLine } from '../invitations/use-instruments-line.ts';
-import { ContentColumn } from '../network/ContentColumn.ts';
+import { useInstrumentsFormatter } from '../../formatters/use-instruments-formatter.ts';
 import { AuthorRow, type ListedAuthor } from './AuthorRow.tsx';
 import { FollowButton } from './FollowButton.tsx';
 
@@ -39,7 +39,7 @@ function AuthorList({ authors, empty }: { authors: ListedAuthor[]; empty: ReactN
 
 function SearchResultList({ searchText }: { searchText: string }): ReactNode {
   const { t } = useTranslation(['social', 'ensembles']);
-  const formatInstruments = useInstrumentsLine();
+  const formatInstruments = useInstrumentsFormatter();
   const { kind } = useUser();
 
   const listAuthors = ({ ensembles, musicians }: SearchResults): ListedAuthor[] => [

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useInbox, useMarkAllRead } from '../../model/messages.ts';
+import { normalizeSearchText } from '../../model/search-text.ts';
 import { Padded } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
@@ -19,7 +20,7 @@ interface MessageListProps {
 export function MessageList({ selectedId, onOpen }: MessageListProps): ReactNode {
   const { t } = useTranslation('messages');
   const [search, setSearch] = useState(NO_SEARCH);
-  const q = search.text.trim();
+  const q = normalizeSearchText(search.text);
   const query = useInbox({ q, unread: search.unread });
   const markAllRead = useMarkAllRead();
   const [compose] = useComposeActions();

@@ -1,6 +1,7 @@
 import type { InboxEntry } from '@ripieno/contract/messages/inbox';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { collapseWhitespace } from '../../formatters/text.ts';
 import { usePersonName } from '../../formatters/use-person-name.ts';
 import { useSentAt } from '../../formatters/use-sent-at.ts';
 import { Body, Detail, Inline, Stack } from '../../theme/primitives.ts';
@@ -14,8 +15,6 @@ interface MessageRowProps {
   selected: boolean;
   onPress(): void;
 }
-
-const runOn = (text: string): string => text.replace(/\s+/g, ' ');
 
 export function MessageRow({ message, ...row }: MessageRowProps): ReactNode {
   const { body, isUnread, pollState, attachmentCount, commentCount, lastComment } = message;
@@ -38,7 +37,7 @@ export function MessageRow({ message, ...row }: MessageRowProps): ReactNode {
       <Detail numberOfLines={1}>{target}</Detail>
       {!!body && (
         <Body $strong={isUnread} $tone={isUnread ? 'ink' : 'muted'} numberOfLines={2}>
-          {runOn(body)}
+          {collapseWhitespace(body)}
         </Body>
       )}
       {(!!pollState || attachmentCount > 0) && (
@@ -58,7 +57,7 @@ export function MessageRow({ message, ...row }: MessageRowProps): ReactNode {
           {t('lastComment', {
             count: commentCount,
             name: personName(lastComment.authorName),
-            text: runOn(lastComment.body),
+            text: collapseWhitespace(lastComment.body),
           })}
         </Remark>
       )}

@@ -8,6 +8,7 @@ import { joinFacts } from '../../formatters/facts.ts';
 import { usePersonName } from '../../formatters/use-person-name.ts';
 import { useSentAt } from '../../formatters/use-sent-at.ts';
 import { useReceivedFiles } from '../../model/messages.ts';
+import { normalizeSearchText } from '../../model/search-text.ts';
 import { GUTTER } from '../../theme/measures.ts';
 import { Detail, Inline } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
@@ -62,7 +63,7 @@ function FileRow({
 export function ReceivedFiles({ onOpenMessage }: ReceivedFilesProps): ReactNode {
   const { t } = useTranslation('messages');
   const [{ text, kind }, setSearch] = useState<{ text: string; kind?: FileKind }>({ text: '' });
-  const q = text.trim();
+  const q = normalizeSearchText(text);
   const query = useReceivedFiles({ q, kind });
   const kinds = [undefined, ...FILE_KINDS].map(option => ({
     label: t(`files.kinds.${option ?? 'all'}`),

@@ -16,7 +16,7 @@ import { QueryView } from '../../widgets/QueryView.tsx';
 import { Row } from '../../widgets/Row.tsx';
 import { SearchBox } from '../../widgets/SearchBox.tsx';
 import { PlaceFields } from '../members/PlaceFields.tsx';
-import { useInstrumentsLine } from './use-instruments-line.ts';
+import { useInstrumentsFormatter } from '../../formatters/use-instruments-formatter.ts';
 
 interface CandidateFormProps {
   ensemble: Ensemble;
@@ -51,7 +51,7 @@ function CandidateForm({
 function Matches({ ensemble, searchText }: { ensemble: Ensemble; searchText: string }): ReactNode {
   const { t } = useTranslation('ensembles');
   const query = useCandidates(ensemble.id, searchText);
-  const instrumentsLine = useInstrumentsLine();
+  const formatInstruments = useInstrumentsFormatter();
   const [picked, setPicked] = useState<Candidate>();
   const close = (): void => setPicked(undefined);
   return (
@@ -62,7 +62,7 @@ function Matches({ ensemble, searchText }: { ensemble: Ensemble; searchText: str
             <Row
               key={candidate.userId}
               title={candidate.name}
-              detail={instrumentsLine(candidate.instruments)}
+              detail={formatInstruments(candidate.instruments)}
               onPress={() => setPicked(candidate)}
             />
           ))}

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 import { useUser } from '../../contexts/session.tsx';
 import { useAcceptInvitation, useDeclineInvitation } from '../../model/invitations.ts';
-import { Inline } from '../../theme/primitives.ts';
-import { Button } from '../../widgets/Button.tsx';
 import { useConfirm } from '../../widgets/confirm.tsx';
+import { DecisionButtons } from '../../widgets/DecisionButtons.tsx';
 
 interface InvitationButtonsProps {
   invitation: ReceivedInvitation;
@@ -45,26 +44,19 @@ export function InvitationButtons({ invitation, onAnswered }: InvitationButtonsP
   }
 
   return (
-    <Inline>
-      <Button
-        grow
-        filled
-        icon="check"
-        label={t('received.accept')}
-        spokenLabel={t('received.acceptSpoken', { ensemble })}
-        busy={accepting.isPending}
-        disabled={declining.isPending}
-        onPress={() => void accept()}
-      />
-      <Button
-        grow
-        icon="close"
-        label={t('received.decline')}
-        spokenLabel={t('received.declineSpoken', { ensemble })}
-        busy={declining.isPending}
-        disabled={accepting.isPending}
-        onPress={() => void decline()}
-      />
-    </Inline>
+    <DecisionButtons
+      accept={{
+        label: t('received.accept'),
+        spokenLabel: t('received.acceptSpoken', { ensemble }),
+        busy: accepting.isPending,
+        onPress: () => void accept(),
+      }}
+      decline={{
+        label: t('received.decline'),
+        spokenLabel: t('received.declineSpoken', { ensemble }),
+        busy: declining.isPending,
+        onPress: () => void decline(),
+      }}
+    />
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDates } from '../../formatters/use-dates.ts';
 import { toWallClock } from '../../formatters/zones.ts';
 import { useRevoke } from '../../model/inviting.ts';
-import type { RosterInvitation } from '../../model/roster.ts';
+import { getDisplayName, type RosterInvitation } from '../../model/roster.ts';
 import { Inline } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { ExpandingRow } from '../../widgets/ExpandingRow.tsx';
@@ -52,7 +52,7 @@ export function InvitedRow({ invitation, ensemble, onEdit }: InvitedRowProps): R
   return (
     <ExpandingRow
       id={invitation.id}
-      title={invitation.name || (invitation.email ?? '')}
+      title={getDisplayName(invitation)}
       detail={invitation.roleName ?? t('noRole')}
       summary={
         <Remark {...LOOKS[state]}>{t(`members.invitationStates.${state}`, { date })}</Remark>

@@ -2,7 +2,7 @@ import type { Ensemble, Member, SentInvitation } from '@ripieno/contract/ensembl
 import { permits } from '@ripieno/contract/ensembles/terms';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { buildRoster, byName, type RosterEntry } from '../../model/roster.ts';
+import { buildRoster, byName, getDisplayName, type RosterEntry } from '../../model/roster.ts';
 import { Dialog } from '../../widgets/Dialog.tsx';
 import { SearchableList } from '../../widgets/SearchableList.tsx';
 import { InvitationForm } from './InvitationForm.tsx';
@@ -78,11 +78,7 @@ export function Roster({ ensemble, members, invitations, ...frame }: RosterProps
         </Dialog>
       )}
       {editedInvitation && (
-        <Dialog
-          open
-          title={editedInvitation.name || (editedInvitation.email ?? '')}
-          onClose={closeInvitation}
-        >
+        <Dialog open title={getDisplayName(editedInvitation)} onClose={closeInvitation}>
           <InvitationForm
             invitation={editedInvitation}
             sections={ensemble.sections}

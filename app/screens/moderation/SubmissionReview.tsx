@@ -1,19 +1,22 @@
 import type { PieceName, Submission } from '@ripieno/contract/music/catalog';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../contexts/device.tsx';
 import { pieceCredit } from '../../formatters/piece-credit.ts';
 import { useDates } from '../../formatters/use-dates.ts';
+import { toWallClock } from '../../formatters/zones.ts';
 import { useApproveSubmission, useSubmissionMatches } from '../../model/catalog.ts';
 import { Body, Caption, Detail, Grow, Inline } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { NarrowStack } from '../../widgets/columns.ts';
 import { useConfirm } from '../../widgets/confirm.tsx';
 import { Dialog } from '../../widgets/Dialog.tsx';
-import { Readable } from '../parts/Readable.ts';
 import { CorrectionForm, RejectionForm } from './VerdictForms.tsx';
 
 export function SubmissionReview({ submission }: { submission: Submission }): ReactNode {
   const { t } = useTranslation('music');
   const dates = useDates();
+  const device = useDevice();
   const confirm = useConfirm();
   const matches = useSubmissionMatches(submission.id).data?.pieces;
   const approve = useApproveSubmission(submission.id);
@@ -30,10 +33,10 @@ export function SubmissionReview({ submission }: { submission: Submission }): Re
   }
 
   return (
-    <Readable>
+    <NarrowStack>
       <Detail>
         {t('moderation.submitted', {
-          date: dates.date(submission.submittedAt.slice(0, 10)),
+          date: dates.date(toWallClock(submission.submittedAt, device.timeZone()).date),
           ensembles: submission.ensembleNames.join(', '),
         })}
       </Detail>
@@ -68,6 +71,6 @@ export function SubmissionReview({ submission }: { submission: Submission }): Re
       <Dialog open={form === 'reject'} title={submission.title} onClose={close}>
         <RejectionForm submission={submission} onDone={close} />
       </Dialog>
-    </Readable>
+    </NarrowStack>
   );
 }

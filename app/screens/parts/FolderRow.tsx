@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { pieceCredit } from '../../formatters/piece-credit.ts';
 import { Detail } from '../../theme/primitives.ts';
+import { NarrowStack } from '../../widgets/columns.ts';
 import { MediaPlayer } from '../../widgets/files/MediaPlayer.tsx';
 import { Icon } from '../../widgets/Icon.tsx';
 import { Row } from '../../widgets/Row.tsx';
 import { PieceNumber } from '../program/PieceNumber.tsx';
 import { OwnPart } from './OwnPart.tsx';
-import { Readable } from './Readable.ts';
 import { useSavedKeys } from './use-saved-keys.ts';
 
 export interface FolderEntry {
@@ -51,7 +51,7 @@ export function FolderRow({ entry, zone, open, onToggle }: FolderRowProps): Reac
       footer={
         open &&
         unfolds && (
-          <Readable $gap={12}>
+          <NarrowStack $gap={12}>
             {piece.parts.map(part => (
               <OwnPart
                 key={part.id}
@@ -63,7 +63,7 @@ export function FolderRow({ entry, zone, open, onToggle }: FolderRowProps): Reac
             {piece.recordings.map(({ id, file }) => (
               <MediaPlayer key={id} file={file} />
             ))}
-          </Readable>
+          </NarrowStack>
         )
       }
     />

@@ -7,10 +7,11 @@ import { styled } from 'styled-components/native';
 import { joinFacts } from '../../formatters/facts.ts';
 import { useDates } from '../../formatters/use-dates.ts';
 import { todayIn, toWallClock } from '../../formatters/zones.ts';
-import { Detail, Inline } from '../../theme/primitives.ts';
+import { Inline } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { NarrowStack } from '../../widgets/columns.ts';
 import { useSaveActions } from '../../widgets/files/SaveButton.tsx';
-import { Readable } from './Readable.ts';
+import { LabeledValue } from '../../widgets/LabeledValue.tsx';
 import { useSavedKeys } from './use-saved-keys.ts';
 
 interface OwnPartProps {
@@ -25,14 +26,6 @@ const Facts = styled.View<{ $numbered: boolean }>`
   padding-left: ${({ $numbered }) => ($numbered ? 26 : 0)}px;
 `;
 
-function Fact({ name, children }: { name: string; children: string }): ReactNode {
-  return (
-    <Detail>
-      {name} <Detail $tone="ink">{children}</Detail>
-    </Detail>
-  );
-}
-
 export function OwnPart({ part, zone, projectId }: OwnPartProps): ReactNode {
   const { t } = useTranslation('music');
   const navigation = useNavigation();
@@ -45,10 +38,16 @@ export function OwnPart({ part, zone, projectId }: OwnPartProps): ReactNode {
   const day = [t('mine.today'), t('mine.yesterday')][daysAgo] ?? dates.date(date);
 
   return (
-    <Readable>
+    <NarrowStack>
       <Facts $numbered={!!projectId}>
-        <Fact name={t('part.title')}>{joinFacts(label, t('pages', { count: part.pages }))}</Fact>
-        <Fact name={t('mine.updated')}>{isSaved ? t('mine.updatedAndSaved', { day }) : day}</Fact>
+        <LabeledValue
+          label={t('part.title')}
+          value={joinFacts(label, t('pages', { count: part.pages }))}
+        />
+        <LabeledValue
+          label={t('mine.updated')}
+          value={isSaved ? t('mine.updatedAndSaved', { day }) : day}
+        />
       </Facts>
       <Inline>
         <Button
@@ -63,6 +62,6 @@ export function OwnPart({ part, zone, projectId }: OwnPartProps): ReactNode {
         <Button grow {...saving} />
         {printing && <Button iconOnly {...printing} />}
       </Inline>
-    </Readable>
+    </NarrowStack>
   );
 }

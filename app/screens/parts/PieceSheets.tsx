@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { sheetsOf, type Sheet } from '../../model/sheets.ts';
 import { Body, Hairline, Inline, Padded } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { NarrowStack } from '../../widgets/columns.ts';
 import { Dialog } from '../../widgets/Dialog.tsx';
 import { Shimmer } from '../../widgets/Shimmer.tsx';
 import { FilePartsButton } from '../filing/FilePartsButton.tsx';
-import { Readable } from './Readable.ts';
 import { SheetRow } from './SheetRow.tsx';
 
 const PartForm = lazy(() => import('./PartForm.tsx'));
@@ -28,13 +28,13 @@ export function PieceSheets({
   return (
     <>
       <Padded>
-        <Readable $gap={16}>
+        <NarrowStack $gap={16}>
           {sheets.length === 0 && <Body $tone="muted">{t('piece.noParts')}</Body>}
           <Inline $wrap>
             <FilePartsButton pieceId={piece.id} />
             <Button icon="plus" label={t('piece.addOne')} onPress={() => setEditing({})} />
           </Inline>
-        </Readable>
+        </NarrowStack>
       </Padded>
       <Hairline />
       {sheets.map(sheet => (

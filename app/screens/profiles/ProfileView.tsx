@@ -16,10 +16,10 @@ import {
   Strong,
   Title,
 } from '../../theme/primitives.ts';
+import { ContentColumn } from '../../widgets/columns.ts';
 import { Avatar } from '../../widgets/files/Avatar.tsx';
 import { GroupHeading } from '../../widgets/GroupHeading.tsx';
 import { AuthorPostList } from '../feed/AuthorPostList.tsx';
-import { ContentColumn } from '../network/ContentColumn.ts';
 import { ProfileActions } from './ProfileActions.tsx';
 
 interface ProfileViewProps {

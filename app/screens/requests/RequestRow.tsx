@@ -4,20 +4,19 @@ import { PEOPLE_LIMITS } from '@ripieno/contract/ensembles/terms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
-import { styled } from 'styled-components/native';
 import { useDates } from '../../formatters/use-dates.ts';
 import { toWallClock } from '../../formatters/zones.ts';
 import { useApproveRequest, useRejectRequest } from '../../model/requests.ts';
-import { FORM_WIDTH } from '../../theme/measures.ts';
-import { Body, Detail, Inline, Stack } from '../../theme/primitives.ts';
+import { Body, Detail, Inline } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { NarrowStack } from '../../widgets/columns.ts';
 import { useConfirm } from '../../widgets/confirm.tsx';
 import { ExpandingRow } from '../../widgets/ExpandingRow.tsx';
 import { Form } from '../../widgets/fields/Form.tsx';
 import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
 import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
 import { MessageButton } from '../conversations/MessageButton.tsx';
-import { useInstrumentsLine } from '../invitations/use-instruments-line.ts';
+import { useInstrumentsFormatter } from '../../formatters/use-instruments-formatter.ts';
 import { RoleField, StatusField } from '../members/PlaceFields.tsx';
 import { ProfileButton } from '../profiles/ProfileButton.tsx';
 
@@ -25,10 +24,6 @@ interface RequestRowProps {
   request: JoinRequest;
   ensemble: Ensemble;
 }
-
-const Narrow = styled(Stack)`
-  max-width: ${FORM_WIDTH}px;
-`;
 
 function Decision({ request: { id, name, roleId }, ensemble }: RequestRowProps): ReactNode {
   const { t } = useTranslation('ensembles');
@@ -84,7 +79,7 @@ export function RequestRow({
   ...props
 }: RequestRowProps & { startsOpen: boolean }): ReactNode {
   const { t } = useTranslation('ensembles');
-  const instrumentsLine = useInstrumentsLine();
+  const formatInstruments = useInstrumentsFormatter();
   const { request, ensemble } = props;
   const date = useDates().date(toWallClock(request.requestedAt, ensemble.timeZone).date);
   return (
@@ -94,17 +89,17 @@ export function RequestRow({
       startsOpen={startsOpen}
       id={request.id}
       title={request.name}
-      detail={instrumentsLine(request.instruments)}
+      detail={formatInstruments(request.instruments)}
       summary={<Detail>{t('requests.askedOn', { date })}</Detail>}
     >
-      <Narrow $gap={16}>
+      <NarrowStack $gap={16}>
         {!!request.note && <Body selectable>{request.note}</Body>}
         <Inline $wrap>
           <MessageButton to="request" id={request.id} name={request.name} />
           <ProfileButton userId={request.userId} />
         </Inline>
         <Decision key={request.id} {...props} />
-      </Narrow>
+      </NarrowStack>
     </ExpandingRow>
   );
 }

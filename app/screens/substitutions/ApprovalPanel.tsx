@@ -2,8 +2,8 @@ import type { Substitution } from '@ripieno/contract/substitutions/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDecideOffers } from '../../model/substitutions.ts';
-import { Body, Inline, Stack } from '../../theme/primitives.ts';
-import { Button } from '../../widgets/Button.tsx';
+import { Body, Stack } from '../../theme/primitives.ts';
+import { DecisionButtons } from '../../widgets/DecisionButtons.tsx';
 
 export function ApprovalPanel({ substitution }: { substitution: Substitution }): ReactNode {
   const { t } = useTranslation('substitutions');
@@ -16,25 +16,18 @@ export function ApprovalPanel({ substitution }: { substitution: Substitution }):
   return (
     <Stack>
       <Body>{t('approval.question', { names: offers.map(offer => offer.name).join(', ') })}</Body>
-      <Inline>
-        <Button
-          grow
-          filled
-          icon="check"
-          label={t('approval.approve')}
-          busy={approve.isPending}
-          disabled={reject.isPending}
-          onPress={() => approve.mutate({ userIds })}
-        />
-        <Button
-          grow
-          icon="close"
-          label={t('approval.reject')}
-          busy={reject.isPending}
-          disabled={approve.isPending}
-          onPress={() => reject.mutate({ userIds })}
-        />
-      </Inline>
+      <DecisionButtons
+        accept={{
+          label: t('approval.approve'),
+          busy: approve.isPending,
+          onPress: () => approve.mutate({ userIds }),
+        }}
+        decline={{
+          label: t('approval.reject'),
+          busy: reject.isPending,
+          onPress: () => reject.mutate({ userIds }),
+        }}
+      />
     </Stack>
   );
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { joinFacts } from '../../formatters/facts.ts';
 import { useDates } from '../../formatters/use-dates.ts';
 import { Body, Detail, Stack } from '../../theme/primitives.ts';
-import { useEventTimeFormatter } from './use-event-time-formatter.ts';
+import { useEventTimeFormatter } from '../../formatters/use-event-time-formatter.ts';
 
 export function EventDates({
   summary: { events, timeZone },

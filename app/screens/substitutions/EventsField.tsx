@@ -8,7 +8,7 @@ import { Button } from '../../widgets/Button.tsx';
 import { FieldFrame } from '../../widgets/fields/FieldFrame.tsx';
 import { CheckboxRow } from './CheckboxRow.tsx';
 import { useCheckboxField } from './use-checkbox-field.ts';
-import { useEventTimeFormatter } from './use-event-time-formatter.ts';
+import { useEventTimeFormatter } from '../../formatters/use-event-time-formatter.ts';
 
 interface EventsFieldProps {
   events: readonly EventSummary[];

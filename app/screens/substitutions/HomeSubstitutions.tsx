@@ -7,10 +7,10 @@ import { useDates } from '../../formatters/use-dates.ts';
 import { toWallClock } from '../../formatters/zones.ts';
 import { useOwnSubstitutions } from '../../model/substitutions.ts';
 import { Detail } from '../../theme/primitives.ts';
+import { NarrowStack } from '../../widgets/columns.ts';
 import { GroupHeading } from '../../widgets/GroupHeading.tsx';
 import { Remark } from '../../widgets/Remark.tsx';
 import { Row } from '../../widgets/Row.tsx';
-import { Readable } from '../parts/Readable.ts';
 import { EventDates } from './EventDates.tsx';
 import { OfferButtons } from './OfferButtons.tsx';
 import { SubstitutionRow } from './SubstitutionRow.tsx';
@@ -38,10 +38,10 @@ function OfferRow({ offer }: { offer: ReceivedOffer }): ReactNode {
       detail={detail}
       onPress={openOffer}
       footer={
-        <Readable>
+        <NarrowStack>
           <OfferButtons offer={offer} onAccepted={openOffer} />
           {!offer.isMember && <Detail>{t('offer.disclosure')}</Detail>}
-        </Readable>
+        </NarrowStack>
       }
     >
       <EventDates summary={offer} />

@@ -2,9 +2,8 @@ import type { ReceivedOffer } from '@ripieno/contract/substitutions/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAcceptOffer, useDeclineOffer } from '../../model/substitutions.ts';
-import { Inline } from '../../theme/primitives.ts';
-import { Button } from '../../widgets/Button.tsx';
 import { useConfirm } from '../../widgets/confirm.tsx';
+import { DecisionButtons } from '../../widgets/DecisionButtons.tsx';
 
 interface OfferButtonsProps {
   offer: ReceivedOffer;
@@ -28,24 +27,14 @@ export function OfferButtons({ offer, onAccepted }: OfferButtonsProps): ReactNod
   }
 
   return (
-    <Inline role="group" aria-label={t('offer.question', values)}>
-      <Button
-        grow
-        filled
-        icon="check"
-        label={t('offer.accept')}
-        busy={accept.isPending}
-        disabled={decline.isPending}
-        onPress={() => accept.mutate()}
-      />
-      <Button
-        grow
-        icon="close"
-        label={t('offer.decline')}
-        busy={decline.isPending}
-        disabled={accept.isPending}
-        onPress={() => void confirmDecline()}
-      />
-    </Inline>
+    <DecisionButtons
+      label={t('offer.question', values)}
+      accept={{ label: t('offer.accept'), busy: accept.isPending, onPress: () => accept.mutate() }}
+      decline={{
+        label: t('offer.decline'),
+        busy: decline.isPending,
+        onPress: () => void confirmDecline(),
+      }}
+    />
   );
 }

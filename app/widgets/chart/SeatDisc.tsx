@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useDevice } from '../../contexts/device.tsx';
+import { getInitials } from '../../formatters/text.ts';
 import { FONT } from '../../theme/measures.ts';
 import type { IconName } from '../Icon.tsx';
 
@@ -50,10 +51,13 @@ export function discSize(scale: number): number {
   return (scale < TWO_LINES_FROM ? 0.54 : 0.46) * scale;
 }
 
-function wording({ name, role, icon }: SeatFace, scale: number): { mark: string; lines: string[] } {
+function getSeatLabels(
+  { name, role, icon }: SeatFace,
+  scale: number,
+): { mark: string; lines: string[] } {
   const [first = '', ...rest] = name.split(' ');
   if (scale < ONE_LINE_FROM) {
-    const initials = [first, rest.at(-1) ?? ''].map(word => [...word][0]).join('');
+    const initials = getInitials(name);
     return { mark: scale < INITIALS_FROM ? '' : initials || role.slice(0, 3).trim(), lines: [] };
   }
   if (scale < TWO_LINES_FROM) return { mark: role, lines: [(icon && role) || first] };
@@ -67,7 +71,7 @@ export const SeatDisc = memo(function SeatDisc(props: SeatDiscProps): ReactNode 
   const disc = discSize(scale);
   const reach = 0.9 * scale;
   const ink = filled ? theme.ground : colour;
-  const { mark, lines } = wording(props, scale);
+  const { mark, lines } = getSeatLabels(props, scale);
   const markLines = mark.length > 4 ? mark.split(' ', 2).map(word => word.slice(0, 7)) : [mark];
   // A disc is narrower above its middle, where the first of two lines is.
   const letters =

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { styled } from 'styled-components/native';
+import { getInitials } from '../../formatters/text.ts';
 import { Strong } from '../../theme/primitives.ts';
 import { Icon } from '../Icon.tsx';
 import { Picture, PictureFrame } from './Picture.tsx';
@@ -16,20 +17,12 @@ const Initials = styled(Strong)<{ $size: number }>`
   line-height: ${({ $size }) => $size}px;
 `;
 
-function initialsOf(name: string): string {
-  const [first = '', ...rest] = name.trim().split(/\s+/);
-  return [first, rest.at(-1) ?? '']
-    .map(word => [...word][0] ?? '')
-    .join('')
-    .toUpperCase();
-}
-
 /** A person's or an ensemble's picture, or else their initials. It goes beside their name. */
 export function Avatar({ name, fileKey, size = 48 }: AvatarProps): ReactNode {
   const round = { borderRadius: size / 2 };
   const initials = name ? (
     <Initials $size={size} allowFontScaling={false}>
-      {initialsOf(name)}
+      {getInitials(name)}
     </Initials>
   ) : (
     <Icon name="account-outline" tone="muted" size={size / 2} />

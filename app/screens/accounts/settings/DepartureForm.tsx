@@ -7,6 +7,7 @@ import {
   useHandovers,
   useSuspendAccount,
 } from '../../../model/account-settings.ts';
+import { createPhraseSchema } from '../../../model/confirmation-phrase.ts';
 import { Body } from '../../../theme/primitives.ts';
 import { Form } from '../../../widgets/fields/Form.tsx';
 import { SelectField } from '../../../widgets/fields/SelectField.tsx';
@@ -16,22 +17,28 @@ import { useSchemaForm } from '../../../widgets/fields/use-schema-form.ts';
 import { Notice } from '../../../widgets/Notice.tsx';
 import { QueryView } from '../../../widgets/QueryView.tsx';
 
-type Way = 'suspend' | 'delete';
+type DepartureAction = 'suspend' | 'delete';
 
 interface DepartureProps {
-  way: Way;
+  action: DepartureAction;
   /** Must be typed before it goes ahead. */
   phrase?: string;
   onSubmit(input: DepartureInput): Promise<void>;
 }
 
-function HandoverField({ way, handover }: { way: Way; handover: Handover }): ReactNode {
+function HandoverField({
+  action,
+  handover,
+}: {
+  action: DepartureAction;
+  handover: Handover;
+}): ReactNode {
   const { t } = useTranslation('accounts');
   const { ensembleId, name: ensemble, successors, hasOtherMembers } = handover;
   if (successors.length === 0) {
     return (
       <Notice tone="late">
-        {t(`${way}.${hasOtherMembers ? 'nobodyActive' : 'alone'}`, { ensemble })}
+        {t(`${action}.${hasOtherMembers ? 'nobodyActive' : 'alone'}`, { ensemble })}
       </Notice>
     );
   }
@@ -45,7 +52,7 @@ function HandoverField({ way, handover }: { way: Way; handover: Handover }): Rea
   );
 }
 
-function DepartureForm({ way, phrase = '', onSubmit }: DepartureProps): ReactNode {
+function DepartureForm({ action, phrase = '', onSubmit }: DepartureProps): ReactNode {
   const { t } = useTranslation('accounts');
   const query = useHandovers();
   const choices = (query.data?.handovers ?? [])
@@ -54,11 +61,9 @@ function DepartureForm({ way, phrase = '', onSubmit }: DepartureProps): ReactNod
   const form = useSchemaForm({
     schema: z.object({
       successors: z.object(Object.fromEntries(choices)),
-      typed: z
-        .string()
-        .refine(typed => typed.trim().toLowerCase() === phrase.toLowerCase(), 'phrase'),
+      confirmation: createPhraseSchema(phrase),
     }),
-    defaultValues: { successors: {}, typed: '' },
+    defaultValues: { successors: {}, confirmation: '' },
     onSubmit: ({ successors }) => onSubmit({ successors }),
     guard: false,
   });
@@ -66,19 +71,19 @@ function DepartureForm({ way, phrase = '', onSubmit }: DepartureProps): ReactNod
     <QueryView query={query}>
       {({ handovers }) => (
         <Form form={form}>
-          <Body>{t(`${way}.text`)}</Body>
+          <Body>{t(`${action}.text`)}</Body>
           {handovers.map(handover => (
-            <HandoverField key={handover.ensembleId} way={way} handover={handover} />
+            <HandoverField key={handover.ensembleId} action={action} handover={handover} />
           ))}
           {!!phrase && (
             <TextField
-              name="typed"
+              name="confirmation"
               label={t('delete.type', { phrase })}
               autoCapitalize="none"
               autoCorrect={false}
             />
           )}
-          <SubmitButton tone="danger" label={t(`${way}.submit`)} />
+          <SubmitButton tone="danger" label={t(`${action}.submit`)} />
         </Form>
       )}
     </QueryView>
@@ -86,14 +91,14 @@ function DepartureForm({ way, phrase = '', onSubmit }: DepartureProps): ReactNod
 }
 
 export function SuspendForm(): ReactNode {
-  return <DepartureForm way="suspend" onSubmit={useSuspendAccount().mutateAsync} />;
+  return <DepartureForm action="suspend" onSubmit={useSuspendAccount().mutateAsync} />;
 }
 
 export function DeleteForm(): ReactNode {
   const { t } = useTranslation('accounts');
   return (
     <DepartureForm
-      way="delete"
+      action="delete"
       phrase={t('delete.phrase')}
       onSubmit={useDeleteAccount().mutateAsync}
     />

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnswerQueue } from '../../../contexts/answer-queue.tsx';
-import { useDevice } from '../../../contexts/device.tsx';
-import { useEnsembleChoice } from '../../../contexts/ensemble-choice.tsx';
+import { useEnsembleTimeZone } from '../../../contexts/ensemble-choice.tsx';
 import { eventName } from '../../../formatters/event-name.ts';
 import { useDates } from '../../../formatters/use-dates.ts';
 import { toWallClock } from '../../../formatters/zones.ts';
@@ -14,15 +13,13 @@ import { Banner } from '../../../widgets/Banner.tsx';
 export function RejectedAnswerBanner(): ReactNode {
   const { t } = useTranslation('offline');
   const { t: translateSchedule } = useTranslation('schedule');
-  const device = useDevice();
   const dates = useDates();
-  const { ensembles } = useEnsembleChoice();
   const queue = useAnswerQueue();
   const entry = useQueuedAnswers().find(({ status }) => status === 'rejected');
+  const zone = useEnsembleTimeZone(entry?.event.ensembleId);
   if (!entry) return null;
 
   const { event, answer, refusalMessage } = entry;
-  const zone = ensembles.find(({ id }) => id === event.ensembleId)?.timeZone ?? device.timeZone();
   const dismissAction = { label: t('answer.dismiss'), onPress: () => queue.removeEntry(entry) };
   return (
     <Banner tone="danger" action={dismissAction}>

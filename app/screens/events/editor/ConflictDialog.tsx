@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinFacts } from '../../../formatters/facts.ts';
 import { useDates } from '../../../formatters/use-dates.ts';
-import { toWallClock } from '../../../formatters/zones.ts';
+import { useEventTimeFormatter } from '../../../formatters/use-event-time-formatter.ts';
 import { Body, Stack, Strong } from '../../../theme/primitives.ts';
 import { Button } from '../../../widgets/Button.tsx';
 import { Dialog } from '../../../widgets/Dialog.tsx';
@@ -28,16 +28,16 @@ export function ConflictDialog({
   const { t } = useTranslation('schedule');
   const dates = useDates();
   const zone = ensemble.timeZone;
+  const formatTime = useEventTimeFormatter(zone);
 
   function formatFields(event: EventDetail): string[] {
-    const when = joinFacts(
-      dates.shortDay(toWallClock(event.startsAt, zone).date),
-      dates.timeRange(event, zone),
+    const timeText = joinFacts(
+      formatTime(event),
       event.callAt && t('event.call', { time: dates.time(event.callAt, zone) }),
     );
     const fields: [label: string, value: string][] = [
       [t('event.title'), joinFacts(t(`types.${event.type}`), event.title)],
-      [t('event.when'), when],
+      [t('event.when'), timeText],
       [t('event.where'), event.venue],
       [t('event.who'), involvedNames({ event, ensemble }, t)],
       [t('event.notes'), event.notes],

@@ -3,31 +3,24 @@ import { leadingOptions, readDateOption, withOwnVote } from '@ripieno/contract/m
 import type { Poll } from '@ripieno/contract/messages/polls';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { styled } from 'styled-components/native';
 import { useDevice } from '../../../contexts/device.tsx';
-import { useEnsembleChoice } from '../../../contexts/ensemble-choice.tsx';
+import { useEnsembleTimeZone } from '../../../contexts/ensemble-choice.tsx';
 import { joinFacts } from '../../../formatters/facts.ts';
 import { useDates } from '../../../formatters/use-dates.ts';
 import { toInstant } from '../../../formatters/zones.ts';
 import { useClosePoll, useVote } from '../../../model/polls.ts';
-import { FORM_WIDTH } from '../../../theme/measures.ts';
 import { Caption, Detail, Inline, Stack } from '../../../theme/primitives.ts';
 import { Button } from '../../../widgets/Button.tsx';
+import { NarrowStack } from '../../../widgets/columns.ts';
 import { PlanEventButton } from './PlanEventButton.tsx';
 import { PollOption } from './PollOption.tsx';
-
-const Frame = styled(Stack)`
-  max-width: ${FORM_WIDTH}px;
-`;
 
 export function PollView({ message, poll: saved }: { message: Message; poll: Poll }): ReactNode {
   const { ensembleId, organizes } = message;
   const { t } = useTranslation('messages');
   const device = useDevice();
   const dates = useDates();
-  const zone =
-    useEnsembleChoice().ensembles.find(({ id }) => id === ensembleId)?.timeZone ??
-    device.timeZone();
+  const zone = useEnsembleTimeZone(ensembleId);
   const vote = useVote(message.id, saved.id);
   const close = useClosePoll(message.id, saved.id);
   const [showsNames, setShowsNames] = useState(false);
@@ -36,7 +29,8 @@ export function PollView({ message, poll: saved }: { message: Message; poll: Pol
     : saved;
   const allVotes = totals.reduce((sum, total) => sum + total, 0);
   const winners = isClosed ? leadingOptions(totals) : [];
-  const winningDates = kind === 'date' ? winners.flatMap(index => readDateOption(options[index] ?? '') ?? []) : [];
+  const winningDates =
+    kind === 'date' ? winners.flatMap(index => readDateOption(options[index] ?? '') ?? []) : [];
   const openHint = ownVote === null ? t('poll.choose') : t('poll.changeable');
 
   function choose(index: number): void {
@@ -44,10 +38,13 @@ export function PollView({ message, poll: saved }: { message: Message; poll: Pol
     vote.mutate(index);
   }
 
-  function drawOption(option: string, index: number): ReactNode {
-    const when = kind === 'date' ? readDateOption(option) : null;
-    const label = when
-      ? joinFacts(dates.longDay(when.date), when.time && dates.time(toInstant(when, zone), zone))
+  function renderOption(option: string, index: number): ReactNode {
+    const dateTime = kind === 'date' ? readDateOption(option) : null;
+    const label = dateTime
+      ? joinFacts(
+          dates.longDay(dateTime.date),
+          dateTime.time && dates.time(toInstant(dateTime, zone), zone),
+        )
       : option;
     const hasWon = winners.includes(index);
     const names = showsNames && voters?.[index]?.join(', ');
@@ -68,10 +65,10 @@ export function PollView({ message, poll: saved }: { message: Message; poll: Pol
   }
 
   return (
-    <Frame>
+    <NarrowStack>
       <Caption>{t(`poll.title.${kind}`)}</Caption>
       <Stack role="radiogroup" aria-label={t(`poll.title.${kind}`)}>
-        {options.map(drawOption)}
+        {options.map(renderOption)}
       </Stack>
       <Detail>
         {joinFacts(
@@ -79,7 +76,14 @@ export function PollView({ message, poll: saved }: { message: Message; poll: Pol
           isClosed ? t('poll.state.closed') : openHint,
         )}
       </Detail>
-{organizes && winningDates.map(when => <PlanEventButton key={when.date + when.time} ensembleId={ensembleId} {...when} />)}
+      {organizes &&
+        winningDates.map(dateTime => (
+          <PlanEventButton
+            key={dateTime.date + dateTime.time}
+            ensembleId={ensembleId}
+            {...dateTime}
+          />
+        ))}
       <Inline $wrap>
         {!isClosed && ownVote !== null && (
           <Button quiet label={t('poll.withdraw')} onPress={() => vote.mutate(null)} />
@@ -100,6 +104,6 @@ export function PollView({ message, poll: saved }: { message: Message; poll: Pol
           />
         )}
       </Inline>
-    </Frame>
+    </NarrowStack>
   );
 }
