@@ -3,7 +3,7 @@ let guardCount = 0;
 /** True while a form has unsaved edits or an upload is in progress. */
 export const hasUnsavedWork = (): boolean => guardCount > 0;
 
-/** Has the browser ask before the page unloads, until the returned function is called. */
+/** Enables the browser's `beforeunload` prompt until the returned function is called. */
 export function warnBeforeClose(): () => void {
   const preventUnload = (event: BeforeUnloadEvent): void => event.preventDefault();
   addEventListener('beforeunload', preventUnload);

@@ -7,7 +7,7 @@ import { getHomeQueryOptions } from './home.ts';
 import { downloadKeptFile, removeKeptFile, type KeptFileServices } from './kept-files.ts';
 import { applySnapshot } from './offline-snapshot.ts';
 
-/** Lets the visible screen's requests go first. */
+/** Gives the visible screen's requests priority. */
 const SYNC_DELAY = SECOND / 2;
 /** Combines a burst of live events into one sync. */
 const LIVE_EVENT_DELAY = 3 * SECOND;

@@ -5,12 +5,12 @@ import { useUnreadMessageCount } from '../model/unread.ts';
 import type { GlyphProps } from '../services/device.ts';
 import type { ScreenName } from './route-table.ts';
 
-/** A screen that the tab bar, the sidebar or the main menu leads to. */
+/** A screen that the tab bar, the sidebar or the overflow menu leads to. */
 export interface Place {
   /** Its label is `places.<name>` in common.json. */
   name: ScreenName & keyof typeof common.places;
   icon: GlyphProps['name'];
-  /** On a phone, all but tabs are in the main menu. `foot` is the bottom of the sidebar. */
+  /** On a phone, all but tabs are in the overflow menu. `foot` is the bottom of the sidebar. */
   spot: 'tab' | 'side' | 'foot';
   /** Shown to this kind of account alone. */
   only?: User['kind'] | 'moderator';

@@ -71,9 +71,9 @@ export class AnswerQueue {
   /** Restores the stored answers and sends them until the returned function is called. */
   start(): () => void {
     this.isRunning = true;
-    const retryTimer = setInterval(this.sendAll, RETRY_INTERVAL);
-    const unsubscribe = subscribeToResume(this.sendAll);
-    this.restoreEntries().then(this.sendAll, console.warn);
+    const retryTimer = setInterval(this.sendUnsentEntries, RETRY_INTERVAL);
+    const unsubscribe = subscribeToResume(this.sendUnsentEntries);
+    this.restoreEntries().then(this.sendUnsentEntries, console.warn);
     return () => {
       this.isRunning = false;
       clearInterval(retryTimer);
@@ -99,7 +99,7 @@ export class AnswerQueue {
     AsyncStorage.removeItem(this.getStorageKey(entry)).catch(console.warn);
   }
 
-  private readonly sendAll = (): void => {
+  private readonly sendUnsentEntries = (): void => {
     for (const entry of this.entries.filter(isUnsent)) void this.sendEntry(entry);
   };
 

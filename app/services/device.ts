@@ -115,7 +115,7 @@ export interface Device {
   locate(): Promise<Point | null>;
   /** Reports the network state now and on each change. Returns the function that unsubscribes. */
   watchNetwork(listener: (isConnected: boolean) => void): () => void;
-  /** Has a browser store the app's own files, so that it can start offline. */
+  /** Precaches the app's own files in a browser, so that it can start offline. */
   cacheAppFiles?(): void;
   hideSplash(): void;
   /** Has a browser ask before its tab closes, until the returned function is called. */

@@ -36,7 +36,7 @@ function ServerForm({ selector, onDone }: ServerFormProps): ReactNode {
     },
   });
 
-  function selectDefault(): void {
+  function selectDefaultServer(): void {
     form.setValue('address', defaultAddress);
     form.submit();
   }
@@ -58,7 +58,7 @@ function ServerForm({ selector, onDone }: ServerFormProps): ReactNode {
           <Button
             bare
             label={t('server.reset', { address: defaultAddress })}
-            onPress={selectDefault}
+            onPress={selectDefaultServer}
           />
         )}
       </Stack>
@@ -70,16 +70,16 @@ function ServerForm({ selector, onDone }: ServerFormProps): ReactNode {
 export function ServerSetting(): ReactNode {
   const { t } = useTranslation('accounts');
   const { serverUrl, serverSelector } = useDevice();
-  const [open, setOpen] = useState(false);
-  const close = (): void => setOpen(false);
+  const [isOpen, setIsOpen] = useState(false);
+  const closeDialog = (): void => setIsOpen(false);
 
   if (!serverSelector) return null;
   return (
     <Stack $gap={0}>
       <Detail $center>{t('server.current', { address: formatAddress(serverUrl) })}</Detail>
-      <Button bare label={t('server.change')} onPress={() => setOpen(true)} />
-      <Dialog open={open} title={t('server.change')} onClose={close}>
-        <ServerForm selector={serverSelector} onDone={close} />
+      <Button bare label={t('server.change')} onPress={() => setIsOpen(true)} />
+      <Dialog open={isOpen} title={t('server.change')} onClose={closeDialog}>
+        <ServerForm selector={serverSelector} onDone={closeDialog} />
       </Dialog>
     </Stack>
   );

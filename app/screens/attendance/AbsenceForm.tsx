@@ -18,7 +18,7 @@ import { TextField } from '../../widgets/fields/TextField.tsx';
 import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
 import { Notice } from '../../widgets/Notice.tsx';
 import { Remark } from '../../widgets/Remark.tsx';
-import { ANSWER_LOOKS } from '../events/answer/answer-looks.ts';
+import { ANSWER_ICONS } from '../events/answer/answer-icons.ts';
 
 interface Warning {
   input: AbsenceInput;
@@ -80,7 +80,7 @@ function ReplacedAnswers({ events }: { events: AffectedEvent[] }): ReactNode {
       <Stack>
         <Body>{t('away.replaces', { count: events.length })}</Body>
         {events.map(event => (
-          <Remark key={event.id} icon={ANSWER_LOOKS[event.answer].icon} tone="ink">
+          <Remark key={event.id} icon={ANSWER_ICONS[event.answer].icon} tone="ink">
             {joinFacts(
               dates.shortDay(event.date),
               eventName(event, translateSchedule),

@@ -20,8 +20,14 @@ import { Row } from '../../widgets/Row.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { SearchableList } from '../../widgets/SearchableList.tsx';
 import { useGoBack } from '../../widgets/use-go-back.ts';
+import { ANSWER_ICONS } from '../events/answer/answer-icons.ts';
 import type { EventSubject } from '../events/event-subject.ts';
-import { PRESENCE_LOOKS } from './presence-looks.ts';
+
+const PRESENCE_ICONS: Record<Presence, typeof ANSWER_ICONS.yes> = {
+  present: ANSWER_ICONS.yes,
+  late: ANSWER_ICONS.late,
+  absent: ANSWER_ICONS.no,
+};
 
 const CenteredColumn = styled(Grow)`
   align-self: center;
@@ -145,7 +151,7 @@ function RollCallRow({ entry, onChange }: RollCallRowProps): ReactNode {
               iconOnly
               quiet
               role="radio"
-              {...PRESENCE_LOOKS[presence]}
+              {...PRESENCE_ICONS[presence]}
               label={t(`rollCall.presence.${presence}`)}
               chosen={presence === entry.presence}
               onPress={() => onChange(presence)}

@@ -6,7 +6,7 @@ import { conversationPath, useConversation, useDirectMessages } from '../../mode
 import { useReadReceipt } from '../../model/use-read-receipt.ts';
 import type { Pages } from '../../model/pages.ts';
 import { useReplying } from '../../model/replies.ts';
-import { Composer } from '../../widgets/comments/Composer.tsx';
+import { CommentComposer } from '../../widgets/comments/CommentComposer.tsx';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { MoreButton } from '../../widgets/MoreButton.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
@@ -14,7 +14,7 @@ import { Remark } from '../../widgets/Remark.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { WaitingScreen } from '../../widgets/WaitingScreen.tsx';
 import { ConfirmBanner } from '../accounts/ConfirmBanner.tsx';
-import { useFollowingScroll } from '../inbox/use-following-scroll.ts';
+import { useFollowingScroll } from '../../widgets/comments/use-following-scroll.ts';
 import { Bubbles } from './Bubbles.tsx';
 import { useConversationWords } from './use-conversation-words.ts';
 
@@ -27,16 +27,19 @@ function Exchange({ conversation, pages }: ExchangeProps): ReactNode {
   const { id, canWrite, unreadCount } = conversation;
   const { t } = useTranslation('messages');
   const { name, about } = useConversationWords(conversation);
-  const { scrollProps, follow, holdPlace } = useFollowingScroll(true);
-  const { send, ...changing } = useReplying(`${conversationPath(id)}/messages`, '/direct-messages');
+  const { scrollProps, scrollToEnd, preservePosition } = useFollowingScroll(true);
+  const { send, ...commentActions } = useReplying(
+    `${conversationPath(id)}/messages`,
+    '/direct-messages',
+  );
   const messages = pages.data?.pages.flatMap(page => page.messages).reverse() ?? [];
   useReadReceipt(conversationPath(id), unreadCount > 0 ? messages.at(-1)?.serial : undefined);
 
   const footer = canWrite ? (
-    <Composer
+    <CommentComposer
       draftName={`conversation:${id}`}
       label={t('private.write')}
-      onSend={input => send(input).then(follow)}
+      onSend={input => send(input).then(scrollToEnd)}
     />
   ) : (
     <Remark icon="lock-outline">{t('private.closed')}</Remark>
@@ -46,11 +49,11 @@ function Exchange({ conversation, pages }: ExchangeProps): ReactNode {
     <Screen layout="fill" title={name} subtitle={about ?? t('private.subtitle')} footer={footer}>
       <ConfirmBanner />
       <ScrollView {...scrollProps}>
-        <MoreButton pages={pages} label={t('private.earlier')} onPress={holdPlace} />
+        <MoreButton pages={pages} label={t('private.earlier')} onPress={preservePosition} />
         <QueryView query={pages}>
           {() =>
             messages.length > 0 ? (
-              <Bubbles subjectType="direct_message" messages={messages} {...changing} />
+              <Bubbles subjectType="direct_message" messages={messages} {...commentActions} />
             ) : (
               <EmptyState
                 icon="message-outline"

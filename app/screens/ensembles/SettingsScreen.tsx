@@ -10,8 +10,9 @@ import { GroupHeading } from '../../widgets/GroupHeading.tsx';
 import { HoldButton } from '../../widgets/HoldButton.tsx';
 import { Row } from '../../widgets/Row.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
-import { CurrentEnsemble, PhoneSwitcher } from './CurrentEnsemble.tsx';
+import { CurrentEnsemble } from './CurrentEnsemble.tsx';
 import { DeleteEnsembleButton } from './DeleteEnsembleButton.tsx';
+import { PhoneSwitcher } from './PhoneSwitcher.tsx';
 import { SettingsLinks } from './SettingsLinks.tsx';
 
 function Settings({ ensemble }: { ensemble: EnsembleSummary }): ReactNode {

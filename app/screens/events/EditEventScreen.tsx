@@ -69,8 +69,8 @@ export default function EditEventScreen({ route }: ScreenProps<'EditEvent'>): Re
         {outdatedEvent && (
           <ConflictDialog
             ensemble={ensemble.data}
-            before={outdatedEvent}
-            after={baseEvent}
+            outdatedEvent={outdatedEvent}
+            latestEvent={baseEvent}
             onClose={() => setOutdatedEvent(undefined)}
           />
         )}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHome } from '../../model/home.ts';
-import { MainMenu } from '../../widgets/MainMenu.tsx';
+import { OverflowMenu } from '../../widgets/OverflowMenu.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { HomeNotices } from '../home/HomeNotices.tsx';
 import { NotificationBell } from '../notifications/NotificationBell.tsx';
@@ -18,7 +18,7 @@ export default function FeedScreen(): ReactNode {
       actions={
         <>
           <NotificationBell atMost={home?.unreadNotifications ?? 0} />
-          <MainMenu />
+          <OverflowMenu />
         </>
       }
     >

@@ -9,14 +9,14 @@ import type { ScreenProps } from '../../navigation/route-table.ts';
 import { Stack } from '../../theme/primitives.ts';
 import { ContentColumn } from '../../widgets/columns.ts';
 import { CommentList } from '../../widgets/comments/CommentList.tsx';
-import { Composer } from '../../widgets/comments/Composer.tsx';
+import { CommentComposer } from '../../widgets/comments/CommentComposer.tsx';
 import { GroupHeading } from '../../widgets/GroupHeading.tsx';
 import { MoreButton } from '../../widgets/MoreButton.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
 import { Remark } from '../../widgets/Remark.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { ConfirmBanner } from '../accounts/ConfirmBanner.tsx';
-import { useFollowingScroll } from '../inbox/use-following-scroll.ts';
+import { useFollowingScroll } from '../../widgets/comments/use-following-scroll.ts';
 import { PostLoader } from './PostLoader.tsx';
 import { PostView } from './PostView.tsx';
 
@@ -24,7 +24,7 @@ function PostWithComments({ post }: { post: FeedPost }): ReactNode {
   const { t } = useTranslation(['social', 'comments']);
   const { isPrivate } = useUser();
   const comments = usePostComments(post.id);
-  const { scrollProps, follow: scrollToEnd } = useFollowingScroll(false);
+  const { scrollProps, scrollToEnd } = useFollowingScroll(false);
   const { send, ...commentActions } = useReplying(
     `${getPostPath(post.id)}/comments`,
     '/post-comments',
@@ -35,7 +35,7 @@ function PostWithComments({ post }: { post: FeedPost }): ReactNode {
     <ContentColumn>
       <Stack>
         {isPrivate && <Remark icon="eye-outline">{t('post.commentDisclosure')}</Remark>}
-        <Composer
+        <CommentComposer
           draftName={`post:${post.id}`}
           label={t('comments:write')}
           onSend={input => send(input).then(scrollToEnd)}

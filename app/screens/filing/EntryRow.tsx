@@ -10,7 +10,7 @@ import { Row } from '../../widgets/Row.tsx';
 import { PagePreview } from './PagePreview.tsx';
 import { useEntryWords } from './use-entry-words.ts';
 
-const Preview = styled.View<{ $wide: boolean }>`
+const PreviewFrame = styled.View<{ $wide: boolean }>`
   width: ${({ $wide }) => ($wide ? 200 : 104)}px;
 `;
 
@@ -28,9 +28,9 @@ export function EntryRow({ entry, onPress }: { entry: Entry; onPress(): void }):
       title={isPlaced ? holders : part.label || holders}
       detail={joinFacts(isPlaced ? part.label : '', pages)}
       leading={
-        <Preview $wide={wide}>
+        <PreviewFrame $wide={wide}>
           <PagePreview fileId={file.id} page={part.firstPage} shape={1.1} />
-        </Preview>
+        </PreviewFrame>
       }
       onPress={onPress}
     >

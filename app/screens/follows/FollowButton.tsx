@@ -14,9 +14,9 @@ export function FollowButton({
   const follows = useFollows();
   const follow = useFollow();
   const unfollow = useUnfollow();
-  const existing = follows.data?.follows.find(target => target.id === id);
+  const existingFollow = follows.data?.follows.find(target => target.id === id);
 
-  if (!existing) {
+  if (!existingFollow) {
     return (
       <Button
         filled
@@ -28,7 +28,7 @@ export function FollowButton({
     );
   }
 
-  const state = existing.approved ? 'approved' : 'pending';
+  const state = existingFollow.approved ? 'approved' : 'pending';
 
   async function confirmUnfollow(name: string): Promise<void> {
     const question = {
@@ -40,10 +40,10 @@ export function FollowButton({
 
   return (
     <Button
-      icon={existing.approved ? 'check' : 'clock-outline'}
+      icon={existingFollow.approved ? 'check' : 'clock-outline'}
       label={t(`follow.${state}.label`)}
       busy={unfollow.isPending}
-      onPress={() => void confirmUnfollow(existing.name ?? t('unnamedUser'))}
+      onPress={() => void confirmUnfollow(existingFollow.name ?? t('unnamedUser'))}
     />
   );
 }

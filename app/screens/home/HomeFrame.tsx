@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useHome } from '../../model/home.ts';
 import type { Action } from '../../widgets/Button.tsx';
 import { EnsembleSwitcher } from '../../widgets/EnsembleSwitcher.tsx';
-import { MainMenu } from '../../widgets/MainMenu.tsx';
+import { OverflowMenu } from '../../widgets/OverflowMenu.tsx';
 import { OfflineBanner } from '../../widgets/OfflineBanner.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { NotificationBell } from '../notifications/NotificationBell.tsx';
@@ -15,12 +15,12 @@ export function HomeFrame({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation('schedule');
   const navigation = useNavigation();
   const unread = useHome().data?.unreadNotifications ?? 0;
-  const calendarFeed: Action = {
+  const calendarAction: Action = {
     label: t('calendar.title'),
     icon: 'calendar-sync-outline',
     onPress: () => navigation.navigate('CalendarFeed'),
   };
-  const daysAway: Action = {
+  const absencesAction: Action = {
     label: t('away.title', { ns: 'attendance' }),
     icon: 'bag-suitcase-outline',
     onPress: () => navigation.navigate('Absences'),
@@ -34,7 +34,7 @@ export function HomeFrame({ children }: { children: ReactNode }): ReactNode {
       actions={
         <>
           <NotificationBell atMost={unread} />
-          <MainMenu items={[daysAway, calendarFeed]} />
+          <OverflowMenu items={[absencesAction, calendarAction]} />
         </>
       }
     >

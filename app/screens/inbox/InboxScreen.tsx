@@ -17,7 +17,7 @@ import { WriteButton } from './WriteButton.tsx';
 
 const TABS = ['messages', 'private', 'files'] as const;
 
-const AboveSearch = styled.View`
+const TabsContainer = styled.View`
   padding-bottom: 10px;
 `;
 
@@ -51,7 +51,12 @@ export default function InboxScreen({ route, navigation }: ScreenProps<'Inbox'>)
   return (
     <Split
       list={
-        <Screen layout="fill" title={t('inbox')} actions={<WriteButton />} header={<AboveSearch>{tabs}</AboveSearch>}>
+        <Screen
+          layout="fill"
+          title={t('inbox')}
+          actions={<WriteButton />}
+          header={<TabsContainer>{tabs}</TabsContainer>}
+        >
           {tab === 'messages' && <MessageList selectedId={message} onOpen={openMessage} />}
           {tab === 'private' && (
             <ConversationList selectedId={conversation} onOpen={openConversation} />

@@ -43,8 +43,8 @@ export function PinMap({ control, filter, selected, onSelect }: PinMapProps): Re
   const locate = useLocateAction(point => moveTo(cameraOn(point)));
   const zoom = viewport?.zoom ?? 0;
   const pins = useMemo(() => mergeTouching(query.data?.pins ?? [], zoom), [query.data, zoom]);
-  const inView = pins.filter(pin => viewport && holds(viewport, pin));
-  const isEmpty = query.isSuccess && !query.isPlaceholderData && inView.length === 0;
+  const visiblePins = pins.filter(pin => viewport && holds(viewport, pin));
+  const isEmpty = query.isSuccess && !query.isPlaceholderData && visiblePins.length === 0;
 
   function open(pin: Pin): void {
     const closer = viewport && sizeOf(pin) > SHORT_LIST && cameraInto(pin, viewport);
@@ -80,11 +80,15 @@ export function PinMap({ control, filter, selected, onSelect }: PinMapProps): Re
       <MapFrame
         label={t('map.title')}
         control={control}
-        markers={inView.map(markerOf)}
+        markers={visiblePins.map(markerOf)}
         button={locate}
         onPress={() => onSelect(undefined)}
       />
-      {isEmpty && <Banner tone="accent" icon="map-search-outline">{t('map.empty')}</Banner>}
+      {isEmpty && (
+        <Banner tone="accent" icon="map-search-outline">
+          {t('map.empty')}
+        </Banner>
+      )}
       {query.isError && (
         <Banner
           tone="danger"

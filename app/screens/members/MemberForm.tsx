@@ -31,7 +31,7 @@ export function MemberForm({ member, sections, onDone }: MemberFormProps): React
   });
   return (
     <Form form={form}>
-      {member.isTemporary && <TemporaryMemberNotice membershipId={member.id} onKept={onDone} />}
+      {member.isTemporary && <TemporaryMemberNotice membershipId={member.id} onSaved={onDone} />}
       <PlaceFields sections={sections} />
       <SwitchField name="isLeader" label={t('members.leader')} />
       <TextField

@@ -5,7 +5,7 @@ import { useEnsembleChoice } from '../../contexts/ensemble-choice.tsx';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { useWide } from '../../theme/use-wide.ts';
 import { Button, type Action } from '../../widgets/Button.tsx';
-import { MainMenu } from '../../widgets/MainMenu.tsx';
+import { OverflowMenu } from '../../widgets/OverflowMenu.tsx';
 import { TabbedScreen } from '../../widgets/TabbedScreen.tsx';
 import { useAnnounceAction } from '../announcements/use-announce-action.ts';
 import { useNetworkTabs } from './network-tabs.tsx';
@@ -27,7 +27,7 @@ export default function NetworkScreen({ route, navigation }: ScreenProps<'Networ
       actions={
         <>
           <Button iconOnly={!wide} {...announce} />
-          <MainMenu items={positions} />
+          <OverflowMenu items={positions} />
         </>
       }
       tabs={useNetworkTabs()}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../contexts/device.tsx';
-import { useNotifierPermission } from '../../model/notification-settings.ts';
+import { useNotifierPermission } from '../../model/use-notifier-permission.ts';
 import { Banner } from '../../widgets/Banner.tsx';
 import { Notice } from '../../widgets/Notice.tsx';
 

@@ -15,7 +15,8 @@ import { Screen } from '../../widgets/Screen.tsx';
 import { SearchableList } from '../../widgets/SearchableList.tsx';
 import { Split } from '../../widgets/Split.tsx';
 import { SubmissionState } from '../catalog/SubmissionState.tsx';
-import { CurrentEnsemble, PhoneSwitcher } from '../ensembles/CurrentEnsemble.tsx';
+import { CurrentEnsemble } from '../ensembles/CurrentEnsemble.tsx';
+import { PhoneSwitcher } from '../ensembles/PhoneSwitcher.tsx';
 import { PiecePane } from './PiecePane.tsx';
 
 export default function LibraryScreen(props: ScreenProps<'Library'>): ReactNode {

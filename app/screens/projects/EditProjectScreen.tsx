@@ -25,12 +25,18 @@ export default function EditProjectScreen({
   return (
     <ProjectEditor ensemble={ensemble.data} saved={project.data} onSaved={goBack}>
       <Hairline />
-      <DeleteButton project={project.data} onDeleted={() => navigation.popToTop()} />
+      <DeleteProjectButton project={project.data} onDeleted={() => navigation.popToTop()} />
     </ProjectEditor>
   );
 }
 
-function DeleteButton({ project, onDeleted }: { project: Project; onDeleted(): void }): ReactNode {
+function DeleteProjectButton({
+  project,
+  onDeleted,
+}: {
+  project: Project;
+  onDeleted(): void;
+}): ReactNode {
   const { t } = useTranslation('schedule');
   const deletion = useDeleteProject(project);
 

@@ -1,17 +1,11 @@
-import {
-  joinRequestInput,
-  type JoinOffer,
-  type JoinTarget,
-} from '@ripieno/contract/ensembles/requests';
+import { type JoinOffer, joinRequestInput } from '@ripieno/contract/ensembles/requests';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../contexts/device.tsx';
 import { useUser } from '../../contexts/session.tsx';
-import { joinFacts } from '../../formatters/facts.ts';
 import { useDates } from '../../formatters/use-dates.ts';
 import { toWallClock } from '../../formatters/zones.ts';
 import { useAskToJoin, useJoinOffer } from '../../model/requests.ts';
-import { Body, Stack, Title } from '../../theme/primitives.ts';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { Form } from '../../widgets/fields/Form.tsx';
 import { MultilineField } from '../../widgets/fields/MultilineField.tsx';
@@ -23,6 +17,7 @@ import { useGoBack } from '../../widgets/use-go-back.ts';
 import { ConfirmForm } from '../accounts/ConfirmForm.tsx';
 import { InvitationButtons } from '../invitations/InvitationButtons.tsx';
 import { RoleField } from '../members/PlaceFields.tsx';
+import { JoinHeading } from './JoinHeading.tsx';
 
 interface AskToJoinProps {
   ensembleId: string;
@@ -91,20 +86,6 @@ function Offer(props: AskToJoinProps): ReactNode {
         </>
       )}
     </QueryView>
-  );
-}
-
-export function JoinHeading({ target }: { target: JoinTarget }): ReactNode {
-  const { t } = useTranslation('ensembles');
-  return (
-    <Stack $gap={4}>
-      <Title $tone="accent" role="heading" aria-level={2}>
-        {target.name}
-      </Title>
-      <Body $tone="muted">
-        {joinFacts(target.type !== 'custom' && t(`types.${target.type}`), target.city)}
-      </Body>
-    </Stack>
   );
 }
 

@@ -9,7 +9,8 @@ import { QueryView } from '../../widgets/QueryView.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { useGoBack } from '../../widgets/use-go-back.ts';
 import { InlineSignIn } from '../accounts/InlineSignIn.tsx';
-import { AskToJoin, JoinHeading } from './AskToJoin.tsx';
+import { AskToJoin } from './AskToJoin.tsx';
+import { JoinHeading } from './JoinHeading.tsx';
 
 export default function JoinScreen({ route }: ScreenProps<'Join'>): ReactNode {
   const { t } = useTranslation('ensembles');

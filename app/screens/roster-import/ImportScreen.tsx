@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { AdminsOnly } from '../ensembles/AdminsOnly.tsx';
 import { ListSource } from './ListSource.tsx';
-import { Preview } from './Preview.tsx';
+import { ImportPreview } from './ImportPreview.tsx';
 
 function Import({ ensemble }: { ensemble: Ensemble }): ReactNode {
   const [opened, setOpened] = useState<{ list: OpenedList; sheet: number }>();
   if (!opened)
     return <ListSource ensemble={ensemble} onOpened={list => setOpened({ list, sheet: 0 })} />;
   return (
-    <Preview
+    <ImportPreview
       key={opened.sheet}
       {...opened}
       ensemble={ensemble}

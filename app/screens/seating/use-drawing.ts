@@ -16,7 +16,7 @@ import { useTheme } from 'styled-components/native';
 import { joinFacts } from '../../formatters/facts.ts';
 import { blockColour } from '../../theme/block-colours.ts';
 import type { SeatFace } from '../../widgets/chart/SeatDisc.tsx';
-import { ANSWER_LOOKS } from '../events/answer/answer-looks.ts';
+import { ANSWER_ICONS } from '../events/answer/answer-icons.ts';
 
 export interface Drawn {
   lineUp: LineUp;
@@ -52,7 +52,7 @@ export function useDrawing({ lineUp, arrangement, players, showing }: Drawn): Dr
       const section = asBlock
         ? lineUp.sections.find(({ id }) => id === seat.sectionId)
         : chair?.section;
-      const answer = player?.answer ? ANSWER_LOOKS[player.answer] : undefined;
+      const answer = player?.answer ? ANSWER_ICONS[player.answer] : undefined;
       const absent = player?.involved === false;
       const plain =
         section && showing !== 'answers' ? blockColour(theme, section.order) : theme.muted;

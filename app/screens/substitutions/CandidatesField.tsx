@@ -49,15 +49,15 @@ function MemberDetails({
 
 function MusicianDetails({ musician }: { musician: NetworkCandidate }): ReactNode {
   const { t } = useTranslation('substitutions');
-  const { t: tPlaces } = useTranslation('places');
+  const { t: translatePlaces } = useTranslation('places');
   const names = useInstrumentNames();
   return (
     <>
       <Detail>{joinFacts(names.name(musician.instrument), names.skill(musician))}</Detail>
       <Detail>
         {joinFacts(
-          whereabouts(musician, tPlaces) || t('find.unknownLocation'),
-          tPlaces(`kinds.${musician.kind}`),
+          whereabouts(musician, translatePlaces) || t('find.unknownLocation'),
+          translatePlaces(`kinds.${musician.kind}`),
         )}
       </Detail>
       {!!musician.text && (

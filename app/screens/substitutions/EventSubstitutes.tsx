@@ -8,12 +8,14 @@ import { SubstitutionRow } from './SubstitutionRow.tsx';
 export function EventSubstitutes({ eventId }: { eventId: string }): ReactNode {
   const { t } = useTranslation('substitutions');
   const substitutions = useOwnSubstitutions().data?.substitutions ?? [];
-  const filled = filterByEvent(substitutions, eventId).filter(({ state }) => state === 'filled');
-  if (filled.length === 0) return null;
+  const filledSubstitutions = filterByEvent(substitutions, eventId).filter(
+    ({ state }) => state === 'filled',
+  );
+  if (filledSubstitutions.length === 0) return null;
   return (
     <>
-      <GroupHeading>{t('event.substitutes', { count: filled.length })}</GroupHeading>
-      {filled.map(substitution => (
+      <GroupHeading>{t('event.substitutes', { count: filledSubstitutions.length })}</GroupHeading>
+      {filledSubstitutions.map(substitution => (
         <SubstitutionRow key={substitution.id} substitution={substitution} />
       ))}
     </>

@@ -19,7 +19,7 @@ interface EventsFieldProps {
 
 export function EventsField({ events, suggestedIds, timeZone }: EventsFieldProps): ReactNode {
   const { t } = useTranslation('substitutions');
-  const { t: tSchedule } = useTranslation('schedule');
+  const { t: translateSchedule } = useTranslation('schedule');
   const formatTime = useEventTimeFormatter(timeZone);
   const { error, getCheckboxProps } = useCheckboxField(
     'eventIds',
@@ -36,7 +36,7 @@ export function EventsField({ events, suggestedIds, timeZone }: EventsFieldProps
         {visibleEvents.map(event => (
           <CheckboxRow
             key={event.id}
-            title={eventName(event, tSchedule)}
+            title={eventName(event, translateSchedule)}
             {...getCheckboxProps(event.id)}
           >
             <Detail>{formatTime(event)}</Detail>

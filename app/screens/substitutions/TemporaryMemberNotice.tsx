@@ -5,19 +5,19 @@ import { Notice } from '../../widgets/Notice.tsx';
 
 interface TemporaryMemberNoticeProps {
   membershipId: string;
-  onKept(): void;
+  onSaved(): void;
 }
 
 export function TemporaryMemberNotice({
   membershipId,
-  onKept,
+  onSaved,
 }: TemporaryMemberNoticeProps): ReactNode {
   const { t } = useTranslation('substitutions');
   const change = useChangeMember(membershipId);
   const action = {
     label: t('member.keep'),
     busy: change.isPending,
-    onPress: () => change.mutate({ status: 'substitute' }, { onSuccess: onKept }),
+    onPress: () => change.mutate({ status: 'substitute' }, { onSuccess: onSaved }),
   };
   return <Notice action={action}>{t('member.notice')}</Notice>;
 }

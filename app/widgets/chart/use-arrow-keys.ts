@@ -13,10 +13,10 @@ const DIRECTIONS: Record<string, Point> = {
 const MIN_FORWARD_DISTANCE = 0.3;
 const SIDEWAYS_PENALTY = 2;
 
-/** The index of the nearest of `spots` in `direction` from `origin`, or -1. */
-function findNeighborIndex(spots: readonly Point[], origin: Point, direction: Point): number {
-  const costs = spots.map(spot => {
-    const [dx, dy] = [spot.x - origin.x, spot.y - origin.y];
+/** The index of the nearest of `positions` in `direction` from `origin`, or -1. */
+function findNeighborIndex(positions: readonly Point[], origin: Point, direction: Point): number {
+  const costs = positions.map(position => {
+    const [dx, dy] = [position.x - origin.x, position.y - origin.y];
     const forward = dx * direction.x + dy * direction.y;
     const sideways = Math.abs(dx * direction.y - dy * direction.x);
     return forward < MIN_FORWARD_DISTANCE ? Infinity : forward + SIDEWAYS_PENALTY * sideways;
@@ -33,16 +33,16 @@ interface ArrowKeys {
 }
 
 /** Moves the keyboard focus between seats, so that a far seat is not a hundred tab stops away. */
-export function useArrowKeys(spots: readonly Point[]): ArrowKeys {
+export function useArrowKeys(positions: readonly Point[]): ArrowKeys {
   const views = useRef<(View | null)[]>([]);
   const focusedIndex = useRef(-1);
 
   function onKeyDown(event: { key: string; preventDefault(): void }): void {
     const direction = DIRECTIONS[event.key];
-    const origin = spots[focusedIndex.current];
+    const origin = positions[focusedIndex.current];
     if (!direction || !origin) return;
     event.preventDefault();
-    views.current[findNeighborIndex(spots, origin, direction)]?.focus();
+    views.current[findNeighborIndex(positions, origin, direction)]?.focus();
   }
 
   return {

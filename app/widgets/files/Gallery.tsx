@@ -7,9 +7,10 @@ import { Grow, Strong } from '../../theme/primitives.ts';
 import { Button } from '../Button.tsx';
 import { QueryView } from '../QueryView.tsx';
 import { Cover } from './Cover.tsx';
-import { Pager, ToolBar, usePageKeys } from './Pager.tsx';
+import { Pager, ToolBar } from './Pager.tsx';
 import { SaveButton } from './SaveButton.tsx';
 import type { SlidesProps } from './Slides.tsx';
+import { usePageKeys } from './use-page-keys.ts';
 
 /** Pictures to swipe through and zoom. The gesture libraries are fetched when first needed. */
 export function ZoomablePictures(props: SlidesProps): ReactNode {

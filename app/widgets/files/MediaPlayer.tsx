@@ -13,7 +13,7 @@ import { SaveButton } from './SaveButton.tsx';
 
 let stopActivePlayer: (() => void) | undefined;
 
-/** Stops the player that was started before, so that two recordings never sound at once. */
+/** Stops the previous player, so that two recordings never play simultaneously. */
 function setActivePlayer(stop: () => void): void {
   stopActivePlayer?.();
   stopActivePlayer = stop;

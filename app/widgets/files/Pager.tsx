@@ -1,7 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { styled } from 'styled-components/native';
-import useLatestCallback from 'use-latest-callback';
-import { useDevice } from '../../contexts/device.tsx';
 import { Inline, Strong } from '../../theme/primitives.ts';
 import { Button } from '../Button.tsx';
 
@@ -9,15 +7,6 @@ export const ToolBar = styled(Inline)`
   padding: 4px;
   background-color: ${({ theme }) => theme.panel};
 `;
-
-/** Turns by arrow and page keys, on a device that has them. */
-export function usePageKeys(onTurn: (step: 1 | -1) => void, enabled = true): void {
-  const { watchPageKeys } = useDevice().display;
-  const turn = useLatestCallback(onTurn);
-  useEffect(() => {
-    if (enabled) return watchPageKeys?.(turn);
-  }, [enabled, turn, watchPageKeys]);
-}
 
 interface PagerProps {
   /** Such as "2 / 10". */

@@ -10,9 +10,10 @@ import { Button } from '../Button.tsx';
 import { Menu, type MenuItem } from '../Menu.tsx';
 import { Screen } from '../Screen.tsx';
 import { Cover } from './Cover.tsx';
-import { Pager, ToolBar, usePageKeys } from './Pager.tsx';
+import { Pager, ToolBar } from './Pager.tsx';
 import { PdfSheet } from './PdfSheet.tsx';
 import { useSaveActions } from './SaveButton.tsx';
+import { usePageKeys } from './use-page-keys.ts';
 import { useReading, type ReadingOptions } from './use-reading.ts';
 
 const ZOOM_STEP = 0.5;

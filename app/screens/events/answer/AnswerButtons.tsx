@@ -10,7 +10,7 @@ import { useIsAnswerWaiting, useSubmitAnswer } from '../../../model/answers.ts';
 import { Inline } from '../../../theme/primitives.ts';
 import { Button } from '../../../widgets/Button.tsx';
 import { Remark } from '../../../widgets/Remark.tsx';
-import { ANSWER_LOOKS } from './answer-looks.ts';
+import { ANSWER_ICONS } from './answer-icons.ts';
 
 interface AnswerButtonsProps {
   event: EventSummary;
@@ -28,7 +28,7 @@ export function AnswerButtons({ event, zone, onAnswer }: AnswerButtonsProps): Re
       <Inline role="group" aria-label={t('answer.group', { event: eventName(event, t), day })}>
         {ANSWERS.map(answer => {
           const chosen = answer === event.answer;
-          const { icon, tone } = ANSWER_LOOKS[answer];
+          const { icon, tone } = ANSWER_ICONS[answer];
           return (
             <Button
               key={answer}

@@ -3,7 +3,7 @@ import { ANSWER_STATES } from '@ripieno/contract/schedule/terms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Detail, Grow, Inline, Padded, Title } from '../../../theme/primitives.ts';
-import { ANSWER_LOOKS } from '../answer/answer-looks.ts';
+import { ANSWER_ICONS } from '../answer/answer-icons.ts';
 
 export function AnswerTotals({ counts }: { counts: AnswerCounts }): ReactNode {
   const { t } = useTranslation('schedule');
@@ -19,7 +19,7 @@ export function AnswerTotals({ counts }: { counts: AnswerCounts }): ReactNode {
               role="img"
               aria-label={t('attendance.total', { answer, total: counts[state] })}
             >
-              <Title $center $tone={ANSWER_LOOKS[state].tone}>
+              <Title $center $tone={ANSWER_ICONS[state].tone}>
                 {counts[state]}
               </Title>
               <Detail $center>{answer}</Detail>

@@ -12,7 +12,7 @@ import { Icon } from '../../../widgets/Icon.tsx';
 import { Remark } from '../../../widgets/Remark.tsx';
 import { Shimmer } from '../../../widgets/Shimmer.tsx';
 import { Touchable } from '../../../widgets/Touchable.tsx';
-import { ANSWER_LOOKS } from '../answer/answer-looks.ts';
+import { ANSWER_ICONS } from '../answer/answer-icons.ts';
 
 // Lazy, to keep zod and react-hook-form out of Home's first load.
 const ProxyAnswerForm = lazy(() => import('./ProxyAnswerForm.tsx'));
@@ -34,7 +34,7 @@ export function AttendeeRow({ eventId, attendee, isEditable }: AttendeeRowProps)
   const [isFormOpen, setIsFormOpen] = useState(false);
   const closeForm = (): void => setIsFormOpen(false);
   const { name, roleName, answer, note, via } = attendee;
-  const { icon, tone } = ANSWER_LOOKS[answer];
+  const { icon, tone } = ANSWER_ICONS[answer];
   const facts = joinFacts(roleName, via && via !== 'app' && t(`via.${via}`));
 
   const content = (

@@ -6,7 +6,7 @@ import { Inline, Stack } from '../../../theme/primitives.ts';
 import { Button } from '../../../widgets/Button.tsx';
 import { TimeField } from '../../../widgets/fields/TimeField.tsx';
 
-/** A phone's time picker cannot be emptied, so a button beside it does that. */
+/** Adds a clear button, which a browser's time input lacks. */
 export function CallTimeField(): ReactNode {
   const { t } = useTranslation('schedule');
   const { field } = useController<EventValues, 'callTime'>({ name: 'callTime' });

@@ -13,16 +13,16 @@ import { involvedNames } from '../event-subject.ts';
 interface ConflictDialogProps {
   ensemble: Ensemble;
   /** The version that the refused edit was based on. */
-  before: EventDetail;
-  after: EventDetail;
+  outdatedEvent: EventDetail;
+  latestEvent: EventDetail;
   onClose(): void;
 }
 
 /** Lists what another organizer changed between two versions of an event. */
 export function ConflictDialog({
   ensemble,
-  before,
-  after,
+  outdatedEvent,
+  latestEvent,
   onClose,
 }: ConflictDialogProps): ReactNode {
   const { t } = useTranslation('schedule');
@@ -48,8 +48,8 @@ export function ConflictDialog({
     );
   }
 
-  const fieldsBefore = formatFields(before);
-  const changedFields = formatFields(after).filter(field => !fieldsBefore.includes(field));
+  const outdatedFields = formatFields(outdatedEvent);
+  const changedFields = formatFields(latestEvent).filter(field => !outdatedFields.includes(field));
   return (
     <Dialog
       open

@@ -15,7 +15,7 @@ import { WaitingScreen } from '../../../widgets/WaitingScreen.tsx';
 import { useTargetWords } from '../use-target-words.ts';
 import { ContentFields } from './ContentFields.tsx';
 
-function Editor({ message }: { message: Message }): ReactNode {
+function MessageEditor({ message }: { message: Message }): ReactNode {
   const { t } = useTranslation(['messages', 'common']);
   const goBack = useGoBack();
   const target = useTargetWords(message);
@@ -48,7 +48,7 @@ export default function EditMessageScreen({ route }: ScreenProps<'EditMessage'>)
   const user = useUser();
   const message = useMessage(route.params.messageId);
   if (!message.data) return <WaitingScreen title={t('edit.title')} queries={[message]} />;
-  if (message.data.authorId === user.id) return <Editor message={message.data} />;
+  if (message.data.authorId === user.id) return <MessageEditor message={message.data} />;
   return (
     <Screen title={t('edit.title')}>
       <EmptyState icon="lock-outline" title={t('edit.authorOnly')} />

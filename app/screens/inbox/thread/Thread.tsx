@@ -13,7 +13,7 @@ import { useReplying } from '../../../model/replies.ts';
 import { Hairline, Inline, Padded } from '../../../theme/primitives.ts';
 import { Button } from '../../../widgets/Button.tsx';
 import { CommentList } from '../../../widgets/comments/CommentList.tsx';
-import { Composer } from '../../../widgets/comments/Composer.tsx';
+import { CommentComposer } from '../../../widgets/comments/CommentComposer.tsx';
 import { AttachmentList } from '../../../widgets/files/AttachmentList.tsx';
 import { GroupHeading } from '../../../widgets/GroupHeading.tsx';
 import { LinkedText } from '../../../widgets/LinkedText.tsx';
@@ -24,7 +24,7 @@ import { Remark } from '../../../widgets/Remark.tsx';
 import { Screen } from '../../../widgets/Screen.tsx';
 import { ConfirmBanner } from '../../accounts/ConfirmBanner.tsx';
 import { usePrivateReply } from '../../conversations/use-private-reply.ts';
-import { useFollowingScroll } from '../use-following-scroll.ts';
+import { useFollowingScroll } from '../../../widgets/comments/use-following-scroll.ts';
 import { useTargetWords } from '../use-target-words.ts';
 import { MessageMenu } from './MessageMenu.tsx';
 import { PollView } from './PollView.tsx';
@@ -43,8 +43,11 @@ export function Thread({ message, comments, onDeleted }: ThreadProps): ReactNode
   const sentAt = useSentAt().full(message.createdAt);
   const target = useTargetWords(message);
   const privateReplyTo = usePrivateReply();
-  const { scrollProps, follow } = useFollowingScroll(false);
-  const { send, ...changing } = useReplying(`${messagePath(id)}/comments`, '/message-comments');
+  const { scrollProps, scrollToEnd } = useFollowingScroll(false);
+  const { send, ...commentActions } = useReplying(
+    `${messagePath(id)}/comments`,
+    '/message-comments',
+  );
   useReadReceipt(
     messagePath(id),
     comments.data && activity > message.readUpTo ? activity : undefined,
@@ -64,10 +67,10 @@ export function Thread({ message, comments, onDeleted }: ThreadProps): ReactNode
       )}
       actions={<MessageMenu message={message} onDeleted={onDeleted} />}
       footer={
-        <Composer
+        <CommentComposer
           draftName={`thread:${id}`}
           label={t('comments:write')}
-          onSend={input => send(input).then(follow)}
+          onSend={input => send(input).then(scrollToEnd)}
         />
       }
     >
@@ -95,7 +98,7 @@ export function Thread({ message, comments, onDeleted }: ThreadProps): ReactNode
               comments={pages.flatMap(page => page.comments).reverse()}
               moderates={organizes}
               moreItems={moreItems}
-              {...changing}
+              {...commentActions}
             />
           )}
         </QueryView>

@@ -17,7 +17,7 @@ import { groupOf, GROUPS, PersonRow } from './PersonRow.tsx';
 import { RoleChoices } from './RoleChoices.tsx';
 import { SendList } from './SendList.tsx';
 
-interface PreviewProps {
+interface ImportPreviewProps {
   ensemble: Ensemble;
   list: OpenedList;
   sheet: number;
@@ -25,7 +25,13 @@ interface PreviewProps {
   onRestart(): void;
 }
 
-export function Preview({ ensemble, list, sheet, onSheet, onRestart }: PreviewProps): ReactNode {
+export function ImportPreview({
+  ensemble,
+  list,
+  sheet,
+  onSheet,
+  onRestart,
+}: ImportPreviewProps): ReactNode {
   const { t } = useTranslation(['ensembles', 'common']);
   const confirm = useConfirm();
   const draft = useImportDraft(ensemble, list, sheet);

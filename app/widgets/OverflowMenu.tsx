@@ -6,7 +6,7 @@ import { useWide } from '../theme/use-wide.ts';
 import { Menu, type MenuItem } from './Menu.tsx';
 
 /** A tab's own menu items and, where there is no sidebar, the places that have no tab. */
-export function MainMenu({ items = [] }: { items?: readonly MenuItem[] }): ReactNode {
+export function OverflowMenu({ items = [] }: { items?: readonly MenuItem[] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const wide = useWide();

@@ -12,7 +12,7 @@ import { Button } from '../Button.tsx';
 import { FieldFrame } from '../fields/FieldFrame.tsx';
 import { OfflineBanner } from '../OfflineBanner.tsx';
 
-interface ComposerProps {
+interface CommentComposerProps {
   /** Names what is being answered, such as `thread:<id>`. Unsent text is kept under it. */
   draftName: string;
   label: string;
@@ -20,7 +20,7 @@ interface ComposerProps {
   onSend(input: CommentInput): Promise<unknown>;
 }
 
-interface BoxProps extends Omit<ComposerProps, 'draftName'> {
+interface BoxProps extends Omit<CommentComposerProps, 'draftName'> {
   restored: CommentInput | null;
   keep(draft: CommentInput | null): void;
 }
@@ -112,7 +112,7 @@ function Box({ label, onSend, restored, keep }: BoxProps): ReactNode {
 }
 
 /** The box for a comment or a private message. It goes in a screen's `footer`. */
-export function Composer({ draftName, ...box }: ComposerProps): ReactNode {
+export function CommentComposer({ draftName, ...box }: CommentComposerProps): ReactNode {
   const { restored, keep } = useDraftStore<CommentInput>(draftName);
   return restored === undefined ? (
     <InputBox />
