@@ -13,13 +13,20 @@ type Cursor = string | number | null;
 
 export type Pages<Page> = UseInfiniteQueryResult<InfiniteData<Page>>;
 
+interface PagesOptions {
+  /** Sends no access token. */
+  anonymous?: boolean;
+  enabled?: boolean;
+  meta?: QueryMeta;
+}
+
 /** For a route whose reply names, as `next`, what to pass as `before` for the page after it. */
 export function usePages<Page extends { next: Cursor }>(
   queryKey: QueryKey,
   path: string,
   /** The last pages stay on screen while those for other filters load. */
   filters?: Record<string, string | boolean | undefined>,
-  { meta, anonymous = false }: { meta?: QueryMeta; anonymous?: boolean } = {},
+  { anonymous = false, ...queryOptions }: PagesOptions = {},
 ): Pages<Page> {
   const session = useSession();
   const api = anonymous ? session.openApi : session.api;
@@ -33,6 +40,6 @@ export function usePages<Page extends { next: Cursor }>(
       api.get<Page>(appendQuery(path, { ...activeFilters, before })),
     initialPageParam: null as Cursor,
     getNextPageParam: page => page.next,
-    meta,
+    ...queryOptions,
   });
 }

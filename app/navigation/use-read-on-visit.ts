@@ -1,6 +1,6 @@
 import type { NavigationState } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { cachedUnread, useMarkNotificationsRead } from '../model/notifications.ts';
+import { getCachedUnreadNotifications, useMarkNotificationsRead } from '../model/notifications.ts';
 import { focusedTarget, pathOf, targetOf, type Target } from './links.ts';
 
 const addressOf = (target?: Target): string | undefined => target && pathOf(target);
@@ -10,7 +10,7 @@ export function useReadOnVisit(): (state?: NavigationState) => void {
   const client = useQueryClient();
   const markRead = useMarkNotificationsRead();
   return state => {
-    const unread = cachedUnread(client);
+    const unread = getCachedUnreadNotifications(client);
     if (!state || unread.length === 0) return;
     const here = addressOf(focusedTarget(state));
     const ids = unread.filter(({ path }) => addressOf(targetOf(path)) === here).map(({ id }) => id);

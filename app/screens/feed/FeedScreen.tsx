@@ -17,7 +17,7 @@ export default function FeedScreen(): ReactNode {
       title={t('places.Feed')}
       actions={
         <>
-          <NotificationBell atMost={home?.unreadNotifications ?? 0} />
+          <NotificationBell maxCount={home?.unreadNotifications ?? 0} />
           <OverflowMenu />
         </>
       }

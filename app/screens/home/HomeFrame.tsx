@@ -33,7 +33,7 @@ export function HomeFrame({ children }: { children: ReactNode }): ReactNode {
       header={<HomeCounts />}
       actions={
         <>
-          <NotificationBell atMost={unread} />
+          <NotificationBell maxCount={unread} />
           <OverflowMenu items={[absencesAction, calendarAction]} />
         </>
       }

@@ -14,11 +14,11 @@ const Corner = styled.View`
   pointer-events: none;
 `;
 
-/** `atMost` is Home's count, for a screen that has it at hand. */
-export function NotificationBell({ atMost }: { atMost?: number }): ReactNode {
+/** `maxCount` is Home's count, for a screen that has it at hand. */
+export function NotificationBell({ maxCount }: { maxCount?: number }): ReactNode {
   const { t } = useTranslation('notifications');
   const navigation = useNavigation();
-  const count = useUnreadNotificationCount(atMost);
+  const count = useUnreadNotificationCount(maxCount);
   return (
     <View>
       <Button

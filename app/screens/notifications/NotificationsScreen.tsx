@@ -5,7 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../contexts/device.tsx';
 import { useDates } from '../../formatters/use-dates.ts';
 import { toWallClock } from '../../formatters/zones.ts';
-import { useMarkNotificationsRead, useNotifications } from '../../model/notifications.ts';
+import {
+  listNotifications,
+  useMarkNotificationsRead,
+  useNotifications,
+} from '../../model/notifications.ts';
 import { type Action, Button } from '../../widgets/Button.tsx';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { List } from '../../widgets/List.tsx';
@@ -15,7 +19,7 @@ import { NotificationRow } from './NotificationRow.tsx';
 import { PermissionBanner } from './PermissionNotice.tsx';
 
 /** Seeing the list clears the badge. What was unread stays marked as new until the user leaves. */
-function useNewThisVisit(notifications: ListedNotification[] = []): readonly string[] {
+function useNewThisVisit(notifications: ListedNotification[]): readonly string[] {
   const markRead = useMarkNotificationsRead();
   const isFocused = useIsFocused();
   const [newIds, setNewIds] = useState<readonly string[]>([]);
@@ -36,7 +40,8 @@ export default function NotificationsScreen(): ReactNode {
   const dates = useDates();
   const zone = useDevice().timeZone();
   const query = useNotifications();
-  const newIds = useNewThisVisit(query.data);
+  const notifications = listNotifications(query.data);
+  const newIds = useNewThisVisit(notifications);
   const settings: Action = {
     label: t('settings.title'),
     icon: 'cog-outline',
@@ -46,7 +51,7 @@ export default function NotificationsScreen(): ReactNode {
   return (
     <Screen layout="fill" title={t('title')} actions={<Button iconOnly {...settings} />}>
       <QueryView query={query}>
-        {notifications => (
+        {() => (
           <List
             items={notifications}
             keyOf={({ id }) => id}
