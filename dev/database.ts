@@ -3,7 +3,7 @@ import { addressOf, administer, inDatabase, listDatabases } from './support/post
 import { SetupError } from './support/setup-error.ts';
 
 /** The `dev` schema marks a database as one that may be given sample logins, or be dropped. */
-async function claim(name: string): Promise<void> {
+export async function claimDatabase(name: string): Promise<void> {
   await inDatabase(name, async client => {
     const foreignTables = await client.query(
       `SELECT FROM pg_stat_user_tables WHERE to_regclass('dev.seeded_areas') IS NULL`,
@@ -27,7 +27,7 @@ export async function prepareDatabase(reset: boolean): Promise<string> {
   const quoted = pg.escapeIdentifier(name);
 
   if (!(await listDatabases()).includes(name)) await administer(`CREATE DATABASE ${quoted}`);
-  await claim(name);
+  await claimDatabase(name);
   if (!reset) return addressOf(name);
 
   await administer(`DROP DATABASE ${quoted} WITH (FORCE)`);

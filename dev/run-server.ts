@@ -15,18 +15,25 @@ const bundle: BuildOptions = {
   output: { ...serverConfig.output, dir: FOLDER },
 };
 
-/** Runs dev/server.ts until this process ends. Unless `built`, a change to its source restarts it. */
-export function runServer(env: NodeJS.ProcessEnv, built: boolean): Promise<void> {
+/**
+ * Runs dev/server.ts until this process ends, or until the function that it resolves to is called.
+ * Unless `built`, a change to its source restarts it.
+ */
+export function runServer(env: NodeJS.ProcessEnv, built: boolean): Promise<() => Promise<void>> {
   let child: ChildProcess | undefined;
   let ended: Promise<unknown> = Promise.resolve();
   process.on('exit', () => child?.kill());
 
+  async function stopServer(): Promise<void> {
+    child?.kill();
+    await ended;
+  }
+
   return new Promise((ready, failed) => {
     async function restart(): Promise<void> {
-      child?.kill();
-      await ended;
+      await stopServer();
       const started = fork(`${FOLDER}/main.js`, { env, execArgv: ['--enable-source-maps'] });
-      child = started.once('message', () => ready());
+      child = started.once('message', () => ready(stopServer));
       ended = once(started, 'exit').then(() => {
         if (!started.killed) failed(new SetupError('The server could not start.'));
       });

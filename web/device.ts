@@ -1,6 +1,7 @@
 import { lazy } from 'react';
 import { askPosition } from '../app/services/ask-position.ts';
 import type { Device, SessionVault, Tokens } from '../app/services/device.ts';
+import { DEFAULT_BROWSER_FONT_SIZE } from '../app/theme/measures.ts';
 import { browserDisplay } from './display.ts';
 import { browserFiles } from './files/index.ts';
 import { watchNetwork } from './network.ts';
@@ -12,6 +13,7 @@ import { MediaView } from './views/MediaView.tsx';
 import { Modal } from './views/Modal.tsx';
 import { DateInput, TimeInput } from './views/MomentInput.tsx';
 import { PdfView } from './views/pdf/PdfView.tsx';
+import { ScreenContainer } from './views/ScreenContainer.tsx';
 
 const MapView = lazy(() => import('./views/map/WebMap.tsx'));
 
@@ -36,7 +38,19 @@ export const browserDevice: Device = {
   notifier: browserNotifier,
   files: browserFiles,
   display: browserDisplay,
-  views: { Glyph, DateInput, TimeInput, Gradient, MapView, MediaView, Modal, PdfView },
+  views: {
+    Glyph,
+    DateInput,
+    TimeInput,
+    Gradient,
+    MapView,
+    MediaView,
+    Modal,
+    PdfView,
+    ScreenContainer,
+  },
+  fontScale:
+    parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_BROWSER_FONT_SIZE,
   copyText: async text => navigator.clipboard.writeText(text),
   languages: () => navigator.languages,
   timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,

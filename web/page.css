@@ -30,9 +30,29 @@ html :focus-visible {
 }
 
 html :is(input, textarea):focus-within {
-  outline: 2px solid var(--accent);
-  outline-offset: -1px;
+  outline: none;
   box-shadow: none;
+}
+
+/* The ring goes around an input's frame, which may also hold an icon or a button. */
+html div:has(> :is(input, textarea):focus-within) {
+  outline: 2px solid var(--accent);
+  outline-offset: -2px;
+}
+
+/* Takes the focus on navigation, but is not a control, so it shows no focus ring. */
+html .screen {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-height: 0;
+  outline: none;
+  box-shadow: none;
+}
+
+/* Not display: none, under which a list measures its rows as empty and renders them all. */
+.screen[data-active='false'] {
+  visibility: hidden;
 }
 
 input {
@@ -42,14 +62,14 @@ input {
 .moment-input {
   box-sizing: border-box;
   width: 100%;
-  height: 48px;
+  min-height: 48px;
   padding: 0 12px;
   border: 0;
   border-radius: 4px;
   background: none;
   color: var(--ink);
   font:
-    18px SourceSans3-Regular,
+    1.125rem SourceSans3-Regular,
     system-ui,
     sans-serif;
 }

@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { getI18n } from 'react-i18next';
 import { App } from '../app/App.tsx';
 import type { Device } from '../app/services/device.ts';
+import { handleArrowKey } from './arrow-keys.ts';
 import { browserDevice } from './device.ts';
 import { addFonts } from './fonts.ts';
 import './page.css';
@@ -13,6 +14,7 @@ export function start(extras: Partial<Device> = {}): void {
   addFonts();
   // Forms are sent by script; the browser's own submit would reload the page.
   addEventListener('submit', event => event.preventDefault());
+  addEventListener('keydown', handleArrowKey);
   getI18n().on('languageChanged', language => {
     document.documentElement.lang = language;
   });

@@ -1,4 +1,4 @@
-import type { NavigationState } from '@react-navigation/native';
+import { getFocusedRouteNameFromRoute, type NavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSession } from '../contexts/session.tsx';
@@ -6,16 +6,14 @@ import { RejectedAnswerBanner } from '../screens/events/answer/RejectedAnswerBan
 import { Grow } from '../theme/primitives.ts';
 import { useWide } from '../theme/use-wide.ts';
 import { visitorOf } from './access.ts';
-import { focusedTarget, hasModalOnTop } from './links.ts';
+import { hasModalOnTop } from './links.ts';
 import { usePlaces, type Place } from './places.ts';
 import { Sidebar } from './Sidebar.tsx';
 import { TabBar } from './TabBar.tsx';
 
 /** The place that the user last passed on the way to the screen on top. */
 function currentPlace(state: NavigationState, places: Place[]): Place | undefined {
-  const passed = state.routes.map(route =>
-    route.state ? focusedTarget(route.state)?.name : route.name,
-  );
+  const passed = state.routes.map(route => getFocusedRouteNameFromRoute(route) ?? route.name);
   return passed.flatMap(name => places.filter(place => place.name === name)).pop() ?? places[0];
 }
 

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { useSession } from '../contexts/session.tsx';
 import { FIRST_SCREEN, isTab, mayOpen, SCREEN_NAMES, TABS, visitorOf } from './access.ts';
 import { AppFrame } from './AppFrame.tsx';
+import { HistoryEntry } from './HistoryEntry.tsx';
 import { usePlaces } from './places.ts';
 import type { ScreenName } from './route-table.ts';
 import { ROUTES } from './routes.ts';
@@ -54,6 +55,9 @@ export function RootStack(): ReactNode {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false, ...KEEP_COVERED_LAYOUT }}
+      screenLayout={({ route, children }) => (
+        <HistoryEntry routeKey={route.key}>{children}</HistoryEntry>
+      )}
       layout={({ state, children }) => <AppFrame state={state}>{children}</AppFrame>}
     >
       {first === TABS ? <Stack.Screen name={TABS} component={TabScreens} /> : declare(first)}

@@ -1,15 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useState, type ComponentType, type ReactNode } from 'react';
-import { Platform } from 'react-native';
+import {
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  type ComponentType,
+  type ReactNode,
+} from 'react';
 import { useDevice } from '../contexts/device.tsx';
 import { useSession } from '../contexts/session.tsx';
-import { Grow } from '../theme/primitives.ts';
 import { useWide } from '../theme/use-wide.ts';
 import { ConfirmProvider } from '../widgets/confirm.tsx';
 import { Surroundings } from '../widgets/pane.ts';
 import { Screen } from '../widgets/Screen.tsx';
 import { Shimmer } from '../widgets/Shimmer.tsx';
 import { visitorOf } from './access.ts';
+import { IsHistoryOnly } from './HistoryEntry.tsx';
 import { usePlaces } from './places.ts';
 import type { ScreenName } from './route-table.ts';
 import { ROUTES } from './routes.ts';
@@ -49,34 +55,36 @@ function LoadedScreen(props: HostProps): ReactNode {
   );
 }
 
-const HIDDEN: object = { visibility: 'hidden' };
-
-/** In a browser, a tab that was left stays in the page, where the keyboard would still reach it. */
-function HiddenWhenLeft({ children }: { children: ReactNode }): ReactNode {
-  const left = !useIsFocused() && Platform.OS === 'web';
-  return <Grow style={left && HIDDEN}>{children}</Grow>;
-}
-
 /** Fetches a route's screen when it is first opened, and gives it what every screen needs. */
 export function ScreenHost(props: HostProps): ReactNode {
   const name = props.route.name as ScreenName;
   const { modal } = ROUTES[name];
   const device = useDevice();
+  const { ScreenContainer } = device.views;
+  const isFocused = useIsFocused();
   const wide = useWide();
   const signedIn = visitorOf(useSession().user) === 'signedIn';
   const topLevel = usePlaces().some(place => place.name === name && (wide || place.spot === 'tab'));
   const aboveTabBar = signedIn && !wide && !modal;
   const surroundings = useMemo(() => ({ topLevel, aboveTabBar }), [topLevel, aboveTabBar]);
 
+  if (useContext(IsHistoryOnly)) return null;
+
+  const content = (
+    <ScreenBoundary onRetry={() => device.reload?.()}>
+      <ConfirmProvider>
+        <LoadedScreen {...props} />
+      </ConfirmProvider>
+    </ScreenBoundary>
+  );
+
   return (
     <Surroundings value={surroundings}>
-      <HiddenWhenLeft>
-        <ScreenBoundary onRetry={() => device.reload?.()}>
-          <ConfirmProvider>
-            <LoadedScreen {...props} />
-          </ConfirmProvider>
-        </ScreenBoundary>
-      </HiddenWhenLeft>
+      {ScreenContainer ? (
+        <ScreenContainer isActive={isFocused}>{content}</ScreenContainer>
+      ) : (
+        content
+      )}
     </Surroundings>
   );
 }

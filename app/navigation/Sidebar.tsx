@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
-import { GUTTER, TOUCH_TARGET } from '../theme/measures.ts';
+import { useEnsembleChoice } from '../contexts/ensemble-choice.tsx';
+import { GUTTER, toFontLength, TOUCH_TARGET } from '../theme/measures.ts';
 import { Body, Grow, Stack, Title } from '../theme/primitives.ts';
 import { Badge } from '../widgets/Badge.tsx';
 import { EnsembleSwitcher } from '../widgets/EnsembleSwitcher.tsx';
@@ -13,14 +14,16 @@ import type { Place } from './places.ts';
 import { usePlaceLink } from './use-place-link.ts';
 
 const Column = styled.View`
-  width: 212px;
+  width: ${toFontLength(212)};
   border-right-width: 1px;
   border-color: ${({ theme }) => theme.line};
   background-color: ${({ theme }) => theme.panel};
 `;
 
-const Head = styled(Stack)`
-  padding: 18px 12px 12px;
+/** Has room for a two-line ensemble name, so that the entries do not move when it changes. */
+const Head = styled(Stack)<{ $hasSwitcher: boolean }>`
+  min-height: ${({ $hasSwitcher }) => ($hasSwitcher ? 132 : 72)}px;
+  padding: 18px 12px 8px;
 `;
 
 const Name = styled(Title)`
@@ -55,6 +58,7 @@ function Entry({ place, current }: { place: Place; current: boolean }): ReactNod
 
 export function Sidebar({ places, current }: { places: Place[]; current?: Place }): ReactNode {
   const { t } = useTranslation();
+  const { ensembles } = useEnsembleChoice();
   const insets = useSafeAreaInsets();
   const entriesAt = (...spots: Place['spot'][]): ReactNode =>
     places
@@ -67,7 +71,7 @@ export function Sidebar({ places, current }: { places: Place[]; current?: Place 
       aria-label={t('places.label')}
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
-      <Head $gap={12}>
+      <Head $gap={12} $hasSwitcher={ensembles.length > 0}>
         <Name $tone="accent">{t('appName')}</Name>
         <EnsembleSwitcher boxed allowAll={current?.name === 'Home'} />
       </Head>

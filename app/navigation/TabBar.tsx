@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
+import { MAX_BAR_FONT_SCALE, toCappedFontLength } from '../theme/measures.ts';
 import { Small } from '../theme/primitives.ts';
 import { Badge } from '../widgets/Badge.tsx';
 import { Icon } from '../widgets/Icon.tsx';
@@ -21,6 +22,11 @@ const Slot = styled(Touchable)`
   min-height: 60px;
 `;
 
+const Label = styled(Small).attrs({ maxFontSizeMultiplier: MAX_BAR_FONT_SCALE })`
+  font-size: ${toCappedFontLength(13)};
+  line-height: ${toCappedFontLength(18)};
+`;
+
 const OnIcon = styled.View`
   position: absolute;
   top: 4px;
@@ -34,9 +40,9 @@ function Tab({ place, current }: { place: Place; current: boolean }): ReactNode 
   return (
     <Slot {...link}>
       <Icon name={place.icon} tone={tone} />
-      <Small $tone={tone} $strong={current} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Label $tone={tone} $strong={current} numberOfLines={1}>
         {label}
-      </Small>
+      </Label>
       <OnIcon>
         <Badge count={badge} />
       </OnIcon>

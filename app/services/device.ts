@@ -62,6 +62,11 @@ export interface ModalProps {
   children: ReactNode;
 }
 
+export interface ScreenContainerProps {
+  isActive: boolean;
+  children: ReactNode;
+}
+
 export interface NativeViews extends FileViews {
   /** A Material Design icon. A phone has the whole font, a browser only the icons in use. */
   Glyph: ComponentType<GlyphProps>;
@@ -72,6 +77,8 @@ export interface NativeViews extends FileViews {
   Modal: ComponentType<ModalProps>;
   /** May suspend while it loads. An Android build without a map key has none. */
   MapView?: ComponentType<MapViewProps>;
+  /** Manages a screen's visibility and focus. On a phone, the native navigator does. */
+  ScreenContainer?: ComponentType<ScreenContainerProps>;
 }
 
 export type NotifierPermission = 'granted' | 'denied' | 'undecided' | 'unsupported';
@@ -124,6 +131,8 @@ export interface Device {
   reload?(): void;
   /** Colours what a browser draws itself, such as scroll bars and focus rings. */
   matchPalette?(palette: Palette): void;
+  /** A browser's font size setting, for which react-native-web always reports 1. */
+  fontScale?: number;
   notifier: Notifier;
   files: DeviceFiles;
   display: Display;

@@ -2,6 +2,13 @@ import type { RefusalBody, RefusalCode } from '@ripieno/contract/refusals';
 
 // The message of a `Refusal` or an `Unreachable` is in the user's language, fit to show as it is.
 
+/** Refusals that concern one form field. The form shows them beside it, instead of a toast. */
+export const FIELD_BY_REFUSAL: Partial<Record<RefusalCode, string>> = {
+  wrong_code: 'code',
+  wrong_credentials: 'password',
+  wrong_password: 'currentPassword',
+};
+
 /** The server understood the request and said no. Asking again changes nothing. */
 export class Refusal extends Error {
   override readonly name = 'Refusal';
@@ -12,7 +19,8 @@ export class Refusal extends Error {
   constructor(body: RefusalBody) {
     super(body.message);
     this.code = body.code;
-    this.fields = body.fields ?? {};
+    const field = FIELD_BY_REFUSAL[body.code];
+    this.fields = body.fields ?? (field ? { [field]: body.message } : {});
     this.ticket = body.ticket;
   }
 }

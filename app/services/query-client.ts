@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '@ripieno/contract/durations';
 import type { RefusalCode } from '@ripieno/contract/refusals';
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
-import { isRefusal, Refusal, SignInChanged, Unreachable } from './failures.ts';
+import { FIELD_BY_REFUSAL, isRefusal, Refusal, SignInChanged, Unreachable } from './failures.ts';
 import { OFFLINE_KEY_PREFIXES, OFFLINE_UPDATED_AT } from './offline-cache.ts';
 
 declare module '@tanstack/react-query' {
@@ -47,6 +47,7 @@ export function createQueryClient(showFailure: (message: string) => void): Query
         const inPlace = mutation.meta?.shownInPlace ?? [];
         if (inPlace === true || error instanceof SignInChanged) return;
         if (error instanceof Refusal && inPlace.includes(error.code)) return;
+        if (error instanceof Refusal && error.code in FIELD_BY_REFUSAL) return;
         showFailure(error.message);
       },
     }),

@@ -1,5 +1,13 @@
 import { css, styled } from 'styled-components/native';
-import { FONT, GUTTER, RADIUS, TOUCH_TARGET } from './measures.ts';
+import {
+  FONT,
+  GUTTER,
+  MAX_BAR_FONT_SCALE,
+  RADIUS,
+  toCappedFontLength,
+  toFontLength,
+  TOUCH_TARGET,
+} from './measures.ts';
 import type { Tone } from './palettes.ts';
 
 interface TextLook {
@@ -16,16 +24,24 @@ const lettering = (
   tone: Tone = 'ink',
 ): ReturnType<typeof css<TextLook>> => css<TextLook>`
   font-family: '${({ $strong }) => ($strong ? FONT.semibold : font)}';
-  font-size: ${size}px;
-  line-height: ${line}px;
+  font-size: ${toFontLength(size)};
+  line-height: ${toFontLength(line)};
   flex-shrink: 1;
   color: ${({ theme, $tone = tone }) => theme[$tone]};
   ${({ $center }) => $center && 'text-align: center;'}
   ${({ $struck }) => $struck && 'text-decoration-line: line-through;'}
 `;
 
-export const Title = styled.Text<TextLook>`
+export const Title = styled.Text.attrs({ maxFontSizeMultiplier: MAX_BAR_FONT_SCALE })<TextLook>`
   ${lettering(30, 36, FONT.regular)}
+  font-size: ${toCappedFontLength(30)};
+  line-height: ${toCappedFontLength(36)};
+`;
+
+/** A title that does not fit on one line. */
+export const LongTitle = styled(Title)`
+  font-size: ${toCappedFontLength(24)};
+  line-height: ${toCappedFontLength(28)};
 `;
 
 export const RowTitle = styled.Text<TextLook>`
@@ -64,11 +80,12 @@ export const Stack = styled.View<Spacing>`
   ${({ $center }) => $center && 'align-items: center;'}
 `;
 
+/** With large text it wraps by default, unless `$top` aligns an icon with a paragraph. */
 export const Inline = styled.View<Spacing & { $wrap?: boolean; $spread?: boolean; $top?: boolean }>`
   flex-direction: row;
   align-items: ${({ $top }) => ($top ? 'flex-start' : 'center')};
   gap: ${({ $gap = 8 }) => $gap}px;
-  ${({ $wrap }) => $wrap && 'flex-wrap: wrap;'}
+  ${({ theme, $top, $wrap = theme.hasLargeText && !$top }) => $wrap && 'flex-wrap: wrap;'}
   ${({ $center }) => $center && 'justify-content: center;'}
   ${({ $spread }) => $spread && 'justify-content: space-between;'}
 `;
@@ -113,6 +130,6 @@ export const Input = styled.TextInput.attrs(({ theme }) => ({
   padding: 10px 12px;
   border-radius: ${RADIUS}px;
   font-family: '${FONT.regular}';
-  font-size: 18px;
+  font-size: ${toFontLength(18)};
   color: ${({ theme }) => theme.ink};
 `;

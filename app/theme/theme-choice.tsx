@@ -4,6 +4,9 @@ import { useColorScheme } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
 import { useRequiredContext } from '../contexts/required-context.ts';
 import { DARK, LIGHT } from './palettes.ts';
+import { useFontScale } from './use-font-scale.ts';
+
+const LARGE_TEXT_SCALE = 1.2;
 
 export const THEME_CHOICES = ['dark', 'light', 'system'] as const;
 export type ThemeChoice = (typeof THEME_CHOICES)[number];
@@ -35,12 +38,18 @@ export function ThemeChoiceProvider({ children }: { children: ReactNode }): Reac
     return choice && { choice, choose };
   }, [choice]);
 
+  const isLight = (choice === 'system' ? system : choice) === 'light';
+  const hasLargeText = useFontScale() >= LARGE_TEXT_SCALE;
+  const theme = useMemo(
+    () => ({ ...(isLight ? LIGHT : DARK), hasLargeText }),
+    [isLight, hasLargeText],
+  );
+
   // Drawing before the choice is read would flash the wrong palette.
   if (!value) return null;
-  const isLight = (choice === 'system' ? system : choice) === 'light';
   return (
     <ThemeChoiceContext value={value}>
-      <ThemeProvider theme={isLight ? LIGHT : DARK}>{children}</ThemeProvider>
+      <ThemeProvider theme={theme}>{children}</ThemeProvider>
     </ThemeChoiceContext>
   );
 }

@@ -55,7 +55,7 @@ export const ButtonFrame = styled(Touchable)<{
   border-color: ${({ $edge }) => $edge};
   background-color: ${({ $edge, $solid }) => ($solid ? $edge : 'transparent')};
   ${({ $dim }) => $dim && 'opacity: 0.45;'}
-  ${({ $grow }) => $grow && 'flex: 1;'}
+  ${({ theme, $grow }) => $grow && (theme.hasLargeText ? 'flex-grow: 1;' : 'flex: 1;')}
 `;
 
 const Label = styled(Strong)<{ $colour: string }>`

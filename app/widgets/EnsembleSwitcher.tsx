@@ -6,7 +6,7 @@ import { styled } from 'styled-components/native';
 import { useEnsembleChoice } from '../contexts/ensemble-choice.tsx';
 import { joinFacts } from '../formatters/facts.ts';
 import { TOUCH_TARGET } from '../theme/measures.ts';
-import { Title } from '../theme/primitives.ts';
+import { LongTitle, Title } from '../theme/primitives.ts';
 import { Icon } from './Icon.tsx';
 import { Menu, type MenuItem } from './Menu.tsx';
 import { SelectBox } from './SelectBox.tsx';
@@ -21,6 +21,9 @@ interface EnsembleSwitcherProps {
   title?: string;
 }
 
+/** The characters that fit beside two actions at 360 px. */
+const MAX_SHORT_TITLE_LENGTH = 13;
+
 const TitleButton = styled(Touchable)`
   flex-direction: row;
   align-items: center;
@@ -33,7 +36,12 @@ export function EnsembleSwitcher({ allowAll, boxed, title }: EnsembleSwitcherPro
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { ensembles, chosen, current, choose } = useEnsembleChoice();
-  if (!current) return boxed ? null : <Title role="heading">{t('appName')}</Title>;
+  if (!current)
+    return boxed ? null : (
+      <Title role="heading" aria-level={1}>
+        {t('appName')}
+      </Title>
+    );
 
   const offersAll = allowAll && ensembles.length > 1;
   const shown = offersAll ? chosen : current;
@@ -55,13 +63,15 @@ export function EnsembleSwitcher({ allowAll, boxed, title }: EnsembleSwitcherPro
     },
   ];
 
+  const headingText = title ?? name;
+  const Heading = headingText.length > MAX_SHORT_TITLE_LENGTH ? LongTitle : Title;
   const trigger = (open: () => void): ReactNode =>
     boxed ? (
       <SelectBox text={name} spokenLabel={spokenLabel} onPress={open} />
     ) : (
       <View role="heading" aria-level={1}>
         <TitleButton feedback="fade" aria-label={spokenLabel} aria-haspopup="menu" onPress={open}>
-          <Title numberOfLines={1}>{title ?? name}</Title>
+          <Heading numberOfLines={2}>{headingText}</Heading>
           <Icon name="menu-down" />
         </TitleButton>
       </View>

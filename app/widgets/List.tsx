@@ -16,6 +16,8 @@ export interface ListProps<Item> {
   header?: ReactNode;
   footer?: ReactNode;
   empty?: ReactNode;
+  /** For rows without controls: lets the keyboard focus the list itself, to scroll it. */
+  isFocusable?: boolean;
   onRefresh?: Refresh;
   /** The query that the items come from. Its next page is fetched as the end comes near. */
   pages?: UseInfiniteQueryResult;
@@ -31,6 +33,7 @@ export function List<Item>({
   header,
   footer,
   empty,
+  isFocusable,
   onRefresh,
   pages,
 }: ListProps<Item>): ReactNode {
@@ -69,6 +72,7 @@ export function List<Item>({
       // Left on, it would hide a row that is added at the top.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      tabIndex={isFocusable ? 0 : undefined}
       {...pull}
     />
   );

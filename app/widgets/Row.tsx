@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { css, styled } from 'styled-components/native';
+import { css, styled, useTheme } from 'styled-components/native';
 import { GUTTER, TOUCH_TARGET } from '../theme/measures.ts';
 import { Body, Grow, Inline, RowTitle, Stack, Strong } from '../theme/primitives.ts';
 import { Icon, type IconName } from './Icon.tsx';
@@ -51,6 +51,11 @@ const Leading = styled.View`
   align-self: flex-start;
 `;
 
+/** A `trailing` that would leave it less than this wraps below it. */
+const TextColumn = styled(Grow)`
+  min-width: 45%;
+`;
+
 const Footer = styled(Stack)`
   padding: 0px ${GUTTER}px 12px;
 `;
@@ -58,19 +63,24 @@ const Footer = styled(Stack)`
 export function Row(props: RowProps): ReactNode {
   const { title, detail, icon, leading, selected, struck, onPress, children, footer } = props;
   const { trailing = onPress && <Icon name="chevron-right" tone="muted" /> } = props;
+  const { hasLargeText } = useTheme();
   const Heading = props.wordy ? Strong : RowTitle;
   const content = (
     <>
-      <Inline $gap={12}>
+      <Inline $wrap $gap={12}>
         {icon && <Icon name={icon} tone="accent" />}
         {!!leading && <Leading>{leading}</Leading>}
-        <Grow>
-          <Heading $struck={struck} $tone={struck ? 'muted' : 'ink'} numberOfLines={2}>
+        <TextColumn>
+          <Heading
+            $struck={struck}
+            $tone={struck ? 'muted' : 'ink'}
+            numberOfLines={hasLargeText ? undefined : 2}
+          >
             {title}
           </Heading>
           {!!detail && <Body $tone="muted">{detail}</Body>}
           {children}
-        </Grow>
+        </TextColumn>
         {trailing}
       </Inline>
       {props.summary}

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
-import { GUTTER, TOUCH_TARGET } from '../theme/measures.ts';
-import { Detail, Grow, Inline, Title } from '../theme/primitives.ts';
+import { GUTTER, MAX_BAR_FONT_SCALE, TOUCH_TARGET } from '../theme/measures.ts';
+import { Detail, Grow, Inline, LongTitle, Title } from '../theme/primitives.ts';
+import { useFontScale } from '../theme/use-font-scale.ts';
 import { Button } from './Button.tsx';
 import { InDetailPane, Surroundings } from './pane.ts';
 import { useGoBack } from './use-go-back.ts';
@@ -31,15 +32,10 @@ const TitleBar = styled(Inline)<{ $arrow: boolean }>`
   padding: 8px ${GUTTER}px 8px ${({ $arrow }) => ($arrow ? 4 : GUTTER)}px;
 `;
 
-const LongTitle = styled(Title)`
-  font-size: 24px;
-  line-height: 28px;
-`;
-
 /** Starts at the title's left edge, and runs on below the actions. */
 const WideSubtitle = styled(Detail)<{ $arrow: boolean }>`
   margin-top: -8px;
-  padding: 0px ${GUTTER}px 4px ${({ $arrow }) => ($arrow ? TOUCH_TARGET + 8 : GUTTER)}px;
+  padding: 0px ${GUTTER}px 6px ${({ $arrow }) => ($arrow ? TOUCH_TARGET + 8 : GUTTER)}px;
 `;
 
 /** A little more than one line of title above one of subtitle. */
@@ -56,6 +52,7 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
+  const fontScale = useFontScale();
   const inDetailPane = useContext(InDetailPane);
   const { topLevel } = useContext(Surroundings);
   const arrow = back && !inDetailPane && !topLevel;
@@ -66,7 +63,7 @@ export function ScreenHeader({
   const Heading = title === shrunkTitle ? LongTitle : Title;
 
   function makeRoom({ nativeEvent }: LayoutChangeEvent): void {
-    if (nativeEvent.layout.height <= ROOMY_HEIGHT) return;
+    if (nativeEvent.layout.height <= ROOMY_HEIGHT * Math.min(fontScale, MAX_BAR_FONT_SCALE)) return;
     if (subtitleBeside) setMovedSubtitle(subtitle);
     else setShrunkTitle(title);
   }

@@ -24,6 +24,10 @@ const ListPane = styled.View<{ $beside: boolean }>`
       : 'flex: 1;'}
 `;
 
+const Placeholder = styled(Grow)`
+  justify-content: center;
+`;
+
 export function Split({ list, detail, placeholder }: SplitProps): ReactNode {
   const wide = useWide();
   return (
@@ -31,7 +35,7 @@ export function Split({ list, detail, placeholder }: SplitProps): ReactNode {
       <ListPane $beside={wide}>{list}</ListPane>
       {wide && (
         <Grow>
-          <InDetailPane value>{detail || placeholder}</InDetailPane>
+          <InDetailPane value>{detail || <Placeholder>{placeholder}</Placeholder>}</InDetailPane>
         </Grow>
       )}
     </Panes>

@@ -26,7 +26,7 @@ const Tab = styled(Touchable)<{ $current: boolean }>`
 /** The views of one screen. It goes in the `header` of `Screen`. */
 export function Tabs<Value extends string>({ tabs, value, onChange }: TabsProps<Value>): ReactNode {
   return (
-    <Inline role="tablist" $gap={0}>
+    <Inline role="tablist" $wrap $gap={0}>
       {tabs.map(tab => {
         const current = tab.value === value;
         return (

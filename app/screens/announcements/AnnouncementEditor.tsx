@@ -68,6 +68,9 @@ export function AnnouncementEditor({ profile, saved }: AnnouncementEditorProps):
       layout="form"
       title={t(saved ? 'announcementEditor.edit' : 'announcements.add')}
       header={<ConfirmBanner />}
+      footer={
+        <SubmitButton form={form} label={t(saved ? 'common:save' : 'announcementEditor.publish')} />
+      }
     >
       <Form form={form}>
         <SelectField name="instrument" label={t('filters.instrument')} options={instruments} />
@@ -97,7 +100,6 @@ export function AnnouncementEditor({ profile, saved }: AnnouncementEditorProps):
           />
         )}
         <Notice icon="eye-outline">{t('announcementEditor.shows', { days })}</Notice>
-        <SubmitButton label={t(saved ? 'common:save' : 'announcementEditor.publish')} />
       </Form>
     </Screen>
   );

@@ -11,6 +11,7 @@ import { useDates } from '../../formatters/use-dates.ts';
 import { useNow } from '../../model/use-now.ts';
 import { GUTTER, TOUCH_TARGET } from '../../theme/measures.ts';
 import { Body, Detail, Grow, Inline, Padded, Small, Strong } from '../../theme/primitives.ts';
+import { useFontScale } from '../../theme/use-font-scale.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { List } from '../../widgets/List.tsx';
 import { Menu } from '../../widgets/Menu.tsx';
@@ -19,7 +20,8 @@ import { CellIcon, CellLegend } from './CellIcon.tsx';
 import { useRatesFormatter } from './use-rates-formatter.ts';
 
 const MIN_NAME_WIDTH = 200;
-const COLUMN_WIDTH = TOUCH_TARGET;
+
+const useColumnWidth = (): number => TOUCH_TARGET * Math.max(1, useFontScale());
 
 const SORT_ORDERS = ['score', 'name', 'rate'] as const;
 type SortOrder = (typeof SORT_ORDERS)[number];
@@ -46,13 +48,13 @@ const NameCell = styled(Grow)`
   max-width: 320px;
 `;
 
-const Cell = styled.View`
-  width: ${COLUMN_WIDTH}px;
+const Cell = styled.View<{ $width: number }>`
+  width: ${({ $width }) => $width}px;
   align-items: center;
 `;
 
-const HeaderCell = styled(Touchable)`
-  width: ${COLUMN_WIDTH}px;
+const HeaderCell = styled(Touchable)<{ $width: number }>`
+  width: ${({ $width }) => $width}px;
   align-items: center;
 `;
 
@@ -65,7 +67,7 @@ export function GridTable({ grid }: { grid: AttendanceGrid }): ReactNode {
   const [sortOrder, setSortOrder] = useState<SortOrder>('score');
   const [requestedIndex, setRequestedIndex] = useState<number>();
 
-  const pageSize = Math.max(1, Math.floor((width - MIN_NAME_WIDTH) / COLUMN_WIDTH));
+  const pageSize = Math.max(1, Math.floor((width - MIN_NAME_WIDTH) / useColumnWidth()));
   const maxIndex = Math.max(0, grid.events.length - pageSize);
   // The first page ends at the latest event whose roll call is open.
   const defaultIndex = grid.events.filter(event => isRollCallOpen(event, now)).length - pageSize;
@@ -112,6 +114,7 @@ export function GridTable({ grid }: { grid: AttendanceGrid }): ReactNode {
       </TableRow>
       <List
         key={sortOrder}
+        isFocusable
         items={[...grid.members].sort(COMPARATORS[sortOrder])}
         keyOf={member => member.userId}
         groupOf={
@@ -146,22 +149,28 @@ function EventHeader({
   const dates = useDates();
   const formatRates = useRatesFormatter();
   const { id: eventId, date, presenceRate } = event;
+  const month = dates.shortMonth(date);
+  const day = Number(date.slice(8));
+  const rate =
+    presenceRate === null ? '–' : t('grid.percentage', { ns: 'attendance', rate: presenceRate });
   return (
     <HeaderCell
-      aria-label={joinFacts(eventName(event, t), dates.longDay(date), formatRates(event))}
+      $width={useColumnWidth()}
+      aria-label={joinFacts(
+        `${month} ${day} ${rate}`,
+        eventName(event, t),
+        dates.longDay(date),
+        formatRates(event),
+      )}
       onPress={() =>
         opensRollCall
           ? navigation.navigate('RollCall', { eventId })
           : navigation.navigate('Event', { eventId, view: 'list' })
       }
     >
-      <Small $tone="accent">{dates.shortMonth(date)}</Small>
-      <Strong>{Number(date.slice(8))}</Strong>
-      <Small>
-        {presenceRate === null
-          ? '–'
-          : t('grid.percentage', { ns: 'attendance', rate: presenceRate })}
-      </Small>
+      <Small $tone="accent">{month}</Small>
+      <Strong>{day}</Strong>
+      <Small>{rate}</Small>
     </HeaderCell>
   );
 }
@@ -177,6 +186,7 @@ function MemberRow({ member, events, firstIndex }: MemberRowProps): ReactNode {
   const { t } = useTranslation('attendance');
   const dates = useDates();
   const formatRates = useRatesFormatter();
+  const columnWidth = useColumnWidth();
   return (
     <TableRow role="group" aria-label={member.name}>
       <NameCell>
@@ -190,7 +200,7 @@ function MemberRow({ member, events, firstIndex }: MemberRowProps): ReactNode {
           state: t(`cells.${cell ?? 'none'}`),
         });
         return (
-          <Cell key={event.id} accessible role="img" aria-label={label}>
+          <Cell key={event.id} $width={columnWidth} accessible role="img" aria-label={label}>
             {cell && <CellIcon cell={cell} />}
           </Cell>
         );

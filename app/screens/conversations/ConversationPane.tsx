@@ -1,7 +1,6 @@
 import type { Conversation, DirectMessagePage } from '@ripieno/contract/messages/conversations';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { conversationPath, useConversation, useDirectMessages } from '../../model/conversations.ts';
 import { useReadReceipt } from '../../model/use-read-receipt.ts';
 import type { Pages } from '../../model/pages.ts';
@@ -10,6 +9,7 @@ import { CommentComposer } from '../../widgets/comments/CommentComposer.tsx';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { MoreButton } from '../../widgets/MoreButton.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
+import { RefreshScrollView } from '../../widgets/RefreshScrollView.tsx';
 import { Remark } from '../../widgets/Remark.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { WaitingScreen } from '../../widgets/WaitingScreen.tsx';
@@ -48,7 +48,7 @@ function Exchange({ conversation, pages }: ExchangeProps): ReactNode {
   return (
     <Screen layout="fill" title={name} subtitle={about ?? t('private.subtitle')} footer={footer}>
       <ConfirmBanner />
-      <ScrollView {...scrollProps}>
+      <RefreshScrollView {...scrollProps} onRefresh={pages.refetch}>
         <MoreButton pages={pages} label={t('private.earlier')} onPress={preservePosition} />
         <QueryView query={pages}>
           {() =>
@@ -63,7 +63,7 @@ function Exchange({ conversation, pages }: ExchangeProps): ReactNode {
             )
           }
         </QueryView>
-      </ScrollView>
+      </RefreshScrollView>
     </Screen>
   );
 }

@@ -33,19 +33,25 @@ function DetailsForm({ ensemble }: { ensemble: Ensemble }): ReactNode {
   });
 
   return (
-    <Form form={form}>
-      <EnsembleFields
-        zones={zones}
-        typeHint={t('settings.typeHint')}
-        zoneHint={t('settings.timeZoneHint')}
-      />
-      <SwitchField
-        name="isPublic"
-        label={t('settings.isPublic')}
-        hint={t('settings.isPublicHint')}
-      />
-      <SubmitButton label={t('common:save')} />
-    </Form>
+    <Screen
+      title={t('settings.details')}
+      subtitle={name}
+      layout="form"
+      footer={<SubmitButton form={form} label={t('common:save')} />}
+    >
+      <Form form={form}>
+        <EnsembleFields
+          zones={zones}
+          typeHint={t('settings.typeHint')}
+          zoneHint={t('settings.timeZoneHint')}
+        />
+        <SwitchField
+          name="isPublic"
+          label={t('settings.isPublic')}
+          hint={t('settings.isPublicHint')}
+        />
+      </Form>
+    </Screen>
   );
 }
 
@@ -54,11 +60,7 @@ export default function EditEnsembleScreen({ route }: ScreenProps<'EditEnsemble'
   const title = t('settings.details');
   return (
     <AdminsOnly ensembleId={route.params.ensembleId} title={title}>
-      {ensemble => (
-        <Screen title={title} subtitle={ensemble.name} layout="form">
-          <DetailsForm ensemble={ensemble} />
-        </Screen>
-      )}
+      {ensemble => <DetailsForm ensemble={ensemble} />}
     </AdminsOnly>
   );
 }

@@ -14,6 +14,8 @@ interface PagePreviewProps {
 const Frame = styled(PictureFrame)<{ $shape: number }>`
   width: 100%;
   aspect-ratio: ${({ $shape }) => $shape};
+  border-width: 1px;
+  border-color: ${({ theme }) => theme.line};
 `;
 
 const Sheet = styled.Image<{ $shape: number }>`

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHome } from '../../model/home.ts';
+import { useWide } from '../../theme/use-wide.ts';
 import type { Action } from '../../widgets/Button.tsx';
 import { EnsembleSwitcher } from '../../widgets/EnsembleSwitcher.tsx';
 import { OverflowMenu } from '../../widgets/OverflowMenu.tsx';
@@ -10,10 +11,11 @@ import { Screen } from '../../widgets/Screen.tsx';
 import { NotificationBell } from '../notifications/NotificationBell.tsx';
 import { HomeCounts } from './HomeCounts.tsx';
 
-/** Home's panel: the switcher and the actions. */
+/** Home's panel: the actions, and the switcher unless the sidebar shows it. */
 export function HomeFrame({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation('schedule');
   const navigation = useNavigation();
+  const isWide = useWide();
   const unread = useHome().data?.unreadNotifications ?? 0;
   const calendarAction: Action = {
     label: t('calendar.title'),
@@ -29,7 +31,7 @@ export function HomeFrame({ children }: { children: ReactNode }): ReactNode {
     <Screen
       layout="fill"
       title={t('home.title')}
-      heading={<EnsembleSwitcher allowAll />}
+      heading={isWide ? undefined : <EnsembleSwitcher allowAll />}
       header={<HomeCounts />}
       actions={
         <>

@@ -63,14 +63,16 @@ export function PinMap({ control, filter, selected, onSelect }: PinMapProps): Re
   function markerOf(pin: Pin): MapMarker {
     const { lat, lng } = pin;
     const isSelected = lat === selected?.lat && lng === selected.lng;
-    const label = labelOf(pin);
+    const look = lookOf(pin);
+    // A cluster's label starts with the count that it shows, for voice control.
+    const label = joinFacts(!look.icon && String(look.count), labelOf(pin));
     return {
       lat,
       lng,
       label,
       key: [lat, lng, label].join(),
       look: String(isSelected),
-      face: <PinFace {...lookOf(pin)} selected={isSelected} />,
+      face: <PinFace {...look} selected={isSelected} />,
       onPress: () => open(pin),
     };
   }

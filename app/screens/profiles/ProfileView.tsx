@@ -1,8 +1,8 @@
 import type { Profile, ProfileEntry } from '@ripieno/contract/places/profiles';
 import { ENTRY_TYPES } from '@ripieno/contract/places/terms';
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { styled } from 'styled-components/native';
 import { useInstrumentNames } from '../../formatters/use-instrument-names.ts';
 import { GUTTER } from '../../theme/measures.ts';
@@ -19,6 +19,7 @@ import {
 import { ContentColumn } from '../../widgets/columns.ts';
 import { Avatar } from '../../widgets/files/Avatar.tsx';
 import { GroupHeading } from '../../widgets/GroupHeading.tsx';
+import { RefreshScrollView } from '../../widgets/RefreshScrollView.tsx';
 import { AuthorPostList } from '../feed/AuthorPostList.tsx';
 import { ProfileActions } from './ProfileActions.tsx';
 
@@ -34,6 +35,7 @@ const Fact = styled.View`
 `;
 
 export function ProfileView({ profile, remarks, announcements }: ProfileViewProps): ReactNode {
+  const queryClient = useQueryClient();
   const { t } = useTranslation('places');
   const names = useInstrumentNames();
 
@@ -81,9 +83,9 @@ export function ProfileView({ profile, remarks, announcements }: ProfileViewProp
   );
   if (!profile.restricted) return <AuthorPostList authorId={profile.id}>{details}</AuthorPostList>;
   return (
-    <ScrollView>
+    <RefreshScrollView onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
       <ContentColumn>{details}</ContentColumn>
-    </ScrollView>
+    </RefreshScrollView>
   );
 }
 

@@ -1,9 +1,11 @@
+import { StackActions } from '@react-navigation/native';
 import type { Project } from '@ripieno/contract/schedule/projects';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 import { useEnsemble } from '../../model/ensembles.ts';
 import { useDeleteProject, useProject } from '../../model/projects.ts';
+import { TABS } from '../../navigation/access.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { omitOfflineData } from '../../services/offline-cache.ts';
 import { Detail, Hairline } from '../../theme/primitives.ts';
@@ -25,7 +27,10 @@ export default function EditProjectScreen({
   return (
     <ProjectEditor ensemble={ensemble.data} saved={project.data} onSaved={goBack}>
       <Hairline />
-      <DeleteProjectButton project={project.data} onDeleted={() => navigation.popToTop()} />
+      <DeleteProjectButton
+        project={project.data}
+        onDeleted={() => navigation.dispatch(StackActions.popTo(TABS))}
+      />
     </ProjectEditor>
   );
 }

@@ -33,8 +33,8 @@ export default function ProjectsScreen({ navigation }: ScreenProps<'Projects'>):
     <Screen
       layout="fill"
       title={t('projects.title')}
-      heading={switches ? <EnsembleSwitcher /> : undefined}
-      subtitle={switches ? t('projects.title') : current?.name}
+      heading={switches ? <EnsembleSwitcher title={t('projects.title')} /> : undefined}
+      subtitle={current?.name}
       actions={
         add && <Button iconOnly={!wide} icon="plus" label={t('projects.add')} onPress={add} />
       }

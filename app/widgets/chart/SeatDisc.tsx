@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useDevice } from '../../contexts/device.tsx';
+import { joinFacts } from '../../formatters/facts.ts';
 import { getInitials } from '../../formatters/text.ts';
 import { FONT } from '../../theme/measures.ts';
 import type { IconName } from '../Icon.tsx';
@@ -78,12 +79,14 @@ export const SeatDisc = memo(function SeatDisc(props: SeatDiscProps): ReactNode 
     Math.max(...markLines.map(line => line.length)) + (markLines.length > 1 ? 1.2 : 0);
   const markSize = disc * Math.min(0.5, 1.7 / letters);
   const fontSize = Math.min(15, lines.length > 1 ? 0.15 * scale : 6 + 0.1 * scale);
+  const visibleText = [...(icon ? [] : markLines), ...lines].filter(Boolean).join(' ');
 
   return (
     <Pressable
       ref={view => props.setView(at, view)}
       role="button"
-      aria-label={props.spoken}
+      // Starts with the visible text, which is what a user of voice control says.
+      aria-label={joinFacts(visibleText, props.spoken)}
       aria-pressed={ringed}
       onPress={() => props.onPress(at)}
       onFocus={() => props.onFocus(at)}

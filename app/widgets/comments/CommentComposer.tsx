@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, type TextInputKeyPressEvent } from 'react-native';
 import { styled } from 'styled-components/native';
 import { newClientKey, useDraftStore } from '../../model/drafts.ts';
-import { TOUCH_TARGET } from '../../theme/measures.ts';
+import { toFontLength, TOUCH_TARGET } from '../../theme/measures.ts';
 import { Grow, Inline, Input, InputBox } from '../../theme/primitives.ts';
 import { useWide } from '../../theme/use-wide.ts';
 import { Button } from '../Button.tsx';
@@ -33,7 +33,7 @@ const GrowingInput = styled(Input)`
   min-height: ${TOUCH_TARGET}px;
   max-height: 160px;
   padding: 12px;
-  line-height: 24px;
+  line-height: ${toFontLength(24)};
 `;
 
 function Box({ label, onSend, restored, keep }: BoxProps): ReactNode {

@@ -2,7 +2,6 @@ import type { Comment } from '@ripieno/contract/comments';
 import type { CommentPage, Message } from '@ripieno/contract/messages/messages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { joinFacts } from '../../../formatters/facts.ts';
 import { usePersonName } from '../../../formatters/use-person-name.ts';
 import { useSentAt } from '../../../formatters/use-sent-at.ts';
@@ -20,6 +19,7 @@ import { LinkedText } from '../../../widgets/LinkedText.tsx';
 import type { MenuItem } from '../../../widgets/Menu.tsx';
 import { MoreButton } from '../../../widgets/MoreButton.tsx';
 import { QueryView } from '../../../widgets/QueryView.tsx';
+import { RefreshScrollView } from '../../../widgets/RefreshScrollView.tsx';
 import { Remark } from '../../../widgets/Remark.tsx';
 import { Screen } from '../../../widgets/Screen.tsx';
 import { ConfirmBanner } from '../../accounts/ConfirmBanner.tsx';
@@ -33,10 +33,11 @@ import { ReadersButton } from './ReadersButton.tsx';
 interface ThreadProps {
   message: Message;
   comments: Pages<CommentPage>;
+  onRefresh(): Promise<unknown>;
   onDeleted(): void;
 }
 
-export function Thread({ message, comments, onDeleted }: ThreadProps): ReactNode {
+export function Thread({ message, comments, onRefresh, onDeleted }: ThreadProps): ReactNode {
   const { id, body, poll, organizes, activity, commentCount } = message;
   const { t } = useTranslation(['messages', 'comments']);
   const author = usePersonName()(message.authorName);
@@ -75,7 +76,7 @@ export function Thread({ message, comments, onDeleted }: ThreadProps): ReactNode
       }
     >
       <ConfirmBanner />
-      <ScrollView {...scrollProps}>
+      <RefreshScrollView {...scrollProps} onRefresh={onRefresh}>
         <Padded $gap={16}>
           <Remark icon="account-group-outline">{target}</Remark>
           {!!body && <LinkedText>{body}</LinkedText>}
@@ -102,7 +103,7 @@ export function Thread({ message, comments, onDeleted }: ThreadProps): ReactNode
             />
           )}
         </QueryView>
-      </ScrollView>
+      </RefreshScrollView>
     </Screen>
   );
 }

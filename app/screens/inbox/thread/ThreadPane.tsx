@@ -24,5 +24,12 @@ export function ThreadPane({ id, onDeleted }: { id: string; onDeleted(): void })
     );
   }
   if (!message.data) return <WaitingScreen title={t('message')} queries={[message]} />;
-  return <Thread message={message.data} comments={comments} onDeleted={onDeleted} />;
+  return (
+    <Thread
+      message={message.data}
+      comments={comments}
+      onRefresh={() => Promise.all([message.refetch(), comments.refetch()])}
+      onDeleted={onDeleted}
+    />
+  );
 }

@@ -7,6 +7,7 @@ import { styled } from 'styled-components/native';
 import type { PlanEditing } from '../../../model/plan-editing.ts';
 import { GUTTER, RADIUS } from '../../../theme/measures.ts';
 import { Body, Detail, Grow, Inline, Strong } from '../../../theme/primitives.ts';
+import { useFontScale } from '../../../theme/use-font-scale.ts';
 import { useWide } from '../../../theme/use-wide.ts';
 import { Button } from '../../../widgets/Button.tsx';
 import { Draggable } from '../../../widgets/chart/Draggable.tsx';
@@ -27,9 +28,9 @@ const Head = styled(Inline)`
 `;
 
 // Its height is fixed on a phone, so that the chart never moves under a finger.
-const Tray = styled.View<{ $wide: boolean }>`
+const Tray = styled.View<{ $wide: boolean; $fontScale: number }>`
   padding: 0px ${GUTTER - 4}px 8px;
-  ${({ $wide }) => ($wide ? 'flex: 1;' : 'height: 76px;')}
+  ${({ $wide, $fontScale }) => ($wide ? 'flex: 1;' : `height: ${32 + 44 * $fontScale}px;`)}
 `;
 
 const Chip = styled(Touchable)<{ $held: boolean }>`
@@ -54,6 +55,7 @@ export function PlayersPanel({
 }: PlayersPanelProps): ReactNode {
   const { t } = useTranslation('seating');
   const wide = useWide();
+  const fontScale = useFontScale();
   const { seats } = editing.arrangement;
   const empty = seats.filter(seat => !seat.membershipId).length;
   const count = unseated.length;
@@ -111,7 +113,7 @@ export function PlayersPanel({
           />
         )}
       </Head>
-      <Tray $wide={wide} role="group" aria-label={t('players.tray')}>
+      <Tray $fontScale={fontScale} $wide={wide} role="group" aria-label={t('players.tray')}>
         {count === 0 ? (
           <Advice>{t('players.dropHere')}</Advice>
         ) : (
