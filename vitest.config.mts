@@ -5,7 +5,7 @@ export default defineConfig({
     include: [
       'tools/*.test.ts',
       '{contract,server}/src/**/*.test.ts',
-      'test/{access,bad-input,contract,hosting}/**/*.test.ts',
+      'test/{access,bad-input,contract,hosting,languages}/**/*.test.ts',
     ],
     setupFiles: ['test/server/seed-properties.ts'],
     // Each file has a database and a pool of its own.

@@ -4,7 +4,7 @@ import Toast from 'react-native-toast-message';
 import { DataProviders } from './contexts/DataProviders.tsx';
 import { DeviceProvider, useDevice } from './contexts/device.tsx';
 import { useSession } from './contexts/session.tsx';
-import { speakLanguage } from './locales/i18n.ts';
+import { setLanguage } from './locales/i18n.ts';
 import { Navigation } from './navigation/Navigation.tsx';
 import type { Device } from './services/device.ts';
 import { ThemeChoiceProvider } from './theme/theme-choice.tsx';
@@ -19,7 +19,9 @@ function InLanguage({ children }: { children: ReactNode }): ReactNode {
 
   useEffect(() => {
     // If a translation cannot be fetched, the app still starts, in English.
-    void speakLanguage(chosen ? [chosen] : device.languages()).finally(() => setHasLanguage(true));
+    void setLanguage(chosen ? [chosen] : device.languages())
+      .catch(console.warn)
+      .finally(() => setHasLanguage(true));
   }, [chosen, device]);
 
   return hasLanguage && children;

@@ -10,8 +10,14 @@ declare module 'i18next' {
   }
 }
 
-/** A language beside English is a folder and a line here: `fr: () => import('./fr/index.ts')`. */
-const TRANSLATIONS: Partial<Record<Language, () => Promise<{ texts: ResourceLanguage }>>> = {};
+/** English is in the first download. The web client fetches another language when it is chosen. */
+const TEXT_LOADERS: Record<Language, () => Promise<{ texts: ResourceLanguage }>> = {
+  en: () => Promise.resolve({ texts: english }),
+  fr: () => import('./fr/index.ts'),
+  de: () => import('./de/index.ts'),
+  nl: () => import('./nl/index.ts'),
+  es: () => import('./es/index.ts'),
+};
 
 void i18next.use(initReactI18next).init({
   lng: 'en',
@@ -23,12 +29,16 @@ void i18next.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-/** Switches to the first of these language tags that the app speaks, fetching its texts. */
-export async function speakLanguage(tags: readonly string[]): Promise<void> {
+let requestedLanguage: Language = 'en';
+
+/** Loads and applies the first supported language in `tags`. Rejects if its texts fail to load. */
+export async function setLanguage(tags: readonly string[]): Promise<void> {
   const language = pickLanguage(tags);
-  const translation = await TRANSLATIONS[language]?.();
-  for (const [namespace, texts] of Object.entries(translation?.texts ?? {})) {
-    i18next.addResourceBundle(language, namespace, texts);
+  requestedLanguage = language;
+  const { texts } = await TEXT_LOADERS[language]();
+  for (const [namespace, resources] of Object.entries(texts)) {
+    i18next.addResourceBundle(language, namespace, resources);
   }
-  await i18next.changeLanguage(translation ? language : 'en');
+  // A slow download must not override a language that was requested after it.
+  if (language === requestedLanguage) await i18next.changeLanguage(language);
 }
