@@ -3,6 +3,8 @@ import type { Notifier } from '../app/services/device.ts';
 import type { NotificationData } from './service-worker/messages.ts';
 
 const openHandlers = new Set<(path: string) => void>();
+/** Displayed without a service worker, so no registration lists them. */
+const pageNotifications = new Set<Notification>();
 const isSupported = 'Notification' in window;
 /** Undefined outside a secure context. */
 const serviceWorkers: ServiceWorkerContainer | undefined = navigator.serviceWorker;
@@ -40,11 +42,20 @@ export const browserNotifier: Notifier = {
 
     // The development build has no service worker, and a first visit has none yet.
     const notification = new Notification(title, options);
+    pageNotifications.add(notification);
+    notification.onclose = () => pageNotifications.delete(notification);
     notification.onclick = () => {
       window.focus();
       notification.close();
       emitOpen(data);
     };
+  },
+
+  async dismissAll() {
+    if (!isSupported) return;
+    const registration = await serviceWorkers?.getRegistration();
+    const workerNotifications = (await registration?.getNotifications()) ?? [];
+    for (const notification of [...pageNotifications, ...workerNotifications]) notification.close();
   },
 
   onOpen(handler) {

@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function DataProviders({ onFailure, children }: Props): ReactNode {
-  const { serverUrl, vault, files, watchNetwork } = useDevice();
+  const { serverUrl, vault, files, notifier, watchNetwork } = useDevice();
   const [client] = useState(() => createQueryClient(onFailure));
   const [http] = useState(() =>
     createHttp({
@@ -35,10 +35,10 @@ export function DataProviders({ onFailure, children }: Props): ReactNode {
   useEffect(() => monitorConnectivity(http, watchNetwork), [http, watchNetwork]);
 
   useEffect(() => {
-    const unbindCaches = bindCachesToSession(keeper, client, files);
+    const unbindCaches = bindCachesToSession(keeper, client, { files, notifier });
     void keeper.restore();
     return unbindCaches;
-  }, [client, files, keeper]);
+  }, [client, files, keeper, notifier]);
 
   return (
     <QueryClientProvider client={client}>

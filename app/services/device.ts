@@ -91,6 +91,8 @@ export interface Notifier {
   openSettings?(): void;
   /** Does nothing without permission. */
   show(payload: PushPayload): Promise<void>;
+  /** Removes every displayed notification. */
+  dismissAll(): Promise<void>;
   /** Reports the `path` of a tapped notification. Returns the function that stops it. */
   onOpen(handler: (path: string) => void): () => void;
 }

@@ -1,24 +1,28 @@
 import type { QueryClient } from '@tanstack/react-query';
-import type { DeviceFiles } from './device-files.ts';
+import type { Device } from './device.ts';
 import { clearOfflineCache, persistOfflineCache } from './offline-cache.ts';
 import type { SessionKeeper } from './session-keeper.ts';
 
 /**
- * Persists the signed-in user's queries, and deletes queries and files when the sign-in ends for
- * any reason, so that nothing fetched for one user reaches the next. Returns the cleanup function.
+ * Persists the signed-in user's queries, and deletes queries, files and displayed notifications when
+ * the sign-in ends for any reason, so that nothing fetched for one user reaches the next.
+ * Returns the cleanup function.
  */
 export function bindCachesToSession(
   keeper: SessionKeeper,
   client: QueryClient,
-  files: DeviceFiles,
+  { files, notifier }: Pick<Device, 'files' | 'notifier'>,
 ): () => void {
   let ownerId: string | undefined;
   let stopPersisting: (() => void) | undefined;
 
   function clearStoredData(): void {
-    Promise.all([clearOfflineCache(), files.kept.clear(), files.passing.clear()]).catch(
-      console.warn,
-    );
+    Promise.all([
+      clearOfflineCache(),
+      files.kept.clear(),
+      files.passing.clear(),
+      notifier.dismissAll(),
+    ]).catch(console.warn);
   }
 
   function handleSessionChange(): void {

@@ -81,6 +81,8 @@ export const notifier: Notifier = {
     });
   },
 
+  dismissAll: () => notifee.cancelAllNotifications(),
+
   onOpen(handler) {
     handlers.add(handler);
     if (waitingPath) handler(waitingPath);

@@ -39,7 +39,7 @@ BEGIN
   RETURN NULL;
 END $$;
 
-CREATE TRIGGER apply_absences AFTER INSERT OR UPDATE OF state, role_id ON memberships
+CREATE TRIGGER apply_absences AFTER INSERT OR UPDATE OF state, role_id, substitute_role_id ON memberships
 FOR EACH ROW WHEN (NEW.state = 'active') EXECUTE FUNCTION enqueue_apply_absences();
 
 -- Who came. Separate from rsvps, so that a roll call never rewrites what a player answered.

@@ -42,3 +42,11 @@ test('without permission there is a badge only, and the system is asked on a tap
   await screen.findByText('Bring a pencil');
   expect(notifee.displayNotification).not.toHaveBeenCalled();
 });
+
+test('signing out removes the displayed notifications', async () => {
+  await mountApp(server, { as: (await foundBand(server)).player, at: '/account' });
+  await screen.findByText('Sign out');
+  jest.mocked(notifee.cancelAllNotifications).mockClear();
+  await press('Sign out');
+  await waitFor(() => expect(notifee.cancelAllNotifications).toHaveBeenCalled());
+});

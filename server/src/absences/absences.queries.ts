@@ -16,13 +16,13 @@ const OPEN_ANSWERS = `(
 
 const ABSENCE_COVERS_EVENT = 'a.user_id = o.user_id AND o.date BETWEEN a.start_date AND a.end_date';
 
-export type AbsenceScope = { userId: string } | { eventIds: string[] };
+export type AbsenceScope = { userId: string } | { ensembleId: string } | { eventIds: string[] };
 
 /** A condition on `OPEN_ANSWERS o`, and its value for $2. */
 function buildScopeFilter(scope: AbsenceScope): { condition: string; value: string | string[] } {
-  return 'userId' in scope
-    ? { condition: 'o.user_id = $2', value: scope.userId }
-    : { condition: `o.event_id = ${anyId('$2')}`, value: scope.eventIds };
+  if ('userId' in scope) return { condition: 'o.user_id = $2', value: scope.userId };
+  if ('ensembleId' in scope) return { condition: 'o.ensemble_id = $2', value: scope.ensembleId };
+  return { condition: `o.event_id = ${anyId('$2')}`, value: scope.eventIds };
 }
 
 export function listAbsences(sql: Sql, userId: string, minEndDate: string): Promise<Absence[]> {

@@ -168,3 +168,12 @@ test('an absence leaves the list once it has ended', async () => {
   server.now = new Date('2027-03-17T12:00:00Z');
   expect((await ok(player.get('/me/absences'))).absences).toEqual([]);
 });
+
+test('a section’s event is declined when the player’s role moves to that section', async () => {
+  const { band, player, createAbsence } = await createSeason();
+  const sectionId = band.sectionIdOf('Flute 1');
+  const [event] = await band.plan({ ...getEveningTimes('2027-03-10'), sectionIds: [sectionId] });
+  await createAbsence();
+  await ok(band.admin.patch(`/roles/${band.roleId('Horn 1')}`, { sectionId }));
+  expect(await band.answerOf(event, player)).toMatchObject({ answer: 'no', via: 'away' });
+});

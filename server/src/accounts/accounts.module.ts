@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { InvitationsModule } from '../invitations/invitations.module.ts';
+import { SubstitutionsModule } from '../substitutions/substitutions.module.ts';
 import { AuthController } from './auth.controller.ts';
 import { AuthService } from './auth.service.ts';
 import { CodesService } from './codes.service.ts';
@@ -11,7 +12,7 @@ import { SettingsController } from './settings.controller.ts';
 import { SettingsService } from './settings.service.ts';
 
 @Module({
-  imports: [InvitationsModule],
+  imports: [InvitationsModule, SubstitutionsModule],
   controllers: [AuthController, MeController, SettingsController, DepartureController],
   providers: [AuthService, CodesService, SessionsService, SettingsService, DepartureService],
 })

@@ -48,8 +48,14 @@ export async function replaceWithTombstone(tx: Sql, userId: string, now: Date): 
   );
 }
 
+/** Also deletes other users' notifications that hold a purged id. */
 export async function purgeTombstones(sql: Sql, before: Date): Promise<void> {
-  await sql.run(`DELETE FROM users WHERE state = 'deleted' AND created_at <= $1`, [before]);
+  await sql.run(
+    `WITH purged AS (DELETE FROM users WHERE state = 'deleted' AND created_at <= $1 RETURNING id::text)
+     DELETE FROM notifications
+     WHERE notice = 'substitution_update' AND payload::jsonb -> 'userIds' ?| ARRAY(TABLE purged)`,
+    [before],
+  );
 }
 
 /** For an ensemble whose other members are all suspended, so that it has an admin when they return. */
@@ -61,7 +67,8 @@ export async function promoteSeniorMember(
   await tx.run(
     `UPDATE memberships SET permission = 'admin', next_state = NULL WHERE id = (
        SELECT id FROM active_members WHERE ensemble_id = $1 AND user_id <> $2
-       ORDER BY permission = 'admin' DESC, organizes DESC, joined_at LIMIT 1)`,
+       ORDER BY user_id IN (SELECT id FROM users WHERE state = 'banned'),
+                permission = 'admin' DESC, organizes DESC, joined_at LIMIT 1)`,
     [ensembleId, leaverId],
   );
 }

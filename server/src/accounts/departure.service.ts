@@ -13,6 +13,7 @@ import { Database, type Sql } from '../platform/database.ts';
 import { Jobs } from '../platform/jobs.ts';
 import { Clock, fromNow } from '../platform/ports.ts';
 import { Refusal } from '../platform/refusal.ts';
+import { TerminationsService } from '../substitutions/terminations.service.ts';
 import * as queries from './departure.queries.ts';
 import { SessionsService, type NewSession } from './sessions.service.ts';
 
@@ -27,6 +28,7 @@ export class DepartureService {
     private readonly clock: Clock,
     private readonly callers: Callers,
     private readonly sessions: SessionsService,
+    private readonly terminations: TerminationsService,
     jobs: Jobs,
   ) {
     const purge = (): Promise<void> => queries.purgeTombstones(db, fromNow(clock, -TOMBSTONE_LIFE));
@@ -62,6 +64,7 @@ export class DepartureService {
         else await deleteEnsemble(tx, ensembleId);
       }
       await this.tellEnsembles(tx, me);
+      await this.terminations.revokeUserOffers(tx, me.id);
       await queries.replaceWithTombstone(tx, me.id, this.clock.now());
     });
   }

@@ -3,7 +3,9 @@ import { describe, expect, it } from 'vitest';
 import { ok, outcome } from '../../../test/server/client.ts';
 import { tinyPdf, upload } from '../../../test/server/files.ts';
 import { bandWithProject } from '../../../test/server/schedule.ts';
+import { findTablesContaining } from '../../../test/server/table-search.ts';
 import { PASSWORD, testServer } from '../../../test/server/test-server.ts';
+import { banAccount } from '../host/bans.ts';
 
 const server = testServer();
 
@@ -17,20 +19,6 @@ const permissionOf = async (person, band) =>
 async function reactivate(person) {
   const { ticket } = (await signIn(person)).body;
   await ok(server.anonymous.post('/auth/reactivate', { ticket }));
-}
-
-/** Searches every table of every schema, the job queue's too. */
-async function tablesHolding(pattern: string) {
-  const tables = await server.db.column(
-    `SELECT format('%I.%I', schemaname, tablename) FROM pg_tables
-     WHERE schemaname NOT IN ('pg_catalog', 'information_schema') ORDER BY 1`,
-  );
-  const holding = [];
-  for (const table of tables) {
-    if (await server.db.run(`SELECT FROM ${table} row WHERE to_json(row)::text ~* $1`, [pattern]))
-      holding.push(table);
-  }
-  return holding;
 }
 
 describe('suspending', () => {
@@ -115,9 +103,19 @@ describe('deleting', () => {
     const resting = await shared.join();
     await ok(resting.post('/me/suspend'));
     await ok(alone.admin.post('/me/delete'));
-    expect(await tablesHolding(alone.id)).toEqual([]);
+    expect(await findTablesContaining(server, alone.id)).toEqual([]);
     await reactivate(resting);
     expect(await permissionOf(resting, shared)).toBe('admin');
+  });
+
+  it('promotes a suspended member before a banned one', async () => {
+    const band = await server.band();
+    const [banned, suspended] = [await band.join({ permission: 'admin' }), await band.join()];
+    await banAccount.run(server.db, banned.email);
+    await ok(suspended.post('/me/suspend'));
+    await ok(band.admin.post('/me/delete'));
+    await reactivate(suspended);
+    expect(await permissionOf(suspended, band)).toBe('admin');
   });
 
   it('leaves no name or address in any table, and no trace after the purge', async () => {
@@ -148,13 +146,15 @@ describe('deleting', () => {
       throw new Error(`No mailbox for ${mail.to.address}`);
     };
     await server.runJobs();
-    expect(await tablesHolding('account_changed')).toContain('graphile_worker._private_jobs');
-    expect(await tablesHolding('quirina|zwartkruis')).toEqual(
+    expect(await findTablesContaining(server, 'account_changed')).toContain(
+      'graphile_worker._private_jobs',
+    );
+    expect(await findTablesContaining(server, 'quirina|zwartkruis')).toEqual(
       expect.arrayContaining(['public.users', 'public.invitations', 'public.addressees']),
     );
 
     await ok(leaver.post('/me/delete'));
-    expect(await tablesHolding('quirina|zwartkruis')).toEqual(['public.files']);
+    expect(await findTablesContaining(server, 'quirina|zwartkruis')).toEqual(['public.files']);
     for (const reader of [invited, applied.admin])
       expect(JSON.stringify(await ok(reader.get('/me/notifications')))).not.toContain('Quirina');
     expect(await outcome(leaver.get('/me'))).toBe('403 account_deleted');
@@ -164,7 +164,7 @@ describe('deleting', () => {
 
     await server.advance(2 * DAY);
     await server.runJobs('purge_accounts', 'sweep_files');
-    expect(await tablesHolding(`quirina|zwartkruis|${leaver.id}`)).toEqual([]);
+    expect(await findTablesContaining(server, `quirina|zwartkruis|${leaver.id}`)).toEqual([]);
     expect(await outcome(band.admin.get(`/events/${event.id}`))).toBe('200');
   });
 

@@ -8,10 +8,12 @@ import type {
 } from '@ripieno/contract/ensembles/line-up-edits';
 import type { Ensemble } from '@ripieno/contract/ensembles/schemas';
 import { PEOPLE_LIMITS } from '@ripieno/contract/ensembles/terms';
+import { applyAbsences } from '../absences/away-answers.ts';
 import { lockStanding, requireStanding } from '../ensembles/access.ts';
 import { readMyEnsemble } from '../ensembles/ensembles.queries.ts';
 import { announceMembers } from '../ensembles/stewardship.ts';
 import { Database, type Sql } from '../platform/database.ts';
+import { Clock } from '../platform/ports.ts';
 import { InvalidInput, Refusal } from '../platform/refusal.ts';
 import * as queries from './line-up.queries.ts';
 import type { Level } from './line-up.queries.ts';
@@ -33,7 +35,10 @@ async function requireRoomFor(
 
 @Injectable()
 export class LineUpService {
-  constructor(private readonly db: Database) {}
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+  ) {}
 
   addSection(me: User, ensembleId: string, { name }: NamedInput): Promise<Ensemble> {
     return this.edit(me, 'ensembles', ensembleId, async tx => {
@@ -89,6 +94,8 @@ export class LineUpService {
     return this.db.transaction(async tx => {
       const { ensembleId } = await lockStanding(tx, me.id, table, id, 'admin');
       await work(tx, ensembleId);
+      // Moving a role or merging sections can involve an absent member in more events.
+      await applyAbsences(tx, { ensembleId }, this.clock.now());
       await announceMembers(tx, ensembleId);
       return readMyEnsemble(tx, me.id, ensembleId);
     });

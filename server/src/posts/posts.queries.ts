@@ -94,6 +94,8 @@ export function upsertPost(
     `INSERT INTO posts (created_by, user_id, ensemble_id, body, picture_key, client_key, created_at)
      VALUES ($1, $2, $3, $4, $5, $6, $7)
      ON CONFLICT (created_by, client_key) DO UPDATE SET (user_id, ensemble_id, body, picture_key) = ($2, $3, $4, $5)
+     WHERE posts.user_id = $1
+        OR posts.ensemble_id IN (SELECT ensemble_id FROM active_members WHERE user_id = $1 AND organizes)
      RETURNING id`,
     [
       userId,

@@ -200,3 +200,14 @@ it('hides the post comments of a suspended user', async () => {
   await ok(commenter.post('/me/suspend'));
   expect((await ok(author.get(`/posts/${post.id}/comments`))).comments).toEqual([]);
 });
+
+it('refuses a removed organizer’s retry of an ensemble’s post', async () => {
+  const band = await createPublicBand(server);
+  const organizer = await band.join({ permission: 'organizer' });
+  const clientKey = crypto.randomUUID();
+  await createPost(organizer, { authorId: band.id, clientKey });
+  await ok(band.admin.delete(`/members/${organizer.membershipId}`));
+  expect(await outcome(organizer.post('/posts', { body: 'Mine', clientKey }))).toBe(
+    '404 not_found',
+  );
+});

@@ -126,3 +126,21 @@ export async function requireOffers(
   );
   if (missingCount > 0) throw new Refusal('not_found');
 }
+
+const LIVE_OFFERS = `substitution_offers o JOIN substitutions s ON s.id = o.substitution_id
+  WHERE s.state = 'active' AND o.state IN ('pending', 'accepted')`;
+
+/** Locks the ensembles in which `userId` has a pending or accepted offer, and returns their ids. */
+export function lockOfferingEnsembles(tx: Sql, userId: string): Promise<string[]> {
+  return tx.column(
+    `SELECT id FROM ensembles WHERE id IN (SELECT s.ensemble_id FROM ${LIVE_OFFERS} AND o.user_id = $1)
+     ORDER BY id FOR NO KEY UPDATE`,
+    [userId],
+  );
+}
+
+export function listBannedCandidateIds(sql: Sql): Promise<string[]> {
+  return sql.column(
+    `SELECT id FROM users WHERE state = 'banned' AND id IN (SELECT o.user_id FROM ${LIVE_OFFERS})`,
+  );
+}

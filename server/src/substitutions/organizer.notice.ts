@@ -1,6 +1,7 @@
 import { screenPath } from '@ripieno/contract/screen-paths';
 import type { Substitution } from '@ripieno/contract/substitutions/schemas';
 import { isOutstanding, type SentOfferState } from '@ripieno/contract/substitutions/terms';
+import { personName } from '../accounts/person-name.ts';
 import { defineNotice } from '../platform/notices/notice.ts';
 import { formatFacts } from './format-facts.ts';
 import { findSubstitution } from './substitutions.queries.ts';
@@ -28,6 +29,9 @@ export const offerUpdateNotice = defineNotice<OfferUpdate>({
     const names = substitution.offers
       .filter(offer => offer.state === state && userIds.includes(offer.userId))
       .map(offer => offer.name);
+    // Deleting an account deletes its offers, yet the organizers must learn of the vacancy.
+    const isDeleted = !substitution.offers.some(offer => userIds.includes(offer.userId));
+    if (state === 'backed_out' && isDeleted) names.push(personName(null, t));
     if (names.length === 0) return null;
 
     const values = {

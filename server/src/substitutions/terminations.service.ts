@@ -9,8 +9,10 @@ import type { Assignment } from './assignments.queries.ts';
 import { unassignSubstitute } from './assignments.ts';
 import { offerClosedNotice, substituteReleasedNotice } from './candidate.notice.ts';
 import {
+  listBannedCandidateIds,
   listOfferedSubstitutionIds,
   listOffersInState,
+  lockOfferingEnsembles,
   transitionOffers,
   type OfferKey,
 } from './offers.queries.ts';
@@ -27,6 +29,8 @@ export class TerminationsService {
     jobs: Jobs,
   ) {
     jobs.define('end_substitutions', () => this.endExpiredSubstitutions(), { cron: '*/5 * * * *' });
+    // A ban is a host command, which runs outside the server and cannot send notices.
+    jobs.define('revoke_banned_offers', () => this.revokeBannedOffers(), { cron: '*/5 * * * *' });
   }
 
   withdrawSubstitution(me: User, substitutionId: string): Promise<void> {
@@ -75,6 +79,17 @@ export class TerminationsService {
       await this.reopenSubstitution(tx, { substitutionId, ensembleId, userId });
       await this.notifier.publishChange(tx, { substitutionId, ensembleId });
     }
+  }
+
+  /** For a deleted or banned account, in every ensemble. */
+  async revokeUserOffers(tx: Sql, userId: string): Promise<void> {
+    for (const ensembleId of await lockOfferingEnsembles(tx, userId))
+      await this.revokeMemberOffers(tx, ensembleId, userId);
+  }
+
+  private async revokeBannedOffers(): Promise<void> {
+    for (const userId of await listBannedCandidateIds(this.db))
+      await this.db.transaction(tx => this.revokeUserOffers(tx, userId));
   }
 
   private async endExpiredSubstitutions(): Promise<void> {

@@ -11,6 +11,7 @@ import {
   takeSubjects,
 } from '../../../test/server/substitutions.ts';
 import { testServer } from '../../../test/server/test-server.ts';
+import { banAccount } from '../host/bans.ts';
 
 const server = testServer();
 let band;
@@ -199,6 +200,35 @@ it('reopens the search when the substitute’s account is deleted', async () => 
     state: 'open',
     offers: [],
   });
+});
+
+it('tells the organizers when the substitute’s account is deleted', async () => {
+  await band.fillVacancy(outsider);
+  await ok(outsider.post('/me/delete'));
+
+  expect(await takeSubjects(server, band.admin)).toEqual([
+    'Deleted user will not play Horn 3 after all · Riverside Winds',
+  ]);
+});
+
+it('tells the organizers when the substitute’s account is banned', async () => {
+  await band.fillVacancy(outsider);
+  await banAccount.run(server.db, outsider.email);
+  await server.runJobs('revoke_banned_offers');
+
+  expect(await takeSubjects(server, band.admin)).toEqual([
+    'Olive Outsider will not play Horn 3 after all · Riverside Winds',
+  ]);
+});
+
+it('applies a member’s absence again when they back out', async () => {
+  const member = await band.join({ role: 'Horn 4', status: 'extra' });
+  await ok(member.post('/me/absences', { startDate: '2027-03-01', endDate: '2027-03-05' }));
+  const { offer } = await band.fillVacancy(member);
+  await ok(answerOffer(member, offer, 'back-out'));
+  await server.runJobs();
+
+  expect(await band.answerOf(band.event, member)).toMatchObject({ answer: 'no', via: 'away' });
 });
 
 it('moves the substitute to the successor of a deleted role', async () => {
