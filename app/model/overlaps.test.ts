@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { findOverlaps } from './overlaps.ts';
+import { findOverlappingEvent, findOverlaps } from './overlaps.ts';
 
 const at = hour => new Date(Date.UTC(2027, 2, 2, hour)).toISOString();
 const event = (id, from, to, rest = {}) => ({
@@ -38,4 +38,22 @@ test('it finds what comparing every pair finds', () => {
     }),
     { seed: 7, numRuns: 200 },
   );
+});
+
+describe('findOverlappingEvent', () => {
+  const candidate = event('candidate', 12, 14);
+
+  test('returns the event that shares time with the candidate', () => {
+    const events = [event('adjacent', 10, 12), event('overlapping', 13, 15)];
+    expect(findOverlappingEvent(candidate, events).id).toBe('overlapping');
+  });
+
+  test('ignores the candidate itself', () => {
+    expect(findOverlappingEvent(candidate, [candidate])).toBeUndefined();
+  });
+
+  test('ignores an event answered with no', () => {
+    const events = [event('declined', 13, 15, { answer: 'no' })];
+    expect(findOverlappingEvent(candidate, events)).toBeUndefined();
+  });
 });

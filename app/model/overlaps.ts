@@ -1,17 +1,34 @@
 import type { EventSummary } from '@ripieno/contract/schedule/events';
 
-/**
- * For each event that clashes with another, one event that it clashes with. An event takes a
- * player's time from its call on, unless it is cancelled or they said no.
- */
+type EventTimes = Pick<EventSummary, 'id' | 'callAt' | 'startsAt' | 'endsAt'>;
+
+/** From the call time, or else the start, to the end, in epoch milliseconds. */
+const getInterval = (event: EventTimes): { from: number; to: number } => ({
+  from: Date.parse(event.callAt ?? event.startsAt),
+  to: Date.parse(event.endsAt),
+});
+
+/** False if `event` is cancelled, does not involve the user, or was answered with no. */
+const isUserExpected = (event: EventSummary): boolean =>
+  event.state === 'scheduled' && event.answer !== null && event.answer !== 'no';
+
+/** The first of `events`, other than `candidate` itself, that expects the user during `candidate`. */
+export function findOverlappingEvent(
+  candidate: EventTimes,
+  events: readonly EventSummary[],
+): EventSummary | undefined {
+  const candidateInterval = getInterval(candidate);
+  return events.filter(isUserExpected).find(event => {
+    const { from, to } = getInterval(event);
+    return event.id !== candidate.id && from < candidateInterval.to && candidateInterval.from < to;
+  });
+}
+
+/** Among the events that expect the user, maps the id of each overlapping one to one that it overlaps. */
 export function findOverlaps(events: readonly EventSummary[]): Map<string, EventSummary> {
   const spans = events
-    .filter(event => event.state === 'scheduled' && event.answer !== null && event.answer !== 'no')
-    .map(event => ({
-      event,
-      from: Date.parse(event.callAt ?? event.startsAt),
-      to: Date.parse(event.endsAt),
-    }))
+    .filter(isUserExpected)
+    .map(event => ({ event, ...getInterval(event) }))
     .sort((a, b) => a.from - b.from);
 
   const overlaps = new Map<string, EventSummary>();

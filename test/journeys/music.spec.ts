@@ -70,7 +70,7 @@ test('an organizer builds a program, and learns what became of a submission', as
   await press(page, 'No, submit mine');
   await expect(page.getByRole('searchbox')).toBeEmpty();
   await press(page, 'Done');
-  await expect(page.getByText('Waiting for a moderator')).toBeVisible();
+  await expect(page.getByText('Ready to use, not yet in the catalog')).toBeVisible();
 
   await press(page, 'Edit order');
   const down = page.getByRole('button', { name: 'Move Symphony no. 9 down' });

@@ -1,11 +1,12 @@
 import { ok } from '../server/client.ts';
 import { expect, PHONE, test } from './support/fixtures.ts';
 import { newAddress, PASSWORD } from './support/stage.ts';
+import { startTapCounter } from './support/tap-counter.ts';
 
 const button = (within, name: string | RegExp) => within.getByRole('button', { name, exact: true });
 const choose = (page, name: string) => page.getByRole('radio', { name, exact: true }).click();
 
-test('a secretary moves 70 players in with their roles, in six taps on a phone', async ({
+test('a secretary moves 70 players in with their roles, in five taps on a phone', async ({
   stage,
   open,
   mailbox,
@@ -28,6 +29,7 @@ test('a secretary moves 70 players in with their roles, in six taps on a phone',
     ...players.map(player => Object.values(player).join(';')),
   ].join('\r\n');
   const page = await open(band.admin, '/app/home', PHONE);
+  const getTapCount = await startTapCounter(page);
 
   await button(page, 'More').click();
   await page.getByRole('menuitem', { name: 'Members' }).click();
@@ -40,6 +42,7 @@ test('a secretary moves 70 players in with their roles, in six taps on a phone',
   await button(page, 'Send 70 invitations').click();
 
   await expect(page.getByText('1 member · 70 invited')).toBeVisible();
+  expect(await getTapCount()).toBe(5);
   const { invitations } = await ok(band.admin.get(`/ensembles/${band.id}/invitations`));
   for (const { role, ...player } of players)
     expect(invitations).toContainEqual(

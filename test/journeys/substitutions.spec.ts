@@ -3,21 +3,13 @@ import { ok } from '../server/client.ts';
 import { tinyPdf, upload } from '../server/files.ts';
 import { announce } from '../server/places.ts';
 import { expect, PHONE, test } from './support/fixtures.ts';
+import { startTapCounter } from './support/tap-counter.ts';
 
 const OSLO = { lat: 59.9, lng: 10.75 };
 const SKI = { lat: 59.7, lng: 10.85 };
 
 const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).click();
-
-/** Counts the pointer presses that the page receives, and returns a function that reads the count. */
-async function startTapCounter(page: Page) {
-  await page.evaluate(() => {
-    window.tapCount = 0;
-    window.addEventListener('pointerdown', () => window.tapCount++, { capture: true });
-  });
-  return () => page.evaluate(() => window.tapCount);
-}
 
 /** A band in Oslo with a concert and its Horn 3 part, and a horn player nearby who is not a member. */
 async function createFixture(stage) {

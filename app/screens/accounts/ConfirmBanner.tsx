@@ -8,13 +8,14 @@ import { Banner } from '../../widgets/Banner.tsx';
 export function ConfirmBanner(): ReactNode {
   const { t } = useTranslation('accounts');
   const navigation = useNavigation();
-  if (useUser().emailConfirmed) return null;
+  const { emailConfirmed, kind } = useUser();
+  if (emailConfirmed) return null;
   return (
     <Banner
       icon="email-outline"
       action={{ label: t('confirm.enterCode'), onPress: () => navigation.navigate('EnterCode') }}
     >
-      {t('confirm.banner')}
+      {t(kind === 'audience' ? 'confirm.audienceBanner' : 'confirm.banner')}
     </Banner>
   );
 }

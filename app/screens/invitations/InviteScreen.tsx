@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Ensemble } from '@ripieno/contract/ensembles/schemas';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,9 +16,13 @@ const WAYS = ['byEmail', 'bySearch'] as const;
 
 function Invite({ ensemble }: { ensemble: Ensemble }): ReactNode {
   const { t } = useTranslation('ensembles');
+  const navigation = useNavigation();
   const [way, setWay] = useState<(typeof WAYS)[number]>('byEmail');
   const { importList, joinLink } = useGroupInvitations(ensemble.id);
   const tabs = WAYS.map(value => ({ value, label: t(`invite.${value}`) }));
+  // Replaces this screen, so that a finished import does not return to an empty invitation form.
+  const openImport = (): void =>
+    navigation.dispatch(StackActions.replace('ImportMembers', { ensembleId: ensemble.id }));
   return (
     <Screen
       title={t('invite.title')}
@@ -30,7 +35,7 @@ function Invite({ ensemble }: { ensemble: Ensemble }): ReactNode {
           <Stack $gap={4}>
             <Detail>{t('invite.many')}</Detail>
             <Inline>
-              <Button grow {...importList} />
+              <Button grow {...importList} onPress={openImport} />
               <Button grow {...joinLink} />
             </Inline>
           </Stack>

@@ -20,7 +20,7 @@ import { useSavedKeys } from './use-saved-keys.ts';
 export default function MyPartsScreen({ navigation }: ScreenProps<'Parts'>): ReactNode {
   const { t } = useTranslation('music');
   const wide = useWide();
-  const { current, ensembles, query: choice } = useEnsembleChoice();
+  const { current, ensembles, choose, query: choice } = useEnsembleChoice();
   const query = useMyParts();
   const folders = useMemo(
     () => query.data?.folders.filter(({ ensembleId }) => ensembleId === current?.id) ?? [],
@@ -29,6 +29,15 @@ export default function MyPartsScreen({ navigation }: ScreenProps<'Parts'>): Rea
   const organizes = !!current && permits(current.permission, 'organizer');
   const title = t('mine.title');
 
+  const ensembleWithParts = ensembles.find(
+    ({ id }) =>
+      id !== current?.id &&
+      query.data?.folders.some(folder => folder.ensembleId === id && folder.pieces.length > 0),
+  );
+  const switchAction = ensembleWithParts && {
+    label: t('mine.empty.switch', { ensemble: ensembleWithParts.name }),
+    onPress: () => choose(ensembleWithParts.id),
+  };
   const empty = (
     <EmptyState
       icon="music-clef-treble"
@@ -37,7 +46,7 @@ export default function MyPartsScreen({ navigation }: ScreenProps<'Parts'>): Rea
       action={
         organizes
           ? { label: t('mine.empty.action'), onPress: () => navigation.navigate('Projects') }
-          : undefined
+          : switchAction
       }
     />
   );

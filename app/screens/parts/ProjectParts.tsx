@@ -6,6 +6,7 @@ import { Grow, Inline, Padded } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
 import { Remark } from '../../widgets/Remark.tsx';
+import { OpenInvitationsRemark } from '../invitations/OpenInvitationsRemark.tsx';
 import { NoProgram } from '../program/NoProgram.tsx';
 import type { ProjectSubject } from '../projects/project-subject.ts';
 import { CellDialog } from './CellDialog.tsx';
@@ -55,6 +56,7 @@ export default function ProjectParts(subject: ProjectSubject): ReactNode {
                   />
                 )}
               </Inline>
+              <OpenInvitationsRemark ensembleId={subject.ensemble.id} />
             </Padded>
             <Grid grid={grid} showsRole={index => !onlyHoles || !!holes[index]} onCell={setCell} />
             {cell && (

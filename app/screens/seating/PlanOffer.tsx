@@ -11,6 +11,7 @@ import { useCreatePlan, usePlans } from '../../model/seating.ts';
 import { Body, Hairline, Inline, Padded, RowTitle } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { Menu } from '../../widgets/Menu.tsx';
+import { OpenInvitationsRemark } from '../invitations/OpenInvitationsRemark.tsx';
 import { ChartView } from './ChartView.tsx';
 import { LayoutChoice } from './LayoutChoice.tsx';
 
@@ -43,6 +44,7 @@ export function PlanOffer({ projectId, ensemble, players, onCreated }: PlanOffer
             {t('offer.title', { count: offered.seats.length })}
           </RowTitle>
           <Body $tone="muted">{t('offer.text')}</Body>
+          <OpenInvitationsRemark ensembleId={ensemble.id} />
         </Padded>
         <ChartView
           key={offered.layout}

@@ -13,6 +13,7 @@ import { Remark } from '../../widgets/Remark.tsx';
 import { Row } from '../../widgets/Row.tsx';
 import { EventDates } from './EventDates.tsx';
 import { OfferButtons } from './OfferButtons.tsx';
+import { OfferOverlaps } from './OfferOverlaps.tsx';
 import { SubstitutionRow } from './SubstitutionRow.tsx';
 
 function OfferRow({ offer }: { offer: ReceivedOffer }): ReactNode {
@@ -45,6 +46,7 @@ function OfferRow({ offer }: { offer: ReceivedOffer }): ReactNode {
       }
     >
       <EventDates summary={offer} />
+      <OfferOverlaps offer={offer} />
       {!!offer.note && (
         <Remark icon="note-text-outline" lines={3}>
           {offer.note}

@@ -10,6 +10,7 @@ import { Notice } from '../../widgets/Notice.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { WaitingScreen } from '../../widgets/WaitingScreen.tsx';
 import { OfferButtons } from './OfferButtons.tsx';
+import { OfferOverlaps } from './OfferOverlaps.tsx';
 import { SubstituteParts } from './SubstituteParts.tsx';
 import { SummaryFacts } from './SummaryFacts.tsx';
 
@@ -60,6 +61,7 @@ export default function OfferScreen({
     >
       <Notice tone={isAccepted ? 'yes' : 'accent'}>{t(`offer.states.${offer.state}`)}</Notice>
       {isAccepted && <SubstituteParts offer={offer} />}
+      {isOpen && <OfferOverlaps offer={offer} />}
       <SummaryFacts summary={offer} />
       {isOpen && !offer.isMember && <Detail>{t('offer.disclosure')}</Detail>}
       {isAccepted && (

@@ -47,7 +47,7 @@ async function stubFiling(fixture: Fixture) {
 export const musicCases: ScreenCase[] = [
   {
     path: '/projects/:projectId?tab=program',
-    expectedText: 'Waiting for a moderator',
+    expectedText: 'Ready to use, not yet in the catalog',
     setUp: createPart,
   },
   {

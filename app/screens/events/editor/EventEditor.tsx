@@ -18,11 +18,11 @@ import { Form } from '../../../widgets/fields/Form.tsx';
 import { MultiChoiceField } from '../../../widgets/fields/MultiChoiceField.tsx';
 import { MultilineField } from '../../../widgets/fields/MultilineField.tsx';
 import { SubmitButton } from '../../../widgets/fields/SubmitButton.tsx';
-import { SwitchField } from '../../../widgets/fields/SwitchField.tsx';
 import { TextField } from '../../../widgets/fields/TextField.tsx';
 import { useSchemaForm } from '../../../widgets/fields/use-schema-form.ts';
 import { Screen } from '../../../widgets/Screen.tsx';
 import { CallTimeField } from './CallTimeField.tsx';
+import { PublicEventField } from './PublicEventField.tsx';
 import { RepeatFields } from './RepeatFields.tsx';
 import { ScopeField } from './ScopeField.tsx';
 import { WhenFields } from './WhenFields.tsx';
@@ -109,11 +109,7 @@ export function EventEditor({
           label={t('eventEditor.notes')}
           hint={t('eventEditor.notesHint')}
         />
-        <SwitchField
-          name="isPublic"
-          label={t('event.isPublic')}
-          hint={t('eventEditor.isPublicHint')}
-        />
+        <PublicEventField isPublic={values.isPublic} project={project} ensemble={ensemble} />
       </Form>
       {children}
     </Screen>

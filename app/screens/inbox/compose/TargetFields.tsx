@@ -9,6 +9,7 @@ import { Button } from '../../../widgets/Button.tsx';
 import { ChoiceField } from '../../../widgets/fields/ChoiceField.tsx';
 import { MultiChoiceField } from '../../../widgets/fields/MultiChoiceField.tsx';
 import { Remark } from '../../../widgets/Remark.tsx';
+import { OpenInvitationsRemark } from '../../invitations/OpenInvitationsRemark.tsx';
 import { RecipientsDialog } from '../RecipientsDialog.tsx';
 
 function Reach({ target }: { target: TargetInput }): ReactNode {
@@ -67,6 +68,7 @@ export function TargetFields({
         />
       )}
       {(targetKind === 'all' || targetIds.length > 0) && <Reach target={target} />}
+      <OpenInvitationsRemark ensembleId={target.ensembleId} />
     </>
   );
 }
