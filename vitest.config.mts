@@ -10,6 +10,9 @@ export default defineConfig({
     setupFiles: ['test/server/seed-properties.ts'],
     // Each file has a database and a pool of its own.
     maxWorkers: 3,
+    // Importing the server takes longer than most files' tests, so a worker does it once.
+    isolate: false,
+    restoreMocks: true,
     testTimeout: 60_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 15_000 } },
