@@ -102,7 +102,7 @@ test('a new band plans a term of rehearsals, and its player answers and subscrib
 
   await test.step('the player signs up from the email', async () => {
     await field(player, 'Your name').fill('Paul Player');
-    await field(player, 'Password').fill(PASSWORD);
+    await field(player, 'Password (optional)').fill(PASSWORD);
     await button(player, 'Create account and join').click();
     await expect(eventRow(player, answeredInApp)).toContainText('19:30–21:30 · School hall');
   });
