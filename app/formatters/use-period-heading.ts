@@ -5,6 +5,9 @@ import { remember } from './remember.ts';
 import { useDates } from './use-dates.ts';
 import { todayIn, toWallClock } from './zones.ts';
 
+// French, Dutch and Spanish month names are lowercase.
+const capitalize = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
 /** Gives "This week" or "Later in March". A list asks for every row on each tap, so it remembers. */
 export function usePeriodHeading(now: number): (instant: string, zone: string) => string {
   const { t } = useTranslation('schedule');
@@ -18,7 +21,7 @@ export function usePeriodHeading(now: number): (instant: string, zone: string) =
         const today = remember(todays, zone, () => todayIn(zone, now));
         const period = periodOf(date, today);
         const month = dates.month(date);
-        return period === 'month' ? month : t(`periods.${period}`, { month });
+        return period === 'month' ? capitalize(month) : t(`periods.${period}`, { month });
       });
   }, [dates, now, t]);
 }

@@ -9,18 +9,36 @@ interface ZoneOption {
   keywords?: string[];
 }
 
-/** The device's zone, also if it goes by an old or unlisted name, and then the rest by country. */
-export function timeZoneOptions(deviceZone: string): [ZoneOption, ...ZoneOption[]] {
-  const listed = rawTimeZones
+/** Such as "UTC+5:30", which needs no translation. */
+function formatUtcOffset(offsetMinutes: number): string {
+  const sign = offsetMinutes < 0 ? '-' : '+';
+  const hours = Math.floor(Math.abs(offsetMinutes) / 60);
+  const minutes = Math.abs(offsetMinutes) % 60;
+  return minutes === 0 ? `UTC${sign}${hours}` : `UTC${sign}${hours}:${minutes}`;
+}
+
+/** `deviceZone` first, even under an old or unlisted name, then the other zones by country. */
+export function getTimeZoneOptions(
+  deviceZone: string,
+  language: string,
+): [ZoneOption, ...ZoneOption[]] {
+  // Hermes has no `Intl.DisplayNames`, so the phone app shows the English country names.
+  const countryNames =
+    'DisplayNames' in Intl ? new Intl.DisplayNames(language, { type: 'region' }) : undefined;
+  const collator = new Intl.Collator(language);
+  const options = rawTimeZones
     .map(zone => ({
       value: zone.name,
-      label: `${zoneName(zone.name)} (${zone.alternativeName})`,
-      group: zone.countryName,
-      keywords: [...zone.group, ...zone.mainCities],
+      label: `${zoneName(zone.name)} (${formatUtcOffset(zone.rawOffsetInMinutes)})`,
+      group: countryNames?.of(zone.countryCode) ?? zone.countryName,
+      keywords: [...zone.group, ...zone.mainCities, zone.alternativeName],
     }))
-    .sort((a, b) => a.group.localeCompare(b.group));
-  const own =
-    listed.find(zone => zone.value === deviceZone) ??
-    listed.find(zone => zone.keywords.includes(deviceZone));
-  return [own ?? { value: deviceZone, label: deviceZone }, ...listed.filter(zone => zone !== own)];
+    .sort((a, b) => collator.compare(a.group, b.group));
+  const deviceOption =
+    options.find(option => option.value === deviceZone) ??
+    options.find(option => option.keywords.includes(deviceZone));
+  return [
+    deviceOption ?? { value: deviceZone, label: deviceZone },
+    ...options.filter(option => option !== deviceOption),
+  ];
 }

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../contexts/device.tsx';
 import { useUser } from '../../contexts/session.tsx';
 import { useCreateEnsemble } from '../../model/ensembles.ts';
-import { timeZoneOptions } from '../../model/time-zones.ts';
+import { getTimeZoneOptions } from '../../model/time-zones.ts';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { Form } from '../../widgets/fields/Form.tsx';
 import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
@@ -24,11 +24,11 @@ function useTypeHint(type: EnsembleType | undefined): string {
 }
 
 function EnsembleForm(): ReactNode {
-  const { t } = useTranslation('ensembles');
+  const { t, i18n } = useTranslation('ensembles');
   const device = useDevice();
   const goBack = useGoBack();
   const create = useCreateEnsemble();
-  const [zones] = useState(() => timeZoneOptions(device.timeZone()));
+  const [zones] = useState(() => getTimeZoneOptions(device.timeZone(), i18n.language));
   const form = useSchemaForm({
     schema: createEnsembleInput,
     defaultValues: { name: '', city: '', timeZone: zones[0].value },

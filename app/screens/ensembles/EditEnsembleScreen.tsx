@@ -2,7 +2,7 @@ import { ensembleChanges, type Ensemble } from '@ripieno/contract/ensembles/sche
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChangeEnsemble } from '../../model/ensembles.ts';
-import { timeZoneOptions } from '../../model/time-zones.ts';
+import { getTimeZoneOptions } from '../../model/time-zones.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { editedOnly } from '../../widgets/fields/edited-only.ts';
 import { Form } from '../../widgets/fields/Form.tsx';
@@ -15,12 +15,12 @@ import { AdminsOnly } from './AdminsOnly.tsx';
 import { EnsembleFields } from './EnsembleFields.tsx';
 
 function DetailsForm({ ensemble }: { ensemble: Ensemble }): ReactNode {
-  const { t } = useTranslation(['ensembles', 'common']);
+  const { t, i18n } = useTranslation(['ensembles', 'common']);
   const goBack = useGoBack();
   const change = useChangeEnsemble(ensemble.id);
   const { name, type, city, timeZone, isPublic } = ensemble;
   const [zones] = useState(() => {
-    const [own, ...others] = timeZoneOptions(timeZone);
+    const [own, ...others] = getTimeZoneOptions(timeZone, i18n.language);
     return [{ ...own, value: timeZone }, ...others];
   });
   const form = useSchemaForm({

@@ -29,7 +29,7 @@ const lookUpHeader = lookUp({
     adressedemessagerie emailadresse mailadresse emailadres mailadres correo correoelectronico
     correoe direcciondecorreoelectronico`,
   role: `role instrument instruments voicepart section pupitre register stimmgruppe stimmlage rol
-    sectie stemgroep stemsoort instrumento cuerda seccion`,
+    sectie stemgroep stemsoort instrumento cuerda seccion poste positie puesto`,
   part: 'part voice partie voix stimme partij stem voz papel',
   status: `status memberstatus membership membershiptype active statut actif mitgliedschaft aktiv
     lidmaatschap actief estado situacion activo`,
@@ -55,7 +55,8 @@ export const isThirdPartyTitle = (title: string): boolean => THIRD_PARTY.test(pl
 
 export const readStatus = lookUp<MemberStatus | 'inactive'>({
   permanent: `permanent regular member fullmember active current titulaire membre actif permanente fest
-    festesmitglied stamm mitglied aktiv vast vastlid lid actief fijo fija titular miembro activo activa`,
+    festesmitglied stamm stammbesetzung mitglied aktiv vast vastlid lid actief fijo fija titular miembro
+    activo activa`,
   substitute: `substitute sub dep deputy reserve remplacant remplacante suppleant suppleante ersatz
     vertretung aushilfe invaller vervanger suplente sustituto sustituta`,
   extra:

@@ -110,6 +110,8 @@ test.each([
   ['en', '4 March'],
   ['fr', '4 mars'],
   ['de', '4. März'],
+  ['nl', '4 maart'],
+  ['es', '4 de marzo'],
 ])(
   'an email in %s spells out “%s”, keeps its subject intact and has working links',
   async (language, day) => {
