@@ -74,7 +74,7 @@ export function Row(props: RowProps): ReactNode {
           <Heading
             $struck={struck}
             $tone={struck ? 'muted' : 'ink'}
-            numberOfLines={hasLargeText ? undefined : 2}
+            numberOfLines={hasLargeText || props.wordy ? undefined : 2}
           >
             {title}
           </Heading>

@@ -56,7 +56,7 @@ export const EventCard = memo(function EventCard(props: EventCardProps): ReactNo
         <Remark icon="alarm">{t('event.call', { time: dates.time(event.callAt, zone) })}</Remark>
       )}
       {!!overlapWarning && (
-        <Remark icon="alert-outline" tone="late" lines={2}>
+        <Remark icon="alert-outline" tone="late">
           {overlapWarning}
         </Remark>
       )}

@@ -28,7 +28,7 @@ export function ChartBar({
   return (
     <Bar $gap={0}>
       <Grow aria-live="polite">
-        <Detail $tone={caption ? 'ink' : 'muted'} numberOfLines={2}>
+        <Detail $tone={caption ? 'ink' : 'muted'} numberOfLines={3}>
           {caption ?? hint}
         </Detail>
       </Grow>

@@ -17,7 +17,7 @@ export function MissingRolesRemark({
   const roleNames = selectRoles(sections, missingRoleIds).map(({ name }) => name);
   if (roleNames.length === 0) return null;
   return (
-    <Remark icon="alert-outline" tone="no" lines={2}>
+    <Remark icon="alert-outline" tone="no" lines={4}>
       {t('attendance.uncovered', { roles: roleNames.join(', ') })}
     </Remark>
   );
