@@ -68,7 +68,7 @@ export function useJoinLink(ensembleId: string): UseQueryResult<JoinLink> {
 
 export function useSetJoinLink(ensembleId: string): Mutation<'renew' | 'revoke'> {
   const path = `/ensembles/${ensembleId}/join-link`;
-  return useMembershipMutation((api, wish) =>
-    wish === 'renew' ? api.post(path) : api.delete(path),
+  return useMembershipMutation((api, action) =>
+    action === 'renew' ? api.post(path) : api.delete(path),
   );
 }

@@ -24,6 +24,7 @@ import { useConfirm } from '../../widgets/confirm.tsx';
 import { Help } from '../../widgets/Help.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
+import { useCopyText } from '../../widgets/use-copy-text.ts';
 
 const HELP_TOPICS = ['apple', 'google', 'outlook', 'delay'] as const;
 
@@ -51,18 +52,12 @@ export default function CalendarFeedScreen(): ReactNode {
 function FeedAddress({ link }: { link: CalendarLink }): ReactNode {
   const { t } = useTranslation('schedule');
   const device = useDevice();
+  const copyText = useCopyText(t('calendar.copied'));
 
   function subscribe(): void {
     device
       .openUrl(subscriptionUrl(link))
       .catch(() => Toast.show({ type: 'error', text1: t('calendar.subscribeFailed') }));
-  }
-
-  function copy(): void {
-    device.copyText(link.url).then(
-      () => Toast.show({ type: 'success', text1: t('calendar.copied') }),
-      () => Toast.show({ type: 'error', text1: t('calendar.copyFailed') }),
-    );
   }
 
   return (
@@ -83,7 +78,12 @@ function FeedAddress({ link }: { link: CalendarLink }): ReactNode {
           label={t('calendar.subscribe')}
           onPress={subscribe}
         />
-        <Button grow icon="content-copy" label={t('calendar.copy')} onPress={copy} />
+        <Button
+          grow
+          icon="content-copy"
+          label={t('calendar.copy')}
+          onPress={() => copyText(link.url)}
+        />
       </Inline>
     </Stack>
   );

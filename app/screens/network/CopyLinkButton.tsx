@@ -4,18 +4,15 @@ import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 import { useDevice } from '../../contexts/device.tsx';
 import { Button } from '../../widgets/Button.tsx';
+import { useCopyText } from '../../widgets/use-copy-text.ts';
 
 /** `path` is a `screenPath`. */
 export function CopyLinkButton({ path }: { path: string }): ReactNode {
   const { t } = useTranslation('social');
-  const { copyText, serverUrl } = useDevice();
-
-  async function copyLink(): Promise<void> {
-    await copyText(serverUrl + APP_BASE + path);
-    Toast.show({ type: 'success', text1: t('link.copied') });
-  }
+  const url = useDevice().serverUrl + APP_BASE + path;
+  const copyText = useCopyText(t('link.copied'));
 
   return (
-    <Button iconOnly icon="link-variant" label={t('link.copy')} onPress={() => void copyLink()} />
+    <Button iconOnly icon="link-variant" label={t('link.copy')} onPress={() => copyText(url)} />
   );
 }

@@ -3,7 +3,6 @@ import type { Ensemble } from '@ripieno/contract/ensembles/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
-import { useDevice } from '../../contexts/device.tsx';
 import { useJoinLink, useSetJoinLink } from '../../model/requests.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { Body, Detail, Hairline, Inline } from '../../theme/primitives.ts';
@@ -13,6 +12,7 @@ import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { SaveButton } from '../../widgets/files/SaveButton.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
+import { useCopyText } from '../../widgets/use-copy-text.ts';
 import { AdminsOnly } from '../ensembles/AdminsOnly.tsx';
 import { QrCode } from './QrCode.tsx';
 
@@ -24,7 +24,7 @@ function ActiveLink({
   link: NonNullable<JoinLink['link']>;
 }): ReactNode {
   const { t } = useTranslation('ensembles');
-  const device = useDevice();
+  const copyText = useCopyText(t('joinLink.copied'));
   const confirm = useConfirm();
   const setLink = useSetJoinLink(ensemble.id);
   const name = t('joinLink.qrCode', { name: ensemble.name });
@@ -34,15 +34,8 @@ function ActiveLink({
     mime: 'image/png',
   };
 
-  function copy(): void {
-    device.copyText(link.url).then(
-      () => Toast.show({ type: 'success', text1: t('joinLink.copied') }),
-      () => Toast.show({ type: 'error', text1: t('joinLink.copyFailed') }),
-    );
-  }
-
-  async function end(wish: 'renew' | 'revoke'): Promise<void> {
-    const label = t(`joinLink.${wish}`);
+  async function invalidateLink(action: 'renew' | 'revoke'): Promise<void> {
+    const label = t(`joinLink.${action}`);
     if (
       await confirm({
         title: label,
@@ -51,7 +44,7 @@ function ActiveLink({
         danger: true,
       })
     )
-      setLink.mutate(wish);
+      setLink.mutate(action);
   }
 
   return (
@@ -62,18 +55,29 @@ function ActiveLink({
         {link.url}
       </Detail>
       <Inline>
-        <Button grow filled icon="content-copy" label={t('joinLink.copy')} onPress={copy} />
+        <Button
+          grow
+          filled
+          icon="content-copy"
+          label={t('joinLink.copy')}
+          onPress={() => copyText(link.url)}
+        />
         <SaveButton grow file={picture} label={t('joinLink.save')} />
       </Inline>
       <Hairline />
       <Inline>
-        <Button grow icon="refresh" label={t('joinLink.renew')} onPress={() => void end('renew')} />
+        <Button
+          grow
+          icon="refresh"
+          label={t('joinLink.renew')}
+          onPress={() => void invalidateLink('renew')}
+        />
         <Button
           grow
           tone="danger"
           icon="link-off"
           label={t('joinLink.revoke')}
-          onPress={() => void end('revoke')}
+          onPress={() => void invalidateLink('revoke')}
         />
       </Inline>
     </>

@@ -3,7 +3,6 @@ import type { ReportSubjectType } from '@ripieno/contract/social/terms';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
-import { useDevice } from '../../contexts/device.tsx';
 import { useUser } from '../../contexts/session.tsx';
 import { usePersonName } from '../../formatters/use-person-name.ts';
 import { Button } from '../Button.tsx';
@@ -15,6 +14,7 @@ import { SubmitButton } from '../fields/SubmitButton.tsx';
 import { useSchemaForm } from '../fields/use-schema-form.ts';
 import { Menu, type MenuItem } from '../Menu.tsx';
 import { useSafetyActions } from '../reports/use-safety-actions.tsx';
+import { useCopyText } from '../use-copy-text.ts';
 
 export interface CommentActions {
   /** Identifies the kind of comment in a report. */
@@ -57,7 +57,7 @@ export function CommentMenu({
   moreItems,
 }: CommentActions & { comment: Comment }): ReactNode {
   const { t } = useTranslation('comments');
-  const { copyText } = useDevice();
+  const copyText = useCopyText(t('copied'));
   const confirm = useConfirm();
   const isOwn = useUser().id === comment.authorId;
   const authorName = usePersonName()(comment.authorName);
@@ -70,23 +70,18 @@ export function CommentMenu({
   });
   const [editing, setEditing] = useState(false);
 
-  async function copy(): Promise<void> {
-    await copyText(comment.body);
-    Toast.show({ type: 'success', text1: t('copied') });
-  }
-
   async function save(body: string): Promise<void> {
     await onEdit?.({ id: comment.id, body });
     setEditing(false);
   }
 
-  async function askToDelete(): Promise<void> {
+  async function confirmDelete(): Promise<void> {
     const question = { title: t('deleteTitle'), text: t('deleteText'), confirmLabel: t('delete') };
     if (await confirm({ ...question, danger: true })) onDelete(comment.id);
   }
 
   const items: MenuItem[] = [
-    { label: t('copy'), icon: 'content-copy', onPress: () => void copy() },
+    { label: t('copy'), icon: 'content-copy', onPress: () => copyText(comment.body) },
   ];
   if (isOwn && onEdit)
     items.push({ label: t('edit'), icon: 'pencil-outline', onPress: () => setEditing(true) });
@@ -96,7 +91,7 @@ export function CommentMenu({
       label: t('delete'),
       icon: 'delete-outline',
       tone: 'danger',
-      onPress: () => void askToDelete(),
+      onPress: () => void confirmDelete(),
     });
   }
 
