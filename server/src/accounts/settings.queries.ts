@@ -30,6 +30,12 @@ export async function replaceEmail(tx: Sql, user: User, email: string): Promise<
   await tx.run('DELETE FROM invitations WHERE email = $1 AND accepted_at IS NOT NULL', [
     user.email,
   ]);
+  // An invitation from a user search is for the account, whatever its address.
+  await tx.run(
+    `UPDATE invitations i SET email = $2 WHERE invitee_id = $1
+       AND NOT EXISTS (SELECT FROM invitations WHERE email = $2 AND ensemble_id = i.ensemble_id)`,
+    [user.id, email],
+  );
   await tx.one(`UPDATE users SET email = $2 WHERE id = $1 AND state = 'active' RETURNING id`, [
     user.id,
     email,

@@ -139,3 +139,20 @@ it('the download holds the user’s own data, and no secret or other person', as
   });
   expect(JSON.stringify(body)).not.toMatch(new RegExp(`argon2|token|${band.admin.email}`, 'i'));
 });
+
+it('keeps an invitation from a user search after a change of address', async () => {
+  const [band, player] = [await server.band(), await server.person({ isPrivate: false })];
+  const email = newAddress();
+  await ok(band.admin.post(`/ensembles/${band.id}/invitations/user`, { userId: player.id }));
+  await ok(player.post('/me/email/request', { email, currentPassword: PASSWORD }));
+  await ok(player.put('/me/email', { email, code: await takeCode(email) }));
+  expect((await ok(player.get('/home'))).invitations).toMatchObject([{ ensembleId: band.id }]);
+});
+
+it('sends no event mail to an unconfirmed address', async () => {
+  const admin = server.as(await ok(signUp({ email: newAddress(), password: PASSWORD })));
+  await takeCode(admin.email);
+  const band = await bandWithProject(server, { admin });
+  await band.cancel((await band.plan())[0], { reason: 'Any text for a stranger' });
+  expect(await server.takeMail(admin.email)).toEqual([]);
+});

@@ -9,16 +9,21 @@ const RECEIVED_COLUMNS = `
 /** Takes the present time as $1. */
 const IS_OPEN = 'i.accepted_at IS NULL AND NOT i.declined AND i.expires_at > $1';
 
-const OPEN_INVITATIONS = `
+/** A link outlasts a sign-up that did not prove the address, so its recipient can take that account over. */
+const IS_LINK_VALID = `(${IS_OPEN} OR i.expires_at > $1 AND EXISTS (
+  SELECT FROM active_members m JOIN users u ON u.id = m.user_id
+  WHERE m.ensemble_id = i.ensemble_id AND u.id = i.invitee_id AND u.must_confirm))`;
+
+const FROM_INVITATIONS = `
   FROM invitations i
   JOIN ensembles e ON e.id = i.ensemble_id
   LEFT JOIN roles r ON r.id = i.role_id
-  LEFT JOIN users inviter ON inviter.id = i.invited_by
-  WHERE ${IS_OPEN}`;
+  LEFT JOIN users inviter ON inviter.id = i.invited_by`;
 
 export function listReceived(sql: Sql, email: string, now: Date): Promise<ReceivedInvitation[]> {
   return sql.rows(
-    `SELECT ${RECEIVED_COLUMNS} ${OPEN_INVITATIONS} AND i.email = $2 ORDER BY i.expires_at`,
+    `SELECT ${RECEIVED_COLUMNS} ${FROM_INVITATIONS}
+     WHERE ${IS_OPEN} AND i.email = $2 ORDER BY i.expires_at`,
     [now, email],
   );
 }
@@ -31,7 +36,7 @@ export function findByLink(
   return sql.first(
     `SELECT ${RECEIVED_COLUMNS}, i.email, i.name,
             EXISTS (SELECT FROM users WHERE email = i.email AND email_confirmed) AS has_account
-     ${OPEN_INVITATIONS} AND i.token_hash = $2`,
+     ${FROM_INVITATIONS} WHERE ${IS_LINK_VALID} AND i.token_hash = $2`,
     [now, tokenHash],
   );
 }
@@ -39,7 +44,7 @@ export function findByLink(
 /** Uses the link up, and gives the address that it proves. */
 export async function spendLink(tx: Sql, token: string, now: Date): Promise<string | undefined> {
   const [email] = await tx.column(
-    `UPDATE invitations i SET token_hash = NULL WHERE ${IS_OPEN} AND token_hash = $2 RETURNING email`,
+    `UPDATE invitations i SET token_hash = NULL WHERE ${IS_LINK_VALID} AND token_hash = $2 RETURNING email`,
     [now, hashToken(token)],
   );
   return email;
@@ -54,7 +59,7 @@ export function joinByInvitation(
 ): Promise<string[]> {
   return tx.column(
     `WITH accepted AS (
-       UPDATE invitations i SET accepted_at = $1, invitee_id = $2, token_hash = NULL
+       UPDATE invitations i SET accepted_at = $1, invitee_id = $2
        WHERE ${IS_OPEN} AND email = (SELECT email FROM users WHERE id = $2) AND id = coalesce($3, id)
        RETURNING ensemble_id, role_id, status, permission),
      joined AS (

@@ -74,6 +74,23 @@ describe('an invitation to an address without an account', () => {
     );
   });
 
+  it('takes over an account that joined with its address but without its link', async () => {
+    const band = await server.band();
+    const { email, inviteToken } = await invite(band);
+    const impostor = server.as(await ok(signUp({ email, name: 'Impostor' })));
+    const owner = server.as(await ok(signUp({ email, inviteToken })));
+    expect(await outcome(owner.get(`/ensembles/${band.id}`))).toBe('200');
+    expect(await outcome(impostor.get('/me'))).toBe('401 not_signed_in');
+  });
+
+  it('has no valid link once the address is confirmed by code', async () => {
+    const { email, inviteToken } = await invite(await server.band());
+    const player = server.as(await ok(signUp({ email })));
+    const [code] = (await server.takeMail(email))[0].text.match(/\d{6}/);
+    await ok(player.post('/auth/confirm', { code }));
+    expect(await outcome(signUp({ email, inviteToken }))).toBe('410 invitation_gone');
+  });
+
   it('proves only its own address, and stays usable after such a try', async () => {
     const { email, inviteToken } = await invite(await server.band());
     expect(await outcome(signUp({ email: newAddress(), inviteToken }))).toBe(

@@ -6,7 +6,10 @@ export interface Reachable extends Recipient {
   wantsEmail: boolean;
 }
 
-/** Nothing for a suspended or deleted account, which is what stops its notifications. */
+/**
+ * Returns undefined for an account that is not active, which stops its notifications.
+ * An address that is neither confirmed nor invited may be a stranger's, so it gets account mail only.
+ */
 export function findRecipient(
   sql: Sql,
   userId: string,
@@ -14,7 +17,8 @@ export function findRecipient(
 ): Promise<Reachable | undefined> {
   return sql.first(
     `SELECT u.id AS user_id, u.email, u.name, u.language,
-            $3 OR p.push IS NOT FALSE AS wants_push, $3 OR p.email IS NOT FALSE AS wants_email
+            $3 OR p.push IS NOT FALSE AS wants_push,
+            ($3 OR p.email IS NOT FALSE) AND (u.email_confirmed OR u.must_confirm OR $2 = 'account') AS wants_email
      FROM users u LEFT JOIN notification_prefs p ON p.user_id = u.id AND p.category = $2
      WHERE u.id = $1 AND u.state = 'active'`,
     [userId, category, always],
