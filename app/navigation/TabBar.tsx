@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
-import { MAX_BAR_FONT_SCALE, toCappedFontLength } from '../theme/measures.ts';
-import { Small } from '../theme/primitives.ts';
+import { BarLabel } from '../theme/primitives.ts';
 import { Badge } from '../widgets/Badge.tsx';
 import { Icon } from '../widgets/Icon.tsx';
 import { Touchable } from '../widgets/Touchable.tsx';
@@ -22,11 +21,6 @@ const Slot = styled(Touchable)`
   min-height: 60px;
 `;
 
-const Label = styled(Small).attrs({ maxFontSizeMultiplier: MAX_BAR_FONT_SCALE })`
-  font-size: ${toCappedFontLength(13)};
-  line-height: ${toCappedFontLength(18)};
-`;
-
 const OnIcon = styled.View`
   position: absolute;
   top: 4px;
@@ -40,9 +34,9 @@ function Tab({ place, current }: { place: Place; current: boolean }): ReactNode 
   return (
     <Slot {...link}>
       <Icon name={place.icon} tone={tone} />
-      <Label $tone={tone} $strong={current} numberOfLines={1}>
+      <BarLabel $tone={tone} $strong={current} numberOfLines={1}>
         {label}
-      </Label>
+      </BarLabel>
       <OnIcon>
         <Badge count={badge} />
       </OnIcon>

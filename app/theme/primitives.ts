@@ -64,6 +64,12 @@ export const Small = styled.Text<TextLook>`
   ${lettering(13, 18, FONT.regular, 'muted')}
 `;
 
+/** For the tab bar and badges, which cannot wrap. */
+export const BarLabel = styled(Small).attrs({ maxFontSizeMultiplier: MAX_BAR_FONT_SCALE })`
+  font-size: ${toCappedFontLength(13)};
+  line-height: ${toCappedFontLength(18)};
+`;
+
 export const Caption = styled.Text<TextLook>`
   ${lettering(14, 18, FONT.semibold, 'muted')}
   letter-spacing: 1px;
@@ -94,6 +100,11 @@ export const Inline = styled.View<Spacing & { $wrap?: boolean; $spread?: boolean
 export const Grow = styled.View`
   flex: 1;
   min-width: 0px;
+`;
+
+/** A `Grow` beside a labelled control in an `Inline`. With large text, the control wraps below. */
+export const TextColumn = styled(Grow)`
+  ${({ theme }) => theme.hasLargeText && 'min-width: 50%;'}
 `;
 
 export const Padded = styled(Stack)`

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { styled } from 'styled-components/native';
-import { Small } from '../theme/primitives.ts';
+import { BarLabel } from '../theme/primitives.ts';
 
 const MOST = 99;
 
-const Pill = styled(Small)`
+const Pill = styled(BarLabel)`
   overflow: hidden;
   min-width: 18px;
   padding: 0px 5px;

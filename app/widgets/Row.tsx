@@ -52,7 +52,7 @@ const Leading = styled.View`
 `;
 
 /** A `trailing` that would leave it less than this wraps below it. */
-const TextColumn = styled(Grow)`
+const MainColumn = styled(Grow)`
   min-width: 45%;
 `;
 
@@ -70,7 +70,7 @@ export function Row(props: RowProps): ReactNode {
       <Inline $wrap $gap={12}>
         {icon && <Icon name={icon} tone="accent" />}
         {!!leading && <Leading>{leading}</Leading>}
-        <TextColumn>
+        <MainColumn>
           <Heading
             $struck={struck}
             $tone={struck ? 'muted' : 'ink'}
@@ -80,7 +80,7 @@ export function Row(props: RowProps): ReactNode {
           </Heading>
           {!!detail && <Body $tone="muted">{detail}</Body>}
           {children}
-        </TextColumn>
+        </MainColumn>
         {trailing}
       </Inline>
       {props.summary}

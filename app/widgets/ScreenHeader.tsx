@@ -4,7 +4,7 @@ import type { LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 import { GUTTER, MAX_BAR_FONT_SCALE, TOUCH_TARGET } from '../theme/measures.ts';
-import { Detail, Grow, Inline, LongTitle, Title } from '../theme/primitives.ts';
+import { Detail, Inline, LongTitle, TextColumn, Title } from '../theme/primitives.ts';
 import { useFontScale } from '../theme/use-font-scale.ts';
 import { Button } from './Button.tsx';
 import { InDetailPane, Surroundings } from './pane.ts';
@@ -72,14 +72,14 @@ export function ScreenHeader({
     <Panel $top={insets.top}>
       <TitleBar $gap={4} $arrow={arrow}>
         {arrow && <Button bare iconOnly icon="arrow-left" label={t('back')} onPress={goBack} />}
-        <Grow onLayout={makeRoom}>
+        <TextColumn onLayout={makeRoom}>
           {heading ?? (
             <Heading role="heading" aria-level={inDetailPane ? 2 : 1} numberOfLines={2}>
               {title}
             </Heading>
           )}
           {subtitleBeside && <Detail numberOfLines={2}>{subtitle}</Detail>}
-        </Grow>
+        </TextColumn>
         <Inline>{actions}</Inline>
       </TitleBar>
       {!!subtitle && !subtitleBeside && (

@@ -39,10 +39,12 @@ export function Touchable({
       },
     };
 
-  const touched = (pressed: boolean): ViewStyle =>
+  // A stronger tint would take accent text on a light panel below a contrast of 4.5.
+  const hoverAlpha = theme.isDark ? '1a' : '0f';
+  const getFeedbackStyle = (pressed: boolean): ViewStyle =>
     feedback === 'fade'
       ? { opacity: pressed ? 0.7 : 0.92 }
-      : { backgroundColor: `${theme.accent}${pressed ? '40' : '1a'}` };
+      : { backgroundColor: `${theme.accent}${pressed ? '40' : hoverAlpha}` };
 
   return (
     <Pressable
@@ -51,7 +53,7 @@ export function Touchable({
       {...rest}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         style,
-        (pressed || hovered) && touched(pressed),
+        (pressed || hovered) && getFeedbackStyle(pressed),
       ]}
     />
   );

@@ -87,3 +87,13 @@ test('a refresh that meets a failing server signs nobody out', async () => {
   await press('Yes');
   await waitFor(() => expect(server.statuses(ANSWER).at(-1)).toBe(200));
 });
+
+test('a wrong password is shown once, at its field', async () => {
+  const { player } = await foundBand(server);
+  await mountApp(server);
+  await fillIn('Email address', player.user.email);
+  await fillIn('Password', 'not the password');
+  await press('Sign in');
+  await waitFor(() => expect(screen.getByLabelText('Password')).toHaveProp('aria-invalid', true));
+  expect(screen.getAllByText(/wrong_credentials/)).toHaveLength(1);
+});

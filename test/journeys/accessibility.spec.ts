@@ -5,7 +5,7 @@ import { samplePassword } from '../../dev/secrets.ts';
 import { inDatabase } from '../../dev/support/postgres.ts';
 import { signInBrowser } from '../../dev/support/sign-in-browser.ts';
 import { expect, PHONE, test as base } from './support/fixtures.ts';
-import { listSampleScreens, navigateInApp } from './support/sample-screens.ts';
+import { listSampleScreens } from './support/sample-screens.ts';
 import { startSampleSite } from './support/sample-site.ts';
 
 const UNCONFIRMED = { name: 'Una Unconfirmed', email: 'unconfirmed@example.org' };
@@ -17,6 +17,9 @@ const VARIANTS = [
   { theme: 'light', options: {} },
 ];
 
+/** Covered screens stay in the DOM and slow axe down, until a page load drops them. */
+const SCREENS_PER_PAGE_LOAD = 10;
+
 const test = base.extend({
   async sampleSite({}, use) {
     const site = await startSampleSite();
@@ -25,6 +28,20 @@ const test = base.extend({
   },
   baseURL: ({ sampleSite }, use) => use(sampleSite.url),
 });
+
+/** Opens `url` as a link within the running app, which is much faster than a page load. */
+async function navigateInApp(page: Page, url: string) {
+  const previousScreen = await page.evaluateHandle(target => {
+    const activeScreen = document.querySelector('.screen[data-active=true]');
+    history.pushState(null, '', target);
+    dispatchEvent(new PopStateEvent('popstate'));
+    return activeScreen;
+  }, url);
+  await page.waitForFunction(
+    screen => !screen.isConnected || screen.dataset.active === 'false',
+    previousScreen,
+  );
+}
 
 async function waitUntilLoaded(page: Page) {
   await page.waitForFunction(() => {
@@ -50,13 +67,12 @@ async function findSeriousViolations(page: Page) {
 }
 
 async function checkScreen(page: Page, url: string, label: string) {
-  await navigateInApp(page, url);
   expect.soft(await findSeriousViolations(page), label).toEqual([]);
   expect.soft(new URL(page.url()).pathname, `${label} must not redirect`).toBe(url);
 
   const tabs = await page.getByRole('tablist').first().getByRole('tab').all();
   for (const [index, tab] of [...tabs.entries()].slice(1)) {
-    await tab.click();
+    await tab.dispatchEvent('click');
     expect.soft(await findSeriousViolations(page), `${label}, tab ${index}`).toEqual([]);
   }
 }
@@ -76,18 +92,24 @@ test('axe finds nothing serious on any route', async ({
   );
 
   async function checkVariant({ theme, options }) {
+    const origins = [
+      { origin: sampleSite.url, localStorage: [{ name: 'ripieno.theme', value: theme }] },
+    ];
     for (const account of new Set(screens.map(screen => screen.account))) {
-      const context = await browser.newContext(options);
+      const context = await browser.newContext({
+        ...options,
+        storageState: { cookies: [], origins },
+      });
       consoleWatch.watch(context);
-      await context.addInitScript(value => localStorage.setItem('ripieno.theme', value), theme);
+      await context.addInitScript(axe.source);
       if (account !== 'signedOut')
         await signInBrowser(context, { email: ACCOUNTS[account].email, password });
       const page = await context.newPage();
-      await page.goto('/app/');
-      await page.evaluate(axe.source);
-      await waitUntilLoaded(page);
-      for (const { name, url } of screens.filter(screen => screen.account === account))
+      const accountScreens = screens.filter(screen => screen.account === account);
+      for (const [index, { name, url }] of accountScreens.entries()) {
+        await (index % SCREENS_PER_PAGE_LOAD === 0 ? page.goto(url) : navigateInApp(page, url));
         await checkScreen(page, url, `${name} (${theme})`);
+      }
       await context.close();
     }
   }

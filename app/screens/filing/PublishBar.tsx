@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 import { isBeingRead, useConfirmFiling } from '../../model/filing.ts';
-import { Detail, Grow, Inline } from '../../theme/primitives.ts';
+import { Detail, Inline, TextColumn } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { useConfirm } from '../../widgets/confirm.tsx';
 import { useGoBack } from '../../widgets/use-go-back.ts';
@@ -54,9 +54,9 @@ export function PublishBar({
 
   return (
     <Inline $gap={16}>
-      <Grow>
+      <TextColumn>
         <Detail>{obstacle || t('publish.hint')}</Detail>
-      </Grow>
+      </TextColumn>
       <Button
         filled
         label={label}

@@ -6,7 +6,7 @@ import { pieceCredit } from '../../formatters/piece-credit.ts';
 import { useDates } from '../../formatters/use-dates.ts';
 import { toWallClock } from '../../formatters/zones.ts';
 import { useApproveSubmission, useSubmissionMatches } from '../../model/catalog.ts';
-import { Body, Caption, Detail, Grow, Inline } from '../../theme/primitives.ts';
+import { Body, Caption, Detail, Inline, TextColumn } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { NarrowStack } from '../../widgets/columns.ts';
 import { useConfirm } from '../../widgets/confirm.tsx';
@@ -54,10 +54,10 @@ export function SubmissionReview({ submission }: { submission: Submission }): Re
       {!!matches?.length && <Caption>{t('moderation.nearMatches')}</Caption>}
       {matches?.map(piece => (
         <Inline key={piece.id}>
-          <Grow>
+          <TextColumn>
             <Body>{piece.title}</Body>
             <Detail>{pieceCredit(piece, t)}</Detail>
-          </Grow>
+          </TextColumn>
           <Button
             label={t('moderation.same')}
             spokenLabel={t('moderation.sameAs', { title: piece.title })}

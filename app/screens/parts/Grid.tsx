@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { GUTTER, TOUCH_TARGET } from '../../theme/measures.ts';
 import { Detail, Grow, Inline, Small } from '../../theme/primitives.ts';
+import { useFontScale } from '../../theme/use-font-scale.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { Icon } from '../../widgets/Icon.tsx';
 import { List } from '../../widgets/List.tsx';
@@ -23,7 +24,7 @@ interface GridProps {
 }
 
 const ROLE_WIDTH = 132;
-const NARROWEST_COLUMN = 76;
+const MIN_COLUMN_WIDTH = 76;
 
 const MARKS = {
   own: { icon: 'check', tone: 'yes' },
@@ -62,10 +63,11 @@ const Legend = styled(Inline)`
 export function Grid({ grid, showsRole, onCell }: GridProps): ReactNode {
   const { t } = useTranslation('music');
   const navigation = useNavigation();
+  const fontScale = useFontScale();
   const [width, setWidth] = useState(0);
   const [wantedFirst, setFirst] = useState(0);
   const total = grid.pieces.length;
-  const fitting = Math.max(1, Math.floor((width - ROLE_WIDTH) / NARROWEST_COLUMN));
+  const fitting = Math.max(1, Math.floor((width - ROLE_WIDTH) / (MIN_COLUMN_WIDTH * fontScale)));
   const first = Math.max(0, Math.min(wantedFirst, total - fitting));
   const pieces = grid.pieces.slice(first, first + fitting);
   const rows = grid.roles.map((role, index) => ({ role, index }));

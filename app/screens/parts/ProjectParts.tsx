@@ -2,7 +2,7 @@ import type { PartGrid } from '@ripieno/contract/music/parts';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePartGrid } from '../../model/parts.ts';
-import { Grow, Inline, Padded } from '../../theme/primitives.ts';
+import { Inline, Padded, TextColumn } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
 import { Remark } from '../../widgets/Remark.tsx';
@@ -37,7 +37,7 @@ export default function ProjectParts(subject: ProjectSubject): ReactNode {
           <>
             <Padded>
               <Inline>
-                <Grow role="status">
+                <TextColumn role="status">
                   {count > 0 ? (
                     <Remark icon="alert-outline" tone="no">
                       {t('grid.holes', { count })}
@@ -47,7 +47,7 @@ export default function ProjectParts(subject: ProjectSubject): ReactNode {
                       {t('grid.complete')}
                     </Remark>
                   )}
-                </Grow>
+                </TextColumn>
                 {count > 0 && (
                   <Button
                     label={t('grid.onlyHoles')}

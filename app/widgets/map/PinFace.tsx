@@ -37,7 +37,10 @@ const Face = styled.View<{ $tone: Tone; $round?: boolean }>`
   background-color: ${({ theme, $tone }) => theme[$tone]};
 `;
 
+// In px, since a marker has a fixed size.
 const Count = styled(Detail)`
+  font-size: 15px;
+  line-height: 20px;
   color: ${({ theme }) => theme.ground};
 `;
 

@@ -1,11 +1,10 @@
 import { createHash } from 'node:crypto';
-import type { Page } from '@playwright/test';
 import type { ScreenName } from '../../../app/navigation/route-table.ts';
 import { ROUTES } from '../../../app/navigation/routes.ts';
 import { sampleId } from '../../../dev/sample/sample.ts';
 import { inDatabase } from '../../../dev/support/postgres.ts';
 
-export type Account = 'admin' | 'member' | 'audience' | 'unconfirmed' | 'signedOut';
+type Account = 'admin' | 'member' | 'audience' | 'unconfirmed' | 'signedOut';
 
 const ENSEMBLE_ID = sampleId('ensemble', 1);
 const PROJECT_ID = sampleId('project', 1);
@@ -74,12 +73,4 @@ export async function listSampleScreens(database: string) {
     const account: Account = override?.account ?? defaultAccount;
     return { name, account, url: `/app/${filledPath}` };
   });
-}
-
-/** Opens `url` as a link within the running app, which is much faster than a page load. */
-export async function navigateInApp(page: Page, url: string) {
-  await page.evaluate(target => {
-    history.pushState(null, '', target);
-    dispatchEvent(new PopStateEvent('popstate'));
-  }, url);
 }

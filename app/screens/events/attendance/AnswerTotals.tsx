@@ -2,8 +2,13 @@ import type { AnswerCounts } from '@ripieno/contract/schedule/answers';
 import { ANSWER_STATES } from '@ripieno/contract/schedule/terms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Detail, Grow, Inline, Padded, Title } from '../../../theme/primitives.ts';
+import { styled } from 'styled-components/native';
+import { Detail, Inline, Padded, Title } from '../../../theme/primitives.ts';
 import { ANSWER_ICONS } from '../answer/answer-icons.ts';
+
+const Total = styled.View`
+  ${({ theme }) => (theme.hasLargeText ? 'flex-grow: 1;' : 'flex: 1;')}
+`;
 
 export function AnswerTotals({ counts }: { counts: AnswerCounts }): ReactNode {
   const { t } = useTranslation('schedule');
@@ -13,7 +18,7 @@ export function AnswerTotals({ counts }: { counts: AnswerCounts }): ReactNode {
         {ANSWER_STATES.map(state => {
           const answer = t(`answers.${state}`);
           return (
-            <Grow
+            <Total
               key={state}
               accessible
               role="img"
@@ -23,7 +28,7 @@ export function AnswerTotals({ counts }: { counts: AnswerCounts }): ReactNode {
                 {counts[state]}
               </Title>
               <Detail $center>{answer}</Detail>
-            </Grow>
+            </Total>
           );
         })}
       </Inline>

@@ -4,7 +4,7 @@ import { useDevice } from '../../../contexts/device.tsx';
 import { useDates } from '../../../formatters/use-dates.ts';
 import { zoneName } from '../../../formatters/zones.ts';
 import { isDate, type EventValues } from '../../../model/event-form.ts';
-import { Grow, Inline, Stack } from '../../../theme/primitives.ts';
+import { Inline, Stack, TextColumn } from '../../../theme/primitives.ts';
 import { DateField } from '../../../widgets/fields/DateField.tsx';
 import { SwitchField } from '../../../widgets/fields/SwitchField.tsx';
 import { TimeField } from '../../../widgets/fields/TimeField.tsx';
@@ -24,17 +24,17 @@ export function WhenFields({ values, zone }: { values: EventValues; zone: string
         hint={isDate(date) ? dates.longDay(date) : undefined}
       />
       <Stack $gap={4}>
-        <Inline $top>
-          <Grow>
+        <Inline $top $wrap>
+          <TextColumn>
             <TimeField name="startTime" label={t('eventEditor.startTime')} />
-          </Grow>
-          <Grow>
+          </TextColumn>
+          <TextColumn>
             <TimeField
               name="endTime"
               label={t('eventEditor.endTime')}
               hint={endsNextDay ? t('eventEditor.nextDay') : undefined}
             />
-          </Grow>
+          </TextColumn>
         </Inline>
         {isElsewhere && (
           <Remark icon="earth">{t('eventEditor.zone', { zone: zoneName(zone) })}</Remark>

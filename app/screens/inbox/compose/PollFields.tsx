@@ -4,14 +4,14 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { BLANK_OPTION, type MessageValues } from '../../../model/message-form.ts';
-import { Grow, Inline } from '../../../theme/primitives.ts';
+import { Inline, TextColumn } from '../../../theme/primitives.ts';
 import { Button } from '../../../widgets/Button.tsx';
 import { ChoiceField } from '../../../widgets/fields/ChoiceField.tsx';
 import { DateField } from '../../../widgets/fields/DateField.tsx';
 import { TextField } from '../../../widgets/fields/TextField.tsx';
 import { TimeField } from '../../../widgets/fields/TimeField.tsx';
 
-const Wider = styled(Grow)`
+const Wider = styled(TextColumn)`
   flex: 1.4;
 `;
 
@@ -27,7 +27,7 @@ export function PollFields({ kind }: { kind: MessageValues['pollKind'] }): React
     const number = index + 1;
     const label = t(`compose.option.${kind}`, { number });
     return (
-      <Inline key={id} $top $gap={4}>
+      <Inline key={id} $top $wrap $gap={4}>
         <Wider>
           {kind === 'date' ? (
             <DateField name={`options.${index}.date`} label={label} />
@@ -36,12 +36,12 @@ export function PollFields({ kind }: { kind: MessageValues['pollKind'] }): React
           )}
         </Wider>
         {kind === 'date' && (
-          <Grow>
+          <TextColumn>
             <TimeField
               name={`options.${index}.time`}
               label={t('compose.option.time', { number })}
             />
-          </Grow>
+          </TextColumn>
         )}
         {fields.length > 2 && (
           <BelowLabels>

@@ -4,7 +4,7 @@ import { TARGET_KINDS } from '@ripieno/contract/messages/terms';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecipientPreview } from '../../../model/messages.ts';
-import { Grow, Inline } from '../../../theme/primitives.ts';
+import { Inline, TextColumn } from '../../../theme/primitives.ts';
 import { Button } from '../../../widgets/Button.tsx';
 import { ChoiceField } from '../../../widgets/fields/ChoiceField.tsx';
 import { MultiChoiceField } from '../../../widgets/fields/MultiChoiceField.tsx';
@@ -25,11 +25,11 @@ function Reach({ target }: { target: TargetInput }): ReactNode {
     );
   return (
     <Inline>
-      <Grow>
+      <TextColumn>
         <Remark icon="account-group-outline" tone="ink">
           {t('recipients.count', { count: recipients.length })}
         </Remark>
-      </Grow>
+      </TextColumn>
       <Button quiet label={t('recipients.show')} onPress={() => setOpen(true)} />
       {open && (
         <RecipientsDialog

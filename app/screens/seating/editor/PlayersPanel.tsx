@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import type { PlanEditing } from '../../../model/plan-editing.ts';
 import { GUTTER, RADIUS } from '../../../theme/measures.ts';
-import { Body, Detail, Grow, Inline, Strong } from '../../../theme/primitives.ts';
+import { Body, Detail, Inline, Strong, TextColumn } from '../../../theme/primitives.ts';
 import { useFontScale } from '../../../theme/use-font-scale.ts';
 import { useWide } from '../../../theme/use-wide.ts';
 import { Button } from '../../../widgets/Button.tsx';
@@ -86,7 +86,7 @@ export function PlayersPanel({
   return (
     <>
       <Head>
-        <Grow>
+        <TextColumn>
           <Strong role="heading" aria-level={2} numberOfLines={1}>
             {count > 0 ? t('players.waiting', { count }) : t('players.allSeated')}
           </Strong>
@@ -95,7 +95,7 @@ export function PlayersPanel({
               ? t('players.short', { count: count - empty })
               : t('players.emptySeats', { count: empty })}
           </Detail>
-        </Grow>
+        </TextColumn>
         {seats.some(seat => seat.membershipId === held) ? (
           <Button
             icon="account-remove-outline"
