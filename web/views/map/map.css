@@ -35,6 +35,8 @@
 
 .map-town span {
   position: absolute;
+  /* Plain muted lacks a contrast of 4.5 on the sea. */
+  color: color-mix(in srgb, var(--muted) 80%, var(--ink));
   white-space: nowrap;
 }
 
