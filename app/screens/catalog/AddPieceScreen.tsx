@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUser } from '../../contexts/session.tsx';
 import { useCatalogSearch } from '../../model/catalog.ts';
 import { useEnsemble } from '../../model/ensembles.ts';
 import { useLibrary } from '../../model/pieces.ts';
@@ -11,11 +12,13 @@ import { Button } from '../../widgets/Button.tsx';
 import { Dialog } from '../../widgets/Dialog.tsx';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { List } from '../../widgets/List.tsx';
+import { Notice } from '../../widgets/Notice.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { SearchTools } from '../../widgets/SearchTools.tsx';
 import { useGoBack } from '../../widgets/use-go-back.ts';
 import { WaitingScreen } from '../../widgets/WaitingScreen.tsx';
+import { ConfirmForm } from '../accounts/ConfirmForm.tsx';
 import { OrganizersOnly } from '../projects/OrganizersOnly.tsx';
 import { MatchRow } from './MatchRow.tsx';
 import { SubmissionForm } from './SubmissionForm.tsx';
@@ -44,6 +47,7 @@ function PieceFinder({
   const goBack = useGoBack();
   const project = useProject(projectId).data;
   const [typed, setTyped] = useState('');
+  const { emailConfirmed } = useUser();
   const [submitting, setSubmitting] = useState(false);
   const text = normalizeSearchText(typed);
   const adding = usePieceAdding(ensembleId, projectId, () => {
@@ -65,7 +69,14 @@ function PieceFinder({
         <LibraryOffer adding={adding} />
       )}
       <Dialog open={submitting} title={t('add.newPiece')} onClose={() => setSubmitting(false)}>
-        <SubmissionForm title={text} adding={adding} />
+        {emailConfirmed ? (
+          <SubmissionForm title={text} adding={adding} />
+        ) : (
+          <>
+            <Notice icon="email-outline">{t('add.confirmFirst')}</Notice>
+            <ConfirmForm />
+          </>
+        )}
       </Dialog>
     </Screen>
   );

@@ -2,6 +2,7 @@ import type { EnsembleSummary } from '@ripieno/contract/ensembles/schemas';
 import type { Folder } from '@ripieno/contract/music/parts';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { joinFacts } from '../../formatters/facts.ts';
 import { byComposer } from '../../formatters/piece-credit.ts';
 import { Padded } from '../../theme/primitives.ts';
 import type { ListProps } from '../../widgets/List.tsx';
@@ -11,7 +12,7 @@ import { FolderMenu } from './FolderMenu.tsx';
 import { FolderRow, type FolderEntry } from './FolderRow.tsx';
 
 interface FolderListProps extends Pick<ListProps<FolderEntry>, 'empty' | 'onRefresh'> {
-  ensemble: EnsembleSummary;
+  ensembles: readonly EnsembleSummary[];
   folders: readonly Folder[];
 }
 
@@ -28,17 +29,23 @@ function menuOf({ folder: { projectId, theme, pieces } }: FolderEntry): ReactNod
   return <FolderMenu projectId={projectId} theme={theme} />;
 }
 
-export function FolderList({ ensemble, folders, ...list }: FolderListProps): ReactNode {
+export function FolderList({ ensembles, folders, ...list }: FolderListProps): ReactNode {
   const { t } = useTranslation('music');
   const [openKey, setOpenKey] = useState<string>();
   const entries = useMemo(() => folders.flatMap(entriesOf), [folders]);
-  const lacksRole = !ensemble.roleId && ensemble.permission === 'member';
+  const lacksRole = ensembles.every(({ roleId, permission }) => !roleId && permission === 'member');
+
+  function getGroupTitle({ folder }: FolderEntry): string {
+    const ensemble = ensembles.find(({ id }) => id === folder.ensembleId);
+    return joinFacts(folder.theme ?? t('mine.otherPieces'), ensembles.length > 1 && ensemble?.name);
+  }
+
   return (
     <SearchableList
       {...list}
       items={entries}
       keyOf={entry => entry.key}
-      groupOf={({ folder }) => folder.theme ?? t('mine.otherPieces')}
+      groupOf={getGroupTitle}
       groupActionOf={menuOf}
       searchKeys={['piece.title', 'piece.composer', 'piece.arranger']}
       searchLabel={t('search')}
@@ -57,7 +64,6 @@ export function FolderList({ ensemble, folders, ...list }: FolderListProps): Rea
       renderItem={entry => (
         <FolderRow
           entry={entry}
-          zone={ensemble.timeZone}
           open={entry.key === openKey}
           onToggle={() => setOpenKey(entry.key === openKey ? undefined : entry.key)}
         />

@@ -1,6 +1,7 @@
 import type { Folder, PieceDetail } from '@ripieno/contract/music/parts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useEnsembleTimeZone } from '../../contexts/ensemble-choice.tsx';
 import { pieceCredit } from '../../formatters/piece-credit.ts';
 import { Detail } from '../../theme/primitives.ts';
 import { NarrowStack } from '../../widgets/columns.ts';
@@ -20,7 +21,6 @@ export interface FolderEntry {
 
 interface FolderRowProps {
   entry: FolderEntry;
-  zone: string;
   open: boolean;
   onToggle(): void;
 }
@@ -36,7 +36,8 @@ function SavedMark({ piece: { parts } }: { piece: PieceDetail }): ReactNode {
   );
 }
 
-export function FolderRow({ entry, zone, open, onToggle }: FolderRowProps): ReactNode {
+export function FolderRow({ entry, open, onToggle }: FolderRowProps): ReactNode {
+  const zone = useEnsembleTimeZone(entry.folder.ensembleId);
   const { t } = useTranslation('music');
   const { folder, piece, number } = entry;
   const unfolds = piece.parts.length + piece.recordings.length > 0;

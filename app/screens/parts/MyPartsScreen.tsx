@@ -18,26 +18,18 @@ import { FolderList } from './FolderList.tsx';
 import { useSavedKeys } from './use-saved-keys.ts';
 
 export default function MyPartsScreen({ navigation }: ScreenProps<'Parts'>): ReactNode {
-  const { t } = useTranslation('music');
+  const { t } = useTranslation(['music', 'common']);
   const wide = useWide();
-  const { current, ensembles, choose, query: choice } = useEnsembleChoice();
+  const { chosen, current, ensembles, query: choice } = useEnsembleChoice();
   const query = useMyParts();
   const folders = useMemo(
-    () => query.data?.folders.filter(({ ensembleId }) => ensembleId === current?.id) ?? [],
-    [query.data, current],
+    () => query.data?.folders.filter(({ ensembleId }) => !chosen || ensembleId === chosen.id) ?? [],
+    [query.data, chosen],
   );
-  const organizes = !!current && permits(current.permission, 'organizer');
+  const shownEnsembles = chosen ? [chosen] : ensembles;
+  const organizes = shownEnsembles.some(({ permission }) => permits(permission, 'organizer'));
   const title = t('mine.title');
 
-  const ensembleWithParts = ensembles.find(
-    ({ id }) =>
-      id !== current?.id &&
-      query.data?.folders.some(folder => folder.ensembleId === id && folder.pieces.length > 0),
-  );
-  const switchAction = ensembleWithParts && {
-    label: t('mine.empty.switch', { ensemble: ensembleWithParts.name }),
-    onPress: () => choose(ensembleWithParts.id),
-  };
   const empty = (
     <EmptyState
       icon="music-clef-treble"
@@ -46,7 +38,7 @@ export default function MyPartsScreen({ navigation }: ScreenProps<'Parts'>): Rea
       action={
         organizes
           ? { label: t('mine.empty.action'), onPress: () => navigation.navigate('Projects') }
-          : switchAction
+          : undefined
       }
     />
   );
@@ -55,15 +47,21 @@ export default function MyPartsScreen({ navigation }: ScreenProps<'Parts'>): Rea
     <Screen
       layout="fill"
       title={title}
-      heading={!wide && ensembles.length > 1 ? <EnsembleSwitcher title={title} /> : undefined}
-      subtitle={joinFacts(current?.name, current?.roleName)}
+      heading={
+        !wide && ensembles.length > 1 ? <EnsembleSwitcher allowAll title={title} /> : undefined
+      }
+      subtitle={
+        shownEnsembles.length > 1
+          ? t('common:switcher.all')
+          : joinFacts(current?.name, current?.roleName)
+      }
       actions={<SaveAllButton folders={folders} />}
     >
       {current ? (
         <QueryView query={query}>
           {() => (
             <FolderList
-              ensemble={current}
+              ensembles={shownEnsembles}
               folders={folders}
               empty={empty}
               onRefresh={query.refetch}
