@@ -11,6 +11,7 @@ import { SwitchField } from '../../widgets/fields/SwitchField.tsx';
 import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
 import { Screen } from '../../widgets/Screen.tsx';
 import { useGoBack } from '../../widgets/use-go-back.ts';
+import { ConfirmBanner } from '../accounts/ConfirmBanner.tsx';
 import { AdminsOnly } from './AdminsOnly.tsx';
 import { EnsembleFields } from './EnsembleFields.tsx';
 
@@ -37,6 +38,7 @@ function DetailsForm({ ensemble }: { ensemble: Ensemble }): ReactNode {
       title={t('settings.details')}
       subtitle={name}
       layout="form"
+      header={<ConfirmBanner />}
       footer={<SubmitButton form={form} label={t('common:save')} />}
     >
       <Form form={form}>

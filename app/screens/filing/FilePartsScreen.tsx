@@ -16,6 +16,7 @@ import { usePickers } from '../../widgets/files/use-pickers.ts';
 import { OfflineBanner } from '../../widgets/OfflineBanner.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { TileList } from '../../widgets/TileList.tsx';
+import { ConfirmBanner } from '../accounts/ConfirmBanner.tsx';
 import { BatchStatus } from './BatchStatus.tsx';
 import { DecisionDialog } from './DecisionDialog.tsx';
 import { EntryRow } from './EntryRow.tsx';
@@ -90,6 +91,7 @@ function Review({ draft }: { draft: Draft }): ReactNode {
       }
       footer={entries.length > 0 && <PublishBar draft={draft} isUploading={batch.isUnfinished} />}
     >
+      <ConfirmBanner />
       <OfflineBanner reason="upload" />
       <DropZone fill onFiles={batch.add}>
         {isEmpty ? (

@@ -8,6 +8,7 @@ import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
 import { Remark } from '../../widgets/Remark.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
+import { ConfirmBanner } from '../accounts/ConfirmBanner.tsx';
 import { AnnouncementsBy } from '../announcements/AnnouncementsBy.tsx';
 import { FollowButton } from '../follows/FollowButton.tsx';
 import OwnProfileTab from './OwnProfileTab.tsx';
@@ -18,7 +19,7 @@ export default function ProfileScreen({ route }: ScreenProps<'Profile'>): ReactN
   const { userId } = route.params;
   const isOwn = useUser().id === userId;
   return (
-    <Screen layout="fill" title={t('profile.title')}>
+    <Screen layout="fill" title={t('profile.title')} header={<ConfirmBanner />}>
       {isOwn ? <OwnProfileTab /> : <OtherProfile userId={userId} />}
     </Screen>
   );

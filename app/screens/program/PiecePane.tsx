@@ -11,6 +11,7 @@ import { Menu } from '../../widgets/Menu.tsx';
 import { Notice } from '../../widgets/Notice.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { WaitingScreen } from '../../widgets/WaitingScreen.tsx';
+import { ConfirmBanner } from '../accounts/ConfirmBanner.tsx';
 import { OwnPart } from '../parts/OwnPart.tsx';
 import { PieceSheets } from '../parts/PieceSheets.tsx';
 import { Recordings } from './Recordings.tsx';
@@ -64,6 +65,7 @@ export function PiecePane({ pieceId, onRemove }: PiecePaneProps): ReactNode {
       actions={organizes && onRemove && menu}
       onRefresh={query.refetch}
     >
+      {organizes && <ConfirmBanner />}
       {organizes && state !== 'approved' && (
         <Padded>
           <Notice>{t(`state.${state}Text`, { reason: piece.rejectionReason ?? '' })}</Notice>
