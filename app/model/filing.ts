@@ -98,11 +98,11 @@ export function useConfirmFiling(pieceId: string): Mutation<DraftFile[]> {
   });
 }
 
-type Preview = ImageSize & { uri: string };
+type PreviewImage = ImageSize & { uri: string };
 
 const SETTLE_MS = 80;
 
-export function usePagePreview(fileId: string, page: number): UseQueryResult<Preview | null> {
+export function usePagePreview(fileId: string, page: number): UseQueryResult<PreviewImage | null> {
   const api = useApi();
   const { passing } = useDevice().files;
   const key = `${fileId}-page-${page}`;
@@ -113,7 +113,7 @@ export function usePagePreview(fileId: string, page: number): UseQueryResult<Pre
       await new Promise(resume => setTimeout(resume, SETTLE_MS));
       if (signal.aborted) return null;
       const uri = await fetchInto(passing, key, api, `/filing-files/${fileId}/pages/${page}`);
-      return new Promise<Preview>((resolve, reject) =>
+      return new Promise<PreviewImage>((resolve, reject) =>
         Image.getSize(uri, (width, height) => resolve({ uri, width, height }), reject),
       );
     },

@@ -13,8 +13,8 @@ import { TabBar } from './TabBar.tsx';
 
 /** The place that the user last passed on the way to the screen on top. */
 function currentPlace(state: NavigationState, places: Place[]): Place | undefined {
-  const passed = state.routes.map(route => getFocusedRouteNameFromRoute(route) ?? route.name);
-  return passed.flatMap(name => places.filter(place => place.name === name)).pop() ?? places[0];
+  const routeNames = state.routes.map(route => getFocusedRouteNameFromRoute(route) ?? route.name);
+  return routeNames.flatMap(name => places.filter(place => place.name === name)).pop() ?? places[0];
 }
 
 /** The sidebar or the tab bar, around whichever screen is open. */

@@ -21,7 +21,7 @@ export interface DialogProps {
   children?: ReactNode;
 }
 
-/** How a form tells the dialog around it that closing would lose something. */
+/** Lets a form report its unsaved state to the enclosing dialog. */
 export const ReportUnsaved = createContext<((unsaved: boolean) => void) | null>(null);
 
 // In a browser `box-none` works only from a style sheet.
@@ -67,9 +67,9 @@ export function DialogFrame({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [unsaved, setUnsaved] = useState(false);
-  const [asking, setAsking] = useState(false);
-  if (asking && !(open && unsaved)) setAsking(false);
-  const requestClose = (): void => (unsaved ? setAsking(true) : onClose());
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  if (isConfirmingClose && !(open && unsaved)) setIsConfirmingClose(false);
+  const requestClose = (): void => (unsaved ? setIsConfirmingClose(true) : onClose());
 
   return (
     <Overlay open={open} label={title} onClose={requestClose}>
@@ -95,16 +95,16 @@ export function DialogFrame({
               </ScrollView>
             )}
           </ReportUnsaved>
-          {asking && (
+          {isConfirmingClose && (
             <Actions $wrap role="alert">
               <Strong>{t('unsaved.title')}</Strong>
               <Inline>
-                <Button label={t('unsaved.keep')} onPress={() => setAsking(false)} />
+                <Button label={t('unsaved.keep')} onPress={() => setIsConfirmingClose(false)} />
                 <Button label={t('unsaved.discard')} tone="danger" onPress={onClose} />
               </Inline>
             </Actions>
           )}
-          {!asking && !!actions && <Actions $wrap>{actions}</Actions>}
+          {!isConfirmingClose && !!actions && <Actions $wrap>{actions}</Actions>}
         </Card>
       </KeyboardAvoidingView>
       <ToastsOnTop />
