@@ -3,6 +3,7 @@ import type { Instrument } from './terms.ts';
 // Spellings in English, French, German, Dutch, Spanish and Italian: lower case, without accents,
 // and with the words of a phrase run together. Plurals in -s, -es, -n and -en need no entry.
 // Some lack a letter, as "trombn" does, because uploads and archives often drop accented ones.
+// Catalan, Portuguese and Latin forms are listed where Spanish bands and choirs mix them in.
 
 /** Words that mean one instrument in one ensemble and another in the next. */
 export type Ambiguous =
@@ -21,6 +22,8 @@ export type Ambiguous =
   | 'timbales?'
   | 'claviers?'
   | 'tb?'
+  | 'bs?'
+  | 'sousa?'
   | 'unclear?';
 
 /** What a file holds when it is not one instrument's part. */
@@ -30,20 +33,21 @@ export type Meaning = Instrument | Ambiguous | Whole;
 
 /** Names before the bar, abbreviations after it. */
 export const ALIASES: Partial<Record<Meaning, string>> = {
-  piccolo: `piccolo piccoli piccoloflute piccoloflote piccolofluit flautopiccolo flautapiccolo petiteflute kleineflote kleinefluit pikkolo pikkoloflote flautin flautn ottavino | picc pic ott ftin fltin pteflute`,
+  piccolo: `piccolo piccoli piccoloflute piccoloflote piccolofluit flautopiccolo flautapiccolo petiteflute kleineflote kleinefluit pikkolo pikkoloflote flautin flautim flautn ottavino | picc pic ott ftin fltin pteflute ptefl klflote klfl`,
   flute: `flute flote floete fluit flauta flauto flauti querflote querfloete dwarsfluit grandeflute grosseflote flutetraversiere flautatravesera flautotraverso traverso traversiere | fl flt flte fla flaut fta flta`,
   alto_flute: '| afl',
   recorder: `recorder fluteabec flutesabec blockflote blockfloete blokfluit flautadulce flautadepico flautodolce flautidolci | rec blfl`,
   oboe: 'oboe oboi hautbois hautboy hobo hoboe oboedamore hautboisdamour | ob htb hb hbs',
-  english_horn: `englishhorn coranglais englischhorn englischeshorn engelsehoorn althobo cornoingles cornoinglese oboedacaccia | enghorn englhorn enghn ehn eh cornoingl coringl corang corangl`,
+  english_horn: `englishhorn coranglais englischhorn englischeshorn engelsehoorn althobo cornoingles cornoinglese cornangles corneingles oboedacaccia | enghorn englhorn enghn ehn eh cornoingl coringl corang corangl`,
   bassoon: 'bassoon basson fagott fagotte fagot fagotto fagotti | bsn bssn bn fg fag fgt bson',
   contrabassoon: 'doublebassoon | cbsn cbn cfg kfg cfag',
-  eb_clarinet: 'petiteclarinette requinto clarinettopiccolo | ptecl pteclar req rqto',
+  eb_clarinet:
+    'petiteclarinette requinto requint requinta clarinettopiccolo piccoloclarinet | ptecl pteclar req rqto',
   clarinet: `clarinet clarinette clarinete clarinetto clarinetti klarinet klarinett klarinette clarionet | cl clar clari clarin clt clte clnt kl klar`,
   basset_horn: 'bassethorn bassetthorn bassethoorn cordebasset cornodibassetto',
   alto_clarinet: '| acl',
-  bass_clarinet: 'clarone | bcl bkl',
-  contrabass_clarinet: 'contraaltoclarinet contraltoclarinet contraclarinet | cbcl',
+  bass_clarinet: 'clarone | bcl',
+  contrabass_clarinet: 'contraltoclarinet | cbcl',
   'sax?':
     'sax saxo saxophone saxophon saxofon saxofn saxofone saxofoon saxofono sassofono sassofoni | sx',
   soprano_sax: '| ssax ssx sxs',
@@ -54,27 +58,32 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
   horn: 'frenchhorn waldhorn waldhoorn cordharmonie trompa cornofrances mellophone | tpa mello fhn frhn frhorn',
   'horn?': 'horn horner hoerner hoorn corno corni | hn hrn crn',
   'cor?': 'cor',
+  solo_cornet: 'frontrowcornet',
   repiano_cornet: 'repiano',
   cornet: `cornet kornet kornett kornette corneta cornetta cornette cornetto cornetti cornetin cornetapistons | cnt crnt crt cort corn ct`,
-  trumpet: `trumpet trompette trompete trompet trompeta tromba trombe clarino clarini piccolotrumpet | tpt trp trpt tmpt tpet tp tr tpta tpte trump tromp trompt`,
-  flugelhorn: `flugelhorn flugelhorner flgelhorn fluegelhorn flugel fluegel flugal flugalhorn bugle bugel fliscorno fiscorno flicorno flicornosoprano | flh flgh flhn flghn flg flug flis flisc flno bug`,
-  tenor_horn: `tenorhorn tenorhorner tenorhoorn altohorn althorn althorner althoorn saxhornalto flicornocontralto genis | thn tenhorn tenhn`,
-  baritone: `baritonehorn barihorn baritonhorn saxhornbaryton bombardinobaritono flicornotenore`,
-  trombone: `trombone tromboni trombon trombn posaune sackbut sacqueboute | tbn tbne tbone tbon trb trbn trbne trmb pos bone`,
+  trumpet: `trumpet trompette trompete trompet trompeta tromba trombe clarino clarini piccolotrumpet piccolotrompete trompettepiccolo | picctpt tpt trp trpt tmpt tpet tp tr tpta tpte trump tromp trompt`,
+  flugelhorn: `flugelhorn flugelhorner flgelhorn fluegelhorn flugel fluegel flugal flugalhorn bugle bugel fliscorno fiscorno fiscorn fliscorn flicorno flicorni repianobugel | flic flugelh flh flgh flhn flghn flg flug flis flisc flno bug`,
+  tenor_horn: `tenorhorn tenorhorner tenorhoorn altohorn althorn althorner althoorn saxhornalto bassflugelhorn genis | tenorh thn tenhorn tenhn`,
+  baritone: `baritonehorn barihorn baritonhorn saxhornbaryton bombardinobaritono`,
+  trombone: `trombone tromboni trombon trombo trombn posaune sackbut sacqueboute | tbn tbne tbone tbon trb trbn trbne trmb pos bone`,
   bass_trombone: '| btbn btrb btb bpos',
-  euphonium: `euphonium euphonien euphonion eufonium eufonio bombardino tenortuba tubatenor saxhornbasse flicornobaritono flicornobasso | euph eupho euf euphon bomb bdino bno`,
-  tuba: `tuba tuben sousaphone sousaphon sousafoon sousafon soubassophone souba sousa helicon helikon bombardon saxhorncontrebasse | tba`,
+  euphonium: `euphonium euphonien euphonion eufonium eufonio bombardino bombardi tenortuba tubatenor saxhornbasse | euph eupho euf euphon bomb bdino bno`,
+  tuba: `tuba tuben sousaphone sousaphon sousafoon sousafon soubassophone souba helicon helikon bombardon saxhorncontrebasse | tba`,
   'tb?': '| tb',
-  'unclear?': 'saxhorn | tromb trom',
+  'bs?': '| bs',
+  'sousa?': 'sousa',
+  // Instruments without an id, and abbreviations that two instruments share.
+  'unclear?': `saxhorn wagnertuba tubawagneriana alphorn posthorn trombabassa flicornosopranino steeldrum | tromb trom bkl`,
 
   timpani: 'timpani timpano tympani timpany pauke pauk kettledrum | timp tmp pk',
   'timbales?': 'timbale timbal | timb',
   percussion: `percussion percusion percusin percussioni percussione percussie perkussion schlagwerk slagwerk auxiliarypercussion auxpercussion
-    snare snaredrum sidedrum bassdrum tenordrum fielddrum cymbal crashcymbal suspendedcymbal triangle tambourine conga bongo cowbell shaker maracas castanets woodblock tamtam tomtom quads drumline
+    snare snaredrum sidedrum bassdrum tenordrum fielddrum cymbal crashcymbal suspendedcymbal triangle tambourine conga bongo cowbell shaker maracas castanets woodblock tamtam tomtom quads quadtoms drumline
+    gong templeblocks sleighbells windchimes brakedrum congadrum bongodrum
     caisseclaire grossecaisse cymbale tambour tambourin kleinetrommel grossetrommel kltrommel grtrommel trommel becken triangel
-    kleinetrom grotetrom bekken tamboerijn caja bombo platos platillos tambor pandereta castanuelas
-    grancassa cassa rullante tamburo piatti | perc percu percs auxperc slw cym cymb bdrum sdrum bd sd gcaisse cclaire gc`,
-  mallets: `mallet malletpercussion tunedpercussion pitchedpercussion keyboardpercussion percussionaclavier percussionsaclavier stabspiel stabspiele melodischslagwerk laminas
+    kleinetrom grotetrom bekken tamboerijn caja caixa bombo platos plats pratos platillos tambor pandereta castanuelas
+    grancassa cassa rullante tamburo piatti | perc percu percs auxperc slw cym cymb bdrum sdrum bd sd gcaisse cclaire gc kltr grtr`,
+  mallets: `mallet keyboardpercussion stabspiel stabspiele laminas crotales jeudetimbres campanelli
     glockenspiel xylophone xylophon xylofon xylofoon xilofono xilofon vibraphone vibraphon vibrafon vibrafoon vibrafono marimba bells orchestrabells tubularbells chimes rohrenglocken buisklokken klokkenspel campanologo lyra lira | glock glsp xyl xylo vibes vib vibra`,
   drum_set: `drumset drumscore setdebateria drumkit drum drumstel bateria batteria kit drummer | dr drs drms batt`,
   'drums?': 'schlagzeug batterie | schlz schlgz',
@@ -91,7 +100,7 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
   continuo: 'continuo bassocontinuo bassecontinue bajocontinuo generalbass figuredbass | cont',
   harp: 'harp harpe harfe arpa arpe | hp hrp hfe',
   guitar: `guitar guitare gitarre gitaar guitarra chitarra electricguitar acousticguitar jazzguitar rhythmguitar guitareelectrique guitarraelectrica egitarre | gtr guit git`,
-  bass_guitar: `electricbass basseelectrique ebass bajoelectrico bassoelettrico elektrischebas | elbass elecbass bgtr`,
+  bass_guitar: `electricbass basselectric basseelectrique ebass bajoelectrico bassoelettrico elektrischebas | elbass elecbass bgtr`,
   banjo: 'banjo',
   mandolin: 'mandolin mandoline mandolina mandolino',
   lute: 'lute luth laute luit laud liuto theorbo theorbe tiorba',
@@ -100,20 +109,20 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
   mezzo_soprano: 'mezzo mezzosoprano mezzosopran mezzosopraan',
   'alto?': 'alto alti',
   'alt?': 'alt',
-  alto: 'contralto contralti countertenor',
+  alto: 'contralto contralti altus countertenor contratenor contretenor',
   'tenor?': 'tenor tenore tenori | ten tnr',
   'baritone?': 'baritone bariton baryton baritono bartono baritoni | bar barit',
   'bari?': 'bari',
-  'bass?': 'bass basse bas basso bassi bajo | bs',
+  'bass?': 'bass basse bas basso bassi bassus bajo baix baixo',
   vocals:
     'vocal vocalist voice singer chant voix gesang singstimme zang zanger zangeres voz voce canto | voc vox',
 
-  violin: `violin violn violon violine violino violini viool violen geige fiddle | vln vl vn vno vni vlns vio viol`,
+  violin: `violin violn violon violine violino violini violinopiccolo viool violen geige fiddle | vln vl vn vno vni vlns vio viol`,
   viola: 'viola viole bratsche altviool altviolen violonalto | vla va vle br',
   viol: 'violadagamba violedegambe gamba gambe bassviol trebleviol tenorviol | vdg',
   cello: `cello celli violoncello violoncelli violoncelle violonchelo violoncelo violincello chelo | vc vcl vlc vcllo vcello`,
-  double_bass: `doublebass stringbass uprightbass acousticbass contrebasseacordes streichbass violone | db dbass dblbass strbass stbass kb`,
-  'contrabass?': `contrabass contrabas contrebasse kontrabass kontrabasse kontrabas contrabajo contrabbasso contrabbassi contrabasso contrabassi | cb ctb cbass`,
+  double_bass: `doublebass stringbass bassstring uprightbass acousticbass contrebasseacordes basseacordes snaarbas streichbass violone | db dbass dblbass strbass stbass kb`,
+  'contrabass?': `contrabass contrabas contrebasse kontrabass kontrabasse kontrabas contrabajo contrabbasso contrabbassi contrabasso contrabassi contrabaix contrabaixo | cb ctb cbass`,
 
   conductor: `conductor conducteur conductrice direction chef chefdorchestre chefdechoeur dirigent dirigentin direktion chorleitung chorleiter chorleiterin directie direccion director directora direttore musicaldirector musicdirector bandmaster bandleader pianoconductor | cond`,
   score: `fullscore conductorscore conductorsscore condensedscore orchestralscore studyscore shortscore transposedscore concertscore partitur partituur dirigierpartitur gesamtpartitur particell guion partiturageneral partituracompleta partitiongenerale partitioncomplete partitiondorchestre`,
@@ -123,10 +132,10 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
 };
 
 const SOPRANO = 'soprano sopran sopraan sop sopr';
-const ALTO = 'alto altos alt alti contralto';
+const ALTO = 'alto altos alt alti contralto contralti';
 const TENOR = 'tenor tnor tenors tenore tenori ten tnr';
 const BARITONE = 'baritone bariton baryton baritono bartono bari bary barit bar';
-const BASS = 'bass basse bas basso bajo baja bs';
+const BASS = 'bass basse bas basso bajo baja baix baixo bs';
 const CONTRABASS = 'contrabass contrabas contrebasse kontrabass contrabajo contrabbasso cb kb';
 
 /** Names made of an instrument's name and a word before or after it, in any mix of languages. */
@@ -137,8 +146,8 @@ export const COMPOUNDS: readonly (readonly [base: Meaning, words: string, result
   ['bassoon', `contra contre kontra contro ${CONTRABASS}`, 'contrabassoon'],
   ['clarinet', ALTO, 'alto_clarinet'],
   ['clarinet', BASS, 'bass_clarinet'],
-  ['clarinet', CONTRABASS, 'contrabass_clarinet'],
-  ['clarinet', SOPRANO, 'clarinet'],
+  ['clarinet', `${CONTRABASS} contra contraalto`, 'contrabass_clarinet'],
+  ['clarinet', `${SOPRANO} repiano`, 'clarinet'],
   ['sax?', SOPRANO, 'soprano_sax'],
   ['sax?', ALTO, 'alto_sax'],
   ['sax?', TENOR, 'tenor_sax'],
@@ -146,11 +155,17 @@ export const COMPOUNDS: readonly (readonly [base: Meaning, words: string, result
   ['sax?', BASS, 'bass_sax'],
   ['cornet', SOPRANO, 'soprano_cornet'],
   ['cornet', 'repiano ripieno ripiano rep', 'repiano_cornet'],
+  ['flugelhorn', 'soprano soprani', 'flugelhorn'],
+  ['flugelhorn', 'alto contralto contralti', 'tenor_horn'],
+  ['flugelhorn', 'tenore tenori', 'baritone'],
+  ['flugelhorn', 'baritono baritoni basso', 'euphonium'],
+  ['flugelhorn', 'contrabbasso contrabbassi', 'tuba'],
   ['trombone', `${ALTO} ${TENOR}`, 'trombone'],
   ['trombone', BASS, 'bass_trombone'],
   ['unclear?', BASS, 'bass_trombone'],
   ['tuba', `${BASS} ${CONTRABASS}`, 'tuba'],
   ['mallets', `${SOPRANO} ${ALTO} ${BASS}`, 'mallets'],
+  ['percussion', 'mallet tuned pitched melodic melodisch mel claviers aclavier', 'mallets'],
   ['banjo', TENOR, 'banjo'],
   ['guitar', BASS, 'bass_guitar'],
   ['vocals', SOPRANO, 'soprano'],
@@ -158,6 +173,7 @@ export const COMPOUNDS: readonly (readonly [base: Meaning, words: string, result
   ['vocals', TENOR, 'tenor'],
   ['vocals', BARITONE, 'baritone_voice'],
   ['vocals', BASS, 'bass'],
+  ['viola', 'alto tenor', 'viola'],
 ];
 
 /** Names that are also ordinary words in titles, as in "Jingle Bells" or "Canto general". */

@@ -8,6 +8,13 @@ type Senses = Partial<Record<EnsembleType | 'elsewhere', Instrument | null>>;
 
 const inBands = (sax: Instrument): Senses => ({ wind_band: sax, fanfare: sax, big_band: sax });
 const ALTO: Senses = { ...inBands('alto_sax'), brass_band: 'tenor_horn', elsewhere: 'alto' };
+const BASS: Senses = {
+  choir: 'bass',
+  custom: 'bass',
+  orchestra: 'double_bass',
+  big_band: 'bass_guitar',
+  elsewhere: 'tuba',
+};
 
 const SENSES: Record<Ambiguous, Senses> = {
   'soprano?': { ...inBands('soprano_sax'), brass_band: 'soprano_cornet', elsewhere: 'soprano' },
@@ -17,18 +24,15 @@ const SENSES: Record<Ambiguous, Senses> = {
   'tenor?': { ...inBands('tenor_sax'), brass_band: 'tenor_horn', elsewhere: 'tenor' },
   'baritone?': {
     choir: 'baritone_voice',
-
     big_band: 'baritone_sax',
     elsewhere: 'baritone',
   },
   'bari?': { choir: 'baritone_voice', brass_band: 'baritone', elsewhere: 'baritone_sax' },
-  'bass?': {
-    choir: 'bass',
-    custom: 'bass',
-    orchestra: 'double_bass',
-    big_band: 'bass_guitar',
-    elsewhere: 'tuba',
-  },
+  'bass?': BASS,
+  // Also the initials of the baritone saxophone.
+  'bs?': { ...BASS, big_band: null },
+  // In other bands, more often the composer.
+  'sousa?': { fanfare: 'tuba' },
   'contrabass?': { brass_band: 'tuba', fanfare: 'tuba', elsewhere: 'double_bass' },
   'horn?': { brass_band: 'tenor_horn', elsewhere: 'horn' },
   'cor?': { brass_band: null, choir: null, elsewhere: 'horn' },
@@ -52,6 +56,8 @@ const BY_KEY: Partial<Record<Instrument | Ambiguous, Partial<Record<Key, Instrum
   cornet: { Eb: 'soprano_cornet' },
   'horn?': { F: 'horn' },
   'cor?': { F: 'horn' },
+  'baritone?': { Eb: 'baritone_sax' },
+  'bari?': { Bb: 'baritone' },
   'bass?': { Eb: 'tuba', Bb: 'tuba' },
   'contrabass?': { Eb: 'tuba', Bb: 'tuba' },
 };

@@ -1,8 +1,9 @@
 import type { EnsembleType } from '../ensembles/terms.ts';
 import type { Meaning } from './aliases.ts';
+import { isPercussionHeading } from './groups.ts';
 import { isVoicing } from './lexicon.ts';
 import { findMentions, isWhole, partOf, type Mention } from './mentions.ts';
-import { NUMBER_WORDS } from './qualifiers.ts';
+import { PART_WORD } from './qualifiers.ts';
 import { familyOf } from './terms.ts';
 import { gapAt, isJoiner, type Token } from './tokens.ts';
 import { GAP } from './words.ts';
@@ -31,7 +32,7 @@ const hasDetails = (mention: Mention): boolean =>
 const isProse = (token: Token | undefined): boolean =>
   token !== undefined &&
   token.kind !== 'filler' &&
-  (token.kind !== 'number' || NUMBER_WORDS.includes(token.text)) &&
+  (token.kind !== 'number' || token.form === 'cardinal') &&
   !/^\d/.test(token.text);
 
 const COUNT = /^(\d|two|three|four|deux|trois|zwei|drei|twee|drie|dos|tres|due|tre)$/;
@@ -54,7 +55,7 @@ const WEIGHT = {
 
 /** "Partitura para trompeta" and "partie de flûte" are those players' parts. */
 function namesSheet(token: Token | undefined): boolean {
-  return token?.kind === 'filler' || (token?.kind === 'name' && token.meaning === 'sheet');
+  return PART_WORD.test(token?.text ?? '') || (token?.kind === 'name' && token.meaning === 'sheet');
 }
 
 /** Whether the name is in a list such as "for two oboes, strings and continuo". */
@@ -96,7 +97,8 @@ function continues(
   const [family, nextFamily] = [last, next]
     .map(mention => partOf(mention, type))
     .map(part => part && familyOf(part.instrument));
-  if (family === 'percussion' && nextFamily === family && isNumbered(first)) return true;
+  const listsPercussion = family === 'percussion' && nextFamily === family;
+  if (listsPercussion && (isNumbered(first) || isPercussionHeading(first))) return true;
   if (inner === GAP.dash || (first.name.everyday && outer <= inner)) return false;
   if (last.name.meaning === 'choir') return inner <= GAP.space;
   if (isWhole(last.name.meaning) || isWhole(next.name.meaning)) {
@@ -138,7 +140,8 @@ function weigh({ mentions, first, last }: Group, tokens: readonly Token[]): numb
 
   const slight = all(name => name.text.length <= 3 || ALSO_ADJECTIVES.includes(name.meaning));
   if (slight && !closes && !detailed && !(opens && first.start > 0)) return WEIGHT.none;
-  if (!detailed && all(name => name.text.length <= 2 || name.everyday)) return WEIGHT.initials;
+  if (!detailed && all(name => name.text.length <= 2 || name.everyday))
+    return closes ? WEIGHT.initials : WEIGHT.none;
   return (
     (slight ? WEIGHT.slightName : WEIGHT.name) +
     (opens && !startsName ? WEIGHT.opensAfterTitle : 0) +
@@ -172,15 +175,22 @@ export function findCandidates(tokens: readonly Token[], type: EnsembleType): Ca
     .sort((a, b) => b.weight - a.weight);
 }
 
+/** A bare "score" is not: "cello-score" may be the cello's part. */
+function isUnmistakable(mention: Mention): boolean {
+  const { meaning } = mention.name;
+  return isNumbered(mention) || (isWhole(meaning) && meaning !== 'sheet');
+}
+
 /**
  * Whether `other` is as likely as `best`. Besides a tie, that is a name directly before an
- * unnumbered one: the harp in "Gala_harp-timpani" may end the title or share the part.
+ * unnumbered one (the harp in "Gala_harp-timpani" may end the title or share the part), and any
+ * player beside a name that is embedded in other words, as in "Piano Man - Bells".
  */
 export function isRival(best: Candidate, other: Candidate): boolean {
   const mentions = [...best.mentions, ...other.mentions];
   const isAdjacent = other.end === best.start && best.gapBefore <= GAP.hyphen;
+  const isEmbedded = best.weight <= WEIGHT.name && other.weight > WEIGHT.voicing;
   return (
-    other.weight === best.weight ||
-    (isAdjacent && !mentions.some(mention => isNumbered(mention) || isWhole(mention.name.meaning)))
+    other.weight === best.weight || isEmbedded || (isAdjacent && !mentions.some(isUnmistakable))
   );
 }

@@ -1,5 +1,5 @@
 import { ALIASES, COMPOUNDS, EVERYDAY_WORDS, type Meaning } from './aliases.ts';
-import { CLEFS, KEYS, NUMBER_WORDS, ORDINALS, ROMAN_NUMERALS, SMALL_WORDS } from './qualifiers.ts';
+import { CARDINALS, CLEFS, KEYS, ORDINALS, ROMAN_NUMERALS, SMALL_WORDS } from './qualifiers.ts';
 import type { Clef, Key } from './readings.ts';
 import { listed } from './words.ts';
 
@@ -13,7 +13,7 @@ export interface NameEntry {
 
 export type Entry =
   | NameEntry
-  | { kind: 'number'; values: number[]; form: 'digit' | 'roman' | 'ordinal' }
+  | { kind: 'number'; values: number[]; form: 'digit' | 'roman' | 'ordinal' | 'cardinal' }
   | { kind: 'key'; key: Key }
   | { kind: 'clef'; clef: Clef }
   | { kind: keyof typeof SMALL_WORDS };
@@ -83,8 +83,8 @@ function buildLexicon(): { exact: Map<string, Entry>; loose: Map<string, Entry> 
   for (const [text, entry] of listContractions(exact)) exact.set(text, entry);
 
   ORDINALS.forEach((list, at) => add(list, { kind: 'number', values: [at + 1], form: 'ordinal' }));
-  NUMBER_WORDS.forEach((text, index) =>
-    add(text, { kind: 'number', values: [index + 1], form: 'digit' }),
+  CARDINALS.forEach((list, index) =>
+    add(list, { kind: 'number', values: [index + 1], form: 'cardinal' }),
   );
   ROMAN_NUMERALS.forEach((text, at) =>
     add(text, { kind: 'number', values: [at + 1], form: 'roman' }),

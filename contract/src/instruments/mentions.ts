@@ -2,7 +2,7 @@ import type { EnsembleType } from '../ensembles/terms.ts';
 import type { Meaning, Whole } from './aliases.ts';
 import { instrumentMeant } from './ambiguous.ts';
 import { lookUpPhrase } from './lexicon.ts';
-import { numbersBefore, numbersFrom } from './numbers.ts';
+import { isOtherNumber, numbersBefore, numbersFrom } from './numbers.ts';
 import type { Clef, Key, PartName } from './readings.ts';
 import { gapAt, isJoiner, opensPhrase, type Token } from './tokens.ts';
 import { GAP } from './words.ts';
@@ -29,9 +29,12 @@ const LOW_BRASS: readonly Meaning[] = [
 ];
 /** Only horns are paired first with third and second with fourth, as in "Horn 13". */
 const HORNS: readonly Meaning[] = ['horn', 'horn?', 'cor?'];
+const HORN_PAIR = /^(13|24)$/;
+/** A big band's "lead" is the first of these. */
+const LEAD_PLAYERS: readonly Meaning[] = ['alto?', 'alto_sax', 'trumpet', 'trombone'];
 const CLEF_BY_NOTE: Record<string, Clef> = { sol: 'treble', fa: 'bass' };
 /** Keys of natural brass that no role states. They are skipped, to reach the part's number. */
-const RARE_KEY = /^(h|as|ab|lab|des|fis)$/;
+const RARE_KEY = /^(h|si|as|ab|lab|des|fis)$/;
 /** Beside an instrument and a number, "voice" means a part and no singer. */
 const VOICE_AS_PART = /^(voice|voix|voz|voce)$/;
 const RECORDER_SIZE = /^(soprano|alto|tenor|bass)$/;
@@ -58,6 +61,27 @@ function isQualifier({ name, details }: Mention, token: Token, next: Token | und
   return HORNS.includes(name.meaning) && Boolean(details.key) && /^(alto|basso)$/.test(token.text);
 }
 
+/** Takes in the part numbers after the name, and returns how many tokens they span. */
+function takeNumbers(mention: Mention, tokens: readonly Token[]): number {
+  const { name, details, end: start } = mention;
+  const [token, next] = [tokens[start], tokens[start + 1]];
+  if (token?.kind !== 'number' || isOtherNumber(tokens, start, name.meaning)) return 0;
+  const isHorn = HORNS.includes(name.meaning);
+  if (HORN_PAIR.test(token.text) && !isHorn) return 0;
+  const pair = next?.kind === 'number' ? [...token.values, ...next.values] : [];
+  if (isHorn && next && next.gap < GAP.comma && HORN_PAIR.test(pair.join(''))) {
+    details.numbers = pair;
+    // "Horn 1-3" is a pair in some libraries and a range in others.
+    mention.doubtful = next.separator === '-';
+    return 2;
+  }
+  const { numbers, end } = numbersFrom(tokens, start);
+  details.numbers = numbers;
+  // "1 of 2" counts pages in English, and offers a choice in Dutch.
+  mention.doubtful = next?.text === 'of' && numbers.length > 1;
+  return end - start;
+}
+
 /** Takes in one more detail after the name, and returns how many tokens it spans. */
 function takeDetail(mention: Mention, tokens: readonly Token[]): number {
   const { details, end: at } = mention;
@@ -69,26 +93,8 @@ function takeDetail(mention: Mention, tokens: readonly Token[]): number {
   const opensTitle = opensPhrase(tokens, at);
 
   switch (token.kind) {
-    case 'number': {
-      const isVersion = token.text === 'v' && /^\d/.test(next?.text ?? '');
-      const isMovement = token.form === 'ordinal' && next?.kind === 'counter' && !tokens[at + 2];
-      const isDate = /^\d\d/.test(token.text) && /^\d\d/.test(next?.text ?? '');
-      const countsFiles = /^\d\d/.test(token.text) && token.gap >= GAP.hyphen;
-      const isOtherNumber = /^(13|24)$/.test(token.text) && !HORNS.includes(mention.name.meaning);
-      if (
-        details.numbers.length > 0 ||
-        opensTitle ||
-        isVersion ||
-        isMovement ||
-        isDate ||
-        countsFiles ||
-        isOtherNumber
-      )
-        return 0;
-      const { numbers, end } = numbersFrom(tokens, at);
-      details.numbers = numbers;
-      return end - at;
-    }
+    case 'number':
+      return details.numbers.length > 0 || opensTitle ? 0 : takeNumbers(mention, tokens);
     case 'in':
       if (RARE_KEY.test(next?.text ?? '')) return 2;
       if (next?.kind !== 'key') return 0;
@@ -155,6 +161,9 @@ function takeDetailsBefore(
       mention.start = at;
     } else if (token?.kind === 'solo') {
       details.solo = true;
+      mention.start = at;
+    } else if (token?.text === 'lead' && LEAD_PLAYERS.includes(mention.name.meaning)) {
+      if (details.numbers.length === 0) details.numbers = [1];
       mention.start = at;
     } else if (isJoiner(token) && tokens[at - 1]?.kind === 'solo' && at > floor) {
       mention.start = at;

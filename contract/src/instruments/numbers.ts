@@ -1,12 +1,13 @@
 import type { Meaning } from './aliases.ts';
-import { NUMBER_WORDS } from './qualifiers.ts';
 import { gapAt, isJoiner, opensPhrase, type Token } from './tokens.ts';
 import { GAP } from './words.ts';
 
 export const USUAL_HIGHEST = 4;
 /** Germans write "2. Horn" for the second horn; others write "2. Flute" for the second file. */
 const GERMAN_NAME =
-  /(floe?ten?|oboe|fagott|klarinetten?|saxo(f|ph)on|altsax|horn|kornett|trompeten?|posaunen?|bariton|violinen?|geigen?|sopran|alt)$/;
+  /(floe?ten?|oboe|fagott|klarinetten?|saxo(f|ph)on|altsax|horn|kornett|trompeten?|posaunen?|bariton|violinen?|geigen?|sopran|alt|^klar|^trp|^pos|^flg?h)$/;
+/** These close a set, so "1." or "2." before one is no file count. */
+const LOW_NAME = /^(tenor|bass|tuba)$/;
 /** Others are undivided or open a numbered set, so a low number before them counts files. */
 const DIVIDED_FURTHER_DOWN: readonly Meaning[] = [
   'clarinet',
@@ -23,6 +24,34 @@ const DIVIDED_FURTHER_DOWN: readonly Meaning[] = [
   'trombone',
   'violin',
 ];
+const DIVIDED: readonly Meaning[] = [...DIVIDED_FURTHER_DOWN, 'flute', 'oboe', 'bassoon'];
+/** Words after a number that make it a quantity, as in "2 pages" or "4 hands". */
+const UNIT = /^(pages|seiten|copies|hands|mains|string|stimmig)$/;
+
+/** Whether an instrument usually has several parts, so that a missed number misfiles one. */
+export function isDivided(meaning: Meaning): boolean {
+  return DIVIDED.includes(meaning);
+}
+
+/** Whether the number at `index` is a version, date, quantity, movement or file count. */
+export function isOtherNumber(tokens: readonly Token[], index: number, meaning: Meaning): boolean {
+  const [token, next, afterNext] = tokens.slice(index);
+  if (token?.kind !== 'number') return false;
+  const nextText = next?.text ?? '';
+  if (token.text === 'v') return /^\d/.test(nextText);
+  if (/^\d\d/.test(token.text)) {
+    const isPair = token.values.length > 1;
+    if (/^\d\d/.test(nextText) || token.gap >= GAP.hyphen) return true;
+    if (isPair && !isDivided(meaning) && meaning !== 'percussion') return true;
+  }
+  if (!next || next.gap > GAP.space) return false;
+  const isOrdinal = token.form === 'ordinal' || next.separator === '. ';
+  return UNIT.test(nextText) || (isOrdinal && next.kind === 'counter' && !isNumeric(afterNext));
+}
+
+function isNumeric(token: Token | undefined): boolean {
+  return token?.kind === 'number' || /^\d/.test(token?.text ?? '');
+}
 
 function upTo(last: number, end: number): number[] {
   return Array.from({ length: end - last }, (_, step) => last + step + 1);
@@ -78,7 +107,7 @@ export function numbersBefore(
   inFileName: boolean,
 ): LeadingNumbers | undefined {
   const last = tokens[end - 1];
-  if (last?.kind !== 'number' || NUMBER_WORDS.includes(last.text)) return undefined;
+  if (last?.kind !== 'number' || last.form === 'cardinal') return undefined;
   let start = Math.max(0, end - 2 * USUAL_HIGHEST);
   const opensList = (at: number): boolean => {
     const token = tokens[at];
@@ -110,15 +139,14 @@ export function numbersBefore(
     return undefined;
   if (
     last.form === 'digit' &&
+    outer > GAP.none &&
     tokens[end]?.separator.startsWith('.') &&
-    GERMAN_NAME.test(name.text)
+    (GERMAN_NAME.test(name.text) || (LOW_NAME.test(name.text) && Number(last.text) <= 2))
   )
     return found;
   if (!setApart && inner > GAP.none) return undefined;
-  if (
-    outer === GAP.none ||
-    (found.numbers.length === 1 && !DIVIDED_FURTHER_DOWN.includes(name.meaning))
-  )
+  const divided = last.form === 'roman' ? DIVIDED : DIVIDED_FURTHER_DOWN;
+  if (outer === GAP.none || (found.numbers.length === 1 && !divided.includes(name.meaning)))
     return undefined;
   return { ...found, doubtful: found.numbers.length === 1 };
 }

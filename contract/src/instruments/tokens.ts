@@ -5,15 +5,17 @@ import { GAP, runTogether, type Word } from './words.ts';
 export type Token = Entry & Word & { from: number; to: number };
 
 const LONGEST_PHRASE = 4;
-const PHRASE_KINDS: readonly Entry['kind'][] = ['key', 'clef', 'word'];
+const PHRASE_KINDS: readonly Entry['kind'][] = ['key', 'clef', 'filler', 'word'];
 const DETAIL_KINDS: readonly Entry['kind'][] = ['number', 'key', 'in', 'and'];
 const GLUED = [
   /^(solo|bes|es|bb|eb)(.{3,})$/,
   /^(.{2,}?)(solo|sib|mib|bes|bb|eb|ut|fa|tc|bc|iii|ii|iv)$/,
-  /^(.{5,})(i|f|c|b|part|partij|stimme)$/,
+  /^(.{4,})(one|two|three|four|primo|secondo)$/,
+  /^(.{5,})(i|f|c|b|d|part|partij|stimme)$/,
 ];
 /** Keeps the horn out of "Matterhorn" and the flute out of "Zauberflöte". */
 const SHORTEST_GLUED_NAME = 6;
+const SIZE = /^(soprano?|alto?|tenor|bass)$/;
 
 const isName = (text: string): boolean => lookUpPhrase(text)?.kind === 'name';
 
@@ -41,6 +43,18 @@ export function unglue(words: readonly Word[]): Word[] {
       { ...word, text: word.text.slice(0, seam) },
       { text: word.text.slice(seam), separator: '', gap: GAP.none },
     ];
+  });
+}
+
+/** Completes the first name in "Alto & Bass Clarinet" or "Bass and Snare Drum". */
+export function expandSharedNouns(words: readonly Word[]): Word[] {
+  return words.map((word, index) => {
+    const hasJoinerWord = lookUpPhrase(words[index + 1]?.text ?? '')?.kind === 'and';
+    const [modifier, noun] = words.slice(index + (hasJoinerWord ? 2 : 1));
+    if (!modifier || !noun || !(hasJoinerWord || /[&+/]/.test(modifier.separator))) return word;
+    const isShared =
+      SIZE.test(word.text) && isName(modifier.text + noun.text) && isName(word.text + noun.text);
+    return isShared ? { ...word, text: word.text + noun.text } : word;
   });
 }
 

@@ -10,11 +10,12 @@ export interface Word {
 }
 
 /** No file system allows a longer name, and no role or heading needs one. */
-const LONGEST_NAME = 255;
+export const LONGEST_NAME = 255;
 
-const ORDINAL_ENDING = 'st|nd|rd|th|ste|de|te|ter|er|ere|re|nde|i?eme|me|e|[rdtm]?[oa]|era|ero';
+const ORDINAL_ENDING =
+  'st|nd|rd|th|ste|de|te|ter|ers?|e?res?|nde?s?|i?emes?|mes?|e|[rdtm]?[oa]|era|ero|[dnr]';
 const WORD = new RegExp(
-  `\\d(?:${ORDINAL_ENDING})(?![a-z])|\\d+|[a-z\\u00c0-\\u1fff\\u3040-\\ud7ff]+`,
+  `\\d(?:${ORDINAL_ENDING})(?![a-z])|1st|2nd|3rd|4th|\\d+|[a-z\\u00c0-\\u1fff\\u3040-\\ud7ff]+`,
   'g',
 );
 
@@ -26,6 +27,9 @@ const KEY_HOMOGLYPHS: Record<string, string> = {
   '\u0415': 'E',
 };
 
+/** Only its accent tells "flautí" from the Italian plural "flauti", so it is respelled "flautim". */
+const CATALAN_PICCOLO = /(flauti)\u0301(?![a-z])/gi;
+
 function fold(text: string): string {
   return text
     .replace(/%20/g, ' ')
@@ -36,6 +40,7 @@ function fold(text: string): string {
       (_, prefix: string, key: string) => prefix + (KEY_HOMOGLYPHS[key] ?? key),
     )
     .normalize('NFKD')
+    .replace(CATALAN_PICCOLO, '$1m')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/([a-z])([A-Z])/g, '$1\u200b$2')
     .replace(/([A-Z])([A-Z][a-z])/g, '$1\u200b$2')

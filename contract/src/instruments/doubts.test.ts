@@ -1,0 +1,25 @@
+import { describe, expect, it } from 'vitest';
+import { readPartFileName } from './file-names.ts';
+
+const AMBIGUOUS_NAMES = {
+  'a number after unknown words': ['Gala - Trumpet easy 2'],
+  'a number that may count pages or movements': ['Gala - Flute 1 of 2', 'Suite - II Flauto'],
+  'a pair of horns that may be a range': ['Gala - Horn 1-3', 'Gala - Horn 2-4'],
+  'a line of a flexible arrangement': ['Gala - Part 3 - Clarinet', '2. Stimme in B Trompete'],
+  'an initial that may be a key': ['Gala - B. Trombone', 'Gala - E. Horn', 'Polka - B-Kl 2'],
+  'an instrument without an id': ['Bass Trumpet', 'Synth Bass', 'Wagner Tuba 1', 'Steel Drums'],
+  'a part rewritten for another instrument': ['Horn 1 for Alto Sax', 'Fagott statt Cello'],
+  'a score that may hold parts': ['Gala - Score & Parts', 'Partitur + Stimmen', 'cello-score'],
+  'a name inside a title beside a weak one': ['Piano Man - Bells'],
+  'a person or a scanner': ['Liberty Bell (Sousa)', 'Gala - Dr. Smith', 'HP0001'],
+};
+
+describe.each(Object.entries(AMBIGUOUS_NAMES))('%s', (_, names) => {
+  it.each(names)('is unsure in %s', name => {
+    expect(readPartFileName(`${name}.pdf`, 'wind_band').kind).toBe('unsure');
+  });
+});
+
+it("is unsure whether an orchestra's bass after a chorus sings", () => {
+  expect(readPartFileName('Requiem - Chorus - Bass.pdf', 'orchestra').kind).toBe('unsure');
+});
