@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
-import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { afterAll, beforeAll, beforeEach, vi } from 'vitest';
 import { SessionsService } from '../../server/src/accounts/sessions.service.ts';
 import { createApp } from '../../server/src/create-app.ts';
 import { Database } from '../../server/src/platform/database.ts';
@@ -70,6 +70,10 @@ export class TestServer {
 
   /** Moves the clock, and brings delayed jobs and retries closer by as much. */
   async advance(milliseconds: number) {
+    // graphile-worker unlocks a failed job after `runJobs` returns, and a locked job is not rescheduled.
+    const countLockedJobs = () =>
+      this.db.run('SELECT FROM graphile_worker.jobs WHERE locked_at IS NOT NULL');
+    await vi.waitUntil(async () => (await countLockedJobs()) === 0, { timeout: 10_000 });
     this.now = new Date(this.now.getTime() + milliseconds);
     await this.db.run(
       `SELECT graphile_worker.reschedule_jobs(ARRAY[id], run_at - $1 * interval '1 millisecond') FROM graphile_worker.jobs`,
