@@ -1,5 +1,6 @@
 // Hermes has no `Intl.supportedValuesOf`, and this list also knows each zone's country and towns.
 import { rawTimeZones } from '@vvo/tzdb';
+import { getCountryName } from '../formatters/country-names.ts';
 import { zoneName } from '../formatters/zones.ts';
 
 interface ZoneOption {
@@ -22,15 +23,12 @@ export function getTimeZoneOptions(
   deviceZone: string,
   language: string,
 ): [ZoneOption, ...ZoneOption[]] {
-  // Hermes has no `Intl.DisplayNames`, so the phone app shows the English country names.
-  const countryNames =
-    'DisplayNames' in Intl ? new Intl.DisplayNames(language, { type: 'region' }) : undefined;
   const collator = new Intl.Collator(language);
   const options = rawTimeZones
     .map(zone => ({
       value: zone.name,
       label: `${zoneName(zone.name)} (${formatUtcOffset(zone.rawOffsetInMinutes)})`,
-      group: countryNames?.of(zone.countryCode) ?? zone.countryName,
+      group: getCountryName(zone.countryCode, language) ?? zone.countryName,
       keywords: [...zone.group, ...zone.mainCities, zone.alternativeName],
     }))
     .sort((a, b) => collator.compare(a.group, b.group));
