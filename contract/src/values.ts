@@ -8,7 +8,8 @@ const UNSTORABLE = /\0|[\ud800-\udfff]/u;
 
 export const storableString = z.string().refine(value => !UNSTORABLE.test(value), 'badCharacter');
 
-export const id = z.uuid();
+/** Lower-cased, as PostgreSQL returns it, so that ids can be compared as strings. */
+export const id = z.uuid().toLowerCase();
 export const text = storableString.trim().max(LIMITS.textLength);
 export const requiredText = text.min(1);
 export const shortText = storableString.trim().max(LIMITS.nameLength);

@@ -3,7 +3,7 @@ import { id } from '../values.ts';
 import { FILE_KINDS } from './terms.ts';
 
 /** What a key names never changes: a replaced file has a new key. */
-export const fileKey = z.uuid();
+export const fileKey = id;
 
 export const fileInfoSchema = z.object({
   fileKey,

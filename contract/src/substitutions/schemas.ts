@@ -42,7 +42,7 @@ export type CandidateList = z.infer<typeof candidateListSchema>;
 
 const createIdSetSchema = (maxLength: number): z.ZodType<string[], string[]> =>
   z
-    .array(id.toLowerCase())
+    .array(id)
     .min(1)
     .max(maxLength)
     .overwrite(ids => [...new Set(ids)]);

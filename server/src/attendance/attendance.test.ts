@@ -51,6 +51,12 @@ describe('roll call', () => {
     expect((await band.answerOf(event, ann)).answer).toBe('yes');
   });
 
+  test('saves a mark whose userId is in upper case', async () => {
+    const { ann, saveMark, listPresences } = await createStartedSectional();
+    await ok(saveMark({ id: ann.id.toUpperCase() }, 'absent'));
+    expect(await listPresences()).toEqual(['absent', 'late', 'absent']);
+  });
+
   test('keeps the marks of two concurrent saves', async () => {
     const { ann, cat, saveMark, listPresences } = await createStartedSectional();
     await listPresences();

@@ -35,7 +35,7 @@ export class ModerationController {
   @ModeratorsOnly()
   @RepliesEmpty()
   approve(@Id() id: string, @Body({ schema: pieceNameInput }) name: PieceName): Promise<void> {
-    return this.moderation.approve(id.toLowerCase(), name);
+    return this.moderation.approve(id, name);
   }
 
   @Post(':id/reject')

@@ -85,7 +85,7 @@ export class Files {
     const uploads = await lockUploads(tx, owner, fileKeys);
     const byKey = new Map(uploads.map(({ file }) => [file.fileKey, file]));
     const files = fileKeys.map(key => {
-      const file = byKey.get(key.toLowerCase());
+      const file = byKey.get(key);
       if (!file) throw new Refusal('not_found');
       if (kinds.includes(file.kind)) return file;
       const isUncleaned = kinds.includes('image') && file.mime.startsWith('image/');
@@ -103,7 +103,7 @@ export class Files {
 
   /** Where a file can be read. It checks no permission. */
   pathOf(fileKey: string): string {
-    return this.fileStore.pathOf(fileKey.toLowerCase());
+    return this.fileStore.pathOf(fileKey);
   }
 
   thumbnailPathOf(fileKey: string): string {

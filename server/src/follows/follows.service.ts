@@ -54,7 +54,7 @@ export class FollowsService {
         isNameKnown: !isPrivate || (await isNameKnown(tx, me.id, userId, this.clock.now())),
       });
       if (!followId || !isPrivate) return;
-      await this.allowances.spend(tx, REQUEST_RATE_LIMIT, `${me.id} ${userId.toLowerCase()}`);
+      await this.allowances.spend(tx, REQUEST_RATE_LIMIT, `${me.id} ${userId}`);
       await this.notices.send(tx, followRequestNotice, [userId], { followId });
     });
   }

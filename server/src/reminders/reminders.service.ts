@@ -32,7 +32,7 @@ export class RemindersService {
       const closed = whyClosed(await requireOrganizedEvent(tx, me.id, eventId), this.clock.now());
       if (closed) throw new Refusal(closed);
       const asked = await this.askPending(tx, [eventId]);
-      if (asked > 0) await this.allowances.spend(tx, ASKING, eventId.toLowerCase());
+      if (asked > 0) await this.allowances.spend(tx, ASKING, eventId);
       return { asked };
     });
   }

@@ -85,7 +85,7 @@ export class PlansService {
     return this.change(me, id, async (tx, ensembleId) => {
       // Someone may have left while the editor was open.
       const gone = new Set(await queries.listFormerMembers(tx, ensembleId));
-      const seats = unseat(input.seats, membershipId => gone.has(membershipId.toLowerCase()));
+      const seats = unseat(input.seats, membershipId => gone.has(membershipId));
       return revise(tx, ensembleId, { ...input, id, seats });
     });
   }

@@ -13,8 +13,10 @@ import { languageOf } from '../texts.ts';
 
 const uuidOrNotFound = new ParseUUIDPipe({ exceptionFactory: () => new Refusal('not_found') });
 
-/** An id in the path. */
-export const Id = (name = 'id'): ParameterDecorator => Param(name, uuidOrNotFound);
+const lowerCasePipe = { transform: (value: string): string => value.toLowerCase() };
+
+/** An id in the path, lower-cased like the contract's `id`. */
+export const Id = (name = 'id'): ParameterDecorator => Param(name, uuidOrNotFound, lowerCasePipe);
 
 /** The `Language` that the request asks for. */
 export const RequestLanguage = createParamDecorator((_: unknown, context) =>
