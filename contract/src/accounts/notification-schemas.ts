@@ -25,9 +25,6 @@ export const notificationPageSchema = z.object({
 });
 export type NotificationPage = z.infer<typeof notificationPageSchema>;
 
-export const notificationQuery = z.object({ before: z.coerce.number().int().min(0).optional() });
-export type NotificationQuery = z.infer<typeof notificationQuery>;
-
 export const alertSchema = z.object({
   /** Null if it no longer holds, or if push is switched off for its category. */
   alert: notificationSchema.nullable(),

@@ -1,14 +1,9 @@
 import * as z from 'zod';
 import { fileInfoSchema } from '../files/schemas.ts';
 import { FILE_KINDS } from '../files/terms.ts';
+import { pageQuery } from '../paging.ts';
 import { id, instant, shortText } from '../values.ts';
 import { messageHeadSchema } from './messages.ts';
-
-/** `before` is the `next` of the page before. */
-export const pageQuery = z.object({
-  before: z.coerce.number().int().min(0).default(Number.MAX_SAFE_INTEGER),
-});
-export type PageQuery = z.infer<typeof pageQuery>;
 
 export const inboxQuery = pageQuery.extend({
   q: shortText.default(''),

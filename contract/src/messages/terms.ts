@@ -11,3 +11,6 @@ export const MESSAGE_LIMITS = {
   unread: 100,
   strangersPerDay: 20,
 } as const;
+
+/** The characters of a body that a list entry carries: enough for two lines. */
+export const EXCERPT_LENGTH = 160;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { ENSEMBLE_TYPES } from '../ensembles/terms.ts';
-import { pageQuery } from '../messages/inbox.ts';
+import { pageQuery } from '../paging.ts';
 import { profileInstrumentSchema } from '../places/profiles.ts';
 import { id } from '../values.ts';
 import { AUTHOR_TYPES } from './terms.ts';

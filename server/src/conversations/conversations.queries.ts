@@ -4,9 +4,10 @@ import type {
   ListedConversation,
 } from '@ripieno/contract/messages/conversations';
 import type { InboxQuery } from '@ripieno/contract/messages/inbox';
-import { EXCERPT_LENGTH, toPage } from '../messages/paging.ts';
+import { EXCERPT_LENGTH } from '@ripieno/contract/messages/terms';
 import { likeAll, patternsOf } from '../messages/search.ts';
 import type { Sql } from '../platform/database.ts';
+import { toPage } from '../platform/paging.ts';
 
 const PAGE_SIZE = 20;
 

@@ -10,8 +10,8 @@ import {
   directMessagePageSchema,
   type DirectMessagePage,
 } from '@ripieno/contract/messages/conversations';
-import { pageQuery, type PageQuery } from '@ripieno/contract/messages/inbox';
 import { numberedCommentSchema, type NumberedComment } from '@ripieno/contract/messages/messages';
+import { pageQuery, type PageQuery } from '@ripieno/contract/paging';
 import { ConfirmedOnly, Me } from '../platform/auth/auth.guard.ts';
 import { Creates, Id, Replies, RepliesEmpty } from '../platform/http/decorators.ts';
 import { DirectMessagesService } from './direct-messages.service.ts';

@@ -1,8 +1,8 @@
 import type { CommentInput } from '@ripieno/contract/comments';
 import type { DirectMessagePage } from '@ripieno/contract/messages/conversations';
 import type { NumberedComment } from '@ripieno/contract/messages/messages';
-import { toPage } from '../messages/paging.ts';
 import type { Sql } from '../platform/database.ts';
+import { toPage } from '../platform/paging.ts';
 import { NOT_BLOCKED } from './conversations.queries.ts';
 
 const PAGE_SIZE = 50;

@@ -4,8 +4,8 @@ import type {
   FollowerQuery,
   FollowList,
 } from '@ripieno/contract/social/follows';
-import { toPage } from '../messages/paging.ts';
 import type { Sql } from '../platform/database.ts';
+import { toPage } from '../platform/paging.ts';
 
 const PAGE_SIZE = 50;
 

@@ -6,13 +6,13 @@ import {
   type CommentChanges,
   type CommentInput,
 } from '@ripieno/contract/comments';
-import { pageQuery, type PageQuery } from '@ripieno/contract/messages/inbox';
 import {
   commentPageSchema,
   numberedCommentSchema,
   type CommentPage,
   type NumberedComment,
 } from '@ripieno/contract/messages/messages';
+import { pageQuery, type PageQuery } from '@ripieno/contract/paging';
 import { ConfirmedOnly, Me } from '../platform/auth/auth.guard.ts';
 import { Creates, Id, Replies, RepliesEmpty } from '../platform/http/decorators.ts';
 import { MessageCommentsService } from './comments.service.ts';
@@ -23,38 +23,38 @@ export class MessageCommentsController {
 
   @Get('messages/:id/comments')
   @Replies(commentPageSchema)
-  list(
+  listComments(
     @Me() me: User,
     @Id() messageId: string,
     @Query({ schema: pageQuery }) query: PageQuery,
   ): Promise<CommentPage> {
-    return this.comments.list(me, messageId, query.before);
+    return this.comments.listComments(me, messageId, query.before);
   }
 
   @Post('messages/:id/comments')
   @ConfirmedOnly()
   @Creates(numberedCommentSchema)
-  add(
+  createComment(
     @Me() me: User,
     @Id() messageId: string,
     @Body({ schema: commentInput }) input: CommentInput,
   ): Promise<NumberedComment> {
-    return this.comments.add(me, messageId, input);
+    return this.comments.createComment(me, messageId, input);
   }
 
   @Patch('message-comments/:id')
   @Replies(numberedCommentSchema)
-  edit(
+  updateComment(
     @Me() me: User,
     @Id() id: string,
     @Body({ schema: commentChanges }) changes: CommentChanges,
   ): Promise<NumberedComment> {
-    return this.comments.edit(me, id, changes.body);
+    return this.comments.updateComment(me, id, changes.body);
   }
 
   @Delete('message-comments/:id')
   @RepliesEmpty()
-  remove(@Me() me: User, @Id() id: string): Promise<void> {
-    return this.comments.remove(me, id);
+  deleteComment(@Me() me: User, @Id() id: string): Promise<void> {
+    return this.comments.deleteComment(me, id);
   }
 }

@@ -1,18 +1,14 @@
 import type { CommentInput } from '@ripieno/contract/comments';
 import type { NumberedComment } from '@ripieno/contract/messages/messages';
+import { COMMENT_COLUMNS, CommentTable } from '../comments/comment-table.ts';
 import type { Sql } from '../platform/database.ts';
-import { COMMENT_COLUMNS, CommentTable } from './comment-table.ts';
 
 export const messageComments = new CommentTable({
   table: 'message_comments',
+  parentTable: 'messages',
   parentColumn: 'message_id',
   listFunction: 'comments_for',
 });
-
-/** Comments on one message take turns, so that their serials follow the order of their commits. */
-export async function lockThread(tx: Sql, messageId: string): Promise<void> {
-  await tx.one('SELECT id FROM messages WHERE id = $1 FOR NO KEY UPDATE', [messageId]);
-}
 
 export function insertComment(
   tx: Sql,
@@ -41,18 +37,5 @@ export function listParticipants(
        SELECT author_id FROM messages WHERE id = $1
        UNION SELECT author_id FROM message_comments WHERE message_id = $1)`,
     [messageId, commentId],
-  );
-}
-
-export function readCommentStanding(
-  sql: Sql,
-  userId: string,
-  commentId: string,
-): Promise<{ messageId: string; isOwn: boolean; organizes: boolean }> {
-  return sql.one(
-    `SELECT c.message_id, c.author_id IS NOT DISTINCT FROM $1 AS is_own, g.organizes
-     FROM message_comments c JOIN readable_messages g ON g.id = c.message_id
-     WHERE g.user_id = $1 AND c.id = $2`,
-    [userId, commentId],
   );
 }

@@ -1,83 +1,61 @@
 import { Injectable } from '@nestjs/common';
-import type { User } from '@ripieno/contract/accounts/schemas';
 import type { CommentInput } from '@ripieno/contract/comments';
-import type { CommentPage, NumberedComment } from '@ripieno/contract/messages/messages';
-import { Database } from '../platform/database.ts';
+import type { NumberedComment } from '@ripieno/contract/messages/messages';
+import { CommentsService, type ParentAccess } from '../comments/comments.service.ts';
+import { Database, type Sql } from '../platform/database.ts';
 import { Notices } from '../platform/notices/notices.ts';
 import { Clock } from '../platform/ports.ts';
 import { publish, Realtime } from '../platform/realtime/realtime.ts';
-import { Refusal } from '../platform/refusal.ts';
 import { readersOfComment, requireReader } from './access.ts';
 import * as queries from './comments.queries.ts';
 import { commentNotice } from './message.notice.ts';
 import { indexComment } from './search.ts';
 
 @Injectable()
-export class MessageCommentsService {
+export class MessageCommentsService extends CommentsService {
   constructor(
-    private readonly db: Database,
-    private readonly clock: Clock,
+    db: Database,
+    clock: Clock,
     private readonly notices: Notices,
     realtime: Realtime,
   ) {
+    super(db, clock, queries.messageComments);
     realtime.route('comment.new', (sql, { messageId, commentId }) =>
       readersOfComment(sql, messageId, commentId),
     );
   }
 
-  async list(me: User, messageId: string, before: number): Promise<CommentPage> {
-    await requireReader(this.db, me.id, messageId);
-    return queries.messageComments.listComments(this.db, me.id, messageId, before);
+  protected async requireParent(
+    sql: Sql,
+    userId: string,
+    messageId: string,
+  ): Promise<ParentAccess> {
+    const { organizes } = await requireReader(sql, userId, messageId);
+    return { canModerate: organizes };
   }
 
-  add(me: User, messageId: string, input: CommentInput): Promise<NumberedComment> {
-    return this.db.transaction(async tx => {
-      await requireReader(tx, me.id, messageId);
-      await queries.lockThread(tx, messageId);
-      const first = await queries.messageComments.findByClientKey(
-        tx,
-        me.id,
-        messageId,
-        input.clientKey,
-      );
-      if (first) return first;
-
-      const comment = await queries.insertComment(tx, me.id, messageId, input, this.clock.now());
-      const ids = { messageId, commentId: comment.id };
-      await indexComment(tx, comment.id);
-      const participants = await queries.listParticipants(tx, messageId, comment.id);
-      await this.notices.send(tx, commentNotice, participants, ids, { only: 'app' });
-      await publish(tx, { type: 'comment.new', ...ids });
-      return comment;
-    });
+  protected async publishComment(
+    tx: Sql,
+    authorId: string,
+    messageId: string,
+    input: CommentInput,
+  ): Promise<NumberedComment> {
+    const comment = await queries.insertComment(tx, authorId, messageId, input, this.clock.now());
+    const payload = { messageId, commentId: comment.id };
+    await indexComment(tx, comment.id);
+    const recipientIds = await queries.listParticipants(tx, messageId, comment.id);
+    await this.notices.send(tx, commentNotice, recipientIds, payload, { only: 'app' });
+    await publish(tx, { type: 'comment.new', ...payload });
+    return comment;
   }
 
-  edit(me: User, commentId: string, body: string): Promise<NumberedComment> {
-    return this.db.transaction(async tx => {
-      const { messageId, isOwn } = await queries.readCommentStanding(tx, me.id, commentId);
-      if (!isOwn) throw new Refusal('author_only');
-      const comment = await queries.messageComments.updateComment(
-        tx,
-        commentId,
-        body,
-        this.clock.now(),
-      );
-      await indexComment(tx, commentId);
-      await publish(tx, { type: 'message.changed', messageId });
-      return comment;
-    });
-  }
-
-  remove(me: User, commentId: string): Promise<void> {
-    return this.db.transaction(async tx => {
-      const { messageId, isOwn, organizes } = await queries.readCommentStanding(
-        tx,
-        me.id,
-        commentId,
-      );
-      if (!isOwn && !organizes) throw new Refusal('author_only');
-      await queries.messageComments.deleteComment(tx, commentId);
-      await publish(tx, { type: 'message.changed', messageId });
-    });
+  protected override async onCommentChanged(
+    tx: Sql,
+    messageId: string,
+    commentId: string,
+  ): Promise<void> {
+    // A no-op for a deleted comment, whose index row is deleted by cascade.
+    await indexComment(tx, commentId);
+    await publish(tx, { type: 'message.changed', messageId });
   }
 }

@@ -6,9 +6,10 @@ import type {
   ReceivedFilePage,
   ReceivedFilesQuery,
 } from '@ripieno/contract/messages/inbox';
+import { EXCERPT_LENGTH } from '@ripieno/contract/messages/terms';
 import type { Sql } from '../platform/database.ts';
+import { toPage } from '../platform/paging.ts';
 import { HEAD_COLUMNS } from './messages.queries.ts';
-import { EXCERPT_LENGTH, toPage } from './paging.ts';
 import { likeAll, patternsOf } from './search.ts';
 import { IS_UNREAD, MY_INBOXES } from './unread.queries.ts';
 

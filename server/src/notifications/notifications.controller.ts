@@ -3,17 +3,16 @@ import {
   alertSchema,
   markReadInput,
   notificationPageSchema,
-  notificationQuery,
   notificationSettingsSchema,
   prefChange,
   type Alert,
   type MarkReadInput,
   type NotificationPage,
-  type NotificationQuery,
   type NotificationSettings,
   type PrefChange,
 } from '@ripieno/contract/accounts/notification-schemas';
 import type { User } from '@ripieno/contract/accounts/schemas';
+import { pageQuery, type PageQuery } from '@ripieno/contract/paging';
 import { Me } from '../platform/auth/auth.guard.ts';
 import { Id, Replies, RepliesEmpty } from '../platform/http/decorators.ts';
 import { NotificationsService } from './notifications.service.ts';
@@ -26,7 +25,7 @@ export class NotificationsController {
   @Replies(notificationPageSchema)
   list(
     @Me() me: User,
-    @Query({ schema: notificationQuery }) { before }: NotificationQuery,
+    @Query({ schema: pageQuery }) { before }: PageQuery,
   ): Promise<NotificationPage> {
     return this.notifications.list(me, before);
   }

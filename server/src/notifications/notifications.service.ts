@@ -14,6 +14,7 @@ import { Jobs } from '../platform/jobs.ts';
 import { Letters } from '../platform/notices/letters.ts';
 import { noticeNamed } from '../platform/notices/notice.ts';
 import { findRecipient } from '../platform/notices/notices.queries.ts';
+import { toPage } from '../platform/paging.ts';
 import { Clock, fromNow } from '../platform/ports.ts';
 import { Realtime } from '../platform/realtime/realtime.ts';
 import * as queries from './notifications.queries.ts';
@@ -37,14 +38,14 @@ export class NotificationsService {
     jobs.define('sweep_notifications', sweep, { cron: '30 3 * * *' });
   }
 
-  async list(me: User, before = Number.MAX_SAFE_INTEGER): Promise<NotificationPage> {
+  async list(me: User, before: number): Promise<NotificationPage> {
     const notifications: ListedNotification[] = [];
     let next: number | null = before;
     while (next !== null && notifications.length < PAGE_SIZE) {
-      const stored = await queries.listBefore(this.db, me.id, next, PAGE_SIZE + 1);
-      const following: queries.StoredNotification | undefined = stored[PAGE_SIZE];
-      next = following ? following.serial + 1 : null;
-      notifications.push(...(await this.inWords(me, stored.slice(0, PAGE_SIZE))));
+      const rows = await queries.listBefore(this.db, me.id, next, PAGE_SIZE + 1);
+      const [page, cursor] = toPage(rows, PAGE_SIZE, row => row.serial);
+      notifications.push(...(await this.composeNotifications(me, page)));
+      next = cursor;
     }
     return { notifications, next };
   }
@@ -53,7 +54,8 @@ export class NotificationsService {
   async alert(me: User, id: string): Promise<Alert> {
     const stored = await queries.findNotification(this.db, me.id, id);
     const recipient = stored && (await findRecipient(this.db, me.id, noticeNamed(stored.notice)));
-    const [alert = null] = stored && recipient?.wantsPush ? await this.inWords(me, [stored]) : [];
+    const [alert = null] =
+      stored && recipient?.wantsPush ? await this.composeNotifications(me, [stored]) : [];
     return { alert };
   }
 
@@ -69,8 +71,8 @@ export class NotificationsService {
     return queries.savePref(this.db, me.id, change);
   }
 
-  /** Those that no longer hold are left out, and forgotten. */
-  private async inWords(
+  /** Omits and deletes each notification whose notice composes to null. */
+  private async composeNotifications(
     me: User,
     stored: queries.StoredNotification[],
   ): Promise<ListedNotification[]> {

@@ -6,13 +6,13 @@ import {
   type CommentChanges,
   type CommentInput,
 } from '@ripieno/contract/comments';
-import { pageQuery, type PageQuery } from '@ripieno/contract/messages/inbox';
 import {
   commentPageSchema,
   numberedCommentSchema,
   type CommentPage,
   type NumberedComment,
 } from '@ripieno/contract/messages/messages';
+import { pageQuery, type PageQuery } from '@ripieno/contract/paging';
 import { ConfirmedOnly, Me } from '../platform/auth/auth.guard.ts';
 import { Creates, Id, Replies, RepliesEmpty } from '../platform/http/decorators.ts';
 import { PostCommentsService } from './post-comments.service.ts';

@@ -1,18 +1,14 @@
 import type { CommentInput } from '@ripieno/contract/comments';
 import type { NumberedComment } from '@ripieno/contract/messages/messages';
-import { COMMENT_COLUMNS, CommentTable } from '../messages/comment-table.ts';
+import { COMMENT_COLUMNS, CommentTable } from '../comments/comment-table.ts';
 import type { Sql } from '../platform/database.ts';
 
 export const postComments = new CommentTable({
   table: 'post_comments',
+  parentTable: 'posts',
   parentColumn: 'post_id',
   listFunction: 'list_post_comments',
 });
-
-/** Serializes the comments on one post, so that a concurrent retry finds the first attempt. */
-export async function lockPost(tx: Sql, postId: string): Promise<void> {
-  await tx.one('SELECT id FROM posts WHERE id = $1 FOR NO KEY UPDATE', [postId]);
-}
 
 export function insertComment(
   tx: Sql,
@@ -26,13 +22,6 @@ export function insertComment(
      VALUES ($1, $2, $3, $4, $5) RETURNING ${COMMENT_COLUMNS}`,
     [authorId, postId, input.body, input.clientKey, now],
   );
-}
-
-export function readCommentIds(
-  sql: Sql,
-  commentId: string,
-): Promise<{ postId: string; authorId: string | null }> {
-  return sql.one('SELECT post_id, author_id FROM post_comments WHERE id = $1', [commentId]);
 }
 
 /** The user who created the post, unless they wrote the comment or cannot see it. */

@@ -1,6 +1,6 @@
 import { Body, Controller, Delete, Get, Post, Put, Query } from '@nestjs/common';
 import type { User } from '@ripieno/contract/accounts/schemas';
-import { pageQuery, type PageQuery } from '@ripieno/contract/messages/inbox';
+import { pageQuery, type PageQuery } from '@ripieno/contract/paging';
 import {
   feedPostSchema,
   postContent,

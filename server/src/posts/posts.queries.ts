@@ -1,7 +1,7 @@
 import type { FeedPost, PostContent, PostInput, PostPage } from '@ripieno/contract/social/posts';
 import { REACTION_KINDS, SOCIAL_LIMITS, type ReactionKind } from '@ripieno/contract/social/terms';
-import { toPage } from '../messages/paging.ts';
 import type { Sql } from '../platform/database.ts';
+import { toPage } from '../platform/paging.ts';
 
 /** One more than a page, to detect whether a next page exists. */
 const ROW_LIMIT = SOCIAL_LIMITS.postsPerPage + 1;

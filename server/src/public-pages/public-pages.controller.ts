@@ -1,7 +1,7 @@
 import { Controller, Get, Query, Res } from '@nestjs/common';
 import { ApiProduces } from '@nestjs/swagger';
 import type { User } from '@ripieno/contract/accounts/schemas';
-import { pageQuery, type PageQuery } from '@ripieno/contract/messages/inbox';
+import { pageQuery, type PageQuery } from '@ripieno/contract/paging';
 import { postPageSchema, type PostPage } from '@ripieno/contract/social/posts';
 import {
   publicEventListSchema,

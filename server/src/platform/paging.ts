@@ -1,6 +1,3 @@
-/** Enough for two lines of a list. */
-export const EXCERPT_LENGTH = 160;
-
 /** Cuts rows that were asked for with `LIMIT size + 1` to a page, and gives the next page's cursor. */
 export function toPage<Row>(
   rows: Row[],

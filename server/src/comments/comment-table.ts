@@ -1,6 +1,6 @@
 import type { CommentPage, NumberedComment } from '@ripieno/contract/messages/messages';
 import type { Sql } from '../platform/database.ts';
-import { toPage } from './paging.ts';
+import { toPage } from '../platform/paging.ts';
 
 const PAGE_SIZE = 50;
 
@@ -11,6 +11,7 @@ export const COMMENT_COLUMNS = `c.id, c.serial, c.author_id, c.body, c.created_a
 /** SQL identifiers. `listFunction(viewer, parent)` returns the rows that the viewer may see. */
 interface Identifiers {
   table: 'message_comments' | 'post_comments';
+  parentTable: 'messages' | 'posts';
   parentColumn: 'message_id' | 'post_id';
   listFunction: 'comments_for' | 'list_post_comments';
 }
@@ -32,6 +33,19 @@ export class CommentTable {
     );
     const [comments, next] = toPage(rows, PAGE_SIZE, row => row.serial);
     return { comments, next };
+  }
+
+  readComment(sql: Sql, id: string): Promise<{ parentId: string; authorId: string | null }> {
+    const { table, parentColumn } = this.identifiers;
+    return sql.one(`SELECT ${parentColumn} AS parent_id, author_id FROM ${table} WHERE id = $1`, [
+      id,
+    ]);
+  }
+
+  /** Serializes inserts, so that serials follow commit order and a retry finds its first attempt. */
+  async lockParent(tx: Sql, parentId: string): Promise<void> {
+    const { parentTable } = this.identifiers;
+    await tx.one(`SELECT id FROM ${parentTable} WHERE id = $1 FOR NO KEY UPDATE`, [parentId]);
   }
 
   findByClientKey(
