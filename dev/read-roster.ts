@@ -1,5 +1,4 @@
 import { readFile } from 'node:fs/promises';
-import { resolve } from 'node:path';
 import { startingLineUp } from '@ripieno/contract/ensembles/line-ups';
 import { PEOPLE_LIMITS } from '@ripieno/contract/ensembles/terms';
 import { MEGABYTE } from '@ripieno/contract/files/terms';
@@ -9,6 +8,7 @@ import { checkAddresses, readPeople } from '@ripieno/contract/roster-import/peop
 import { Refusal } from '../server/src/platform/refusal.ts';
 import { translator } from '../server/src/platform/texts.ts';
 import { openFile } from '../server/src/roster-import/open-list.ts';
+import { resolvePathArgument } from './support/path-argument.ts';
 
 const windBand = createLineUpReader(
   startingLineUp('wind_band', 'en').map(section => ({
@@ -20,7 +20,7 @@ const windBand = createLineUpReader(
 
 /** Prints whom a new wind band would invite. What the preview would flag goes to standard error. */
 async function printPeople(path: string): Promise<void> {
-  const bytes = await readFile(resolve(process.env.INIT_CWD ?? '.', path));
+  const bytes = await readFile(resolvePathArgument(path));
   const megabytes = PEOPLE_LIMITS.listMegabytes;
   if (bytes.length > megabytes * MEGABYTE) throw new Refusal('file_too_large', { megabytes });
   const [sheet, ...others] = await openFile(bytes);

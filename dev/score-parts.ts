@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { resolve } from 'node:path';
 import { ENSEMBLE_TYPES } from '@ripieno/contract/ensembles/terms';
 import { readPartFileName } from '@ripieno/contract/instruments/file-names';
 import type { PartReading } from '@ripieno/contract/instruments/readings';
+import { resolvePathArgument } from './support/path-argument.ts';
 
 const COLUMNS = 'ensemble type, file name, instrument and numbers (such as 1+2), separated by tabs';
 
@@ -13,8 +13,7 @@ function stop(message: string): never {
 
 function readLines(path: string): string[] {
   try {
-    // npm runs scripts in the project's root, and keeps the caller's folder in INIT_CWD.
-    return readFileSync(resolve(process.env.INIT_CWD ?? '.', path), 'utf8').split(/\r\n?|\n/);
+    return readFileSync(resolvePathArgument(path), 'utf8').split(/\r\n?|\n/);
   } catch (error) {
     return stop(`Cannot read ${path}: ${(error as Error).message}`);
   }

@@ -1,8 +1,8 @@
-import { resolve } from 'node:path';
 import { ENSEMBLE_TYPES } from '@ripieno/contract/ensembles/terms';
 import { findCuts } from '@ripieno/contract/filing/cuts';
 import type { PageSigns } from '@ripieno/contract/filing/page-signs';
 import { TASKS } from '../server/src/pdf/tasks.ts';
+import { resolvePathArgument } from './support/path-argument.ts';
 
 const [file, typeName = 'orchestra'] = process.argv.slice(2);
 const type = ENSEMBLE_TYPES.find(known => known === typeName);
@@ -11,8 +11,7 @@ if (!file || !type) {
   process.exit(1);
 }
 
-// npm runs scripts in the project's root, and keeps the caller's folder in INIT_CWD.
-const path = resolve(process.env.INIT_CWD ?? '.', file);
+const path = resolvePathArgument(file);
 const pages: PageSigns[] = [];
 try {
   const count = await TASKS.countPages(path);

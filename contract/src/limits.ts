@@ -1,4 +1,4 @@
-const MEGABYTE = 1024 * 1024;
+import { MEGABYTE } from './files/terms.ts';
 
 export const LIMITS = {
   jsonBytes: MEGABYTE,

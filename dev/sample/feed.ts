@@ -4,11 +4,10 @@ import sharp from 'sharp';
 import { Files } from '../../server/src/files/files.ts';
 import { WIND_BAND } from './ensembles.ts';
 import { PEOPLE, PLAYERS } from './people.ts';
-import { NETWORK_MUSICIANS } from './places.ts';
+import { NETWORK_MUSICIANS, SINFONIETTA } from './places.ts';
 import { insertRows, type Sample, sampleId } from './sample.ts';
 
 const [HORNIST, STUDENT, OBOIST, PERCUSSIONIST, CELLIST] = NETWORK_MUSICIANS;
-const SINFONIETTA = sampleId('ensemble', 900);
 const SPAM_TEXT = 'Reeds at a tenth of the price! Send me your card number today.';
 
 /** Oldest first. */

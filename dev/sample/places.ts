@@ -45,6 +45,7 @@ const STRANGERS: [string, Town, Instrument, AnnouncementKind, string][] = [
 
 /** Musicians in none of the sample logins' ensembles. The last hides their location. */
 export const NETWORK_MUSICIANS = STRANGERS.map((_, index) => sampleId('user', 900 + index));
+export const SINFONIETTA = sampleId('ensemble', 900);
 
 const NEIGHBOURS: [string, Town, EnsembleType, openRoles: string[]][] = [
   ['Sample Sinfonietta', 'Tournai', 'orchestra', ['Viola', 'Horn 2']],

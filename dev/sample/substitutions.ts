@@ -4,10 +4,9 @@ import { upsertOffers } from '../../server/src/substitutions/offers.queries.ts';
 import { insertSubstitution } from '../../server/src/substitutions/substitutions.queries.ts';
 import { roleId, WIND_BAND } from './ensembles.ts';
 import { PEOPLE } from './people.ts';
+import { SINFONIETTA } from './places.ts';
 import { insertRows, sampleId, type Sample } from './sample.ts';
 import { PROJECTS } from './season.ts';
-
-const SINFONIETTA = sampleId('ensemble', 900);
 
 /** Makes every player of the role answer no to the current project's performance and concert. */
 async function seedVacancy(

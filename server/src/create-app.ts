@@ -6,10 +6,10 @@ import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fa
 import { LIMITS } from '@ripieno/contract/limits';
 import { AREAS } from './areas.ts';
 import { Database } from './platform/database.ts';
+import { ApiDescription } from './platform/http/api-description.ts';
 import { refuseUndecodableQueries } from './platform/http/query-encoding.ts';
 import { sendRefusal } from './platform/http/refusal.filter.ts';
 import { useSecurityHeaders } from './platform/http/security-headers.ts';
-import { ApiDescription } from './platform/http/status.controller.ts';
 import { serveWebClient } from './platform/http/web-client.ts';
 import { Jobs } from './platform/jobs.ts';
 import { migrate } from './platform/migrate.ts';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { insertPieces } from '../../server/src/catalog/catalog.queries.ts';
-import { appointModerator } from '../../server/src/host/appoint-moderator.ts';
+import { appointModerator } from '../../server/src/host/moderators.ts';
 import { ok } from './client.ts';
 import { tinyPdf, upload } from './files.ts';
 import { bandWithProject } from './schedule.ts';

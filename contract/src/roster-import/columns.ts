@@ -56,11 +56,15 @@ function top(columns: readonly Column[], score: (column: Column) => number): Col
 function findEmail(columns: readonly Column[]): Column | undefined {
   const countAddresses = (column: Column): number => column.samples.filter(holdsAddress).length;
   // A column of parents' addresses is often the fullest, so the title takes precedence.
-  const own = columns.filter(
+  const ownAddressColumns = columns.filter(
     column => countAddresses(column) > 0 && !isThirdPartyTitle(column.title),
   );
-  const titled = own.filter(column => column.header === 'email');
-  return top(titled, countAddresses) ?? top(own, countAddresses) ?? top(columns, countAddresses);
+  const titledColumns = ownAddressColumns.filter(column => column.header === 'email');
+  return (
+    top(titledColumns, countAddresses) ??
+    top(ownAddressColumns, countAddresses) ??
+    top(columns, countAddresses)
+  );
 }
 
 function findRole(columns: readonly Column[], lineUp: LineUpReader): Column | undefined {

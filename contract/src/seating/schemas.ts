@@ -26,7 +26,7 @@ const runsRowByRow = (seats: Seat[]): boolean =>
   });
 
 function seatsEachOnce(seats: Seat[]): boolean {
-  const seated = seats.flatMap(seat => seat.membershipId?.toLowerCase() ?? []);
+  const seated = seats.flatMap(seat => seat.membershipId ?? []);
   return new Set(seated).size === seated.length;
 }
 

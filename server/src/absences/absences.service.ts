@@ -6,10 +6,9 @@ import type {
   AbsenceList,
   AbsencePreview,
 } from '@ripieno/contract/attendance/absences';
-import { HOUR } from '@ripieno/contract/durations';
 import { Database } from '../platform/database.ts';
 import { Jobs } from '../platform/jobs.ts';
-import { Clock, fromNow } from '../platform/ports.ts';
+import { Clock, getEarliestCurrentDate } from '../platform/ports.ts';
 import { InvalidInput } from '../platform/refusal.ts';
 import * as queries from './absences.queries.ts';
 import { applyAbsences, revertAwayAnswers } from './away-answers.ts';
@@ -31,7 +30,9 @@ export class AbsencesService {
   }
 
   async listAbsences(me: User): Promise<AbsenceList> {
-    return { absences: await queries.listAbsences(this.db, me.id, this.getEarliestCurrentDate()) };
+    return {
+      absences: await queries.listAbsences(this.db, me.id, getEarliestCurrentDate(this.clock)),
+    };
   }
 
   async previewAbsence(me: User, input: AbsenceInput): Promise<AbsencePreview> {
@@ -39,7 +40,7 @@ export class AbsencesService {
   }
 
   createAbsence(me: User, input: AbsenceInput): Promise<Absence> {
-    if (input.endDate < this.getEarliestCurrentDate())
+    if (input.endDate < getEarliestCurrentDate(this.clock))
       throw new InvalidInput({ endDate: { key: 'dateInPast' } });
     const now = this.clock.now();
     return this.db.transaction(async tx => {
@@ -58,12 +59,5 @@ export class AbsencesService {
       await queries.deleteAbsence(tx, me.id, absenceId);
       await revertAwayAnswers(tx, { userId: me.id }, this.clock.now());
     });
-  }
-
-  /** The date at UTC−12. An absence has no time zone, so it ends once it has ended everywhere. */
-  private getEarliestCurrentDate(): string {
-    return fromNow(this.clock, -12 * HOUR)
-      .toISOString()
-      .slice(0, 10);
   }
 }

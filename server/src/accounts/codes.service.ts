@@ -6,7 +6,7 @@ import { LIMITS } from '@ripieno/contract/limits';
 import { Allowances, type Allowance } from '../platform/allowances.ts';
 import { Database, type Sql } from '../platform/database.ts';
 import { Jobs } from '../platform/jobs.ts';
-import { defineNotice } from '../platform/notices/notice.ts';
+import { defineNotice, toRecipient } from '../platform/notices/notice.ts';
 import { Notices } from '../platform/notices/notices.ts';
 import { Clock, fromNow } from '../platform/ports.ts';
 import { Refusal } from '../platform/refusal.ts';
@@ -57,7 +57,7 @@ export class CodesService {
       this.stored(user, purpose, code),
       fromNow(this.clock, CODE_MINUTES * MINUTE),
     );
-    const to = { userId: user.id, email: user.email, name: user.name, language: user.language };
+    const to = toRecipient(user);
     await this.notices.sendEach(tx, codeNotice, [{ to, payload: { purpose, code } }]);
   }
 

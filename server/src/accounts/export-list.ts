@@ -81,10 +81,6 @@ export const EXPORT_LIST: Record<`${string}.${string}`, ExportEntry> = {
      FROM library_pieces l JOIN pieces p USING (id) WHERE l.submitted_by = $1`,
   ),
 
-  // Filing
-
-  // Seating
-
   // Profiles and the map
   'profiles.user_id': exported('profile', 'SELECT * FROM profiles WHERE user_id = $1'),
   'profile_instruments.user_id': exported(

@@ -9,6 +9,7 @@ import type {
 import { MINUTE } from '@ripieno/contract/durations';
 import { Allowances, type Allowance } from '../platform/allowances.ts';
 import { Database } from '../platform/database.ts';
+import { toRecipient } from '../platform/notices/notice.ts';
 import { Notices } from '../platform/notices/notices.ts';
 import { Clock } from '../platform/ports.ts';
 import { Refusal } from '../platform/refusal.ts';
@@ -64,7 +65,7 @@ export class SettingsService {
       await queries.replaceEmail(tx, me, email);
       // An address that was never confirmed may be a stranger's.
       if (me.emailConfirmed) {
-        const to = { userId: me.id, email: me.email, name: me.name, language: me.language };
+        const to = toRecipient(me);
         await this.notices.sendEach(tx, accountChangeNotice, [
           { to, payload: { change: 'email' } },
         ]);

@@ -95,3 +95,8 @@ export async function holdPassword(tx: Sql, { id, passwordHash }: Account): Prom
     ])) > 0
   );
 }
+
+/** Serializes writes that concern these users. The fixed order prevents deadlocks. */
+export async function lockUsers(tx: Sql, userIds: string[]): Promise<void> {
+  await tx.run('SELECT FROM users WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE', [userIds]);
+}

@@ -1,6 +1,7 @@
 import type { AnnouncementInput, OwnAnnouncement } from '@ripieno/contract/places/announcements';
 import type { ListedAnnouncement } from '@ripieno/contract/places/map';
 import { roundedPointOf } from '@ripieno/contract/places/points';
+import { lockUsers } from '../accounts/users.queries.ts';
 import type { Sql } from '../platform/database.ts';
 
 const OWN = `id, user_id, instrument, kind, text, radius_km AS radius, city,
@@ -52,7 +53,7 @@ export function listListed(
 
 /** Locks the user, so that requests made at once cannot pass the limit together. */
 export async function countOwn(tx: Sql, userId: string): Promise<number> {
-  await tx.run('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
+  await lockUsers(tx, [userId]);
   return tx.run('SELECT FROM announcements WHERE user_id = $1', [userId]);
 }
 

@@ -8,7 +8,7 @@ import { Database, type Sql } from '../platform/database.ts';
 import { findRecipient } from '../platform/notices/notices.queries.ts';
 import { Notices } from '../platform/notices/notices.ts';
 import { Clock, fromNow } from '../platform/ports.ts';
-import { Refusal } from '../platform/refusal.ts';
+import { isRefusal } from '../platform/refusal.ts';
 import { Signer } from '../platform/tokens.ts';
 import { readRsvp } from './answers.queries.ts';
 import { attendanceRequestNotice } from './attendance-request.notice.ts';
@@ -96,8 +96,7 @@ export class ButtonsService {
         });
         return { ...visit, state: 'resent' };
       } catch (error) {
-        if (error instanceof Refusal && error.code === RESENDING.refusal)
-          return { ...visit, state: 'resent_too_often' };
+        if (isRefusal(error, RESENDING.refusal)) return { ...visit, state: 'resent_too_often' };
         throw error;
       }
     });

@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import type { User } from '@ripieno/contract/accounts/schemas';
 import type { BlockList } from '@ripieno/contract/social/follows';
-import { deleteFollow, lockUsers } from '../follows/follows.queries.ts';
+import { lockUsers } from '../accounts/users.queries.ts';
+import { deleteFollow } from '../follows/follows.queries.ts';
 import { Database } from '../platform/database.ts';
 import { Clock } from '../platform/ports.ts';
 import { deleteBlock, listBlockedUsers, upsertBlock } from './blocks.queries.ts';

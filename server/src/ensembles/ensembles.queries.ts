@@ -4,6 +4,7 @@ import type {
   EnsembleChanges,
   EnsembleSummary,
 } from '@ripieno/contract/ensembles/schemas';
+import { lockUsers } from '../accounts/users.queries.ts';
 import type { Sql } from '../platform/database.ts';
 
 const MY_ENSEMBLES = `
@@ -34,7 +35,7 @@ export function readMyEnsemble(sql: Sql, userId: string, ensembleId: string): Pr
 
 /** Locks the user, so that requests made at once cannot pass the limit together. */
 export async function countCreatedBy(tx: Sql, userId: string): Promise<number> {
-  await tx.run('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
+  await lockUsers(tx, [userId]);
   return tx.run('SELECT FROM ensembles WHERE created_by = $1', [userId]);
 }
 
@@ -79,4 +80,8 @@ export async function updateEnsemble(tx: Sql, id: string, changes: EnsembleChang
      WHERE id = $1`,
     [id, changes.name, changes.type, changes.timeZone, changes.city, changes.isPublic],
   );
+}
+
+export async function isEnsemblePublic(sql: Sql, ensembleId: string): Promise<boolean> {
+  return (await sql.run('SELECT FROM public_ensembles WHERE id = $1', [ensembleId])) > 0;
 }

@@ -3,6 +3,7 @@ import { LIMITS } from '@ripieno/contract/limits';
 import type { EventSummary } from '@ripieno/contract/schedule/events';
 import type { Letter } from '../platform/notices/notice.ts';
 import { getDateLocale, translator, type Translate } from '../platform/texts.ts';
+import { truncateText } from '../platform/truncate-text.ts';
 
 export type EventOutline = Pick<
   EventSummary,
@@ -25,12 +26,8 @@ const STYLES = {
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
 /** One line of bounded length, for subjects and job payloads. */
-function shorten(text: string): string {
-  const characters = [...text.replace(/\s+/g, ' ')];
-  return (
-    characters.slice(0, LIMITS.nameLength).join('') +
-    (characters.length > LIMITS.nameLength ? '…' : '')
-  );
+function toShortLine(text: string): string {
+  return truncateText(text.replace(/\s+/g, ' '), LIMITS.nameLength);
 }
 
 export function outline({
@@ -42,7 +39,15 @@ export function outline({
   callAt,
   venue,
 }: EventOutline): EventOutline {
-  return { id, type, title: shorten(title), startsAt, endsAt, callAt, venue: shorten(venue) };
+  return {
+    id,
+    type,
+    title: toShortLine(title),
+    startsAt,
+    endsAt,
+    callAt,
+    venue: toShortLine(venue),
+  };
 }
 
 /** Puts events into words, in a reader's language and an ensemble's zone. */
@@ -57,7 +62,7 @@ export class EventWording {
   }
 
   name({ title, type }: EventOutline): string {
-    return shorten(title) || this.t(`schedule:types.${type}`);
+    return toShortLine(title) || this.t(`schedule:types.${type}`);
   }
 
   day({ startsAt }: EventOutline): string {

@@ -10,7 +10,7 @@ import { Pdfs } from '../pdf/pdfs.ts';
 import { Database, type Sql } from '../platform/database.ts';
 import { Jobs, type Job } from '../platform/jobs.ts';
 import { Clock, fromNow } from '../platform/ports.ts';
-import { Refusal } from '../platform/refusal.ts';
+import { isRefusal, Refusal } from '../platform/refusal.ts';
 import { insertParts } from './filing.queries.ts';
 import * as queries from './reading.queries.ts';
 
@@ -66,7 +66,7 @@ export class BatchReader {
 
   private async read(file: NamedFile, turn: Turn): Promise<void> {
     const noteFailure = async (error: unknown): Promise<void> => {
-      const failure = READ_FAILURES.find(code => isRefusal(error, code));
+      const failure = error instanceof Refusal && READ_FAILURES.find(code => code === error.code);
       if (!failure) throw error;
       await queries.advance(this.db, file.id, 'failed', failure);
     };
@@ -110,6 +110,3 @@ export class BatchReader {
     return read;
   }
 }
-
-const isRefusal = (error: unknown, code: string): boolean =>
-  error instanceof Refusal && error.code === code;

@@ -1,6 +1,6 @@
 import { Module } from '@nestjs/common';
-import { PartPublisherModule } from '../parts/part-publisher.ts';
-import { PdfModule } from '../pdf/pdfs.ts';
+import { PartPublisherModule } from '../parts/part-publisher.module.ts';
+import { PdfModule } from '../pdf/pdf.module.ts';
 import { BatchReader } from './batch-reader.ts';
 import { ConfirmationService } from './confirmation.service.ts';
 import { FilingController } from './filing.controller.ts';

@@ -37,11 +37,6 @@ export async function listFollowers(
   return { followers, next };
 }
 
-/** Serializes follows, blocks and privacy changes of these users. The fixed order prevents deadlocks. */
-export async function lockUsers(tx: Sql, userIds: string[]): Promise<void> {
-  await tx.run('SELECT FROM users WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE', [userIds]);
-}
-
 export function countFollows(sql: Sql, followerId: string): Promise<number> {
   return sql.run('SELECT FROM follows WHERE follower_id = $1', [followerId]);
 }

@@ -8,12 +8,13 @@ import type {
   SearchResults,
 } from '@ripieno/contract/social/follows';
 import { SOCIAL_LIMITS } from '@ripieno/contract/social/terms';
+import { lockUsers } from '../accounts/users.queries.ts';
+import { isEnsemblePublic } from '../ensembles/ensembles.queries.ts';
 import { Allowances, type Allowance } from '../platform/allowances.ts';
 import { Database, type Sql } from '../platform/database.ts';
 import { Notices } from '../platform/notices/notices.ts';
 import { Clock } from '../platform/ports.ts';
 import { Refusal } from '../platform/refusal.ts';
-import { isEnsemblePublic } from '../posts/posts.queries.ts';
 import { isNameKnown } from '../profiles/known-names.queries.ts';
 import { followRequestNotice } from './follow-request.notice.ts';
 import * as queries from './follows.queries.ts';
@@ -45,7 +46,7 @@ export class FollowsService {
 
   followUser(me: User, userId: string): Promise<void> {
     return this.db.transaction(async tx => {
-      await queries.lockUsers(tx, [me.id, userId]);
+      await lockUsers(tx, [me.id, userId]);
       const { isPrivate } = await queries.readFollowableUser(tx, me.id, userId);
       const followId = await this.addFollow(tx, {
         followerId: me.id,
@@ -62,7 +63,7 @@ export class FollowsService {
   followEnsemble(me: User, ensembleId: string): Promise<void> {
     return this.db.transaction(async tx => {
       if (!(await isEnsemblePublic(tx, ensembleId))) throw new Refusal('not_found');
-      await queries.lockUsers(tx, [me.id]);
+      await lockUsers(tx, [me.id]);
       await this.addFollow(tx, {
         followerId: me.id,
         ensembleId,

@@ -1,7 +1,7 @@
 import { findAccount, type Account } from '../accounts/users.queries.ts';
 import { announceMembers } from '../ensembles/stewardship.ts';
 import type { Sql } from '../platform/database.ts';
-import { CommandError, type HostCommand } from './command.ts';
+import { CommandError, normalizeEmail, type HostCommand } from './command.ts';
 
 interface EnsembleMatch {
   id: string;
@@ -24,7 +24,7 @@ async function requireEnsemble(sql: Sql, nameOrId: string): Promise<EnsembleMatc
 }
 
 async function requireActiveMusician(sql: Sql, email: string): Promise<Account> {
-  const account = await findAccount(sql, email.trim().toLowerCase());
+  const account = await findAccount(sql, normalizeEmail(email));
   if (!account?.emailConfirmed)
     throw new CommandError(`No account has confirmed the address ${email}.`);
   if (account.state !== 'active') throw new CommandError(`${email} is ${account.state}.`);

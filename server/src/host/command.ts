@@ -10,3 +10,6 @@ export interface HostCommand {
 
 /** A mistake that the host can mend, printed without a stack. */
 export class CommandError extends Error {}
+
+/** An EMAIL argument in the form that `users.email` stores. */
+export const normalizeEmail = (email: string): string => email.trim().toLowerCase();

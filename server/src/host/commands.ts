@@ -1,11 +1,10 @@
 import { appointEnsembleAdmin } from './appoint-admin.ts';
-import { appointModerator } from './appoint-moderator.ts';
 import { createBackup } from './backup.ts';
 import { banAccount, unbanAccount } from './bans.ts';
 import { CommandError, type HostCommand } from './command.ts';
-import { dismissModerator } from './dismiss-moderator.ts';
 import { loadRepertoire } from './load-repertoire.ts';
 import { listFailedMail, retryFailedMail, sendTestMail } from './mail.ts';
+import { appointModerator, dismissModerator } from './moderators.ts';
 
 const COMMANDS = new Map<string, HostCommand>([
   ['send-test-mail', sendTestMail],

@@ -1,12 +1,13 @@
 import { screenPath } from '@ripieno/contract/screen-paths';
 import { personName } from '../accounts/person-name.ts';
 import { defineNotice } from '../platform/notices/notice.ts';
+import { truncateText } from '../platform/truncate-text.ts';
 
-const FIRST_LINE = /^(.{0,70})(.?)/u;
+const HEADLINE_LENGTH = 70;
 
-function headline(body: string): string {
-  const [, start = '', rest] = FIRST_LINE.exec(body) ?? [];
-  return rest ? `${start}…` : start;
+function getHeadline(body: string): string {
+  const [firstLine = ''] = /.*/.exec(body) ?? [];
+  return truncateText(firstLine, HEADLINE_LENGTH);
 }
 
 interface News {
@@ -38,7 +39,7 @@ export const messageNotice = defineNotice<{ messageId: string }>({
     const body = message.body || t('messages:message.onlyFiles', { count: files.length });
     const path = screenPath.message(messageId);
     return {
-      subject: t('messages:message.subject', { ensemble, headline: headline(body) }),
+      subject: t('messages:message.subject', { ensemble, headline: getHeadline(body) }),
       heading: t('messages:message.heading', { name: personName(message.author, t) }),
       paragraphs: [body],
       facts: files.map(({ key, name }) => ({

@@ -12,7 +12,7 @@ import { DAY } from '@ripieno/contract/durations';
 import { Database } from '../platform/database.ts';
 import { Jobs } from '../platform/jobs.ts';
 import { Letters } from '../platform/notices/letters.ts';
-import { noticeNamed } from '../platform/notices/notice.ts';
+import { noticeNamed, toRecipient } from '../platform/notices/notice.ts';
 import { findRecipient } from '../platform/notices/notices.queries.ts';
 import { toPage } from '../platform/paging.ts';
 import { Clock, fromNow } from '../platform/ports.ts';
@@ -76,7 +76,7 @@ export class NotificationsService {
     me: User,
     stored: queries.StoredNotification[],
   ): Promise<ListedNotification[]> {
-    const recipient = { userId: me.id, email: me.email, name: me.name, language: me.language };
+    const recipient = toRecipient(me);
     const worded = await Promise.all(
       stored.map(async ({ serial, isRead, createdAt, ...unwritten }) => {
         const brief = await this.letters.inBrief(unwritten, recipient);

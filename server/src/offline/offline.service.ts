@@ -1,12 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import type { User } from '@ripieno/contract/accounts/schemas';
-import { DAY } from '@ripieno/contract/durations';
 import type { OfflineSnapshot } from '@ripieno/contract/offline/snapshot';
 import { listMyEnsembles, readMyEnsemble } from '../ensembles/ensembles.queries.ts';
 import { listComingEvents, listEvents, listProjectEvents } from '../events/events.queries.ts';
 import { FoldersService } from '../parts/folders.service.ts';
 import { Database } from '../platform/database.ts';
-import { Clock, fromNow } from '../platform/ports.ts';
+import { Clock, getEarliestCurrentDate } from '../platform/ports.ts';
 import { listProgram } from '../program/program.queries.ts';
 import { listProjects } from '../projects/projects.queries.ts';
 import { listRevokedFileKeys } from './offline.queries.ts';
@@ -45,8 +44,7 @@ export class OfflineService {
     ]);
     const projects = projectLists.flat();
 
-    // `endDate` is local, and no time zone is a whole day behind UTC.
-    const minimumEndDate = fromNow(this.clock, -DAY).toISOString().slice(0, 10);
+    const minimumEndDate = getEarliestCurrentDate(this.clock);
     const currentProjects = await Promise.all(
       projects
         .filter(({ endDate }) => endDate >= minimumEndDate)

@@ -26,21 +26,21 @@ test('each value of the snapshot equals the response of its own route', async ()
   const { band, player, piece, createEvent } = await createBand();
   const event = await createEvent({ notes: 'Bring a mute' });
   await band.handOut(piece, ['Horn 1']);
-  const get = (path: string) => ok(player.get(path));
+  const getJson = (path: string) => ok(player.get(path));
   const projectPath = `/projects/${band.project.id}`;
 
   expect(await readSnapshot(player)).toEqual({
-    ensembles: [await get(`/ensembles/${band.id}`)],
-    projects: [await get(projectPath)],
+    ensembles: [await getJson(`/ensembles/${band.id}`)],
+    projects: [await getJson(projectPath)],
     currentProjects: [
       {
         id: band.project.id,
-        schedule: await get(`${projectPath}/events`),
-        program: await get(`${projectPath}/program`),
+        schedule: await getJson(`${projectPath}/events`),
+        program: await getJson(`${projectPath}/program`),
       },
     ],
-    events: [await get(`/events/${event.id}`)],
-    parts: await get('/parts'),
+    events: [await getJson(`/events/${event.id}`)],
+    parts: await getJson('/parts'),
     revokedFileKeys: [],
   });
 });

@@ -1,4 +1,4 @@
-import { Injectable, Module } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { usersWith } from '../ensembles/access.ts';
 import type { Sql } from '../platform/database.ts';
 import { Notices } from '../platform/notices/notices.ts';
@@ -100,6 +100,3 @@ export class PartPublisher {
     await publish(tx, { type: 'music.changed', ensembleId });
   }
 }
-
-@Module({ providers: [PartPublisher], exports: [PartPublisher] })
-export class PartPublisherModule {}

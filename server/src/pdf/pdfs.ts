@@ -3,7 +3,7 @@ import { mkdtemp, open, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
-import { Injectable, Module } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import type { PageSigns } from '@ripieno/contract/filing/page-signs';
 import { Files } from '../files/files.ts';
 import type { PageRange } from './copying.ts';
@@ -81,6 +81,3 @@ export class Pdfs {
     });
   }
 }
-
-@Module({ providers: [PdfProcess, Pdfs], exports: [PdfProcess, Pdfs] })
-export class PdfModule {}

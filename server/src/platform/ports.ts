@@ -1,4 +1,5 @@
 import type { ChildProcess } from 'node:child_process';
+import { HOUR } from '@ripieno/contract/durations';
 import type { PushPayload } from '@ripieno/contract/notifications';
 import type { SendMailOptions } from 'nodemailer';
 
@@ -53,4 +54,11 @@ export interface Ports {
 
 export function fromNow(clock: Clock, milliseconds: number): Date {
   return new Date(clock.now().getTime() + milliseconds);
+}
+
+/** The date at UTC−12. Every earlier date has ended in all time zones. */
+export function getEarliestCurrentDate(clock: Clock): string {
+  return fromNow(clock, -12 * HOUR)
+    .toISOString()
+    .slice(0, 10);
 }

@@ -22,3 +22,7 @@ export class Suspended extends Refusal {
     super('account_suspended');
   }
 }
+
+export function isRefusal(error: unknown, code: RefusalCode): boolean {
+  return error instanceof Refusal && error.code === code;
+}

@@ -79,10 +79,6 @@ export function readPost(sql: Sql, viewerId: string | null, postId: string): Pro
   return sql.one(`${SELECT_VISIBLE_POSTS} WHERE p.id = $2`, [viewerId, postId]);
 }
 
-export async function isEnsemblePublic(sql: Sql, ensembleId: string): Promise<boolean> {
-  return (await sql.run('SELECT FROM public_ensembles WHERE id = $1', [ensembleId])) > 0;
-}
-
 /** A retry with the same `clientKey` overwrites the first attempt instead of adding a post. */
 export function upsertPost(
   tx: Sql,

@@ -4,6 +4,7 @@ import { DAY } from '@ripieno/contract/durations';
 import type { FeedPost, PostContent, PostInput, PostPage } from '@ripieno/contract/social/posts';
 import { SOCIAL_LIMITS, type ReactionKind } from '@ripieno/contract/social/terms';
 import { requireStanding } from '../ensembles/access.ts';
+import { isEnsemblePublic } from '../ensembles/ensembles.queries.ts';
 import { Files } from '../files/files.ts';
 import { Allowances, type Allowance } from '../platform/allowances.ts';
 import { Database, type Sql } from '../platform/database.ts';
@@ -50,8 +51,7 @@ export class PostsService {
     return this.db.transaction(async tx => {
       if (ensembleId) {
         await requireStanding(tx, me.id, 'ensembles', ensembleId, 'organizer');
-        if (!(await queries.isEnsemblePublic(tx, ensembleId)))
-          throw new Refusal('ensemble_not_public');
+        if (!(await isEnsemblePublic(tx, ensembleId))) throw new Refusal('ensemble_not_public');
       }
       await this.allowances.spend(tx, POST_RATE_LIMIT, me.id);
       if (input.pictureKey)

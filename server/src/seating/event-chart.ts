@@ -1,9 +1,9 @@
 import type { EventChart } from '@ripieno/contract/seating/schemas';
 import type { Sql } from '../platform/database.ts';
 import { listSeatReplacements } from '../substitutions/assignments.queries.ts';
-import { seatSubstitutes } from '../substitutions/seat-substitutes.ts';
 import { findPlan } from './plans.queries.ts';
 import { listEventPlayers, requireChartReader } from './players.queries.ts';
+import { seatSubstitutes } from './seat-substitutes.ts';
 
 /** Who sits where at one event, as this user may see it. The screen and the print both draw this. */
 export async function readEventChart(

@@ -1,5 +1,5 @@
 import { Module } from '@nestjs/common';
-import { PdfModule } from '../pdf/pdfs.ts';
+import { PdfModule } from '../pdf/pdf.module.ts';
 import { ChartsController } from './charts.controller.ts';
 import { ChartsService } from './charts.service.ts';
 import { PlansController } from './plans.controller.ts';

@@ -66,7 +66,7 @@ export const offerClosedNotice = defineNotice<OfferKey>({
   compose: (offer, context) => composeLetter('closed', offer, context),
 });
 
-/** Ignores notification settings, as a cancellation does: the substitute would otherwise turn up. */
+/** Ignores notification settings, as a cancellation does: the substitute would otherwise attend. */
 export const substituteReleasedNotice = defineNotice<OfferKey>({
   name: 'substitute_released',
   category: 'attendance',

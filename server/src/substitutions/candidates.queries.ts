@@ -58,7 +58,7 @@ export interface NetworkSearch {
   origin: Point;
 }
 
-const LISTED = `
+const FROM_INSTRUMENT_ANNOUNCEMENTS = `
   FROM listed_announcements($1, $2) WHERE kind <> 'join' AND instrument = searched`;
 
 /**
@@ -69,10 +69,10 @@ const LISTED = `
  */
 const MATCHING_ANNOUNCEMENTS = `
   SELECT matching.* FROM unnest((SELECT $3::text[])) searched, LATERAL (
-    SELECT *, distance_km(lat, lng, $4, $5) AS distance_km ${LISTED}
+    SELECT *, distance_km(lat, lng, $4, $5) AS distance_km ${FROM_INSTRUMENT_ANNOUNCEMENTS}
       AND lat BETWEEN $6 AND $7 AND lng BETWEEN $8 AND $9 AND distance_km(lat, lng, $4, $5) <= radius_km
     UNION ALL
-    SELECT *, NULL ${LISTED} AND lat IS NULL
+    SELECT *, NULL ${FROM_INSTRUMENT_ANNOUNCEMENTS} AND lat IS NULL
     OFFSET 0) matching`;
 
 function toParameters({ viewerId, now, instruments, origin }: NetworkSearch): unknown[] {

@@ -26,8 +26,11 @@ async function listMemberCandidates(
 
   function canPlayRole({ roleId, roleName, profileInstruments }: queries.ReserveMember): boolean {
     if (roleId === role.id) return true;
-    const played = [...getInstruments(roleName ?? '', role.ensembleType), ...profileInstruments];
-    return played.some(instrument => instruments.includes(instrument));
+    const playedInstruments = [
+      ...getInstruments(roleName ?? '', role.ensembleType),
+      ...profileInstruments,
+    ];
+    return playedInstruments.some(instrument => instruments.includes(instrument));
   }
 
   const members = await queries.listReserveMembers(sql, viewerId, role.ensembleId, now);

@@ -77,7 +77,7 @@ describe('approval of an organizer’s request', () => {
   let member;
   let substitution;
 
-  const decide = (action: string) =>
+  const submitDecision = (action: string) =>
     ok(band.admin.post(`/substitutions/${substitution.id}/${action}`, { userIds: [outsider.id] }));
 
   beforeEach(async () => {
@@ -103,7 +103,7 @@ describe('approval of an organizer’s request', () => {
     await ok(
       organizer.post(`/substitutions/${substitution.id}/offers`, { userIds: [addedLater.id] }),
     );
-    await decide('approve');
+    await submitDecision('approve');
 
     expect(await takeSubjects(server, outsider)).toHaveLength(1);
     expect(await takeSubjects(server, addedLater)).toEqual([]);
@@ -112,7 +112,7 @@ describe('approval of an organizer’s request', () => {
   it('skips an outsider who has deleted their announcement meanwhile', async () => {
     await ok(outsider.delete(`/announcements/${outsider.announcement.id}`));
 
-    expect((await decide('approve')).offers).toContainEqual({
+    expect((await submitDecision('approve')).offers).toContainEqual({
       userId: outsider.id,
       name: outsider.name,
       state: 'not_sent',
@@ -120,7 +120,7 @@ describe('approval of an organizer’s request', () => {
   });
 
   it('tells only the organizer of a rejection', async () => {
-    await decide('reject');
+    await submitDecision('reject');
 
     expect(await takeSubjects(server, organizer)).toEqual([expect.stringMatching(/^Not approved/)]);
     expect(await takeSubjects(server, outsider)).toEqual([]);

@@ -110,7 +110,7 @@ export interface SubstitutionKey {
   ensembleId: string;
 }
 
-/** Serialises a write with the ensemble's other substitution and membership writes. */
+/** Serializes a write with the ensemble's other substitution and membership writes. */
 export function lockSubstitution(tx: Sql, substitutionId: string): Promise<SubstitutionKey> {
   return tx.one(
     `SELECT s.id AS substitution_id, s.ensemble_id

@@ -25,7 +25,7 @@ import {
 import { SubstitutionNotifier } from './substitution-notifier.ts';
 import * as queries from './substitutions.queries.ts';
 
-const DAILY_OFFERS: Allowance = {
+const OFFER_RATE_LIMIT: Allowance = {
   limit: SUBSTITUTION_LIMITS.offersPerDay,
   per: DAY,
   refusal: 'too_many_offers',
@@ -166,7 +166,7 @@ export class SubstitutionsService {
     const { memberIds, outsiderIds } = await partitionCandidates(tx, query, userIds);
     if (memberIds.length + outsiderIds.length < userIds.length)
       throw new Refusal('candidate_unavailable');
-    await this.allowances.spend(tx, DAILY_OFFERS, me.id, userIds.length);
+    await this.allowances.spend(tx, OFFER_RATE_LIMIT, me.id, userIds.length);
 
     const isAdmin = permission === 'admin';
     const source = { substitutionId, askedBy: me.id };

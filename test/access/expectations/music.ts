@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { appointModerator } from '../../../server/src/host/appoint-moderator.ts';
+import { appointModerator } from '../../../server/src/host/moderators.ts';
 import { ok } from '../../server/client.ts';
 import { silence, upload } from '../../server/files.ts';
 import { SPRING } from '../../server/schedule.ts';

@@ -1,4 +1,4 @@
-import { appointModerator } from '../../../server/src/host/appoint-moderator.ts';
+import { appointModerator } from '../../../server/src/host/moderators.ts';
 import { ok } from '../../server/client.ts';
 import {
   createComment,

@@ -5,10 +5,10 @@ import { Links } from '../links.ts';
 import { Clock } from '../ports.ts';
 import { translator } from '../texts.ts';
 import { Signer } from '../tokens.ts';
+import { truncateText } from '../truncate-text.ts';
 import { noticeNamed, type LetterContext, type Recipient } from './notice.ts';
 
 const BODY_LENGTH = 200;
-const OVERLONG = new RegExp(`^(.{${BODY_LENGTH}}).+`, 'su');
 
 /** One notice for one person, before it has words. */
 export interface Unwritten {
@@ -47,7 +47,7 @@ export class Letters {
       id: unwritten.letterId,
       category: notice.category,
       title: letter.subject,
-      body: (letter.paragraphs[0] ?? '').replace(OVERLONG, '$1…'),
+      body: truncateText(letter.paragraphs[0] ?? '', BODY_LENGTH),
       path: letter.path,
     };
   }

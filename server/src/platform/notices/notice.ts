@@ -1,3 +1,4 @@
+import type { User } from '@ripieno/contract/accounts/schemas';
 import type { Language } from '@ripieno/contract/languages';
 import type { NotificationCategory } from '@ripieno/contract/notifications';
 import type { Sql } from '../database.ts';
@@ -38,6 +39,10 @@ export interface Recipient {
   email: string;
   name: string;
   language: Language;
+}
+
+export function toRecipient({ id, email, name, language }: User): Recipient {
+  return { userId: id, email, name, language };
 }
 
 export interface LetterContext {

@@ -1,6 +1,6 @@
 import { unseat } from '@ripieno/contract/seating/edits';
 import type { EventChart } from '@ripieno/contract/seating/schemas';
-import type { SeatReplacement } from './assignments.queries.ts';
+import type { SeatReplacement } from '../substitutions/assignments.queries.ts';
 
 /** Uses an absent player's seat, or else an empty seat reserved for the role. */
 function seatSubstitute(chart: EventChart, replacement: SeatReplacement): EventChart {
