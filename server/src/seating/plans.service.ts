@@ -84,8 +84,8 @@ export class PlansService {
   save(me: User, id: string, input: PlanInput): Promise<Plan> {
     return this.change(me, id, async (tx, ensembleId) => {
       // Someone may have left while the editor was open.
-      const gone = new Set(await queries.listFormerMembers(tx, ensembleId));
-      const seats = unseat(input.seats, membershipId => gone.has(membershipId));
+      const formerMemberIds = new Set(await queries.listFormerMembers(tx, ensembleId));
+      const seats = unseat(input.seats, membershipId => formerMemberIds.has(membershipId));
       return revise(tx, ensembleId, { ...input, id, seats });
     });
   }

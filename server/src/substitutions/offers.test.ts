@@ -119,7 +119,7 @@ describe('approval of an organizer’s request', () => {
     });
   });
 
-  it('tells only the organizer of a rejection', async () => {
+  it('notifies only the organizer of a rejection', async () => {
     await submitDecision('reject');
 
     expect(await takeSubjects(server, organizer)).toEqual([expect.stringMatching(/^Not approved/)]);
@@ -141,7 +141,7 @@ describe('approval of an organizer’s request', () => {
 });
 
 describe('answering', () => {
-  it('gives the chair to exactly one of six simultaneous acceptances', async () => {
+  it('assigns the role to exactly one of six simultaneous acceptances', async () => {
     const candidates = await Promise.all(Array.from({ length: 6 }, () => createOutsider(server)));
     await ok(band.askPlayers(candidates));
     const offers = (await Promise.all(candidates.map(listOffers))).flat();
@@ -170,7 +170,7 @@ describe('answering', () => {
     ).rejects.toThrow('one_accepted_offer');
   });
 
-  it('tells the substitute, the other candidates and the organizers of an acceptance', async () => {
+  it('notifies the substitute, the other candidates and the organizers of an acceptance', async () => {
     const other = await createOutsider(server);
     await ok(band.askPlayers([outsider, other]));
     await ok(answerOpenOffer(outsider, 'accept'));
@@ -186,7 +186,7 @@ describe('answering', () => {
     ]);
   });
 
-  it('tells the organizers only when the last candidate declines', async () => {
+  it('notifies the organizers only when the last candidate declines', async () => {
     const other = await createOutsider(server);
     await ok(band.askPlayers([outsider, other]));
 

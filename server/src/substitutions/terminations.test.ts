@@ -37,7 +37,7 @@ describe('expiry', () => {
     expect(await listRoleNames(outsider)).toEqual([]);
   });
 
-  it('gives a member their own role back', async () => {
+  it('restores a member’s own role', async () => {
     const member = await band.join({ role: 'Horn 4', status: 'extra' });
     await band.fillVacancy(member);
 
@@ -116,7 +116,7 @@ describe('expiry', () => {
 });
 
 describe('cancelling the only event', () => {
-  it('tells the substitute and ends their membership', async () => {
+  it('notifies the substitute and ends their membership', async () => {
     await band.fillVacancy(outsider);
     await band.cancel(band.event);
     await server.runJobs('end_substitutions');
@@ -125,7 +125,7 @@ describe('cancelling the only event', () => {
     expect(await listRoleNames(outsider)).toEqual([]);
   });
 
-  it('tells candidates who have not answered', async () => {
+  it('notifies candidates who have not answered', async () => {
     await ok(band.askPlayers([outsider]));
     await band.cancel(band.event);
     await server.runJobs('end_substitutions');
@@ -137,7 +137,7 @@ describe('cancelling the only event', () => {
 });
 
 describe('withdrawing', () => {
-  it('closes the pending offers and tells their recipients', async () => {
+  it('closes the pending offers and notifies their recipients', async () => {
     const { id } = await ok(band.askPlayers([outsider]));
     const [offer] = await listOffers(outsider);
     await ok(band.admin.delete(`/substitutions/${id}`));
@@ -148,7 +148,7 @@ describe('withdrawing', () => {
     ]);
   });
 
-  it('releases the substitute and tells them', async () => {
+  it('releases the substitute and notifies them', async () => {
     const { substitution } = await band.fillVacancy(outsider);
     await ok(band.admin.delete(`/substitutions/${substitution.id}`));
 
@@ -175,7 +175,7 @@ describe.each([
     expect(await listRoleNames(outsider)).toEqual([]);
   });
 
-  it('tells the organizers', async () => {
+  it('notifies the organizers', async () => {
     expect(await takeSubjects(server, band.admin)).toEqual([
       'Olive Outsider will not play Horn 3 after all · Riverside Winds',
     ]);
@@ -202,7 +202,7 @@ it('reopens the search when the substitute’s account is deleted', async () => 
   });
 });
 
-it('tells the organizers when the substitute’s account is deleted', async () => {
+it('notifies the organizers when the substitute’s account is deleted', async () => {
   await band.fillVacancy(outsider);
   await ok(outsider.post('/me/delete'));
 
@@ -211,7 +211,7 @@ it('tells the organizers when the substitute’s account is deleted', async () =
   ]);
 });
 
-it('tells the organizers when the substitute’s account is banned', async () => {
+it('notifies the organizers when the substitute’s account is banned', async () => {
   await band.fillVacancy(outsider);
   await banAccount.run(server.db, outsider.email);
   await server.runJobs('revoke_banned_offers');
