@@ -45,13 +45,20 @@ test('a PDF is kept on the phone, read awake, and shared under its own name', as
   expect(contentAt(url)).toBe('%PDF-1.7');
 });
 
-test('a download renews an expired token, and a recording plays from a link', async () => {
+test('a recording plays from a signed link', async () => {
   await openFile('Take 1.wav', 'RIFF');
   await press('Play Take 1.wav');
   expect((await propsOf('Video')).source.uri).toContain(`${server.url}/file-links/`);
+});
+
+test('a download refreshes an expired access token', async () => {
+  await openFile('Take 1.wav', 'RIFF');
+  const releaseDownload = server.faults.slow('GET /files/:fileKey');
+  await press('Share Take 1.wav');
+  await waitFor(() => expect(server.statuses('GET /files/:fileKey')).toHaveLength(1));
 
   server.expireAccessTokens();
-  await press('Share Take 1.wav');
+  releaseDownload();
   await waitFor(() => expect(Share.open).toHaveBeenCalled());
   expect(server.statuses('GET /files/:fileKey')).toEqual([401, 200]);
   expect(contentAt(jest.mocked(Share.open).mock.lastCall[0].url)).toBe('RIFF');

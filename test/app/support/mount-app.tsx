@@ -7,7 +7,8 @@ import { keychainVault } from '../../../phone/services/keychain-vault.ts';
 import type { Person } from '../../contract/support/scenes.ts';
 import type { MemoryServer } from '../../memory-server/server.ts';
 
-configure({ asyncUtilTimeout: 30_000 });
+// With an empty Jest cache, the first query for a lazy screen also waits for Babel to compile it.
+configure({ asyncUtilTimeout: 90_000 });
 
 // The cache's half-hour timers would keep Jest from ending.
 timeoutManager.setTimeoutProvider({
