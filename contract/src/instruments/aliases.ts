@@ -73,7 +73,7 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
   'bs?': '| bs',
   'sousa?': 'sousa',
   // Instruments without an id, and abbreviations that two instruments share.
-  'unclear?': `saxhorn wagnertuba tubawagneriana alphorn posthorn trombabassa flicornosopranino steeldrum | tromb trom bkl`,
+  'unclear?': `saxhorn wagnertuba tubawagneriana alphorn posthorn trombabassa flicornosopranino steeldrum vocalpercussion | tromb trom bkl`,
 
   timpani: 'timpani timpano tympani timpany pauke pauk kettledrum | timp tmp pk',
   'timbales?': 'timbale timbal | timb',
@@ -105,7 +105,7 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
   mandolin: 'mandolin mandoline mandolina mandolino',
   lute: 'lute luth laute luit laud liuto theorbo theorbe tiorba',
 
-  'soprano?': 'soprano soprani sopran soprane sopraan | sop sopr',
+  'soprano?': 'soprano soprani sopran soprane sopraan sopra | sop sopr',
   mezzo_soprano: 'mezzo mezzosoprano mezzosopran mezzosopraan',
   'alto?': 'alto alti',
   'alt?': 'alt',
@@ -178,4 +178,4 @@ export const COMPOUNDS: readonly (readonly [base: Meaning, words: string, result
 
 /** Names that are also ordinary words in titles, as in "Jingle Bells" or "Canto general". */
 export const EVERYDAY_WORDS = `bells lyra lira kit keys celeste voice chant voix voz voce canto gesang zang singer chef
-  drummer fiddle sousa laud laute mezzo bomb corn`;
+  drummer fiddle sousa laud laute mezzo sopra bomb corn`;

@@ -38,6 +38,8 @@ const isProse = (token: Token | undefined): boolean =>
 const COUNT = /^(\d|two|three|four|deux|trois|zwei|drei|twee|drie|dos|tres|due|tre)$/;
 /** Also "high", "old" and "low" in Spanish, German and French. */
 const ALSO_ADJECTIVES: readonly Meaning[] = ['alto?', 'alt?', 'bass?'];
+/** The spellings among them that a choir's titles do not use. */
+const UNMISTAKABLE_VOICE = /^(alti|bass|bassus)$/;
 
 /** What each sign adds to a candidate's weight. */
 const WEIGHT = {
@@ -113,7 +115,11 @@ function continues(
   );
 }
 
-function weigh({ mentions, first, last }: Group, tokens: readonly Token[]): number {
+function weigh(
+  { mentions, first, last }: Group,
+  tokens: readonly Token[],
+  type: EnsembleType,
+): number {
   const before = tokens[first.start - 1];
   const gapBefore = gapAt(tokens, first.start);
   const startsName = !tokens.slice(0, first.start).some(isProse);
@@ -138,7 +144,9 @@ function weigh({ mentions, first, last }: Group, tokens: readonly Token[]): numb
     return WEIGHT.none;
   if (all(name => name.everyday) && !(opens && closes)) return WEIGHT.none;
 
-  const slight = all(name => name.text.length <= 3 || ALSO_ADJECTIVES.includes(name.meaning));
+  const isVoice = type === 'choir' && all(name => UNMISTAKABLE_VOICE.test(name.text));
+  const slight =
+    !isVoice && all(name => name.text.length <= 3 || ALSO_ADJECTIVES.includes(name.meaning));
   if (slight && !closes && !detailed && !(opens && first.start > 0)) return WEIGHT.none;
   if (!detailed && all(name => name.text.length <= 2 || name.everyday))
     return closes ? WEIGHT.initials : WEIGHT.none;
@@ -169,7 +177,7 @@ export function findCandidates(tokens: readonly Token[], type: EnsembleType): Ca
       start: group.first.start,
       end: group.last.end,
       gapBefore: gapAt(tokens, group.first.start),
-      weight: weigh(group, tokens),
+      weight: weigh(group, tokens, type),
     }))
     .filter(candidate => candidate.weight > 0)
     .sort((a, b) => b.weight - a.weight);

@@ -7,10 +7,17 @@ const AMBIGUOUS_NAMES = {
   'a pair of horns that may be a range': ['Gala - Horn 1-3', 'Gala - Horn 2-4'],
   'a line of a flexible arrangement': ['Gala - Part 3 - Clarinet', '2. Stimme in B Trompete'],
   'an initial that may be a key': ['Gala - B. Trombone', 'Gala - E. Horn', 'Polka - B-Kl 2'],
-  'an instrument without an id': ['Bass Trumpet', 'Synth Bass', 'Wagner Tuba 1', 'Steel Drums'],
+  'an instrument without an id': [
+    'Bass Trumpet',
+    'Synth Bass',
+    'fluteTenor',
+    'Wagner Tuba 1',
+    'Steel Drums',
+  ],
   'a part rewritten for another instrument': ['Horn 1 for Alto Sax', 'Fagott statt Cello'],
   'a score that may hold parts': ['Gala - Score & Parts', 'Partitur + Stimmen', 'cello-score'],
   'a name inside a title beside a weak one': ['Piano Man - Bells'],
+  'a foreign word that ends in a name': ['Valthorn 1'],
   'a person or a scanner': ['Liberty Bell (Sousa)', 'Gala - Dr. Smith', 'HP0001'],
 };
 
@@ -18,6 +25,10 @@ describe.each(Object.entries(AMBIGUOUS_NAMES))('%s', (_, names) => {
   it.each(names)('is unsure in %s', name => {
     expect(readPartFileName(`${name}.pdf`, 'wind_band').kind).toBe('unsure');
   });
+});
+
+it('is unsure which division a lettered voice is', () => {
+  expect(readPartFileName('Evening Hymn - Tenor B.pdf', 'choir').kind).toBe('unsure');
 });
 
 it("is unsure whether an orchestra's bass after a chorus sings", () => {

@@ -15,7 +15,7 @@ const SIZES: readonly Meaning[] = ['soprano?', 'alto?', 'alt?', 'tenor?', 'bass?
 /** Beside one of these, "bass" may be a drum or a keyboard sound. */
 const BASS_MODIFIERS: readonly Meaning[] = ['percussion', 'keyboard'];
 const PARTS_WORD = /^(parts|stimmen|auszuge|parties|partijen|particellas|partes|parti)$/;
-const SUBSTITUTION_WORD = /^(for|from|as|pour|fur|statt|als|voor|para|per)$/;
+const SUBSTITUTION_WORD = /^(for|from|to|as|pour|fur|statt|als|voor|para|per)$/;
 
 const isPartNumber = (token: Token | undefined): boolean =>
   token?.kind === 'number' &&
@@ -53,17 +53,24 @@ function hasInitial({ name }: Mention, tokens: readonly Token[]): boolean {
   return /^[abce]$/.test(previous.text) && previous.gap > GAP.space;
 }
 
-/** "Bass Trumpet", "Synth Bass": two known names that make one unknown instrument. */
-function isUnknownCompound(first: Mention, second: Mention | undefined): boolean {
-  if (!second) return false;
-  if (second.name.meaning === 'bass?') return BASS_MODIFIERS.includes(first.name.meaning);
+/** "Bass Trumpet", "Flute tenor", "Synth Bass": two known names that make one unknown instrument. */
+function isUnknownCompound({ name: first }: Mention, next: Mention | undefined): boolean {
+  if (!next) return false;
+  const second = next.name;
+  if (second.meaning === 'bass?' && BASS_MODIFIERS.includes(first.meaning)) return true;
+  const isAdjacent = first.to === second.from && /^[\s_]?$/.test(second.separator);
+  // "Cello Bass" is the part that the two share.
+  if (!isAdjacent || first.meaning === 'cello') return false;
+  const meanings = [first.meaning, second.meaning];
   return (
-    SIZES.includes(first.name.meaning) &&
-    !second.name.meaning.endsWith('?') &&
-    !isWhole(second.name.meaning) &&
-    first.name.to === second.name.from &&
-    /^[\s_]?$/.test(second.name.separator)
+    meanings.some(meaning => SIZES.includes(meaning)) &&
+    meanings.some(meaning => !meaning.endsWith('?') && !isWhole(meaning))
   );
+}
+
+/** A choir's "Tenor B": voices have no key, so the letter names a division or a second choir. */
+function hasLetteredVoice({ name, details }: Mention): boolean {
+  return SIZES.includes(name.meaning) && (details.key === 'A' || details.key === 'Bb');
 }
 
 /** "Horn 1 for Alto Sax": one instrument's part, written out for another. */
@@ -96,6 +103,7 @@ export function isDoubtful(
     unnumbered.some(mention => hasDetachedNumber(mention, tokens)) ||
     (type !== 'orchestra' && unnumbered.length > 0 && hasFlexibleLine(tokens)) ||
     (type === 'orchestra' && mentions.some(mention => followsChorus(mention, tokens))) ||
+    (type === 'choir' && mentions.some(hasLetteredVoice)) ||
     mentions.some(mention => hasInitial(mention, tokens)) ||
     mentions.some((mention, index) => isUnknownCompound(mention, mentions[index + 1])) ||
     hasSubstitution(tokens)

@@ -159,6 +159,7 @@ const CASES = {
     'Evening Hymn - T1T2': 'tenor 1+2',
     'Evening Hymn - S+A': 'soprano, alto',
     'Evening Hymn version B': 'unsure',
+    'hymn-bass-large': 'bass',
     'Mass in A': 'unsure',
   },
 };

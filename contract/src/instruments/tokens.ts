@@ -27,9 +27,11 @@ function seamOf(text: string): number | undefined {
     if (isName(head) || isName(tail)) return head.length;
   }
   if (lookUpWord(text)) return undefined;
-  for (let at = 1; at <= text.length - SHORTEST_GLUED_NAME; at++) {
-    const entry = lookUpPhrase(text.slice(at));
-    if (entry?.kind === 'name' && !entry.everyday) return at;
+  for (let index = 1; index <= text.length - SHORTEST_GLUED_NAME; index++) {
+    // A single letter is a key or belongs to the word: the Swedish "valthorn" is no "althorn".
+    if (index === 1 && lookUpPhrase(text.charAt(0))?.kind !== 'key') continue;
+    const entry = lookUpPhrase(text.slice(index));
+    if (entry?.kind === 'name' && !entry.everyday) return index;
   }
   return undefined;
 }
