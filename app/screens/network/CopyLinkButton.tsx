@@ -1,7 +1,6 @@
 import { APP_BASE } from '@ripieno/contract/screen-paths';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import Toast from 'react-native-toast-message';
 import { useDevice } from '../../contexts/device.tsx';
 import { Button } from '../../widgets/Button.tsx';
 import { useCopyText } from '../../widgets/use-copy-text.ts';

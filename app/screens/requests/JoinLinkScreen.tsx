@@ -2,7 +2,6 @@ import type { JoinLink } from '@ripieno/contract/ensembles/requests';
 import type { Ensemble } from '@ripieno/contract/ensembles/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import Toast from 'react-native-toast-message';
 import { useJoinLink, useSetJoinLink } from '../../model/requests.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { Body, Detail, Hairline, Inline } from '../../theme/primitives.ts';

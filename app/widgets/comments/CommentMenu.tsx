@@ -2,7 +2,6 @@ import { commentChanges, type Comment } from '@ripieno/contract/comments';
 import type { ReportSubjectType } from '@ripieno/contract/social/terms';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import Toast from 'react-native-toast-message';
 import { useUser } from '../../contexts/session.tsx';
 import { usePersonName } from '../../formatters/use-person-name.ts';
 import { Button } from '../Button.tsx';

@@ -72,7 +72,6 @@ const substitutionEventSchema = eventSummarySchema.pick({
   endsAt: true,
   callAt: true,
 });
-export type SubstitutionEvent = z.infer<typeof substitutionEventSchema>;
 
 const summarySchema = z.object({
   id,
