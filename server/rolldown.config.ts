@@ -14,6 +14,7 @@ export default defineConfig({
     main: 'server/src/main.ts',
     host: 'server/src/host/main.ts',
     'pdf-worker': 'server/src/pdf/worker.ts',
+    'list-worker': 'server/src/roster-import/worker.ts',
   },
   platform: 'node',
   tsconfig: 'server/tsconfig.json',

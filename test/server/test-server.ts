@@ -55,6 +55,13 @@ export class TestServer {
       pdfWorker: {
         start: () => fork('server/src/pdf/worker.ts', { execArgv: ['--import', 'tsx'] }),
       },
+      listWorker: {
+        start: () =>
+          fork('server/src/roster-import/worker.ts', {
+            execArgv: ['--import', 'tsx'],
+            serialization: 'advanced',
+          }),
+      },
       push: { send: async (token, payload) => void this.pushes.push({ token, ...payload }) },
       ...ports,
     });

@@ -14,7 +14,15 @@ import { Links } from './links.ts';
 import { Letters } from './notices/letters.ts';
 import { Mailer } from './notices/mailer.ts';
 import { Notices } from './notices/notices.ts';
-import { Clock, FileStore, MailTransport, PdfWorker, PushSender, type Ports } from './ports.ts';
+import {
+  Clock,
+  FileStore,
+  ListWorker,
+  MailTransport,
+  PdfWorker,
+  PushSender,
+  type Ports,
+} from './ports.ts';
 import { Realtime } from './realtime/realtime.ts';
 import { Sockets } from './realtime/sockets.ts';
 import { SETTINGS, type Settings } from './settings.ts';
@@ -31,6 +39,7 @@ export class PlatformModule {
       { provide: MailTransport, useValue: ports.mail },
       { provide: FileStore, useValue: ports.files },
       { provide: PdfWorker, useValue: ports.pdfWorker },
+      { provide: ListWorker, useValue: ports.listWorker },
       { provide: PushSender, useValue: ports.push ?? null },
       Allowances,
       Callers,

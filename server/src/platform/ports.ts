@@ -43,12 +43,18 @@ export abstract class PdfWorker {
   abstract start(): ChildProcess;
 }
 
+/** Starts roster-import/worker.ts. It receives a Buffer, so it needs `serialization: 'advanced'`. */
+export abstract class ListWorker {
+  abstract start(): ChildProcess;
+}
+
 /** All that the server needs from the world outside PostgreSQL. */
 export interface Ports {
   clock: Clock;
   mail: MailTransport;
   files: FileStore;
   pdfWorker: PdfWorker;
+  listWorker: ListWorker;
   push?: PushSender;
 }
 

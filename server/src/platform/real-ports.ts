@@ -15,5 +15,12 @@ export function realPorts(settings: Settings): Ports {
           execArgv: ['--max-old-space-size=1024'],
         }),
     },
+    listWorker: {
+      start: () =>
+        fork(new URL('list-worker.js', import.meta.url), {
+          execArgv: ['--max-old-space-size=512'],
+          serialization: 'advanced',
+        }),
+    },
   };
 }

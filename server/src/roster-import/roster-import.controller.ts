@@ -13,12 +13,16 @@ import type { FastifyRequest } from 'fastify';
 import { receiveFile, TakesFile } from '../files/receive-file.ts';
 import { ConfirmedOnly, Me } from '../platform/auth/auth.guard.ts';
 import { Id, Replies } from '../platform/http/decorators.ts';
-import { openFile, openText } from './open-list.ts';
+import { ListReader } from './list-reader.ts';
+import { openText } from './open-list.ts';
 import { RosterImportService } from './roster-import.service.ts';
 
 @Controller('ensembles/:id/member-list')
 export class RosterImportController {
-  constructor(private readonly lists: RosterImportService) {}
+  constructor(
+    private readonly lists: RosterImportService,
+    private readonly reader: ListReader,
+  ) {}
 
   @Post('file')
   @ConfirmedOnly()
@@ -31,7 +35,7 @@ export class RosterImportController {
   ): Promise<OpenedList> {
     return this.lists.open(me, ensembleId, () =>
       receiveFile(request, PEOPLE_LIMITS.listMegabytes * MEGABYTE, ({ content }) =>
-        buffer(content).then(openFile),
+        buffer(content).then(bytes => this.reader.readFile(bytes)),
       ),
     );
   }
