@@ -92,7 +92,6 @@ CREATE EXTENSION IF NOT EXISTS unaccent;
 -- The words of a name, without case or accents, for finding people by how those words begin.
 CREATE FUNCTION name_words(name text) RETURNS tsvector LANGUAGE sql IMMUTABLE
   RETURN to_tsvector('simple', regexp_replace(unaccent('unaccent', name), '[[:punct:]]', ' ', 'g'));
-CREATE INDEX ON users USING gin (name_words(name));
 
 CREATE TABLE invitations (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -91,6 +91,12 @@ SELECT blocker_id, blocked_id FROM blocks
 UNION ALL
 SELECT blocked_id, blocker_id FROM blocks;
 
+-- The users whose private profiles a viewer can see, subject to visible_profiles. Pairs may repeat.
+CREATE VIEW profile_contacts AS
+SELECT follower_id AS viewer_id, user_id FROM follows WHERE approved AND user_id IS NOT NULL
+UNION ALL
+SELECT mine.user_id, theirs.user_id FROM active_members mine JOIN active_members theirs USING (ensemble_id);
+
 -- Who may see whose profile. Always ask it about one viewer.
 CREATE VIEW visible_profiles AS
 SELECT viewer.id AS viewer_id, u.id AS user_id
@@ -99,10 +105,7 @@ WHERE u.state = 'active'
   AND NOT EXISTS (SELECT FROM blocked_pairs b WHERE b.user_id = viewer.id AND b.other_id = u.id)
   AND (viewer.id = u.id OR viewer.kind = 'musician' AND u.kind = 'musician' AND (
     NOT u.is_private AND u.email_confirmed
-    OR EXISTS (SELECT FROM follows f WHERE f.follower_id = viewer.id AND f.user_id = u.id AND f.approved)
-    OR EXISTS (
-      SELECT FROM active_members mine JOIN active_members theirs USING (ensemble_id)
-      WHERE mine.user_id = viewer.id AND theirs.user_id = u.id)));
+    OR EXISTS (SELECT FROM profile_contacts c WHERE c.viewer_id = viewer.id AND c.user_id = u.id)));
 
 ALTER TABLE ensembles
   ADD description text NOT NULL DEFAULT '',
@@ -166,6 +169,7 @@ CREATE TABLE announcements (
 CREATE INDEX ON announcements (user_id);
 CREATE INDEX ON announcements (lat, lng, instrument) INCLUDE (user_id, expires_at, kind)
   WHERE active AND NOT hide_location;
+CREATE INDEX ON announcements (instrument, hide_location, lat, lng) WHERE active AND kind <> 'join';
 
 -- Both triggers lock the user, so that a new announcement cannot miss a concurrent profile change.
 CREATE FUNCTION copy_hide_location() RETURNS trigger LANGUAGE plpgsql AS $$

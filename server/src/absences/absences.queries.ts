@@ -73,17 +73,28 @@ export function listAffectedEvents(
   );
 }
 
-/** Answers other than no, for events that an absence covers. `note` is the absence's. */
+/**
+ * Answers other than no, for events that an absence covers. `note` is the absence's.
+ * `OFFSET 0` makes the plan start from the few current absences, not from each member at each event.
+ */
 export function listCoveredAnswers(
   sql: Sql,
   scope: AbsenceScope,
   now: Date,
 ): Promise<Pick<Rsvp, 'eventId' | 'userId' | 'answer' | 'note'>[]> {
   const { condition, value } = buildScopeFilter(scope);
+  const userIds =
+    'userId' in scope
+      ? '$2'
+      : `SELECT user_id FROM active_members
+         WHERE ensemble_id = ANY (ARRAY(SELECT DISTINCT ensemble_id FROM events WHERE id = ${anyId('$2')}))`;
   return sql.rows(
     `SELECT DISTINCT ON (o.event_id, o.user_id) o.event_id, o.user_id, o.answer, a.note
-     FROM ${OPEN_ANSWERS} o JOIN absences a ON ${ABSENCE_COVERS_EVENT}
-     WHERE ${condition} AND o.answer <> 'no' ORDER BY o.event_id, o.user_id, a.start_date`,
+     FROM absences a, LATERAL (
+       SELECT * FROM ${OPEN_ANSWERS} o
+       WHERE ${condition} AND ${ABSENCE_COVERS_EVENT} AND o.answer <> 'no' OFFSET 0) o
+     WHERE a.user_id IN (${userIds}) AND a.end_date >= ($1 AT TIME ZONE 'UTC')::date - 1
+     ORDER BY o.event_id, o.user_id, a.start_date`,
     [now, value],
   );
 }

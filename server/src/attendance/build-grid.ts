@@ -1,19 +1,10 @@
 import type { AttendanceGrid, GridCell, Rates } from '@ripieno/contract/attendance/grid';
 import type { Presence } from '@ripieno/contract/attendance/terms';
 import type { Answer } from '@ripieno/contract/schedule/terms';
-import type { EventRow, MemberRow } from './grid.queries.ts';
+import type { EventRow, GridCells, MemberRow } from './grid.queries.ts';
 
 /** One member at one event; null where the event does not concern the member. */
 type AttendanceRecord = { answer: Answer | null; presence: Presence | null } | null;
-
-function getRecord(event: EventRow, member: MemberRow, memberIndex: number): AttendanceRecord {
-  const answer = event.answers[memberIndex] ?? null;
-  const presence = event.presences[memberIndex] ?? null;
-  const wasMember = answer !== null || member.joinedAt < event.startsAt;
-  // A mark outlasts a later change of role.
-  const isConcerned = presence !== null || (event.involvements[memberIndex] && wasMember);
-  return isConcerned ? { answer, presence } : null;
-}
 
 function toCell(record: AttendanceRecord): GridCell | null {
   if (!record) return null;
@@ -36,10 +27,29 @@ function computeRates(records: AttendanceRecord[]): Rates {
   };
 }
 
-export function buildGrid(members: MemberRow[], events: EventRow[]): AttendanceGrid {
+export function buildGrid(
+  members: MemberRow[],
+  events: EventRow[],
+  cells: GridCells,
+): AttendanceGrid {
+  function getRecord(
+    eventIndex: number,
+    memberIndex: number,
+    hadJoined: boolean,
+  ): AttendanceRecord {
+    const isInvolved = cells.involvements[eventIndex]?.[memberIndex];
+    const answer = cells.answers[eventIndex]?.[memberIndex] ?? null;
+    const presence = cells.presences[eventIndex]?.[memberIndex] ?? null;
+    const wasMember = answer !== null || hadJoined;
+    // A mark outlasts a later change of role.
+    return presence !== null || (isInvolved && wasMember) ? { answer, presence } : null;
+  }
+
   const rows = members.map((member, memberIndex) => ({
     member,
-    records: events.map(event => getRecord(event, member, memberIndex)),
+    records: events.map(({ startsAt }, eventIndex) =>
+      getRecord(eventIndex, memberIndex, member.joinedAt < startsAt),
+    ),
   }));
   return {
     ...computeRates(rows.flatMap(({ records }) => records)),

@@ -7,11 +7,15 @@ export interface MemberRow extends Omit<GridMember, keyof Rates | 'cells'> {
   joinedAt: string;
 }
 
-/** Each array has one element for each of the `userIds` that were queried, in the same order. */
-export interface EventRow extends Omit<GridEvent, keyof Rates> {
-  involvements: boolean[];
-  answers: (Answer | null)[];
-  presences: (Presence | null)[];
+export type EventRow = Omit<GridEvent, keyof Rates>;
+
+/** Indexed by event and then by member. A cell without a value is absent. */
+type Cells<Value> = Partial<Record<number, Value>>[];
+
+export interface GridCells {
+  involvements: Cells<true>;
+  answers: Cells<Answer>;
+  presences: Cells<Presence>;
 }
 
 export function listGridMembers(sql: Sql, projectId: string): Promise<MemberRow[]> {
@@ -27,32 +31,36 @@ export function listGridMembers(sql: Sql, projectId: string): Promise<MemberRow[
   );
 }
 
-/**
- * The joins are left joins in effect. As full joins, each reads an event's rows in one scan.
- * `OFFSET 0` drops the view's unused joins, and `(SELECT $3)` lets PostgreSQL reuse the plan.
- */
-export function listGridEvents(
-  sql: Sql,
-  projectId: string,
-  timeZone: string,
-  userIds: string[],
-): Promise<EventRow[]> {
+export function listGridEvents(sql: Sql, projectId: string, timeZone: string): Promise<EventRow[]> {
   return sql.rows(
-    `SELECT e.id, e.type, e.title, e.starts_at, e.call_at, (e.starts_at AT TIME ZONE $2)::date AS date, cells.*
-     FROM events e, LATERAL (
-       SELECT json_agg(is_involved) AS involvements, json_agg(answer) AS answers,
-              json_agg(presence) AS presences
-       FROM (
-         SELECT i.user_id IS NOT NULL AS is_involved, answer, presence
-         FROM unnest((SELECT $3::uuid[])) WITH ORDINALITY AS member (user_id, ordinal)
-         FULL JOIN (SELECT user_id FROM involvements WHERE event_id = e.id OFFSET 0) i ON i.user_id = member.user_id
-         FULL JOIN (SELECT user_id, answer FROM rsvps WHERE event_id = e.id) r ON r.user_id = member.user_id
-         FULL JOIN (SELECT user_id, presence FROM roll_call_marks WHERE event_id = e.id) mark
-           ON mark.user_id = member.user_id
-         WHERE num_nulls(ordinal) = 0 ORDER BY ordinal
-       ) sorted
-     ) cells
-     WHERE e.project_id = $1 AND e.state = 'scheduled' ORDER BY e.starts_at, e.id`,
-    [projectId, timeZone, userIds],
+    `SELECT id, type, title, starts_at, call_at, (starts_at AT TIME ZONE $2)::date AS date
+     FROM events WHERE project_id = $1 AND state = 'scheduled' ORDER BY starts_at, id`,
+    [projectId, timeZone],
   );
+}
+
+/** The indexes of the result are those of `eventIds` and `userIds`. */
+export async function readGridCells(
+  sql: Sql,
+  eventIds: string[],
+  userIds: string[],
+): Promise<GridCells> {
+  // The full join reads an event's rows in one scan. `OFFSET 0` drops a view's unused joins.
+  const selectCells = <Value>(table: string, value: string): Promise<Cells<Value>> =>
+    sql.column(
+      `SELECT (
+         SELECT coalesce(json_object_agg(member.ordinal - 1, value), '{}')
+         FROM unnest($2::uuid[]) WITH ORDINALITY AS member (user_id, ordinal)
+         FULL JOIN (SELECT user_id, ${value} AS value FROM ${table} WHERE event_id = event.id OFFSET 0) cell
+           USING (user_id)
+         WHERE num_nulls(member.ordinal, value) = 0)
+       FROM unnest($1::uuid[]) WITH ORDINALITY AS event (id, ordinal) ORDER BY event.ordinal`,
+      [eventIds, userIds],
+    );
+  const [involvements, answers, presences] = await Promise.all([
+    selectCells<true>('involvements', 'true'),
+    selectCells<Answer>('rsvps', 'answer'),
+    selectCells<Presence>('roll_call_marks', 'presence'),
+  ]);
+  return { involvements, answers, presences };
 }

@@ -6,7 +6,7 @@ import { csvDownload } from '../platform/csv.ts';
 import { Database } from '../platform/database.ts';
 import { translator } from '../platform/texts.ts';
 import { buildGrid } from './build-grid.ts';
-import { listGridEvents, listGridMembers } from './grid.queries.ts';
+import { listGridEvents, listGridMembers, readGridCells } from './grid.queries.ts';
 
 const MEMBER_COLUMNS = ['name', 'sectionName', 'roleName', 'presenceRate', 'yesRate'] as const;
 
@@ -16,9 +16,13 @@ export class GridService {
 
   async readGrid(me: User, projectId: string): Promise<AttendanceGrid> {
     const { timeZone } = await requireStanding(this.db, me.id, 'projects', projectId, 'organizer');
-    const members = await listGridMembers(this.db, projectId);
+    const [members, events] = await Promise.all([
+      listGridMembers(this.db, projectId),
+      listGridEvents(this.db, projectId, timeZone),
+    ]);
+    const eventIds = events.map(({ id }) => id);
     const userIds = members.map(({ userId }) => userId);
-    return buildGrid(members, await listGridEvents(this.db, projectId, timeZone, userIds));
+    return buildGrid(members, events, await readGridCells(this.db, eventIds, userIds));
   }
 
   async exportGrid(me: User, projectId: string): Promise<StreamableFile> {

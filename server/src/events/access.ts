@@ -40,14 +40,16 @@ export function viewersOf(sql: Sql, eventIds: string[]): Promise<string[]> {
   ]);
 }
 
-/** Everyone whom any of these events involves, each with the ones that do. */
-export function involvedIn(
+/** The users whom any of `eventIds` involves, grouped by the set of events that involve them. */
+export function groupInvolvedUsers(
   sql: Sql,
   eventIds: string[],
-): Promise<{ userId: string; eventIds: string[] }[]> {
+): Promise<{ userIds: string[]; eventIds: string[] }[]> {
   return sql.rows(
-    `SELECT user_id, json_agg(event_id) AS event_ids
-     FROM involvements WHERE event_id = ${anyId('$1')} GROUP BY user_id`,
+    `SELECT json_agg(user_id) AS user_ids, to_json(event_ids) AS event_ids
+     FROM (SELECT user_id, array_agg(event_id ORDER BY event_id) AS event_ids
+           FROM involvements WHERE event_id = ${anyId('$1')} GROUP BY user_id) involved
+     GROUP BY involved.event_ids`,
     [eventIds],
   );
 }

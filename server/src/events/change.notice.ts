@@ -4,24 +4,29 @@ import type { Translate } from '../platform/texts.ts';
 import { listBriefings } from './briefings.queries.ts';
 import { EventWording, outline, type EventOutline, type Facts } from './event-wording.ts';
 
-function differences(
+function listDifferences(
   before: EventOutline,
   after: EventOutline,
   words: EventWording,
   t: Translate,
 ): Facts {
+  const differences: Facts = [];
   const none = t('schedule:change.none');
-  const when = words.date(before) === words.date(after) ? 'hours' : 'when';
-  return [
-    { label: t('schedule:facts.when'), was: words[when](before), is: words[when](after) },
-    { label: t('schedule:facts.call'), was: words.call(before), is: words.call(after) },
-    { label: t('schedule:facts.venue'), was: before.venue, is: after.venue },
-  ]
-    .filter(({ was, is }) => was !== is)
-    .map(({ label, was, is }) => ({
-      label,
-      value: t('schedule:change.difference', { was: was || none, is: is || none }),
-    }));
+
+  function compareField(label: string, format: (event: EventOutline) => string): void {
+    const [was, is] = [format(before) || none, format(after) || none];
+    if (was !== is)
+      differences.push({ label, value: t('schedule:change.difference', { was, is }) });
+  }
+
+  // Formatting an instant is slow, so equal ones are skipped.
+  if (before.startsAt !== after.startsAt || before.endsAt !== after.endsAt) {
+    const style = words.date(before) === words.date(after) ? 'hours' : 'when';
+    compareField(t('schedule:facts.when'), event => words[style](event));
+  }
+  compareField(t('schedule:facts.call'), event => words.call(event));
+  compareField(t('schedule:facts.venue'), event => event.venue);
+  return differences;
 }
 
 /** Compares the events as they were with what they are when the notice goes out. */
@@ -40,7 +45,7 @@ export const changeNotice = defineNotice<{ earlier: EventOutline[] }>({
           event,
           name: words.name(event),
           day: words.day(before),
-          facts: differences(before, outline(event), words, t),
+          facts: listDifferences(before, outline(event), words, t),
         };
       })
       .filter(({ facts }) => facts.length > 0);

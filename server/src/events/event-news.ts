@@ -7,7 +7,7 @@ import { Notices, type Addressed } from '../platform/notices/notices.ts';
 import { Clock } from '../platform/ports.ts';
 import { publish, Realtime } from '../platform/realtime/realtime.ts';
 import type { LockedProject } from '../projects/projects.queries.ts';
-import { involvedIn, viewersOf } from './access.ts';
+import { groupInvolvedUsers, viewersOf } from './access.ts';
 import { cancellationNotice } from './cancellation.notice.ts';
 import { changeNotice } from './change.notice.ts';
 import { outline, type EventOutline } from './event-wording.ts';
@@ -15,21 +15,24 @@ import type { Revision } from './revisions.ts';
 
 const WORTH_A_NOTICE = ['startsAt', 'endsAt', 'callAt', 'venue'] as const;
 
-/** One letter for each person, about those of the events that involve them. */
-async function lettersAbout<Payload>(
+/**
+ * One letter for each user, about the events that involve them. Users with the same events share a
+ * payload object, so that the job stores it once.
+ */
+async function buildLetters<Payload>(
   tx: Sql,
   events: EventSummary[],
-  payloadFor: (theirs: EventOutline[]) => Payload,
+  buildPayload: (userEvents: EventOutline[]) => Payload,
 ): Promise<Addressed<Payload>[]> {
   const outlines = events.map(outline);
-  const people = await involvedIn(
+  const groups = await groupInvolvedUsers(
     tx,
     events.map(({ id }) => id),
   );
-  return people.map(({ userId, eventIds }) => ({
-    to: userId,
-    payload: payloadFor(outlines.filter(({ id }) => eventIds.includes(id))),
-  }));
+  return groups.flatMap(({ userIds, eventIds }) => {
+    const payload = buildPayload(outlines.filter(({ id }) => eventIds.includes(id)));
+    return userIds.map(to => ({ to, payload }));
+  });
 }
 
 /** Tells those concerned of changes to the schedule: open apps at once, people by mail and push. */
@@ -66,7 +69,7 @@ export class EventNews {
     await this.notices.sendEach(
       tx,
       changeNotice,
-      await lettersAbout(tx, moved, earlier => ({ earlier })),
+      await buildLetters(tx, moved, earlier => ({ earlier })),
     );
   }
 
@@ -81,7 +84,7 @@ export class EventNews {
       ...cancelled.map(({ id }) => ({ type: 'event.cancelled' as const, ensembleId, eventId: id })),
     );
     const coming = cancelled.filter(event => !this.isOver(event));
-    const letters = await lettersAbout(tx, coming, events => ({
+    const letters = await buildLetters(tx, coming, events => ({
       ensembleName,
       timeZone,
       reason,

@@ -113,7 +113,6 @@ export class EventsService {
 
   /** The events that an edit or a cancellation reaches, read under their project's lock. */
   private async reach(tx: Sql, me: User, eventId: string, scope?: SeriesScope): Promise<Reach> {
-    await queries.reusePlans(tx);
     const { projectId } = await requireOrganizedEvent(tx, me.id, eventId);
     const project = await lockProject(tx, projectId);
     const event = await queries.readEvent(tx, me.id, eventId);

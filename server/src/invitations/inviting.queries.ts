@@ -35,19 +35,27 @@ export function readInvitees(sql: Sql, ensembleId: string, ids: string[]): Promi
   );
 }
 
+/** Searches only public profiles and the viewer's contacts, since no other can be visible. */
 export function findCandidates(
   sql: Sql,
   viewerId: string,
   ensembleId: string,
-  typed: string,
+  searchText: string,
 ): Promise<Candidate[]> {
+  const isMatch = 'name_words(name) @@ (SELECT build_prefix_query($3))';
+  const memberIds = 'SELECT user_id FROM active_members WHERE ensemble_id = $2';
   return sql.rows(
     `SELECT u.id AS user_id, u.name, instruments_of(u.id) AS instruments
-     FROM users u JOIN visible_profiles v ON v.user_id = u.id AND v.viewer_id = $1
-     WHERE name_words(u.name) @@ (SELECT build_prefix_query($3))
-       AND NOT EXISTS (SELECT FROM active_members WHERE user_id = u.id AND ensemble_id = $2)
-     ORDER BY u.name LIMIT 20`,
-    [viewerId, ensembleId, typed],
+     FROM (
+       SELECT name, id FROM users WHERE NOT is_private AND ${isMatch}
+       UNION
+       SELECT name, id FROM users WHERE ${isMatch} AND id = ANY (ARRAY(
+         SELECT user_id FROM profile_contacts WHERE viewer_id = $1 EXCEPT ${memberIds}))
+       ORDER BY name, id
+     ) u, LATERAL (SELECT FROM visible_profiles WHERE viewer_id = $1 AND user_id = u.id LIMIT 1) visible
+     WHERE u.id NOT IN (${memberIds})
+     ORDER BY u.name, u.id LIMIT 20`,
+    [viewerId, ensembleId, searchText],
   );
 }
 

@@ -12,12 +12,9 @@ export function patternsOf(search: string): string[] {
     .map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
 }
 
-/**
- * `folded ${likeAll('$2')}`, for a parameter that holds `patternsOf`. The subquery hides its value
- * from the planner, which would otherwise plan each search anew.
- */
+/** `folded ${likeAll('$2')}`, for a parameter that holds `patternsOf`. */
 export const likeAll = (parameter: `$${number}`): string =>
-  `LIKE ALL (ARRAY(SELECT fold_text(unnest((SELECT ${parameter}::text[])))))`;
+  `LIKE ALL (ARRAY(SELECT fold_text(unnest(${parameter}::text[]))))`;
 
 /** A message is found by its text, its poll's options and its files' names. */
 export async function indexMessage(tx: Sql, messageId: string): Promise<void> {

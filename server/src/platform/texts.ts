@@ -40,8 +40,19 @@ i18n.services.formatter?.add('plaindate', (date: string, language) =>
   }),
 );
 
+// Exports and mails ask for the same labels many times, and each i18next lookup is slow.
+const labelCache = new Map<string, string>();
+
+function getLabel(language: Language, key: TextKey): string {
+  const cacheKey = `${language} ${key}`;
+  const label = labelCache.get(cacheKey) ?? i18n.t(key, { lng: language });
+  labelCache.set(cacheKey, label);
+  return label;
+}
+
 export function translator(language: Language): Translate {
-  return (key, values = {}) => i18n.t(key, { ...values, lng: language });
+  return (key, values) =>
+    values ? i18n.t(key, { ...values, lng: language }) : getLabel(language, key);
 }
 
 export function languageOf(headers: IncomingHttpHeaders): Language {

@@ -15,6 +15,7 @@ export function markReminded(tx: Sql, now: Date, horizon: Date): Promise<string[
   );
 }
 
+/** `OFFSET 0` keeps the subquery an index lookup. As an anti-join, it can hash the whole table. */
 export function listPending(
   sql: Sql,
   eventIds: string[],
@@ -22,7 +23,7 @@ export function listPending(
   return sql.rows(
     `SELECT i.event_id, i.user_id FROM involvements i JOIN users u ON u.id = i.user_id
      WHERE i.event_id = ${anyId('$1')} AND u.state = 'active'
-       AND NOT EXISTS (SELECT FROM rsvps r WHERE r.event_id = i.event_id AND r.user_id = i.user_id)`,
+       AND NOT EXISTS (SELECT FROM rsvps r WHERE r.event_id = i.event_id AND r.user_id = i.user_id OFFSET 0)`,
     [eventIds],
   );
 }
