@@ -18,11 +18,34 @@ const ABSENCE_COVERS_EVENT = 'a.user_id = o.user_id AND o.date BETWEEN a.start_d
 
 export type AbsenceScope = { userId: string } | { ensembleId: string } | { eventIds: string[] };
 
-/** A condition on `OPEN_ANSWERS o`, and its value for $2. */
-function buildScopeFilter(scope: AbsenceScope): { condition: string; value: string | string[] } {
-  if ('userId' in scope) return { condition: 'o.user_id = $2', value: scope.userId };
-  if ('ensembleId' in scope) return { condition: 'o.ensemble_id = $2', value: scope.ensembleId };
-  return { condition: `o.event_id = ${anyId('$2')}`, value: scope.eventIds };
+interface ScopeFilter {
+  /** On `OPEN_ANSWERS o`. */
+  condition: string;
+  /** A query for a superset of the users that `condition` matches. */
+  userIds: string;
+  /** For $2. */
+  value: string | string[];
+}
+
+const selectMemberIds = (ensembleIds: string): string =>
+  `SELECT user_id FROM active_members WHERE ensemble_id = ${ensembleIds}`;
+
+function buildScopeFilter(scope: AbsenceScope): ScopeFilter {
+  if ('userId' in scope)
+    return { condition: 'o.user_id = $2', userIds: 'SELECT $2', value: scope.userId };
+  if ('ensembleId' in scope)
+    return {
+      condition: 'o.ensemble_id = $2',
+      userIds: selectMemberIds('$2'),
+      value: scope.ensembleId,
+    };
+  return {
+    condition: `o.event_id = ${anyId('$2')}`,
+    userIds: selectMemberIds(
+      `ANY (ARRAY(SELECT ensemble_id FROM events WHERE id = ${anyId('$2')}))`,
+    ),
+    value: scope.eventIds,
+  };
 }
 
 export function listAbsences(sql: Sql, userId: string, minEndDate: string): Promise<Absence[]> {
@@ -82,12 +105,7 @@ export function listCoveredAnswers(
   scope: AbsenceScope,
   now: Date,
 ): Promise<Pick<Rsvp, 'eventId' | 'userId' | 'answer' | 'note'>[]> {
-  const { condition, value } = buildScopeFilter(scope);
-  const userIds =
-    'userId' in scope
-      ? '$2'
-      : `SELECT user_id FROM active_members
-         WHERE ensemble_id = ANY (ARRAY(SELECT DISTINCT ensemble_id FROM events WHERE id = ${anyId('$2')}))`;
+  const { condition, userIds, value } = buildScopeFilter(scope);
   return sql.rows(
     `SELECT DISTINCT ON (o.event_id, o.user_id) o.event_id, o.user_id, o.answer, a.note
      FROM absences a, LATERAL (

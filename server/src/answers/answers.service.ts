@@ -47,8 +47,9 @@ export class AnswersService {
   }
 
   async attendance(me: User, eventId: string): Promise<Attendance> {
-    await requireOrganizedEvent(this.db, me.id, eventId);
-    const [summary, attendees] = await Promise.all([
+    // Concurrent, so that a busy pool is waited for only once. A refusal discards the results.
+    const [, summary, attendees] = await Promise.all([
+      requireOrganizedEvent(this.db, me.id, eventId),
       readAnswerSummary(this.db, eventId),
       listAttendees(this.db, eventId),
     ]);

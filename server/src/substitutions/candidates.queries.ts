@@ -64,11 +64,10 @@ const FROM_INSTRUMENT_ANNOUNCEMENTS = `
 /**
  * An announcement without a visible location matches on its instrument alone. Testing its radius
  * would let an admin locate its author by moving the ensemble's pin.
- * OFFSET 0 keeps one scan per instrument, so that the index filters on it. The subquery around $3
- * hides its length from the planner, which would otherwise plan every call anew.
+ * OFFSET 0 keeps one scan per instrument, so that the index filters on it.
  */
 const MATCHING_ANNOUNCEMENTS = `
-  SELECT matching.* FROM unnest((SELECT $3::text[])) searched, LATERAL (
+  SELECT matching.* FROM unnest($3::text[]) searched, LATERAL (
     SELECT *, distance_km(lat, lng, $4, $5) AS distance_km ${FROM_INSTRUMENT_ANNOUNCEMENTS}
       AND lat BETWEEN $6 AND $7 AND lng BETWEEN $8 AND $9 AND distance_km(lat, lng, $4, $5) <= radius_km
     UNION ALL

@@ -7,7 +7,7 @@ import {
 import { SECOND } from '@ripieno/contract/durations';
 import type { LiveEvent } from '@ripieno/contract/realtime';
 import pg from 'pg';
-import { Database, TCP_KEEPALIVE, type Sql } from '../database.ts';
+import { PLANNER_SETTINGS, Sql, TCP_KEEPALIVE } from '../database.ts';
 import { logError } from '../logging.ts';
 import { SETTINGS, type Settings } from '../settings.ts';
 import { Sockets } from './sockets.ts';
@@ -30,7 +30,6 @@ export class Realtime implements OnApplicationBootstrap, BeforeApplicationShutdo
   private stopping = false;
 
   constructor(
-    private readonly db: Database,
     private readonly sockets: Sockets,
     @Inject(SETTINGS) private readonly settings: Settings,
   ) {}
@@ -58,30 +57,33 @@ export class Realtime implements OnApplicationBootstrap, BeforeApplicationShutdo
     this.listener = new pg.Client({
       connectionString: this.settings.DATABASE_URL,
       ...TCP_KEEPALIVE,
+      pipeline: true,
     });
+    // Audiences are read on this connection, so that events do not queue behind requests for the pool.
+    const sql = new Sql(this.listener);
     this.listener.on('error', logFailure);
     this.listener.on(
       'notification',
-      notification => void this.deliver(notification).catch(logFailure),
+      notification => void this.deliver(sql, notification).catch(logFailure),
     );
     this.listener.once('end', () => {
       if (!this.stopping)
         this.retry = setTimeout(() => void this.listen().catch(logFailure), SECOND);
     });
     await this.listener.connect();
-    await this.listener.query('LISTEN live; LISTEN access_ended');
+    await this.listener.query(`${PLANNER_SETTINGS}; LISTEN live; LISTEN access_ended`);
     // Whatever was published while nobody listened is lost. Clients refetch when they reconnect.
     this.sockets.dropAll();
   }
 
-  private async deliver({ channel, payload }: pg.Notification): Promise<void> {
+  private async deliver(sql: Sql, { channel, payload }: pg.Notification): Promise<void> {
     if (!payload || this.sockets.isEmpty) return;
     if (channel === 'access_ended') {
       const { userId, sessionId } = JSON.parse(payload) as { userId: string; sessionId?: string };
       return this.sockets.signOut(userId, sessionId);
     }
     const event = JSON.parse(payload) as LiveEvent;
-    const userIds = await this.audiences.get(event.type)?.(this.db, event);
+    const userIds = await this.audiences.get(event.type)?.(sql, event);
     this.sockets.send(userIds ?? [], payload);
   }
 }
