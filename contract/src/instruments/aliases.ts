@@ -55,7 +55,7 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
   tenor_sax: '| tsax tsx sxt saxt saxot',
   baritone_sax: '| bsax bsx',
 
-  horn: 'frenchhorn waldhorn waldhoorn cordharmonie trompa cornofrances mellophone | tpa mello fhn frhn frhorn',
+  horn: 'frenchhorn waldhorn waldhoorn valthorn cordharmonie trompa cornofrances mellophone | tpa mello fhn frhn frhorn',
   'horn?': 'horn horner hoerner hoorn corno corni | hn hrn crn',
   'cor?': 'cor',
   solo_cornet: 'frontrowcornet',
@@ -79,18 +79,18 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
   'timbales?': 'timbale timbal | timb',
   percussion: `percussion percusion percusin percussioni percussione percussie perkussion schlagwerk slagwerk auxiliarypercussion auxpercussion
     snare snaredrum sidedrum bassdrum tenordrum fielddrum cymbal crashcymbal suspendedcymbal triangle tambourine conga bongo cowbell shaker maracas castanets woodblock tamtam tomtom quads quadtoms drumline
-    gong templeblocks sleighbells windchimes brakedrum congadrum bongodrum
+    gong claves guiro cabasa djembe cajon templeblocks sleighbells windchimes brakedrum congadrum bongodrum
     caisseclaire grossecaisse cymbale tambour tambourin kleinetrommel grossetrommel kltrommel grtrommel trommel becken triangel
     kleinetrom grotetrom bekken tamboerijn caja caixa bombo platos plats pratos platillos tambor pandereta castanuelas
     grancassa cassa rullante tamburo piatti | perc percu percs auxperc slw cym cymb bdrum sdrum bd sd gcaisse cclaire gc kltr grtr`,
   mallets: `mallet keyboardpercussion stabspiel stabspiele laminas crotales jeudetimbres campanelli
-    glockenspiel xylophone xylophon xylofon xylofoon xilofono xilofon vibraphone vibraphon vibrafon vibrafoon vibrafono marimba bells orchestrabells tubularbells chimes rohrenglocken buisklokken klokkenspel campanologo lyra lira | glock glsp xyl xylo vibes vib vibra`,
+    glockenspiel xylophone xylophon xylofon xylofoon xilofono xilofon vibraphone vibraphon vibrafon vibrafoon vibrafono marimba bells orchestrabells tubularbells clochestubulaires chimes rohrenglocken buisklokken klokkenspel campanologo lyra lira | glock glsp xyl xylo vibes vib vibra`,
   drum_set: `drumset drumscore setdebateria drumkit drum drumstel bateria batteria kit drummer | dr drs drms batt`,
   'drums?': 'schlagzeug batterie | schlz schlgz',
 
   piano: `piano pianoscore pianoforte klavier pianist pianiste pianista accompanist | pno pf pft klav`,
   keyboard:
-    'keyboard synthesizer synthetiseur teclado tastiera toetsen keys | kbd keyb synth synthe',
+    'keyboard fenderrhodes synthesizer synthetiseur teclado tastiera toetsen keys | kbd keyb synth synthe',
   'claviers?': 'clavier',
   celesta: 'celesta celeste',
   harpsichord:
@@ -125,7 +125,7 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
   'contrabass?': `contrabass contrabas contrebasse kontrabass kontrabasse kontrabas contrabajo contrabbasso contrabbassi contrabasso contrabassi contrabaix contrabaixo | cb ctb cbass`,
 
   conductor: `conductor conducteur conductrice direction chef chefdorchestre chefdechoeur dirigent dirigentin direktion chorleitung chorleiter chorleiterin directie direccion director directora direttore musicaldirector musicdirector bandmaster bandleader pianoconductor | cond`,
-  score: `fullscore conductorscore conductorsscore condensedscore orchestralscore studyscore shortscore transposedscore concertscore partitur partituur dirigierpartitur gesamtpartitur particell guion partiturageneral partituracompleta partitiongenerale partitioncomplete partitiondorchestre`,
+  score: `fullscore fullorchestra conductorscore conductorsscore condensedscore orchestralscore studyscore shortscore transposedscore concertscore partitur partituur dirigierpartitur gesamtpartitur particell guion partiturageneral partituracompleta partitiongenerale partitioncomplete partitiondorchestre`,
   sheet: 'score partitura',
   choir: `satb ssaa ttbb choir chorus choeur chor koor coro vocalscore choralscore choirscore chorusscore pianovocal pianovocalscore chantpiano pianochant klavierauszug chorpartitur koorpartituur pianouittreksel partituravocal partituracoral`,
   all_parts: `allparts scoreandparts scoreparts fullset completeparts partiturundstimmen allestimmen partituurenpartijen partiturayparticellas partituraypartes partituraeparti conducteuretparties`,

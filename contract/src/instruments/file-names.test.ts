@@ -28,6 +28,8 @@ const CASES = {
     'Trombone bass clef': 'trombone',
     'Percussion 2 - Xylophone, Triangle': 'percussion 2',
     'Percussion - Timpani': 'timpani',
+    'Gala - Claves': 'percussion',
+    'Gala (Full Orchestra)': 'score',
     HarbourLightsAltoSax2: 'alto_sax 2',
     harbourlightstrompette3: 'trumpet 3',
     'Harbour+Lights+Horn+1+2': 'horn 1+2',
