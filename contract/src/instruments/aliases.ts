@@ -55,7 +55,7 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
   tenor_sax: '| tsax tsx sxt saxt saxot',
   baritone_sax: '| bsax bsx',
 
-  horn: 'frenchhorn waldhorn waldhoorn valthorn cordharmonie trompa cornofrances mellophone | tpa mello fhn frhn frhorn',
+  horn: 'frenchhorn waldhorn waldhoorn cordharmonie trompa cornofrances mellophone | tpa mello fhn frhn frhorn',
   'horn?': 'horn horner hoerner hoorn corno corni | hn hrn crn',
   'cor?': 'cor',
   solo_cornet: 'frontrowcornet',
