@@ -1,5 +1,4 @@
 export const ACCOUNT_KINDS = ['musician', 'audience'] as const;
-export type AccountKind = (typeof ACCOUNT_KINDS)[number];
 
 /** A browser sends this header so that its refresh token travels in an HttpOnly cookie only. */
 export const COOKIE_SESSION_HEADER = 'x-session-cookie';
