@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { Metadata, Sharp } from 'sharp';
 import { Refusal } from '../platform/refusal.ts';
 
@@ -27,7 +28,7 @@ function encoded(picture: Sharp, { format, autoOrient, isPalette }: Metadata): S
   return picture.jpeg({ quality: 90, optimiseCoding: false });
 }
 
-async function redraw(path: string, name: string): Promise<CleanPicture> {
+async function reencodeImage(path: string, name: string): Promise<CleanPicture> {
   // On first use: a server that sees no pictures never pays for the library.
   const { default: sharp } = await import('sharp');
   sharp.cache(false);
@@ -54,17 +55,12 @@ async function redraw(path: string, name: string): Promise<CleanPicture> {
   }
 }
 
-let latest: Promise<unknown> = Promise.resolve();
+const runSerially = pLimit(1);
 
 /**
- * Draws a picture anew, upright, in its own format, which leaves behind its location and all other
- * metadata. One at a time, to bound the memory that it takes.
+ * Re-encodes the image at `path` upright and in its own format, which strips all metadata.
+ * Calls run one at a time to bound memory.
  */
 export function cleanPicture(path: string, name: string): Promise<CleanPicture> {
-  const cleaned = latest.then(() => redraw(path, name));
-  latest = cleaned.then(
-    () => {},
-    () => {},
-  );
-  return cleaned;
+  return runSerially(() => reencodeImage(path, name));
 }

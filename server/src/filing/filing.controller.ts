@@ -108,7 +108,7 @@ export class FilingController {
     @Page() page: number,
     @Res() reply: FastifyReply,
   ): Promise<FastifyReply> {
-    const picture = await this.previews.draw(me, fileId, page, () => !reply.raw.destroyed);
+    const picture = await this.previews.renderPreview(me, fileId, page, () => !reply.raw.destroyed);
     return reply.type('image/jpeg').send(picture);
   }
 }

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { User } from '@ripieno/contract/accounts/schemas';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { requireStanding } from '../ensembles/access.ts';
 import { Pdfs } from '../pdf/pdfs.ts';
 import { Database } from '../platform/database.ts';
@@ -7,20 +8,20 @@ import { findFileKey } from './filing.queries.ts';
 
 @Injectable()
 export class PreviewsService {
-  /** An ensemble's previews wait for each other, so that they take one place in the PDF queue. */
-  private readonly lastInLine = new Map<string, Promise<unknown>>();
+  /** One queue per ensemble, so that its previews occupy one slot of the shared PDF queue. */
+  private readonly queuesByEnsembleId = new Map<string, LimitFunction>();
 
   constructor(
     private readonly db: Database,
     private readonly pdfs: Pdfs,
   ) {}
 
-  /** Draws nothing if nobody is waiting for it any more by the time its turn comes. */
-  async draw(
+  /** Resolves to undefined if `isClientConnected` is false when the request leaves the queue. */
+  async renderPreview(
     me: User,
     fileId: string,
     page: number,
-    isWanted: () => boolean,
+    isClientConnected: () => boolean,
   ): Promise<Buffer | undefined> {
     const { ensembleId } = await requireStanding(
       this.db,
@@ -29,13 +30,16 @@ export class PreviewsService {
       fileId,
       'organizer',
     );
-    const draw = async (): Promise<Buffer | undefined> =>
-      isWanted() ? this.pdfs.preview(await findFileKey(this.db, fileId, page), page) : undefined;
+    const queue = this.queuesByEnsembleId.get(ensembleId) ?? pLimit(1);
+    this.queuesByEnsembleId.set(ensembleId, queue);
 
-    const turn = this.lastInLine.get(ensembleId)?.then(draw, draw) ?? draw();
-    this.lastInLine.set(ensembleId, turn);
-    return turn.finally(() => {
-      if (this.lastInLine.get(ensembleId) === turn) this.lastInLine.delete(ensembleId);
+    return queue(async () => {
+      try {
+        if (!isClientConnected()) return undefined;
+        return await this.pdfs.preview(await findFileKey(this.db, fileId, page), page);
+      } finally {
+        if (queue.pendingCount === 0) this.queuesByEnsembleId.delete(ensembleId);
+      }
     });
   }
 }

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { SECOND } from '@ripieno/contract/durations';
 import type { OpenedList } from '@ripieno/contract/roster-import/schemas';
+import pLimit from 'p-limit';
 import { ListWorker } from '../platform/ports.ts';
 import { Refusal } from '../platform/refusal.ts';
 
@@ -15,14 +16,12 @@ export type WorkerReply = { sheets: Sheets } | Pick<Refusal, 'code' | 'values'>;
  */
 @Injectable()
 export class ListReader {
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly runSerially = pLimit(1);
 
   constructor(private readonly worker: ListWorker) {}
 
   readFile(bytes: Buffer): Promise<Sheets> {
-    const result = this.queue.then(() => this.runWorker(bytes));
-    this.queue = result.catch(() => {});
-    return result;
+    return this.runSerially(() => this.runWorker(bytes));
   }
 
   private async runWorker(bytes: Buffer): Promise<Sheets> {

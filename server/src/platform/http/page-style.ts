@@ -1,16 +1,20 @@
+import { DARK_COLORS, LIGHT_COLORS, type Colors } from '@ripieno/contract/colors';
 import { Markup } from '../html.ts';
+
+const formatCssVariables = (colors: Colors): string =>
+  Object.entries(colors)
+    .map(([name, color]) => `--${name}: ${color};`)
+    .join(' ');
 
 /** The app's two palettes and its measures, for pages that load none of the app. */
 export const PAGE_STYLE = new Markup(`
 :root {
   color-scheme: dark light;
-  --ground: #000000; --panel: #1c1f20; --line: #33393a; --ink: #ffffff; --muted: #a3abad;
-  --accent: #5f9ea0; --yes: #58b368; --late: #daa520; --no: #ec7477;
+  ${formatCssVariables(DARK_COLORS)}
 }
 @media (prefers-color-scheme: light) {
   :root {
-    --ground: #ffffff; --panel: #eceff0; --line: #cfd5d6; --ink: #000000; --muted: #565e60;
-    --accent: #2f6f72; --yes: #1d7433; --late: #805d00; --no: #9b1c1c;
+    ${formatCssVariables(LIGHT_COLORS)}
   }
 }
 * { box-sizing: border-box; margin: 0; }
