@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { PartGrid } from '@ripieno/contract/music/parts';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { styled } from 'styled-components/native';
 import { GUTTER, TOUCH_TARGET } from '../../theme/measures.ts';
 import { Detail, Grow, Inline, Small } from '../../theme/primitives.ts';
@@ -19,12 +20,15 @@ export interface Cell {
 
 interface GridProps {
   grid: PartGrid;
+  summary: ReactNode;
   showsRole(index: number): boolean;
   onCell(cell: Cell): void;
 }
 
 const ROLE_WIDTH = 132;
 const MIN_COLUMN_WIDTH = 76;
+/** In a shorter window the summary scrolls with the rows, or it would leave them no room. */
+const MIN_HEIGHT_FOR_FIXED_SUMMARY = 560;
 
 const MARKS = {
   own: { icon: 'check', tone: 'yes' },
@@ -60,10 +64,11 @@ const Legend = styled(Inline)`
 `;
 
 /** Roles by pieces. Pieces that do not fit are paged, so that both headings always stay in view. */
-export function Grid({ grid, showsRole, onCell }: GridProps): ReactNode {
+export function Grid({ grid, summary, showsRole, onCell }: GridProps): ReactNode {
   const { t } = useTranslation('music');
   const navigation = useNavigation();
   const fontScale = useFontScale();
+  const isSummaryFixed = useWindowDimensions().height >= MIN_HEIGHT_FOR_FIXED_SUMMARY * fontScale;
   const [width, setWidth] = useState(0);
   const [wantedFirst, setFirst] = useState(0);
   const total = grid.pieces.length;
@@ -121,6 +126,7 @@ export function Grid({ grid, showsRole, onCell }: GridProps): ReactNode {
 
   return (
     <Grow onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      {isSummaryFixed && summary}
       {width > 0 && (
         <>
           {fitting < total && pager}
@@ -138,6 +144,7 @@ export function Grid({ grid, showsRole, onCell }: GridProps): ReactNode {
             items={rows.filter(({ index }) => showsRole(index))}
             keyOf={({ role }) => role.id}
             renderItem={line}
+            header={!isSummaryFixed && summary}
             footer={
               <Legend $wrap $gap={16}>
                 {(['own', 'borrowed', 'none'] as const).map(state => (

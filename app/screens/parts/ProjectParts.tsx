@@ -28,6 +28,32 @@ export default function ProjectParts(subject: ProjectSubject): ReactNode {
   const count = holes.reduce((sum, missing) => sum + missing, 0);
   const onlyHoles = wantsHoles && count > 0;
 
+  const summary = (
+    <Padded>
+      <Inline>
+        <TextColumn role="status">
+          {count > 0 ? (
+            <Remark icon="alert-outline" tone="no">
+              {t('grid.holes', { count })}
+            </Remark>
+          ) : (
+            <Remark icon="check-circle-outline" tone="yes">
+              {t('grid.complete')}
+            </Remark>
+          )}
+        </TextColumn>
+        {count > 0 && (
+          <Button
+            label={t('grid.onlyHoles')}
+            chosen={onlyHoles}
+            onPress={() => setWantsHoles(!onlyHoles)}
+          />
+        )}
+      </Inline>
+      <OpenInvitationsRemark ensembleId={subject.ensemble.id} />
+    </Padded>
+  );
+
   return (
     <QueryView query={query}>
       {grid =>
@@ -35,30 +61,12 @@ export default function ProjectParts(subject: ProjectSubject): ReactNode {
           <NoProgram {...subject} />
         ) : (
           <>
-            <Padded>
-              <Inline>
-                <TextColumn role="status">
-                  {count > 0 ? (
-                    <Remark icon="alert-outline" tone="no">
-                      {t('grid.holes', { count })}
-                    </Remark>
-                  ) : (
-                    <Remark icon="check-circle-outline" tone="yes">
-                      {t('grid.complete')}
-                    </Remark>
-                  )}
-                </TextColumn>
-                {count > 0 && (
-                  <Button
-                    label={t('grid.onlyHoles')}
-                    chosen={onlyHoles}
-                    onPress={() => setWantsHoles(!onlyHoles)}
-                  />
-                )}
-              </Inline>
-              <OpenInvitationsRemark ensembleId={subject.ensemble.id} />
-            </Padded>
-            <Grid grid={grid} showsRole={index => !onlyHoles || !!holes[index]} onCell={setCell} />
+            <Grid
+              grid={grid}
+              summary={summary}
+              showsRole={index => !onlyHoles || !!holes[index]}
+              onCell={setCell}
+            />
             {cell && (
               <CellDialog
                 cell={cell}

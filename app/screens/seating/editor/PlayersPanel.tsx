@@ -8,12 +8,12 @@ import type { PlanEditing } from '../../../model/plan-editing.ts';
 import { GUTTER, RADIUS } from '../../../theme/measures.ts';
 import { Body, Detail, Inline, Strong, TextColumn } from '../../../theme/primitives.ts';
 import { useFontScale } from '../../../theme/use-font-scale.ts';
-import { useWide } from '../../../theme/use-wide.ts';
 import { Button } from '../../../widgets/Button.tsx';
 import { Draggable } from '../../../widgets/chart/Draggable.tsx';
 import { Touchable } from '../../../widgets/Touchable.tsx';
 import { SectionDot } from '../Legend.tsx';
 import type { Held, Moves } from './use-moves.ts';
+import { useHasSidePanel } from './use-has-side-panel.ts';
 
 interface PlayersPanelProps {
   editing: PlanEditing;
@@ -54,7 +54,7 @@ export function PlayersPanel({
   held,
 }: PlayersPanelProps): ReactNode {
   const { t } = useTranslation('seating');
-  const wide = useWide();
+  const wide = useHasSidePanel();
   const fontScale = useFontScale();
   const { seats } = editing.arrangement;
   const empty = seats.filter(seat => !seat.membershipId).length;

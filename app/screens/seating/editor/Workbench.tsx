@@ -8,7 +8,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { styled } from 'styled-components/native';
 import type { PlanEditing } from '../../../model/plan-editing.ts';
 import { Grow } from '../../../theme/primitives.ts';
-import { useWide } from '../../../theme/use-wide.ts';
 import { Carried } from '../../../widgets/chart/Carried.tsx';
 import { Chart } from '../../../widgets/chart/Chart.tsx';
 import { useCamera } from '../../../widgets/chart/use-camera.ts';
@@ -19,6 +18,7 @@ import { PlayersPanel } from './PlayersPanel.tsx';
 import { ShapePanel } from './ShapePanel.tsx';
 import { StandsPanel } from './StandsPanel.tsx';
 import { PODIUM, useMoves, type Held } from './use-moves.ts';
+import { useHasSidePanel } from './use-has-side-panel.ts';
 
 export const TOOLS = ['players', 'shape', 'blocks', 'stands'] as const;
 export type Tool = (typeof TOOLS)[number];
@@ -45,7 +45,7 @@ const Panel = styled.View<{ $wide: boolean }>`
 /** The chart with the current tool's panel, which decides what a tap on a seat does. */
 export function Workbench({ tool, editing, players, lineUp }: WorkbenchProps): ReactNode {
   const { t } = useTranslation('seating');
-  const wide = useWide();
+  const wide = useHasSidePanel();
   const { arrangement, edit } = editing;
   const { seats } = arrangement;
   const [held, setHeld] = useState<Held>();
