@@ -64,8 +64,9 @@ export function PinMap({ control, filter, selected, onSelect }: PinMapProps): Re
     const { lat, lng } = pin;
     const isSelected = lat === selected?.lat && lng === selected.lng;
     const look = lookOf(pin);
-    // A cluster's label starts with the count that it shows, for voice control.
-    const label = joinFacts(!look.icon && String(look.count), labelOf(pin));
+    // Voice control needs the visible total in the label, which a mixed cluster's counts lack.
+    const isMixed = pin.ensembles > 0 && pin.announcements > 0;
+    const label = joinFacts(isMixed && String(look.count), labelOf(pin));
     return {
       lat,
       lng,

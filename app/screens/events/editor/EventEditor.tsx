@@ -19,9 +19,9 @@ import { MultiChoiceField } from '../../../widgets/fields/MultiChoiceField.tsx';
 import { MultilineField } from '../../../widgets/fields/MultilineField.tsx';
 import { SubmitButton } from '../../../widgets/fields/SubmitButton.tsx';
 import { TextField } from '../../../widgets/fields/TextField.tsx';
+import { TimeField } from '../../../widgets/fields/TimeField.tsx';
 import { useSchemaForm } from '../../../widgets/fields/use-schema-form.ts';
 import { Screen } from '../../../widgets/Screen.tsx';
-import { CallTimeField } from './CallTimeField.tsx';
 import { PublicEventField } from './PublicEventField.tsx';
 import { RepeatFields } from './RepeatFields.tsx';
 import { ScopeField } from './ScopeField.tsx';
@@ -103,7 +103,11 @@ export function EventEditor({
           label={t('eventEditor.title')}
           placeholder={t(`types.${values.type}`)}
         />
-        <CallTimeField />
+        <TimeField
+          name="callTime"
+          label={t('eventEditor.callTime')}
+          hint={t('eventEditor.callTimeHint')}
+        />
         <MultilineField
           name="notes"
           label={t('eventEditor.notes')}
