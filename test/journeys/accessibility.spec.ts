@@ -11,14 +11,11 @@ import { startSampleSite } from './support/sample-site.ts';
 const UNCONFIRMED = { name: 'Una Unconfirmed', email: 'unconfirmed@example.org' };
 const ACCOUNTS = { ...LOGINS, unconfirmed: UNCONFIRMED };
 
-/** Two passes cover both themes and both layouts. */
-const VARIANTS = [
-  { theme: 'dark', options: PHONE },
-  { theme: 'light', options: {} },
-];
-
 /** Covered screens stay in the DOM and slow axe down, until a page load drops them. */
 const SCREENS_PER_PAGE_LOAD = 10;
+
+/** The axe rules whose result depends on the theme. */
+const COLOR_RULES = ['color-contrast', 'link-in-text-block'];
 
 const test = base.extend({
   async sampleSite({}, use) {
@@ -53,27 +50,46 @@ async function waitUntilLoaded(page: Page) {
   });
 }
 
-async function findSeriousViolations(page: Page) {
-  await waitUntilLoaded(page);
-  return page.evaluate(async () => {
+function findSeriousViolations(page: Page, options: axe.RunOptions = {}) {
+  return page.evaluate(async runOptions => {
     const { violations } = await window.axe.run(
       { exclude: '.screen[data-active=false]' },
-      { resultTypes: ['violations'], preload: false },
+      { resultTypes: ['violations'], preload: false, ...runOptions },
     );
     return violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
-  });
+  }, options);
 }
 
-async function checkScreen(page: Page, url: string, label: string) {
+async function toggleTheme(page: Page) {
+  const current = await page.evaluate(() => document.documentElement.style.colorScheme);
+  const colorScheme = current === 'dark' ? 'light' : 'dark';
+  await page.emulateMedia({ colorScheme });
+  await page.waitForFunction(
+    expected => document.documentElement.style.colorScheme === expected,
+    colorScheme,
+  );
+  return colorScheme;
+}
+
+async function checkBothThemes(page: Page, label: string) {
+  await waitUntilLoaded(page);
   expect.soft(await findSeriousViolations(page), label).toEqual([]);
-  expect.soft(new URL(page.url()).pathname, `${label} must not redirect`).toBe(url);
+  const theme = await toggleTheme(page);
+  expect
+    .soft(await findSeriousViolations(page, { runOnly: COLOR_RULES }), `${label}, ${theme}`)
+    .toEqual([]);
+}
+
+async function checkScreen(page: Page, url: string, name: string) {
+  await checkBothThemes(page, name);
+  expect.soft(new URL(page.url()).pathname, `${name} must not redirect`).toBe(url);
 
   const tabs = await page.getByRole('tablist').first().getByRole('tab').all();
   for (const [index, tab] of [...tabs.entries()].slice(1)) {
     await tab.dispatchEvent('click');
-    expect.soft(await findSeriousViolations(page), `${label}, tab ${index}`).toEqual([]);
+    await checkBothThemes(page, `${name}, tab ${index}`);
   }
 }
 
@@ -91,28 +107,25 @@ test('axe finds nothing serious on any route', async ({
     client.query('UPDATE users SET must_confirm = true WHERE email = $1', [UNCONFIRMED.email]),
   );
 
-  async function checkVariant({ theme, options }) {
-    const origins = [
-      { origin: sampleSite.url, localStorage: [{ name: 'ripieno.theme', value: theme }] },
-    ];
-    for (const account of new Set(screens.map(screen => screen.account))) {
-      const context = await browser.newContext({
-        ...options,
-        storageState: { cookies: [], origins },
-      });
-      consoleWatch.watch(context);
-      await context.addInitScript(axe.source);
-      if (account !== 'signedOut')
-        await signInBrowser(context, { email: ACCOUNTS[account].email, password });
-      const page = await context.newPage();
-      const accountScreens = screens.filter(screen => screen.account === account);
-      for (const [index, { name, url }] of accountScreens.entries()) {
-        await (index % SCREENS_PER_PAGE_LOAD === 0 ? page.goto(url) : navigateInApp(page, url));
-        await checkScreen(page, url, `${name} (${theme})`);
-      }
-      await context.close();
+  async function checkAccountScreens(account) {
+    const localStorage = [{ name: 'ripieno.theme', value: 'system' }];
+    const context = await browser.newContext({
+      // The member's screens cover the sidebar.
+      ...(account === 'member' ? {} : PHONE),
+      storageState: { cookies: [], origins: [{ origin: sampleSite.url, localStorage }] },
+    });
+    consoleWatch.watch(context);
+    await context.addInitScript(axe.source);
+    if (account !== 'signedOut')
+      await signInBrowser(context, { email: ACCOUNTS[account].email, password });
+    const page = await context.newPage();
+    const accountScreens = screens.filter(screen => screen.account === account);
+    for (const [index, { name, url }] of accountScreens.entries()) {
+      await (index % SCREENS_PER_PAGE_LOAD === 0 ? page.goto(url) : navigateInApp(page, url));
+      await checkScreen(page, url, name);
     }
+    await context.close();
   }
 
-  await Promise.all(VARIANTS.map(checkVariant));
+  await Promise.all([...new Set(screens.map(screen => screen.account))].map(checkAccountScreens));
 });
