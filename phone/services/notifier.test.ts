@@ -3,9 +3,15 @@ import { Platform } from 'react-native';
 import '../../app/locales/i18n.ts';
 import { listenForNotificationTaps, notifier } from './notifier.ts';
 
-const PAYLOAD = { category: 'attendance', title: 'Brass <b> & Co', body: 'Coming?', path: '/home' } as const;
+const PAYLOAD = {
+  category: 'attendance',
+  title: 'Brass <b> & Co',
+  body: 'Coming?',
+  path: '/home',
+} as const;
 
-const shownTitles = () => jest.mocked(notifee.displayNotification).mock.calls.map(([shown]) => shown.title);
+const shownTitles = () =>
+  jest.mocked(notifee.displayNotification).mock.calls.map(([shown]) => shown.title);
 
 test.each([
   ['ios', 'Brass <b> & Co'],

@@ -20,7 +20,13 @@ interface MarkLook {
 const dot = (x: number, y: number, fill: string): string =>
   `<circle cx="${x.toFixed(2)}" cy="${y.toFixed(2)}" r="${DOT_RADIUS}" fill="${fill}"/>`;
 
-export function drawMark({ players, conductor, share, ground = 'none', corner = 0 }: MarkLook): string {
+export function drawMark({
+  players,
+  conductor,
+  share,
+  ground = 'none',
+  corner = 0,
+}: MarkLook): string {
   const seats = ARCS.flatMap(arc =>
     Array.from({ length: arc.players }, (_, seat) => {
       const angle = (Math.PI * seat) / (arc.players - 1);

@@ -10,9 +10,11 @@ import { DateInput, TimeInput } from './MomentInput.tsx';
 function show(Input: typeof DateInput, value: string) {
   const onChange = jest.fn();
   render(
-    <DeviceProvider device={phoneDevice('https://band.example.org')}><ThemeProvider theme={DARK}>
-      <Input label="Start" value={value} onChange={onChange} />
-    </ThemeProvider></DeviceProvider>,
+    <DeviceProvider device={phoneDevice('https://band.example.org')}>
+      <ThemeProvider theme={DARK}>
+        <Input label="Start" value={value} onChange={onChange} />
+      </ThemeProvider>
+    </DeviceProvider>,
   );
   return onChange;
 }

@@ -47,7 +47,9 @@ onBothServers(server => {
 
     const renewed = await refresh(refreshToken);
     expect(renewed.refreshToken).not.toBe(refreshToken);
-    expect(await new Client(server.url, renewed.accessToken).ask(userSchema, 'GET /me')).toEqual(user);
+    expect(await new Client(server.url, renewed.accessToken).ask(userSchema, 'GET /me')).toEqual(
+      user,
+    );
   });
 
   test('a refresh whose reply was lost can be sent again', async () => {
@@ -60,7 +62,9 @@ onBothServers(server => {
   test('signing out ends the refresh token', async () => {
     const { refreshToken } = await signUp(server);
     await visitor().tell('POST /auth/logout', { refreshToken });
-    expect(await visitor().refusalCode('POST /auth/refresh', { refreshToken })).toBe('not_signed_in');
+    expect(await visitor().refusalCode('POST /auth/refresh', { refreshToken })).toBe(
+      'not_signed_in',
+    );
   });
 
   test('only a signed-in device records and drops a push token', async () => {

@@ -42,7 +42,9 @@ onBothServers(server => {
     const { player, answering } = await bandWithRehearsal();
     server.setTime('2027-03-02T19:31:00+01:00');
     const { refreshToken } = player;
-    const { accessToken } = await player.api.ask(sessionSchema, 'POST /auth/refresh', { refreshToken });
+    const { accessToken } = await player.api.ask(sessionSchema, 'POST /auth/refresh', {
+      refreshToken,
+    });
     const api = new Client(server.url, accessToken);
     expect(await api.refusalCode(answering, { answer: 'yes' })).toBe('event_started');
   });

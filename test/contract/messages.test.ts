@@ -1,5 +1,9 @@
 import { inboxPageSchema } from '@ripieno/contract/messages/inbox';
-import { commentPageSchema, messageSchema, numberedCommentSchema } from '@ripieno/contract/messages/messages';
+import {
+  commentPageSchema,
+  messageSchema,
+  numberedCommentSchema,
+} from '@ripieno/contract/messages/messages';
 import { pollSchema } from '@ripieno/contract/messages/polls';
 import { homeSchema } from '@ripieno/contract/schedule/home';
 import { expect, test } from 'vitest';
@@ -17,14 +21,27 @@ onBothServers(server => {
         body: 'Where?',
         poll: { kind: 'venue', options: ['Church', 'Park'] },
       });
-    const [theirs, other] = [await sendTo(ensemble.sections[0]), await sendTo(ensemble.sections[1])];
+    const [theirs, other] = [
+      await sendTo(ensemble.sections[0]),
+      await sendTo(ensemble.sections[1]),
+    ];
     expect((await player.api.ask(homeSchema, 'GET /home')).unreadMessages).toBe(1);
-    expect(await player.api.refusalCode(`POST /polls/${other.poll.id}/vote`, { option: 0 })).toBe('not_found');
+    expect(await player.api.refusalCode(`POST /polls/${other.poll.id}/vote`, { option: 0 })).toBe(
+      'not_found',
+    );
 
-    const poll = await player.api.ask(pollSchema, `POST /polls/${theirs.poll.id}/vote`, { option: 1 });
+    const poll = await player.api.ask(pollSchema, `POST /polls/${theirs.poll.id}/vote`, {
+      option: 1,
+    });
     expect(poll).toMatchObject({ totals: [0, 1], ownVote: 1, voters: null });
-    const comment = await player.api.create(numberedCommentSchema, `/messages/${theirs.id}/comments`, { body: 'If dry' });
-    expect((await admin.api.ask(commentPageSchema, `GET /messages/${theirs.id}/comments`)).comments).toEqual([comment]);
+    const comment = await player.api.create(
+      numberedCommentSchema,
+      `/messages/${theirs.id}/comments`,
+      { body: 'If dry' },
+    );
+    expect(
+      (await admin.api.ask(commentPageSchema, `GET /messages/${theirs.id}/comments`)).comments,
+    ).toEqual([comment]);
 
     await player.api.tell(`POST /messages/${theirs.id}/read`);
     expect((await player.api.ask(inboxPageSchema, 'GET /messages')).messages).toMatchObject([

@@ -17,7 +17,8 @@ export class Sockets {
 
   send(recipient: string, frame: object): void {
     for (const listener of this.listeners) {
-      if (listener.recipient === recipient) listener.emit('message', { data: JSON.stringify(frame) });
+      if (listener.recipient === recipient)
+        listener.emit('message', { data: JSON.stringify(frame) });
     }
   }
 

@@ -1,5 +1,6 @@
 import type { PieceDetail } from '@ripieno/contract/music/parts';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useAddToFiling } from '../../model/filing.ts';
 import { useUploads, type Uploads } from '../../model/uploads.ts';
 import { useUnsavedGuard } from '../../widgets/fields/use-unsaved-guard.ts';
@@ -20,7 +21,7 @@ export function useBatchUpload({ id, ensembleId }: PieceDetail): BatchUpload {
   const isUnfinished = uploads.busy || arrived.length > 0;
   useUnsavedGuard(isUnfinished);
 
-  const handIn = useEffectEvent(() =>
+  const submitUploadedFiles = useLatestCallback(() =>
     adding.mutate(
       arrived.flatMap(({ file }) => file?.fileKey ?? []),
       {
@@ -31,10 +32,10 @@ export function useBatchUpload({ id, ensembleId }: PieceDetail): BatchUpload {
       },
     ),
   );
-  const due = !uploads.busy && adding.isIdle ? arrived.length : 0;
+  const unsubmittedCount = !uploads.busy && adding.isIdle ? arrived.length : 0;
   useEffect(() => {
-    if (due > 0) handIn();
-  }, [due]);
+    if (unsubmittedCount > 0) submitUploadedFiles();
+  }, [unsubmittedCount, submitUploadedFiles]);
 
   const add: Uploads['add'] = files => {
     if (adding.isError) adding.reset();

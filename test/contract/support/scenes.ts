@@ -1,6 +1,10 @@
 // People and bands made through the API alone, so that they serve either server.
 import { sessionSchema, userSchema } from '@ripieno/contract/accounts/schemas';
-import { ensembleSchema, sentInvitationSchema, type Ensemble } from '@ripieno/contract/ensembles/schemas';
+import {
+  ensembleSchema,
+  sentInvitationSchema,
+  type Ensemble,
+} from '@ripieno/contract/ensembles/schemas';
 import { eventListSchema } from '@ripieno/contract/schedule/events';
 import { projectSchema } from '@ripieno/contract/schedule/projects';
 import { randomUUID } from 'node:crypto';

@@ -22,7 +22,10 @@ async function startRealServer(): Promise<ContractServer> {
   };
 }
 
-const SERVERS: [string, () => Promise<ContractServer>][] = [['in-memory', startMemoryServer], ['real', startRealServer]];
+const SERVERS: [string, () => Promise<ContractServer>][] = [
+  ['in-memory', startMemoryServer],
+  ['real', startRealServer],
+];
 
 /** Declares the same tests once for each server. `server` is filled in before they run. */
 export function onBothServers(declareTests: (server: ContractServer) => void): void {

@@ -13,7 +13,12 @@ const calendarLink = ({ world, user }: Call): CalendarLink => ({
 });
 
 const text = (name: string, value: string) => [name, {}, 'text', value];
-const moment = (name: string, at: string | number) => [name, {}, 'date-time', `${isoInstant(at).slice(0, 19)}Z`];
+const moment = (name: string, at: string | number) => [
+  name,
+  {},
+  'date-time',
+  `${isoInstant(at).slice(0, 19)}Z`,
+];
 
 function calendarEntry(event: EventRow, now: number) {
   const properties = [
@@ -37,7 +42,8 @@ export const calendarRoutes = [
 
   openRoute('GET /calendar/:token.ics', null, ({ world, params }) => {
     const user =
-      accounts(world).find(account => account.calendarToken === params.token) ?? refuse('not_found');
+      accounts(world).find(account => account.calendarToken === params.token) ??
+      refuse('not_found');
     const entries = membershipsOf(world, user)
       .flatMap(member => events(world).filter(event => involves(event, member)))
       .filter(isScheduled)

@@ -30,10 +30,18 @@ export const membershipsOf = (world: World, user: Account) =>
   memberships(world).filter(member => member.user === user);
 
 export const roleName = (ensemble: EnsembleRow, roleId: string | null) =>
-  ensemble.sections.flatMap(section => section.roles).find(role => role.id === roleId)?.name ?? null;
+  ensemble.sections.flatMap(section => section.roles).find(role => role.id === roleId)?.name ??
+  null;
 
 export function addMember(world: World, ensemble: EnsembleRow, user: Account, place: Place) {
-  const member = { ...place, id: randomUUID(), ensemble, user, isLeader: false, boardPosition: null };
+  const member = {
+    ...place,
+    id: randomUUID(),
+    ensemble,
+    user,
+    isLeader: false,
+    boardPosition: null,
+  };
   memberships(world).push(member);
   return member;
 }

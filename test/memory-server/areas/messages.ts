@@ -1,6 +1,11 @@
 import { commentInput } from '@ripieno/contract/comments';
 import { inboxPageSchema, readInput } from '@ripieno/contract/messages/inbox';
-import { messageInput, messageSchema, type MessageInput, type NumberedComment } from '@ripieno/contract/messages/messages';
+import {
+  messageInput,
+  messageSchema,
+  type MessageInput,
+  type NumberedComment,
+} from '@ripieno/contract/messages/messages';
 import { voteInput } from '@ripieno/contract/messages/polls';
 import { randomUUID } from 'node:crypto';
 import { refuse } from '../refusal.ts';
@@ -25,14 +30,19 @@ const messages = table<MessageRow>();
 let serial = 0;
 
 function targetsOf({ ensemble, targetKind, targetIds }: MessageRow) {
-  const roles = ensemble.sections.flatMap(section => section.roles).map(role => ({ ...role, roles: [role] }));
-  return (targetKind === 'roles' ? roles : ensemble.sections).filter(({ id }) => targetIds.includes(id));
+  const roles = ensemble.sections
+    .flatMap(section => section.roles)
+    .map(role => ({ ...role, roles: [role] }));
+  return (targetKind === 'roles' ? roles : ensemble.sections).filter(({ id }) =>
+    targetIds.includes(id),
+  );
 }
 
 function readersOf(world: World, message: MessageRow) {
   const roleIds = targetsOf(message).flatMap(({ roles }) => roles.map(role => role.id));
   return membersOf(world, message.ensembleId).filter(
-    ({ permission, roleId }) => message.targetKind === 'all' || permission !== 'member' || roleIds.includes(roleId),
+    ({ permission, roleId }) =>
+      message.targetKind === 'all' || permission !== 'member' || roleIds.includes(roleId),
   );
 }
 
@@ -41,9 +51,11 @@ const inboxOf = (world: World, user: Account) =>
     .filter(message => readersOf(world, message).some(reader => reader.user === user))
     .sort((a, b) => b.activity - a.activity);
 
-const isUnread = (message: MessageRow, user: Account) => (message.readUpTo.get(user) ?? 0) < message.activity;
+const isUnread = (message: MessageRow, user: Account) =>
+  (message.readUpTo.get(user) ?? 0) < message.activity;
 
-export const countUnreadMessages = (world: World, user: Account) => inboxOf(world, user).filter(message => isUnread(message, user)).length;
+export const countUnreadMessages = (world: World, user: Account) =>
+  inboxOf(world, user).filter(message => isUnread(message, user)).length;
 
 const requireMessage = ({ world, user, params }: Call, key: 'id' | 'pollId' = 'id') =>
   inboxOf(world, user).find(message => message[key] === params.id) ?? refuse('not_found');
@@ -51,7 +63,9 @@ const requireMessage = ({ world, user, params }: Call, key: 'id' | 'pollId' = 'i
 function describe(call: Call, message: MessageRow) {
   const { author, poll, votes } = message;
   const organizes = requireMember(call, message.ensembleId).permission !== 'member';
-  const voters = poll?.options.map((_, option) => [...votes.keys()].filter(voter => votes.get(voter) === option).map(voter => voter.name));
+  const voters = poll?.options.map((_, option) =>
+    [...votes.keys()].filter(voter => votes.get(voter) === option).map(voter => voter.name),
+  );
   return messageSchema.parse({
     ...message,
     organizes,
@@ -64,7 +78,14 @@ function describe(call: Call, message: MessageRow) {
     commentCount: message.comments.length,
     readUpTo: message.readUpTo.get(call.user) ?? 0,
     poll: poll
-      ? { ...poll, id: message.pollId, isClosed: false, totals: voters.map(names => names.length), voters: organizes ? voters : null, ownVote: votes.get(call.user) ?? null }
+      ? {
+          ...poll,
+          id: message.pollId,
+          isClosed: false,
+          totals: voters.map(names => names.length),
+          voters: organizes ? voters : null,
+          ownVote: votes.get(call.user) ?? null,
+        }
       : null,
   });
 }
@@ -72,14 +93,22 @@ function describe(call: Call, message: MessageRow) {
 function entryFor(call: Call, row: MessageRow) {
   const message = describe(call, row);
   const pollState = message.poll && (message.poll.ownVote === null ? 'open' : 'voted');
-  return { ...message, pollState, isUnread: isUnread(row, call.user), attachmentCount: 0, lastComment: row.comments[0] ?? null };
+  return {
+    ...message,
+    pollState,
+    isUnread: isUnread(row, call.user),
+    attachmentCount: 0,
+    lastComment: row.comments[0] ?? null,
+  };
 }
 
 export const messageRoutes = [
   route('POST /messages', messageInput, call => {
     const { world, user, body } = call;
     const { ensemble } = requireMember(call, body.ensembleId, 'organizer');
-    const first = body.clientKey && messages(world).find(sent => sent.author === user && sent.clientKey === body.clientKey);
+    const first =
+      body.clientKey &&
+      messages(world).find(sent => sent.author === user && sent.clientKey === body.clientKey);
     if (first) return new Created(describe(call, first));
 
     const message: MessageRow = {
@@ -95,12 +124,19 @@ export const messageRoutes = [
       readUpTo: new Map([[user, serial]]),
     };
     messages(world).push(message);
-    announce(world, readersOf(world, message), { type: 'message.new', ensembleId: ensemble.id, messageId: message.id });
+    announce(world, readersOf(world, message), {
+      type: 'message.new',
+      ensembleId: ensemble.id,
+      messageId: message.id,
+    });
     return new Created(describe(call, message));
   }),
 
   route('GET /messages', null, call =>
-    inboxPageSchema.parse({ messages: inboxOf(call.world, call.user).map(row => entryFor(call, row)), next: null }),
+    inboxPageSchema.parse({
+      messages: inboxOf(call.world, call.user).map(row => entryFor(call, row)),
+      next: null,
+    }),
   ),
 
   route('GET /messages/:id', null, call => describe(call, requireMessage(call))),
@@ -110,22 +146,40 @@ export const messageRoutes = [
     message.readUpTo.set(call.user, Math.min(call.body.upTo, message.activity));
   }),
 
-  route('GET /messages/:id/comments', null, call => ({ comments: requireMessage(call).comments, next: null })),
+  route('GET /messages/:id/comments', null, call => ({
+    comments: requireMessage(call).comments,
+    next: null,
+  })),
 
   route('POST /messages/:id/comments', commentInput, call => {
     const { world, user } = call;
     const message = requireMessage(call);
-    const comment = { id: randomUUID(), serial: ++serial, authorId: user.id, authorName: user.name, body: call.body.body, createdAt: isoInstant(world.now()), editedAt: null };
+    const comment = {
+      id: randomUUID(),
+      serial: ++serial,
+      authorId: user.id,
+      authorName: user.name,
+      body: call.body.body,
+      createdAt: isoInstant(world.now()),
+      editedAt: null,
+    };
     message.comments.unshift(comment);
     message.activity = comment.serial;
-    announce(world, readersOf(world, message), { type: 'comment.new', messageId: message.id, commentId: comment.id });
+    announce(world, readersOf(world, message), {
+      type: 'comment.new',
+      messageId: message.id,
+      commentId: comment.id,
+    });
     return new Created(comment);
   }),
 
   route('POST /polls/:id/vote', voteInput, call => {
     const message = requireMessage(call, 'pollId');
     message.votes.set(call.user, call.body.option);
-    announce(call.world, readersOf(call.world, message), { type: 'poll.changed', messageId: message.id });
+    announce(call.world, readersOf(call.world, message), {
+      type: 'poll.changed',
+      messageId: message.id,
+    });
     return describe(call, message).poll;
   }),
 ];

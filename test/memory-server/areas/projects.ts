@@ -5,7 +5,13 @@ import { refuse } from '../refusal.ts';
 import { Created, route } from '../route.ts';
 import type { World } from '../world.ts';
 import { requireMember, type Membership } from './ensembles.ts';
-import { isScheduled, projects, requireProject, visibleEvents, type ProjectRow } from './schedule.ts';
+import {
+  isScheduled,
+  projects,
+  requireProject,
+  visibleEvents,
+  type ProjectRow,
+} from './schedule.ts';
 
 function describeProject(world: World, project: ProjectRow, reader: Membership): Project {
   const eventCount = visibleEvents(world, project, reader).filter(isScheduled).length;
