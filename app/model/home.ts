@@ -12,3 +12,10 @@ export function getHomeQueryOptions(api: Api): FetchQueryOptions<Home> {
 export function useHome(): UseQueryResult<Home> {
   return useQuery({ ...getHomeQueryOptions(useApi()), select: useUnsentAnswersInList<Home>() });
 }
+
+/** Unlike `useHome`, it does not render its component again when the user answers an event. */
+export function useHomeField<Key extends Exclude<keyof Home, 'events'>>(
+  key: Key,
+): Home[Key] | undefined {
+  return useQuery({ ...getHomeQueryOptions(useApi()), select: home => home[key] }).data;
+}

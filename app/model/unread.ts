@@ -1,7 +1,6 @@
-import { useHome } from './home.ts';
+import { useHomeField } from './home.ts';
 
 /** Threads and conversations together. */
 export function useUnreadMessageCount(): number {
-  const { data } = useHome();
-  return data ? data.unreadMessages + data.unreadConversations : 0;
+  return (useHomeField('unreadMessages') ?? 0) + (useHomeField('unreadConversations') ?? 0);
 }

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
+  memo,
   useContext,
   useEffect,
   useMemo,
@@ -30,7 +31,8 @@ type Outcome = { Content?: ComponentType<HostProps>; error?: unknown };
 const loaded = new Map<ScreenName, Outcome>();
 
 // Not React.lazy, which holds a fallback on screen for 300 ms and never retries a failed load.
-function LoadedScreen(props: HostProps): ReactNode {
+// Memoized, so that a change of focus does not render the screen again.
+const LoadedScreen = memo(function LoadedScreen(props: HostProps): ReactNode {
   const name = props.route.name as ScreenName;
   const [{ Content, error }, setOutcome] = useState(loaded.get(name) ?? {});
 
@@ -53,7 +55,7 @@ function LoadedScreen(props: HostProps): ReactNode {
       <Shimmer />
     </Screen>
   );
-}
+});
 
 /** Fetches a route's screen when it is first opened, and gives it what every screen needs. */
 export function ScreenHost(props: HostProps): ReactNode {

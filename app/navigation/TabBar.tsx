@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
@@ -28,7 +28,7 @@ const OnIcon = styled.View`
   margin-left: 6px;
 `;
 
-function Tab({ place, current }: { place: Place; current: boolean }): ReactNode {
+const Tab = memo(function Tab({ place, current }: { place: Place; current: boolean }): ReactNode {
   const { label, badge, link } = usePlaceLink(place, current);
   const tone = current ? 'accent' : 'muted';
   return (
@@ -42,7 +42,7 @@ function Tab({ place, current }: { place: Place; current: boolean }): ReactNode 
       </OnIcon>
     </Slot>
   );
-}
+});
 
 export function TabBar({ places, current }: { places: Place[]; current?: Place }): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
@@ -32,7 +32,11 @@ const TitleButton = styled(Touchable)`
   min-height: ${TOUCH_TARGET}px;
 `;
 
-export function EnsembleSwitcher({ allowAll, boxed, title }: EnsembleSwitcherProps): ReactNode {
+export const EnsembleSwitcher = memo(function EnsembleSwitcher({
+  allowAll,
+  boxed,
+  title,
+}: EnsembleSwitcherProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { ensembles, chosen, current, choose } = useEnsembleChoice();
@@ -78,4 +82,4 @@ export function EnsembleSwitcher({ allowAll, boxed, title }: EnsembleSwitcherPro
     );
 
   return <Menu label={t('switcher.title')} items={items} trigger={trigger} />;
-}
+});

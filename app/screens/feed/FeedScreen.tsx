@@ -22,7 +22,11 @@ export default function FeedScreen(): ReactNode {
         </>
       }
     >
-      <FeedTab notices={home && <HomeNotices home={home} />} />
+      <FeedTab
+        notices={
+          home && <HomeNotices invitations={home.invitations} ownRequests={home.ownRequests} />
+        }
+      />
     </Screen>
   );
 }

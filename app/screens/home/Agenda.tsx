@@ -79,7 +79,7 @@ export function Agenda({
       )}
       header={
         <>
-          <HomeNotices home={home} />
+          <HomeNotices invitations={home.invitations} ownRequests={home.ownRequests} />
           {unfinished.map(ensemble => (
             <NextStep
               key={ensemble.id}

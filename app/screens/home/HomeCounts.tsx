@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { MESSAGE_LIMITS } from '@ripieno/contract/messages/terms';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
-import { useHome } from '../../model/home.ts';
+import { useHomeField } from '../../model/home.ts';
 import { useUnreadMessageCount } from '../../model/unread.ts';
 import { GUTTER, TOUCH_TARGET } from '../../theme/measures.ts';
 import { Detail, Inline } from '../../theme/primitives.ts';
@@ -37,7 +37,7 @@ function UnreadCount(): ReactNode {
   const { t } = useTranslation('messages');
   const navigation = useNavigation();
   const count = useUnreadMessageCount();
-  const tab = useHome().data?.unreadMessages ? 'messages' : 'private';
+  const tab = useHomeField('unreadMessages') ? 'messages' : 'private';
   if (count === 0) return null;
   return (
     <Count
@@ -50,10 +50,10 @@ function UnreadCount(): ReactNode {
 }
 
 /** What waits for the user in any of their ensembles, below Home's title. */
-export function HomeCounts(): ReactNode {
+export const HomeCounts = memo(function HomeCounts(): ReactNode {
   const { t } = useTranslation('ensembles');
   const navigation = useNavigation();
-  const asked = useHome().data?.ensembles.filter(({ requestCount }) => requestCount > 0) ?? [];
+  const asked = useHomeField('ensembles')?.filter(({ requestCount }) => requestCount > 0) ?? [];
   return (
     <Line $wrap $gap={0}>
       <UnreadCount />
@@ -68,4 +68,4 @@ export function HomeCounts(): ReactNode {
       ))}
     </Line>
   );
-}
+});

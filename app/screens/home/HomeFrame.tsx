@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useHome } from '../../model/home.ts';
+import { useHomeField } from '../../model/home.ts';
 import { useWide } from '../../theme/use-wide.ts';
 import type { Action } from '../../widgets/Button.tsx';
 import { EnsembleSwitcher } from '../../widgets/EnsembleSwitcher.tsx';
@@ -11,12 +11,10 @@ import { Screen } from '../../widgets/Screen.tsx';
 import { NotificationBell } from '../notifications/NotificationBell.tsx';
 import { HomeCounts } from './HomeCounts.tsx';
 
-/** Home's panel: the actions, and the switcher unless the sidebar shows it. */
-export function HomeFrame({ children }: { children: ReactNode }): ReactNode {
+const HomeActions = memo(function HomeActions(): ReactNode {
   const { t } = useTranslation('schedule');
   const navigation = useNavigation();
-  const isWide = useWide();
-  const unread = useHome().data?.unreadNotifications ?? 0;
+  const unreadCount = useHomeField('unreadNotifications') ?? 0;
   const calendarAction: Action = {
     label: t('calendar.title'),
     icon: 'calendar-sync-outline',
@@ -28,17 +26,24 @@ export function HomeFrame({ children }: { children: ReactNode }): ReactNode {
     onPress: () => navigation.navigate('Absences'),
   };
   return (
+    <>
+      <NotificationBell maxCount={unreadCount} />
+      <OverflowMenu items={[absencesAction, calendarAction]} />
+    </>
+  );
+});
+
+/** Home's panel: the actions, and the switcher unless the sidebar shows it. */
+export function HomeFrame({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation('schedule');
+  const isWide = useWide();
+  return (
     <Screen
       layout="fill"
       title={t('home.title')}
       heading={isWide ? undefined : <EnsembleSwitcher allowAll />}
       header={<HomeCounts />}
-      actions={
-        <>
-          <NotificationBell maxCount={unread} />
-          <OverflowMenu items={[absencesAction, calendarAction]} />
-        </>
-      }
+      actions={<HomeActions />}
     >
       <OfflineBanner reason="read" />
       {children}
