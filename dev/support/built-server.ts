@@ -38,6 +38,8 @@ export async function startBuiltServer(
     stdio: ['ignore', 'pipe', 'pipe'],
     env: {
       ...process.env,
+      // As in the `serve` script.
+      NODE_OPTIONS: '--max-old-space-size=1024',
       HOST: '127.0.0.1',
       PORT: String(port),
       PUBLIC_URL: url,

@@ -1,4 +1,8 @@
-import type { HomeEnsemble } from '@ripieno/contract/schedule/home';
+import type { UnreadCounts } from '@ripieno/contract/messages/inbox';
+import type { Home, HomeEnsemble } from '@ripieno/contract/schedule/home';
+import { UNREAD_CONVERSATIONS } from '../conversations/conversations.queries.ts';
+import { UNREAD_MESSAGES } from '../messages/unread.queries.ts';
+import { UNREAD_NOTIFICATIONS } from '../notifications/notifications.queries.ts';
 import type { Sql } from '../platform/database.ts';
 
 type Tasks = Pick<HomeEnsemble, 'nextSteps' | 'requestCount'>;
@@ -22,4 +26,15 @@ export async function tasksByEnsemble(
     [userId, now],
   );
   return new Map(rows.map(({ ensembleId, ...tasks }) => [ensembleId, tasks]));
+}
+
+export function countUnread(
+  sql: Sql,
+  userId: string,
+): Promise<UnreadCounts & Pick<Home, 'unreadNotifications'>> {
+  return sql.one(
+    `SELECT ${UNREAD_MESSAGES} AS unread_messages, ${UNREAD_CONVERSATIONS} AS unread_conversations,
+            ${UNREAD_NOTIFICATIONS} AS unread_notifications`,
+    [userId],
+  );
 }

@@ -5,12 +5,10 @@ import type { Home, HomeEnsemble } from '@ripieno/contract/schedule/home';
 import { listMyEnsembles } from '../ensembles/ensembles.queries.ts';
 import { listComingEvents } from '../events/events.queries.ts';
 import { InvitationsService } from '../invitations/invitations.service.ts';
-import { countUnread } from '../messages/unread.queries.ts';
-import { countUnreadNotifications } from '../notifications/notifications.queries.ts';
 import { Database } from '../platform/database.ts';
 import { Clock } from '../platform/ports.ts';
 import { listOwnRequests } from '../requests/requests.queries.ts';
-import { tasksByEnsemble } from './home.queries.ts';
+import { countUnread, tasksByEnsemble } from './home.queries.ts';
 
 @Injectable()
 export class HomeService {
@@ -21,16 +19,14 @@ export class HomeService {
   ) {}
 
   async read(me: User): Promise<Home> {
-    const [events, ensembles, invitations, ownRequests, unreadNotifications, unread] =
-      await Promise.all([
-        listComingEvents(this.db, me.id, this.clock.now()),
-        this.ensembles(me),
-        this.invitations.received(me),
-        listOwnRequests(this.db, me.id),
-        countUnreadNotifications(this.db, me.id),
-        countUnread(this.db, me.id),
-      ]);
-    return { ensembles, events, invitations, ownRequests, unreadNotifications, ...unread };
+    const [events, ensembles, invitations, ownRequests, unread] = await Promise.all([
+      listComingEvents(this.db, me.id, this.clock.now()),
+      this.ensembles(me),
+      this.invitations.received(me),
+      listOwnRequests(this.db, me.id),
+      countUnread(this.db, me.id),
+    ]);
+    return { ensembles, events, invitations, ownRequests, ...unread };
   }
 
   private async ensembles(me: User): Promise<HomeEnsemble[]> {

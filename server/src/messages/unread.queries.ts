@@ -1,6 +1,4 @@
-import type { UnreadCounts } from '@ripieno/contract/messages/inbox';
 import { MESSAGE_LIMITS } from '@ripieno/contract/messages/terms';
-import { UNREAD_CONVERSATIONS } from '../conversations/conversations.queries.ts';
 import type { Sql } from '../platform/database.ts';
 
 /** A thread that was passed over stops counting as unread once this many are above it. */
@@ -19,17 +17,13 @@ export const IS_UNREAD = `(g.activity > mine.mark AND g.activity > ${READ_UP_TO}
              WHERE c.author_id IS DISTINCT FROM $1 AND c.created_at >= mine.joined_at
                AND c.serial > ${READ_UP_TO})))`;
 
-export function countUnread(sql: Sql, userId: string): Promise<UnreadCounts> {
-  return sql.one(
-    `WITH ${MY_INBOXES}
-     SELECT count(*) AS unread_messages, ${UNREAD_CONVERSATIONS} AS unread_conversations
-     FROM mine, LATERAL (
-       SELECT FROM readable_messages g
-       WHERE g.user_id = $1 AND g.ensemble_id = mine.ensemble_id AND ${IS_UNREAD}
-       ORDER BY g.activity DESC LIMIT ${MESSAGE_LIMITS.unread}) unread`,
-    [userId],
-  );
-}
+/** The number of unread threads of the user $1. */
+export const UNREAD_MESSAGES = `(
+  WITH ${MY_INBOXES}
+  SELECT count(*) FROM mine, LATERAL (
+    SELECT FROM readable_messages g
+    WHERE g.user_id = $1 AND g.ensemble_id = mine.ensemble_id AND ${IS_UNREAD}
+    ORDER BY g.activity DESC LIMIT ${MESSAGE_LIMITS.unread}) unread)`;
 
 /** Refuses with `not_found` unless the user may read the message. */
 export async function markThreadRead(

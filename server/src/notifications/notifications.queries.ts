@@ -39,13 +39,9 @@ export function findNotification(
 }
 
 /** May count some that no longer hold, until the list is next read. */
-export async function countUnreadNotifications(sql: Sql, userId: string): Promise<number> {
-  const [count = 0] = await sql.column<number>(
-    'SELECT count(*) FROM notifications WHERE user_id = $1 AND NOT is_read',
-    [userId],
-  );
-  return count;
-}
+/** The number of unread notifications of the user $1. */
+export const UNREAD_NOTIFICATIONS =
+  '(SELECT count(*) FROM notifications WHERE user_id = $1 AND NOT is_read)';
 
 export async function markRead(sql: Sql, userId: string, which: MarkReadInput): Promise<void> {
   await sql.run(

@@ -1,12 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import type { User } from '@ripieno/contract/accounts/schemas';
-import { MINUTE } from '@ripieno/contract/durations';
+import { MINUTE, SECOND } from '@ripieno/contract/durations';
 import { Database } from '../database.ts';
 import { Clock, fromNow } from '../ports.ts';
 import { Refusal, Suspended } from '../refusal.ts';
 import { Signer } from '../tokens.ts';
 
 const TOKEN_LIFE = 15 * MINUTE;
+const MAX_CACHED_TOKENS = 5000;
 
 /** A `User` from `users u`. */
 export const USER_COLUMNS = `
@@ -26,6 +27,11 @@ interface Claims {
   sid: string;
 }
 
+interface VerifiedClaims extends Claims {
+  /** Expiry, in epoch seconds. */
+  exp: number;
+}
+
 interface Standing {
   state: AccountState;
   signedIn: boolean;
@@ -34,6 +40,8 @@ interface Standing {
 /** Access tokens. Each use checks the database, so that ending a sign-in takes effect at once. */
 @Injectable()
 export class Callers {
+  private readonly claimsByToken = new Map<string, VerifiedClaims>();
+
   constructor(
     private readonly db: Database,
     private readonly signer: Signer,
@@ -46,7 +54,7 @@ export class Callers {
   }
 
   async identify(accessToken: string): Promise<Caller> {
-    const claims = await this.signer.verify<Claims>('access', accessToken);
+    const claims = await this.verifyAccessToken(accessToken);
     if (!claims) throw new Refusal('not_signed_in');
     return this.ofSession(claims.sub, claims.sid);
   }
@@ -70,6 +78,16 @@ export class Callers {
     const claims = await this.signer.verify<Claims>('suspended', ticket);
     const holder = claims && (await this.holderOf(claims.sub, claims.sid));
     return holder?.state === 'suspended' && holder.signedIn ? holder : undefined;
+  }
+
+  /** Caches the signature check, whose result cannot change. The expiry is checked on every use. */
+  private async verifyAccessToken(token: string): Promise<Claims | undefined> {
+    const cached = this.claimsByToken.get(token);
+    if (cached && this.clock.now().getTime() < cached.exp * SECOND) return cached;
+    const claims = await this.signer.verify<VerifiedClaims>('access', token);
+    if (this.claimsByToken.size >= MAX_CACHED_TOKENS) this.claimsByToken.clear();
+    if (claims) this.claimsByToken.set(token, claims);
+    return claims;
   }
 
   private async holderOf(
