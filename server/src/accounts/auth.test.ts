@@ -71,6 +71,7 @@ describe('signing up and in', () => {
 describe('refresh tokens', () => {
   it('are needed after a quarter of an hour', async () => {
     const person = await server.person();
+    expect(await outcome(person.send('GET', '/me'))).toBe('200');
     await server.advance(16 * MINUTE);
     expect(await outcome(person.send('GET', '/me'))).toBe('401 not_signed_in');
     expect(await outcome(person.get('/me'))).toBe('200');
