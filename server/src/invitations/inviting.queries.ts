@@ -48,13 +48,13 @@ export function findCandidates(
     `SELECT u.id AS user_id, u.name, instruments_of(u.id) AS instruments
      FROM (
        SELECT name, id FROM users WHERE NOT is_private AND ${isMatch}
-       UNION
-       SELECT name, id FROM users WHERE ${isMatch} AND id = ANY (ARRAY(
+       UNION ALL
+       SELECT name, id FROM users WHERE is_private AND ${isMatch} AND id = ANY (ARRAY(
          SELECT user_id FROM profile_contacts WHERE viewer_id = $1 EXCEPT ${memberIds}))
-       ORDER BY name, id
+       ORDER BY name
      ) u, LATERAL (SELECT FROM visible_profiles WHERE viewer_id = $1 AND user_id = u.id LIMIT 1) visible
      WHERE u.id NOT IN (${memberIds})
-     ORDER BY u.name, u.id LIMIT 20`,
+     ORDER BY u.name LIMIT 20`,
     [viewerId, ensembleId, searchText],
   );
 }
