@@ -1,6 +1,7 @@
 import type { Plugin } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
-import { DARK } from '../../app/theme/palettes.ts';
+// A relative path: Vite leaves package imports in its config to Node, which cannot load TypeScript.
+import { DARK_COLORS } from '../../contract/src/colors.ts';
 
 /** Writes the web app manifest, and builds the service worker with the list of files to precache. */
 export function createPwaPlugins(): Plugin[] {
@@ -23,8 +24,8 @@ export function createPwaPlugins(): Plugin[] {
       start_url: '/app/',
       scope: '/app/',
       display: 'standalone',
-      background_color: DARK.ground,
-      theme_color: DARK.panel,
+      background_color: DARK_COLORS.ground,
+      theme_color: DARK_COLORS.panel,
       icons: [
         { src: 'icons/icon-192.png', sizes: '192x192', type: 'image/png' },
         { src: 'icons/icon-512.png', sizes: '512x512', type: 'image/png' },
