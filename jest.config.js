@@ -32,6 +32,8 @@ module.exports = {
     // Only the tests whose code path depends on the platform run a second time.
     createProject('android', ['<rootDir>/test/app/{screens,platform}.test.ts']),
   ],
+  // Jest's default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: 2,
   // A cold run compiles each screen inside the first test that opens it.
   testTimeout: 120_000,
 };

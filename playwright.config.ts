@@ -6,6 +6,8 @@ export default defineConfig({
   // Each worker runs a server, a database and a browser of its own.
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
+  // The report lists a test that passes only on a retry as flaky.
+  retries: process.env.CI ? 2 : 0,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -14,8 +14,11 @@ test('a link opens after sign-in, and its back arrow leads up', async ({ stage, 
   await page.keyboard.press('Enter');
 
   await expect(page).toHaveURL(path);
+  // A loading screen has its own Back button, which can unmount during a click.
+  await expect(page.getByRole('tab', { name: 'By email' })).toBeVisible();
   await button(page, 'Back').click();
   await expect(page).toHaveURL('/app/members');
+  await expect(page.getByText('Ada Admin')).toBeVisible();
   await button(page, 'Back').click();
   await expect(page).toHaveURL('/app/home');
 });
