@@ -52,7 +52,14 @@ html .screen {
 
 /* Not display: none, under which a list measures its rows as empty and renders them all. */
 .screen[data-active='false'] {
-  visibility: hidden;
+  content-visibility: hidden;
+}
+
+/* Slower: visibility is inherited, so changing it restyles every element of the screen. */
+@supports not (content-visibility: hidden) {
+  .screen[data-active='false'] {
+    visibility: hidden;
+  }
 }
 
 input {
