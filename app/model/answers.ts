@@ -19,9 +19,11 @@ export function useSubmitAnswer(event: EventSummary): (answer: Answer, note?: st
     queue.addAnswer({ event: { id, projectId, ensembleId, title, type, startsAt }, answer, note });
 }
 
-export function useQueuedAnswers(): readonly QueuedAnswer[] {
+export function useFirstRejectedAnswer(): QueuedAnswer | undefined {
   const queue = useAnswerQueue();
-  return useSyncExternalStore(queue.subscribe, queue.getEntries);
+  return useSyncExternalStore(queue.subscribe, () =>
+    queue.getEntries().find(({ status }) => status === 'rejected'),
+  );
 }
 
 export function useIsAnswerWaiting(eventId: string): boolean {
@@ -34,22 +36,15 @@ export function useIsAnswerWaiting(eventId: string): boolean {
 
 type EventOverlay = <Event extends EventSummary>(event: Event) => Event;
 
-export function useUnsentAnswers(): EventOverlay {
-  const entries = useQueuedAnswers();
+/** Subscribes to one event's queue entry, so that an answer renders its own row and not the list. */
+export function useUnsentAnswerOverlay(eventId: string): EventOverlay {
+  const queue = useAnswerQueue();
+  const entry = useSyncExternalStore(queue.subscribe, () => queue.findEntry(eventId));
   return useCallback<EventOverlay>(
     event => {
-      const entry = entries.find(queued => queued.event.id === event.id && isUnsent(queued));
-      if (!entry) return event;
+      if (!entry || !isUnsent(entry)) return event;
       return { ...event, answer: entry.answer, answerNote: entry.note ?? event.answerNote };
     },
-    [entries],
+    [entry],
   );
-}
-
-/** A query's `select` for any reply that lists events. */
-export function useUnsentAnswersInList<List extends { events: EventSummary[] }>(): (
-  list: List,
-) => List {
-  const overlay = useUnsentAnswers();
-  return useCallback(list => ({ ...list, events: list.events.map(overlay) }), [overlay]);
 }

@@ -9,7 +9,7 @@ import type {
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
 import { refetchTopics, SCHEDULE_TOPICS } from '../services/live-topics.ts';
-import { useUnsentAnswers, useUnsentAnswersInList } from './answers.ts';
+import { useUnsentAnswerOverlay } from './answers.ts';
 import { type Mutation, type SendRequest, useApiMutation } from './mutations.ts';
 import { scheduleKeys } from './query-keys.ts';
 
@@ -18,7 +18,6 @@ export function useProjectEvents(projectId: string): UseQueryResult<ProjectEvent
   return useQuery({
     queryKey: scheduleKeys.events(projectId),
     queryFn: () => api.get<ProjectEventList>(`/projects/${encodeURIComponent(projectId)}/events`),
-    select: useUnsentAnswersInList<ProjectEventList>(),
   });
 }
 
@@ -27,7 +26,7 @@ export function useEvent(eventId: string): UseQueryResult<EventDetail> {
   return useQuery<EventDetail>({
     queryKey: scheduleKeys.event(eventId),
     queryFn: () => api.get<EventDetail>(`/events/${encodeURIComponent(eventId)}`),
-    select: useUnsentAnswers(),
+    select: useUnsentAnswerOverlay(eventId),
   });
 }
 

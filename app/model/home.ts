@@ -2,7 +2,6 @@ import type { Home } from '@ripieno/contract/schedule/home';
 import { useQuery, type FetchQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
 import type { Api } from '../services/api.ts';
-import { useUnsentAnswersInList } from './answers.ts';
 import { scheduleKeys } from './query-keys.ts';
 
 export function getHomeQueryOptions(api: Api): FetchQueryOptions<Home> {
@@ -10,7 +9,7 @@ export function getHomeQueryOptions(api: Api): FetchQueryOptions<Home> {
 }
 
 export function useHome(): UseQueryResult<Home> {
-  return useQuery({ ...getHomeQueryOptions(useApi()), select: useUnsentAnswersInList<Home>() });
+  return useQuery(getHomeQueryOptions(useApi()));
 }
 
 /** Unlike `useHome`, it does not render its component again when the user answers an event. */

@@ -1,10 +1,13 @@
 import type { Rsvp } from '@ripieno/contract/schedule/answers';
 import type { EventDetail, EventSummary } from '@ripieno/contract/schedule/events';
-import type { QueryClient } from '@tanstack/react-query';
+import { notifyManager, type QueryClient } from '@tanstack/react-query';
 import { scheduleKeys } from './query-keys.ts';
 
-/** Writes the server's record of an answer into every cached copy of its event. */
-export function storeAnswer(client: QueryClient, projectId: string, rsvp: Rsvp): void {
+/**
+ * Writes the server's record of an answer into every cached copy of its event. Resolves once the
+ * queries' observers have been notified: until then, a row still renders the previous answer.
+ */
+export function storeAnswer(client: QueryClient, projectId: string, rsvp: Rsvp): Promise<void> {
   const answered = <Event extends EventSummary>(event: Event): Event =>
     event.id === rsvp.eventId ? { ...event, answer: rsvp.answer, answerNote: rsvp.note } : event;
 
@@ -28,4 +31,5 @@ export function storeAnswer(client: QueryClient, projectId: string, rsvp: Rsvp):
   for (const queryKey of [...outdated, scheduleKeys.attendance(rsvp.eventId)]) {
     void client.invalidateQueries({ queryKey });
   }
+  return new Promise(resolve => notifyManager.schedule(resolve));
 }

@@ -34,8 +34,8 @@ export interface QueuedAnswer extends AnswerInput {
 interface AnswerQueueOptions {
   userId: string | null;
   api: Pick<Api, 'post'>;
-  /** Receives the answer that the server holds after a request. */
-  onResponse(rsvp: Rsvp, projectId: string): void;
+  /** Receives the answer that the server holds. The entry stays queued until this resolves. */
+  onResponse(rsvp: Rsvp, projectId: string): Promise<void>;
   /** Receives the refusal of an answer that never waited. Other refusals stay in the queue. */
   onImmediateRefusal(message: string): void;
 }
@@ -112,11 +112,12 @@ export class AnswerQueue {
     const slowTimer = setTimeout(() => this.markAsWaiting(eventId), SLOW_REQUEST_THRESHOLD);
     const result = await this.postAnswer(entry).catch((error: Error) => error);
     clearTimeout(slowTimer);
+    if (this.isRunning && !(result instanceof Error))
+      await this.options.onResponse(result, entry.event.projectId);
     this.inFlightEventIds.delete(eventId);
 
     const latest = this.findEntry(eventId);
     if (!this.isRunning || !latest) return;
-    if (!(result instanceof Error)) this.options.onResponse(result, entry.event.projectId);
 
     if (latest.answeredAt !== entry.answeredAt) await this.sendEntry(latest);
     else if (result instanceof Error) this.handleError(latest, result);

@@ -2,6 +2,7 @@ import type { EventSummary } from '@ripieno/contract/schedule/events';
 import { memo, useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../formatters/use-dates.ts';
+import { useUnsentAnswerOverlay } from '../../model/answers.ts';
 import { Body } from '../../theme/primitives.ts';
 import { Remark } from '../../widgets/Remark.tsx';
 import { AnswerButtons } from '../events/answer/AnswerButtons.tsx';
@@ -21,7 +22,9 @@ interface EventCardProps {
 }
 
 export const EventCard = memo(function EventCard(props: EventCardProps): ReactNode {
-  const { event, zone, ensembleName, overlapWarning, selected, onOpen } = props;
+  const { zone, ensembleName, overlapWarning, selected, onOpen } = props;
+  const applyUnsentAnswer = useUnsentAnswerOverlay(props.event.id);
+  const event = applyUnsentAnswer(props.event);
   const { t } = useTranslation('schedule');
   const dates = useDates();
   // The list reuses one card for many events, so the state says which one was just answered.

@@ -1,6 +1,7 @@
 import type { Section } from '@ripieno/contract/ensembles/schemas';
 import type { ProjectEvent } from '@ripieno/contract/schedule/events';
 import { memo, type ReactNode } from 'react';
+import { useUnsentAnswerOverlay } from '../../model/answers.ts';
 import { AnswersBar } from '../../widgets/AnswersBar.tsx';
 import { GivenAnswer } from '../events/answer/GivenAnswer.tsx';
 import { MissingRolesRemark } from '../events/attendance/MissingRolesRemark.tsx';
@@ -19,7 +20,8 @@ export const ProjectEventRow = memo(function ProjectEventRow({
   onOpen,
   ...row
 }: ProjectEventRowProps): ReactNode {
-  const { id, state, counts, missingRoleIds, answer } = row.event;
+  const applyUnsentAnswer = useUnsentAnswerOverlay(row.event.id);
+  const { id, state, counts, missingRoleIds, answer } = applyUnsentAnswer(row.event);
   const answers = counts ? (
     <AnswersBar counts={counts} />
   ) : (

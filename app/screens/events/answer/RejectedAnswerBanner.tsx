@@ -5,7 +5,7 @@ import { useEnsembleTimeZone } from '../../../contexts/ensemble-choice.tsx';
 import { eventName } from '../../../formatters/event-name.ts';
 import { useDates } from '../../../formatters/use-dates.ts';
 import { toWallClock } from '../../../formatters/zones.ts';
-import { useQueuedAnswers } from '../../../model/answers.ts';
+import { useFirstRejectedAnswer } from '../../../model/answers.ts';
 import { Body, Detail } from '../../../theme/primitives.ts';
 import { Banner } from '../../../widgets/Banner.tsx';
 
@@ -15,7 +15,7 @@ export function RejectedAnswerBanner(): ReactNode {
   const { t: translateSchedule } = useTranslation('schedule');
   const dates = useDates();
   const queue = useAnswerQueue();
-  const entry = useQueuedAnswers().find(({ status }) => status === 'rejected');
+  const entry = useFirstRejectedAnswer();
   const zone = useEnsembleTimeZone(entry?.event.ensembleId);
   if (!entry) return null;
 
