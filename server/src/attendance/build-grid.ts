@@ -16,14 +16,19 @@ function toPercentage(count: number, total: number): number | null {
   return total === 0 ? null : Math.round((100 * count) / total);
 }
 
-function computeRates(records: AttendanceRecord[]): Rates {
-  const marked = records.filter(record => record?.presence);
-  const answered = records.filter(record => record?.answer);
-  const presentCount = marked.filter(record => record?.presence !== 'absent').length;
-  const yesCount = answered.filter(record => record?.answer !== 'no').length;
+function computeRates(...recordLists: AttendanceRecord[][]): Rates {
+  const counts = { marked: 0, present: 0, answered: 0, yes: 0 };
+  for (const records of recordLists) {
+    for (const record of records) {
+      if (record?.presence) counts.marked++;
+      if (record?.presence && record.presence !== 'absent') counts.present++;
+      if (record?.answer) counts.answered++;
+      if (record?.answer && record.answer !== 'no') counts.yes++;
+    }
+  }
   return {
-    presenceRate: toPercentage(presentCount, marked.length),
-    yesRate: toPercentage(yesCount, answered.length),
+    presenceRate: toPercentage(counts.present, counts.marked),
+    yesRate: toPercentage(counts.yes, counts.answered),
   };
 }
 
@@ -52,7 +57,7 @@ export function buildGrid(
     ),
   }));
   return {
-    ...computeRates(rows.flatMap(({ records }) => records)),
+    ...computeRates(...rows.map(({ records }) => records)),
     events: events.map(({ id, type, title, startsAt, callAt, date }, eventIndex) => ({
       id,
       type,

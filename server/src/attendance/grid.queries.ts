@@ -9,8 +9,8 @@ export interface MemberRow extends Omit<GridMember, keyof Rates | 'cells'> {
 
 export type EventRow = Omit<GridEvent, keyof Rates>;
 
-/** Indexed by event and then by member. A cell without a value is absent. */
-type Cells<Value> = Partial<Record<number, Value>>[];
+/** Indexed by event and then by member. */
+type Cells<Value> = (Value | null)[][];
 
 export interface GridCells {
   involvements: Cells<true>;
@@ -31,11 +31,13 @@ export function listGridMembers(sql: Sql, projectId: string): Promise<MemberRow[
   );
 }
 
-export function listGridEvents(sql: Sql, projectId: string, timeZone: string): Promise<EventRow[]> {
+export function listGridEvents(sql: Sql, projectId: string): Promise<EventRow[]> {
   return sql.rows(
-    `SELECT id, type, title, starts_at, call_at, (starts_at AT TIME ZONE $2)::date AS date
-     FROM events WHERE project_id = $1 AND state = 'scheduled' ORDER BY starts_at, id`,
-    [projectId, timeZone],
+    `SELECT e.id, e.type, e.title, e.starts_at, e.call_at,
+            (e.starts_at AT TIME ZONE n.time_zone)::date AS date
+     FROM events e JOIN ensembles n ON n.id = e.ensemble_id
+     WHERE e.project_id = $1 AND e.state = 'scheduled' ORDER BY e.starts_at, e.id`,
+    [projectId],
   );
 }
 
@@ -49,11 +51,11 @@ export async function readGridCells(
   const selectCells = <Value>(table: string, value: string): Promise<Cells<Value>> =>
     sql.column(
       `SELECT (
-         SELECT coalesce(json_object_agg(member.ordinal - 1, value), '{}')
+         SELECT coalesce(to_json(array_agg(value ORDER BY member.ordinal)), '[]')
          FROM unnest($2::uuid[]) WITH ORDINALITY AS member (user_id, ordinal)
          FULL JOIN (SELECT user_id, ${value} AS value FROM ${table} WHERE event_id = event.id OFFSET 0) cell
            USING (user_id)
-         WHERE num_nulls(member.ordinal, value) = 0)
+         WHERE num_nulls(member.ordinal) = 0)
        FROM unnest($1::uuid[]) WITH ORDINALITY AS event (id, ordinal) ORDER BY event.ordinal`,
       [eventIds, userIds],
     );

@@ -15,10 +15,11 @@ export class GridService {
   constructor(private readonly db: Database) {}
 
   async readGrid(me: User, projectId: string): Promise<AttendanceGrid> {
-    const { timeZone } = await requireStanding(this.db, me.id, 'projects', projectId, 'organizer');
-    const [members, events] = await Promise.all([
+    // Concurrent, to save a round trip. A refusal discards the results.
+    const [, members, events] = await Promise.all([
+      requireStanding(this.db, me.id, 'projects', projectId, 'organizer'),
       listGridMembers(this.db, projectId),
-      listGridEvents(this.db, projectId, timeZone),
+      listGridEvents(this.db, projectId),
     ]);
     const eventIds = events.map(({ id }) => id);
     const userIds = members.map(({ userId }) => userId);
