@@ -1,6 +1,25 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumPath } from './dev/support/chromium.ts';
 
+// Chromium honors only the last --disable-features switch, so this list replaces Playwright's.
+const DISABLED_FEATURES = [
+  // These start an address-bar renderer for each browser context, which costs most of a second.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+  // Playwright also disables these. They drop early input or make requests of their own.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export default defineConfig({
   testDir: 'test/journeys',
   // Each worker runs a server, a database and a browser of its own.
@@ -12,7 +31,10 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: chromiumPath() },
+    launchOptions: {
+      executablePath: chromiumPath(),
+      args: ['--disable-gpu', `--disable-features=${DISABLED_FEATURES.join()}`],
+    },
     viewport: { width: 1280, height: 800 },
     locale: 'en-GB',
     timezoneId: 'Europe/Paris',

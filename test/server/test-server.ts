@@ -1,4 +1,3 @@
-import { fork } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
 import { afterAll, beforeAll, beforeEach, vi } from 'vitest';
@@ -6,6 +5,7 @@ import { SessionsService } from '../../server/src/accounts/sessions.service.ts';
 import { createApp } from '../../server/src/create-app.ts';
 import { Database } from '../../server/src/platform/database.ts';
 import { Jobs } from '../../server/src/platform/jobs.ts';
+import { createWorkerPorts } from '../../server/src/platform/real-ports.ts';
 import { readSettings } from '../../server/src/platform/settings.ts';
 import { Client, ok } from './client.ts';
 import { temporaryStore } from './temporary-store.ts';
@@ -52,16 +52,7 @@ export class TestServer {
           this.mails.push(mail);
         },
       },
-      pdfWorker: {
-        start: () => fork('server/src/pdf/worker.ts', { execArgv: ['--import', 'tsx'] }),
-      },
-      listWorker: {
-        start: () =>
-          fork('server/src/roster-import/worker.ts', {
-            execArgv: ['--import', 'tsx'],
-            serialization: 'advanced',
-          }),
-      },
+      ...createWorkerPorts(new URL('../../server/dist/', import.meta.url)),
       push: { send: async (token, payload) => void this.pushes.push({ token, ...payload }) },
       ...ports,
     });

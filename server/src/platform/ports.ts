@@ -38,7 +38,7 @@ export abstract class FileStore {
   abstract discardStaged(before: Date): Promise<void>;
 }
 
-/** Starts pdf/worker.ts, which only the entry knows where to find: in its bundle, or as source. */
+/** Starts the bundle of pdf/worker.ts, whose location only the entry knows. */
 export abstract class PdfWorker {
   abstract start(): ChildProcess;
 }
