@@ -28,6 +28,7 @@ test('an organizer’s post reaches a parent who follows from the public page', 
     await fileChooser
   ).setFiles({ name: 'poster.png', mimeType: 'image/png', buffer: await tinyPng() });
   await expect(adminPage.getByRole('img', { name: 'Picture' })).toBeVisible();
+  await expect(adminPage.getByRole('img', { name: 'Picture' }).locator('img')).toBeAttached();
   await getButton(adminPage, 'Publish').click();
   await expect(adminPage.getByRole('article')).toContainText('Tickets are on sale');
 

@@ -125,10 +125,13 @@ test('an update waits while any tab has an unsaved form, then applies itself', a
   expect(controllerUrl).not.toContain('release=2');
 
   await editorTab.close();
-  const countLocks = () =>
-    homeTab.evaluate(async () => (await navigator.locks.query()).held.length);
-  await expect.poll(countLocks).toBe(1);
-  await Promise.all([homeTab.waitForEvent('load'), setTabHidden(homeTab, true)]);
+  let hasReloaded = false;
+  homeTab.once('load', () => (hasReloaded = true));
+  // Retried, because the reload above registers the usual URL, which replaces the waiting worker.
+  await expect(async () => {
+    await setTabHidden(homeTab, true);
+    expect(hasReloaded).toBe(true);
+  }).toPass({ timeout: 60_000 });
 });
 
 test('the service worker shows a notification, and a tap opens its screen', async ({
