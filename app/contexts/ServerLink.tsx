@@ -2,6 +2,7 @@ import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
 import { startOfflineSync } from '../model/offline-sync.ts';
+import { storeAttendeeAnswer } from '../model/schedule-cache.ts';
 import { createAlerts } from '../services/alerts.ts';
 import { subscribeToResume } from '../services/connectivity.ts';
 import { openLiveSocket } from '../services/live-socket.ts';
@@ -36,6 +37,7 @@ export function ServerLink({ keeper }: { keeper: SessionKeeper }): null {
       serverUrl,
       session: keeper,
       onEvent(event) {
+        if (event.type === 'rsvp.changed') storeAttendeeAnswer(client, event);
         refetcher.notice(event);
         offlineSync.handleLiveEvent(event);
         if (event.type === 'notification.new') alerts.fetchAndShow(event.notificationId);

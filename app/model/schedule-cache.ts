@@ -1,4 +1,5 @@
-import type { Rsvp } from '@ripieno/contract/schedule/answers';
+import type { AnswerChange } from '@ripieno/contract/realtime';
+import type { Attendance, Rsvp } from '@ripieno/contract/schedule/answers';
 import type { EventDetail, EventSummary } from '@ripieno/contract/schedule/events';
 import { notifyManager, type QueryClient } from '@tanstack/react-query';
 import { scheduleKeys } from './query-keys.ts';
@@ -32,4 +33,26 @@ export function storeAnswer(client: QueryClient, projectId: string, rsvp: Rsvp):
     void client.invalidateQueries({ queryKey });
   }
   return new Promise(resolve => notifyManager.schedule(resolve));
+}
+
+/** Writes an answer from the socket into the cached attendance, so it shows before the refetch. */
+export function storeAttendeeAnswer(
+  client: QueryClient,
+  { eventId, userId, answer }: AnswerChange,
+): void {
+  const queryKey = scheduleKeys.attendance(eventId);
+  const attendance = client.getQueryData<Attendance>(queryKey);
+  const previous = attendance?.attendees.find(attendee => attendee.userId === userId);
+  if (!attendance || !previous) return;
+
+  const counts = { ...attendance.counts };
+  counts[previous.answer] -= 1;
+  counts[answer] += 1;
+  const attendees = attendance.attendees.map(attendee =>
+    attendee === previous ? { ...attendee, answer } : attendee,
+  );
+
+  // A request that started before the change would restore the previous answer.
+  void client.cancelQueries({ queryKey, exact: true });
+  client.setQueryData<Attendance>(queryKey, { ...attendance, counts, attendees });
 }

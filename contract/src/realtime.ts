@@ -1,10 +1,14 @@
+import type { Rsvp } from './schedule/answers.ts';
+
 /** A browser cannot set headers on a socket, so clients offer this and then their access token. */
 export const SOCKET_PROTOCOL = 'ripieno';
 
 /** The close code for a sign-in that has ended. */
 export const SOCKET_SIGNED_OUT = 4401;
 
-/** What /ws delivers. Ids only: the client refetches through routes that check access. */
+export type AnswerChange = Pick<Rsvp, 'eventId' | 'userId' | 'answer'>;
+
+/** What /ws delivers. It holds no user text: the client refetches through routes that check access. */
 export type LiveEvent =
   | { type: 'notification.new'; userId: string; notificationId: string }
   | { type: 'message.new'; ensembleId: string; messageId: string }
@@ -12,7 +16,7 @@ export type LiveEvent =
   | { type: 'message.changed' | 'poll.changed'; messageId: string }
   | { type: 'dm.new' | 'dm.changed'; conversationId: string }
   | { type: 'inbox.changed'; userId: string }
-  | { type: 'rsvp.changed'; ensembleId: string; eventId: string; userId: string }
+  | ({ type: 'rsvp.changed'; ensembleId: string } & AnswerChange)
   | { type: 'music.changed'; ensembleId: string }
   | { type: 'rollcall.changed'; ensembleId: string }
   | { type: 'seating.changed'; ensembleId: string }

@@ -25,7 +25,13 @@ export async function recordAnswer(tx: Sql, given: GivenAnswer, now: Date): Prom
 
   const saved = await saveRsvp(tx, given, now);
   if (!saved) return readRsvp(tx, eventId, userId);
-  await publish(tx, { type: 'rsvp.changed', ensembleId: event.ensembleId, eventId, userId });
+  await publish(tx, {
+    type: 'rsvp.changed',
+    ensembleId: event.ensembleId,
+    eventId,
+    userId,
+    answer: saved.answer,
+  });
   return saved;
 }
 
@@ -40,5 +46,5 @@ export async function undoAnswer(
   const { eventId, userId, answer, note, via, answeredAt } = replaced;
   if (answer !== 'pending' && via && answeredAt)
     await saveRsvp(tx, { eventId, userId, answer, note, via }, new Date(answeredAt));
-  await publish(tx, { type: 'rsvp.changed', ensembleId, eventId, userId });
+  await publish(tx, { type: 'rsvp.changed', ensembleId, eventId, userId, answer });
 }

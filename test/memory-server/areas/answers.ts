@@ -31,7 +31,13 @@ export const answerRoutes = [
     const rsvp: Rsvp = { ...earlier, ...body, answeredAt, via: 'app' };
     removeWhere(rsvps(world), other => other === earlier);
     rsvps(world).push(rsvp);
-    announce(world, readersOf(world, event), { type: 'rsvp.changed', ensembleId, eventId });
+    announce(world, readersOf(world, event), {
+      type: 'rsvp.changed',
+      ensembleId,
+      eventId,
+      userId: rsvp.userId,
+      answer: rsvp.answer,
+    });
     return rsvp;
   }),
 
