@@ -46,7 +46,13 @@ function leftBehind(table: string, column: Column, kind?: UseKind): Use {
 
 /** The successor ends up with every file of both roles, once. */
 const PARTS: Use = {
-  ...moved('parts', 'role_id', 'parts'),
+  table: 'parts',
+  told: {
+    kind: 'parts',
+    // One index lookup for each role. With `= ANY`, PostgreSQL scans all the ensemble's parts.
+    count: `SELECT coalesce(sum((SELECT count(*) FROM parts WHERE ensemble_id = $1 AND role_id = role.id)), 0)::bigint
+            FROM unnest($2::uuid[]) AS role (id)`,
+  },
   move: [
     `DELETE FROM parts p USING parts twin
      WHERE p.ensemble_id = $1 AND p.role_id IN ($2, $3) AND twin.role_id IN ($2, $3)
