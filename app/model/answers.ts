@@ -26,20 +26,20 @@ export function useFirstRejectedAnswer(): QueuedAnswer | undefined {
   );
 }
 
-export function useIsAnswerWaiting(eventId: string): boolean {
+function useQueuedAnswer(eventId: string): QueuedAnswer | undefined {
   const queue = useAnswerQueue();
-  return useSyncExternalStore(
-    queue.subscribe,
-    () => queue.findEntry(eventId)?.status === 'waiting',
-  );
+  return useSyncExternalStore(queue.subscribe, () => queue.findEntry(eventId));
+}
+
+export function useIsAnswerWaiting(eventId: string): boolean {
+  return useQueuedAnswer(eventId)?.status === 'waiting';
 }
 
 type EventOverlay = <Event extends EventSummary>(event: Event) => Event;
 
 /** Subscribes to one event's queue entry, so that an answer renders its own row and not the list. */
 export function useUnsentAnswerOverlay(eventId: string): EventOverlay {
-  const queue = useAnswerQueue();
-  const entry = useSyncExternalStore(queue.subscribe, () => queue.findEntry(eventId));
+  const entry = useQueuedAnswer(eventId);
   return useCallback<EventOverlay>(
     event => {
       if (!entry || !isUnsent(entry)) return event;

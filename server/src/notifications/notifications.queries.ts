@@ -38,8 +38,7 @@ export function findNotification(
   ]);
 }
 
-/** May count some that no longer hold, until the list is next read. */
-/** The number of unread notifications of the user $1. */
+/** Counts the unread notifications of the user $1, including obsolete ones until the list is read. */
 export const UNREAD_NOTIFICATIONS =
   '(SELECT count(*) FROM notifications WHERE user_id = $1 AND NOT is_read)';
 

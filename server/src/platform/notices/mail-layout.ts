@@ -22,7 +22,7 @@ function factRow({ label, value, url }: LetterFact): Markup {
 }
 
 function buttonCell({ label, url, tone }: LetterButton, index: number): Markup {
-  return markup`<td style="padding-left:${index > 0 ? 8 : 0}px"><a href="${url}" style="display:block;padding:12px 4px;border-radius:4px;background:${LIGHT_COLORS[tone ?? 'accent']};color:#ffffff;font-weight:600;text-align:center;text-decoration:none">${label}</a></td>`;
+  return markup`<td style="padding-left:${index > 0 ? 8 : 0}px"><a href="${url}" style="display:block;padding:12px 4px;border-radius:4px;background:${LIGHT_COLORS[tone ?? 'accent']};color:${LIGHT_COLORS.ground};font-weight:600;text-align:center;text-decoration:none">${label}</a></td>`;
 }
 
 export function letterAsHtml(
@@ -36,7 +36,7 @@ export function letterAsHtml(
 <html lang="${language}"><head><meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1"><title>${subject}</title></head>
 <body style="margin:0;padding:16px 8px;background:${LIGHT_COLORS.panel}">
-<div style="max-width:520px;margin:0 auto;padding:24px 20px;background:#ffffff;color:#000000;font:18px/1.4 ${FONT};word-break:break-word">
+<div style="max-width:520px;margin:0 auto;padding:24px 20px;background:${LIGHT_COLORS.ground};color:${LIGHT_COLORS.ink};font:18px/1.4 ${FONT};word-break:break-word">
 <div style="color:${LIGHT_COLORS.accent};font-size:20px">Ripieno</div>
 <h1 style="margin:8px 0 16px;font-size:28px;line-height:1.2;font-weight:400">${heading}</h1>
 ${paragraphs.map(paragraph => markup`<p style="margin:0 0 12px">${withLineBreaks(paragraph)}</p>`)}
