@@ -1,17 +1,24 @@
 import type { Poll, PollInput } from '@ripieno/contract/messages/polls';
 import type { Sql } from '../platform/database.ts';
 
-/** The `Poll` of `readable_messages g` as its reader may see it, or null. */
+/**
+ * The `Poll` of `readable_messages g` as its reader may see it, or null. An open poll counts the
+ * votes of today's readers, and a closed one those that counted when it was closed.
+ */
 export const POLL_OF_MESSAGE = `(
+  WITH counted_votes AS (
+    SELECT v.user_id, v.option FROM polls p JOIN votes v ON v.poll_id = p.id
+    WHERE p.message_id = g.id
+      AND (p.is_closed OR v.user_id IN (SELECT user_id FROM readable_messages WHERE id = g.id)))
   SELECT json_build_object('id', p.id, 'kind', p.kind, 'options', p.options, 'isClosed', p.is_closed,
     'ownVote', (SELECT option FROM votes WHERE poll_id = p.id AND user_id = g.user_id),
     'totals', ARRAY(
-      SELECT (SELECT count(*) FROM votes WHERE poll_id = p.id AND option = n - 1)
+      SELECT (SELECT count(*) FROM counted_votes WHERE option = n - 1)
       FROM unnest(p.options) WITH ORDINALITY o(label, n) ORDER BY n),
     'voters', CASE WHEN g.organizes THEN ARRAY(
       SELECT to_json(ARRAY(
-        SELECT u.name FROM votes v JOIN users u ON u.id = v.user_id
-        WHERE v.poll_id = p.id AND v.option = n - 1 ORDER BY u.name))
+        SELECT u.name FROM counted_votes v JOIN users u ON u.id = v.user_id
+        WHERE v.option = n - 1 ORDER BY u.name))
       FROM unnest(p.options) WITH ORDINALITY o(label, n) ORDER BY n) END)
   FROM polls p WHERE p.message_id = g.id)`;
 
@@ -63,6 +70,17 @@ export async function saveVote(
 
 export async function deleteVote(tx: Sql, userId: string, pollId: string): Promise<void> {
   await tx.run('DELETE FROM votes WHERE user_id = $1 AND poll_id = $2', [userId, pollId]);
+}
+
+export async function deleteFormerReaderVotes(
+  tx: Sql,
+  pollId: string,
+  messageId: string,
+): Promise<void> {
+  await tx.run(
+    'DELETE FROM votes WHERE poll_id = $1 AND user_id NOT IN (SELECT user_id FROM readable_messages WHERE id = $2)',
+    [pollId, messageId],
+  );
 }
 
 export async function setClosed(tx: Sql, pollId: string, isClosed: boolean): Promise<void> {

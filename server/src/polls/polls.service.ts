@@ -30,8 +30,13 @@ export class PollsService {
 
   setClosed(me: User, pollId: string, isClosed: boolean): Promise<Poll> {
     return this.db.transaction(async tx => {
-      const { messageId, organizes } = await queries.lockPoll(tx, me.id, pollId);
+      const {
+        messageId,
+        organizes,
+        isClosed: wasClosed,
+      } = await queries.lockPoll(tx, me.id, pollId);
       if (!organizes) throw new Refusal('organizers_only');
+      if (isClosed && !wasClosed) await queries.deleteFormerReaderVotes(tx, pollId, messageId);
       await queries.setClosed(tx, pollId, isClosed);
       await publish(tx, { type: 'message.changed', messageId });
       return queries.readPoll(tx, me.id, messageId);

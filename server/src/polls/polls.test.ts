@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { ok, outcome } from '../../../test/server/client.ts';
 import { bandWithMessages, VENUE_POLL } from '../../../test/server/messages.ts';
 import { testServer } from '../../../test/server/test-server.ts';
@@ -43,6 +43,36 @@ it('takes no vote while closed', async () => {
   expect(await seenBy(horn)).toMatchObject({ totals: [1, 0], isClosed: true });
   await close(false);
   expect(await vote(horn, 1)).toBe('200');
+});
+
+describe('the vote of a removed member', () => {
+  async function createPollWithVote() {
+    const band = await bandWithPoll();
+    await band.vote(band.horn, 0);
+    const removeVoter = () => ok(band.admin.delete(`/members/${band.horn.membershipId}`));
+    return { ...band, removeVoter };
+  }
+
+  it('does not count in an open poll', async () => {
+    const { admin, removeVoter, seenBy } = await createPollWithVote();
+    await removeVoter();
+    expect(await seenBy(admin)).toMatchObject({ totals: [0, 0], voters: [[], []] });
+  });
+
+  it('does not come back when the poll is closed', async () => {
+    const { admin, removeVoter, close, seenBy } = await createPollWithVote();
+    await removeVoter();
+    await close(true);
+    expect((await seenBy(admin)).totals).toEqual([0, 0]);
+  });
+
+  it('stays in the result of a poll that was closed before', async () => {
+    const { admin, removeVoter, close, seenBy } = await createPollWithVote();
+    await close(true);
+    await removeVoter();
+    await close(true);
+    expect(await seenBy(admin)).toMatchObject({ totals: [1, 0], voters: [['Hana Horn'], []] });
+  });
 });
 
 it('points at an option that is listed twice', async () => {
