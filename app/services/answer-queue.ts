@@ -45,17 +45,24 @@ export const isUnsent = ({ status }: QueuedAnswer): boolean => status !== 'rejec
 const isApplied = ({ answer, note }: QueuedAnswer, rsvp: Rsvp): boolean =>
   rsvp.answer === answer && (note === undefined || rsvp.note === note);
 
+const getKeyPrefix = (userId: string | null): string => `answer:${userId}:`;
+
+export async function readStoredAnswers(userId: string | null): Promise<QueuedAnswer[]> {
+  const keys = await AsyncStorage.getAllKeys();
+  const stored = await AsyncStorage.getMany(
+    keys.filter(key => key.startsWith(getKeyPrefix(userId))),
+  );
+  return Object.values(stored).flatMap(json => (json ? (JSON.parse(json) as QueuedAnswer) : []));
+}
+
 /** One user's unconfirmed answers, at most one for each event. They persist across restarts. */
 export class AnswerQueue {
   private entries: readonly QueuedAnswer[] = [];
   private isRunning = false;
   private readonly inFlightEventIds = new Set<string>();
   private readonly listeners = new Set<() => void>();
-  private readonly keyPrefix: string;
 
-  constructor(private readonly options: AnswerQueueOptions) {
-    this.keyPrefix = `answer:${options.userId}:`;
-  }
+  constructor(private readonly options: AnswerQueueOptions) {}
 
   readonly getEntries = (): readonly QueuedAnswer[] => this.entries;
 
@@ -155,13 +162,11 @@ export class AnswerQueue {
   }
 
   private async restoreEntries(): Promise<void> {
-    const keys = (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(this.keyPrefix));
-    const stored = await AsyncStorage.getMany(keys);
-    for (const [key, json] of Object.entries(stored)) {
-      if (!this.isRunning || !json) continue;
-      const entry = JSON.parse(json) as QueuedAnswer;
+    for (const entry of await readStoredAnswers(this.options.userId)) {
+      if (!this.isRunning) return;
       const latestAnsweredAt = this.findEntry(entry.event.id)?.answeredAt ?? 0;
-      if (entry.answeredAt < latestAnsweredAt) await AsyncStorage.removeItem(key);
+      if (entry.answeredAt < latestAnsweredAt)
+        await AsyncStorage.removeItem(this.getStorageKey(entry));
       if (entry.answeredAt > latestAnsweredAt)
         this.saveEntry(isUnsent(entry) ? { ...entry, status: 'waiting' } : entry);
     }
@@ -178,7 +183,7 @@ export class AnswerQueue {
 
   /** Includes `answeredAt`, so that one browser tab never deletes another's newer answer. */
   private getStorageKey({ event, answeredAt }: QueuedAnswer): string {
-    return `${this.keyPrefix}${event.id}:${answeredAt}`;
+    return `${getKeyPrefix(this.options.userId)}${event.id}:${answeredAt}`;
   }
 
   private setEntries(entries: readonly QueuedAnswer[]): void {

@@ -13,6 +13,8 @@ export type SessionState =
       user: null;
       reason: 'account_suspended' | 'account_banned' | 'account_deleted';
       ticket?: string;
+      /** The user whose drafts and queued answers a sign-out deletes. */
+      lastUserId?: string;
     };
 
 const SIGNED_OUT: SessionState = { state: 'signedOut', user: null };
@@ -179,7 +181,13 @@ export class SessionKeeper {
       error.code === 'account_banned' ||
       error.code === 'account_deleted'
     ) {
-      await this.close({ state: 'barred', user: null, reason: error.code, ticket: error.ticket });
+      await this.close({
+        state: 'barred',
+        user: null,
+        reason: error.code,
+        ticket: error.ticket,
+        lastUserId: this.lastUserId,
+      });
     }
     if (error.code === 'account_deleted') await this.clearLastUserStorage();
   }

@@ -206,3 +206,13 @@ test('signing out warns of unsent answers, then deletes cache, files, drafts and
   await waitFor(async () => expect(await listStoredFileKeys()).toEqual([]));
   expect(await dumpStorage()).not.toMatch(new RegExp(`${player.user.id}|Tutti|Unsent`));
 });
+
+test('signing out from the suspension notice warns of unsent answers', async () => {
+  await openSyncedHome();
+  server.faults.refuse(ANSWER_ROUTE, 'account_suspended');
+  server.faults.refuse('POST /auth/refresh', 'account_suspended');
+  await press('No');
+
+  await press('Sign out');
+  expect(await screen.findByText('1 answer has not been sent')).toBeOnTheScreen();
+});

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import problems from '@ripieno/contract/locales/en.json';
 import { describeIssue } from '@ripieno/contract/problems';
 import { REFUSAL_STATUS, type RefusalBody, type RefusalCode } from '@ripieno/contract/refusals';
@@ -10,7 +11,8 @@ export class Refusal extends Error {
   constructor(code: RefusalCode, message = `Refused: ${code}.`, fields?: RefusalBody['fields']) {
     super(message);
     this.status = REFUSAL_STATUS[code];
-    this.body = { code, message, fields };
+    const ticket = code === 'account_suspended' ? randomUUID() : undefined;
+    this.body = { code, message, fields, ticket };
   }
 }
 

@@ -7,10 +7,11 @@ import { Button } from '../../widgets/Button.tsx';
 import { Dialog } from '../../widgets/Dialog.tsx';
 import { Notice } from '../../widgets/Notice.tsx';
 import { DeleteForm } from './settings/DepartureForm.tsx';
+import { useSignOut } from './use-sign-out.ts';
 
 function SuspendedActions({ ticket }: { ticket: string }): ReactNode {
   const { t } = useTranslation('accounts');
-  const { signOut } = useSession();
+  const signOut = useSignOut();
   const reactivate = useReactivate();
   const [deleting, setDeleting] = useState(false);
   return (
