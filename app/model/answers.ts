@@ -3,6 +3,7 @@ import type { Answer } from '@ripieno/contract/schedule/terms';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useAnswerQueue } from '../contexts/answer-queue.tsx';
 import { isUnsent, type QueuedAnswer } from '../services/answer-queue.ts';
+import { isUserExpected } from './overlaps.ts';
 
 // The query cache holds only what the server has confirmed. Unsent answers are applied on top of
 // it, so a refetch cannot undo a tap, and a refusal needs no rollback.
@@ -35,16 +36,29 @@ export function useIsAnswerWaiting(eventId: string): boolean {
   return useQueuedAnswer(eventId)?.status === 'waiting';
 }
 
+function applyUnsentAnswer<Event extends EventSummary>(event: Event, entry?: QueuedAnswer): Event {
+  if (!entry || !isUnsent(entry)) return event;
+  return { ...event, answer: entry.answer, answerNote: entry.note ?? event.answerNote };
+}
+
 type EventOverlay = <Event extends EventSummary>(event: Event) => Event;
 
 /** Subscribes to one event's queue entry, so that an answer renders its own row and not the list. */
 export function useUnsentAnswerOverlay(eventId: string): EventOverlay {
   const entry = useQueuedAnswer(eventId);
-  return useCallback<EventOverlay>(
-    event => {
-      if (!entry || !isUnsent(entry)) return event;
-      return { ...event, answer: entry.answer, answerNote: entry.note ?? event.answerNote };
-    },
-    [entry],
+  return useCallback<EventOverlay>(event => applyUnsentAnswer(event, entry), [entry]);
+}
+
+/** Those of `events` that expect the user, with unsent answers taken into account. */
+export function useExpectedEvents(events: readonly EventSummary[]): EventSummary[] {
+  const queue = useAnswerQueue();
+  // A string compares by value, so only an answer that changes the result renders the caller.
+  const joinedIds = useSyncExternalStore(queue.subscribe, () =>
+    events
+      .filter(event => isUserExpected(applyUnsentAnswer(event, queue.findEntry(event.id))))
+      .map(({ id }) => id)
+      .join(),
   );
+  const expectedIds = new Set(joinedIds.split(','));
+  return events.filter(({ id }) => expectedIds.has(id));
 }

@@ -9,25 +9,24 @@ const getInterval = (event: EventTimes): { from: number; to: number } => ({
 });
 
 /** False if `event` is cancelled, does not involve the user, or was answered with no. */
-const isUserExpected = (event: EventSummary): boolean =>
+export const isUserExpected = (event: EventSummary): boolean =>
   event.state === 'scheduled' && event.answer !== null && event.answer !== 'no';
 
-/** The first of `events`, other than `candidate` itself, that expects the user during `candidate`. */
+/** The first of `events`, other than `candidate` itself, that shares time with `candidate`. */
 export function findOverlappingEvent(
   candidate: EventTimes,
   events: readonly EventSummary[],
 ): EventSummary | undefined {
   const candidateInterval = getInterval(candidate);
-  return events.filter(isUserExpected).find(event => {
+  return events.find(event => {
     const { from, to } = getInterval(event);
     return event.id !== candidate.id && from < candidateInterval.to && candidateInterval.from < to;
   });
 }
 
-/** Among the events that expect the user, maps the id of each overlapping one to one that it overlaps. */
+/** Maps the id of each overlapping event to one that it overlaps. */
 export function findOverlaps(events: readonly EventSummary[]): Map<string, EventSummary> {
   const spans = events
-    .filter(isUserExpected)
     .map(event => ({ event, ...getInterval(event) }))
     .sort((a, b) => a.from - b.from);
 

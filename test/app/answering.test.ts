@@ -1,5 +1,5 @@
 import { eventListSchema, eventSchema } from '@ripieno/contract/schedule/events';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import { foundBand } from '../contract/support/scenes.ts';
 import { mountApp } from './support/mount-app.tsx';
@@ -54,4 +54,17 @@ test('a cancellation reaches an open Home and takes the buttons away', async () 
   await admin.api.ask(eventListSchema, `POST /events/${event.id}/cancel`, { reason: 'Snow' });
   await screen.findByText('Cancelled: Snow');
   expect(screen.queryByRole('button', { name: 'Yes' })).toBeNull();
+});
+
+test('the overlap warning follows an answer that has not been sent', async () => {
+  const band = await foundBand(server);
+  await band.plan({ title: 'Tutti' });
+  await band.plan({ title: 'Sectional' });
+  await mountApp(server, { as: band.player });
+  expect(await screen.findAllByText(/^Overlaps/)).toHaveLength(2);
+
+  server.faults.unreachable();
+  fireEvent.press(screen.getAllByRole('button', { name: 'No' })[0]);
+  await screen.findByText('Waiting to be sent');
+  expect(screen.queryByText(/^Overlaps/)).toBeNull();
 });

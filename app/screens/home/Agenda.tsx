@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { eventName } from '../../formatters/event-name.ts';
 import { useDates } from '../../formatters/use-dates.ts';
 import { usePeriodHeading } from '../../formatters/use-period-heading.ts';
-import { takesAnswers } from '../../model/answers.ts';
+import { takesAnswers, useExpectedEvents } from '../../model/answers.ts';
 import { findOverlaps } from '../../model/overlaps.ts';
 import { useOwnSubstitutions } from '../../model/substitutions.ts';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
@@ -47,7 +47,7 @@ export function Agenda({
   const ensembleNameOf = (event: EventSummary): string =>
     ensembleById.get(event.ensembleId)?.name ?? '';
   // A clash matters even when the switcher hides the other ensemble.
-  const overlaps = findOverlaps(home.events);
+  const overlaps = findOverlaps(useExpectedEvents(home.events));
 
   function overlapWarning(event: EventSummary): string | undefined {
     const other = overlaps.get(event.id);
