@@ -36,6 +36,21 @@ test('with location denied, the map opens on the profile’s city, and a pin lis
   await screen.findByText('Hanne Horn');
 });
 
+test('without a city, the map opens on the pin of the user’s own announcement', async () => {
+  const hornist = await signUpConfirmed(server);
+  await hornist.api.create(ownAnnouncementSchema, '/announcements', {
+    ...LYON,
+    instrument: 'horn',
+    kind: 'extra',
+  });
+  await mountApp(server, { as: hornist, at: '/network?tab=map' });
+  expect((await drawnMap()).props.initialRegion).toMatchObject({
+    latitude: 45.75,
+    longitude: 4.85,
+  });
+  expect(screen.queryByText('Set your city')).toBeNull();
+});
+
 test('with location allowed, the map opens on the rounded place of the device', async () => {
   const coords = { latitude: 48.8566, longitude: 2.3522 };
   jest.mocked(Geolocation.getCurrentPosition).mockImplementationOnce(found => found({ coords }));

@@ -3,6 +3,7 @@ import { pointOf, roundPoint, type Point } from '@ripieno/contract/places/points
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../contexts/device.tsx';
+import { useOwnAnnouncements } from '../../model/announcements.ts';
 import { boundsOf, cameraOn, holds } from '../../model/map-geometry.ts';
 import { useDevicePoint } from '../../model/map.ts';
 import { useOwnProfile } from '../../model/profiles.ts';
@@ -11,6 +12,7 @@ import { useWide } from '../../theme/use-wide.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { useMapControl } from '../../widgets/map/use-map-control.ts';
 import { QueryView } from '../../widgets/QueryView.tsx';
+import { Shimmer } from '../../widgets/Shimmer.tsx';
 import { Split } from '../../widgets/Split.tsx';
 import { MapFilters } from './MapFilters.tsx';
 import { NearbyList } from './NearbyList.tsx';
@@ -20,14 +22,21 @@ import { PinMap } from './PinMap.tsx';
 
 export default function MapTab(): ReactNode {
   const located = useDevicePoint({ askAtOnce: true });
+  const profileQuery = useOwnProfile();
+  const announcementsQuery = useOwnAnnouncements();
+  if (announcementsQuery.isLoading) return <Shimmer />;
+
+  const announcementPoint = announcementsQuery.data?.announcements
+    .map(({ approxLat: lat, approxLng: lng }) => pointOf({ lat, lng }))
+    .find(Boolean);
   return (
-    <QueryView query={useOwnProfile()}>
-      {profile => <Explorer home={located.data ?? pointOf(profile)} />}
+    <QueryView query={profileQuery}>
+      {profile => <Explorer home={located.data ?? pointOf(profile) ?? announcementPoint} />}
     </QueryView>
   );
 }
 
-/** `home` is where the device is, or else the profile's city. */
+/** `home` is where the device is, or else the profile's city, or else the pin of an own announcement. */
 function Explorer({ home }: { home: Point | undefined }): ReactNode {
   const { t } = useTranslation('places');
   const wide = useWide();
