@@ -1,4 +1,5 @@
 import type { RoleChanges, UseList } from '@ripieno/contract/ensembles/line-up-edits';
+import type { UndividedVoice } from '@ripieno/contract/roster-import/undivided-voices';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
 import { appendQuery } from '../services/query-string.ts';
@@ -21,6 +22,16 @@ export function useRemoveFromLineUp(level: Level, id: string): Mutation<string |
   return useMembershipMutation((api, moveTo) =>
     api.delete(appendQuery(`/${level}/${id}`, { moveTo })),
   );
+}
+
+export function useMergeVoices(): Mutation<readonly UndividedVoice[]> {
+  return useMembershipMutation(async (api, voices) => {
+    for (const { name, keptRoleId, removedRoleIds } of voices) {
+      for (const roleId of removedRoleIds)
+        await api.delete(appendQuery(`/roles/${roleId}`, { moveTo: keptRoleId }));
+      await api.patch(`/roles/${keptRoleId}`, { name });
+    }
+  });
 }
 
 /** Read anew for each question, and not after the deletion that follows it. */

@@ -7,10 +7,16 @@ import {
   type ListedPerson,
 } from '@ripieno/contract/roster-import/people';
 import type { OpenedList, PastedListInput } from '@ripieno/contract/roster-import/schemas';
+import {
+  findUndividedVoices,
+  type UndividedVoice,
+} from '@ripieno/contract/roster-import/undivided-voices';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useApi } from '../contexts/session.tsx';
 import type { LocalFile } from '../services/device-files.ts';
+import { useSentInvitations } from './inviting.ts';
+import { useMembers } from './members.ts';
 import type { Mutation } from './mutations.ts';
 
 type Source = PastedListInput | { file: LocalFile };
@@ -40,31 +46,63 @@ export interface ImportDraft {
   mapping: Mapping;
   people: ListedPerson[];
   unclearRoles: UnclearRole[];
+  undividedVoices: UndividedVoice[];
+  /** The voices to merge before sending: all of `undividedVoices`, or none. */
+  mergedVoices: UndividedVoice[];
   isCorrected: boolean;
+  setMergesVoices(mergesVoices: boolean): void;
   setMapping(mapping: Mapping): void;
   /** For all rows with this text. */
   chooseRole(text: string, roleId: string | null): void;
   correct(line: number, changes: Partial<ListedPerson>): void;
 }
 
+type RowEdits = Map<number, Partial<ListedPerson>>;
+
+const NO_VOICES: UndividedVoice[] = [];
+
+/** Excludes a voice if a member, an invitation or an edited row has a role that merging would remove. */
+function useUndividedVoices(
+  ensemble: Ensemble,
+  people: readonly ListedPerson[],
+  edits: RowEdits,
+): UndividedVoice[] {
+  const members = useMembers(ensemble.id).data?.members;
+  const invitations = useSentInvitations(ensemble).data?.invitations;
+  return useMemo(() => {
+    if (ensemble.type !== 'choir' || !members || !invitations) return NO_VOICES;
+    const usedRoleIds = new Set(
+      [...members, ...invitations, ...edits.values()].map(({ roleId }) => roleId),
+    );
+    return findUndividedVoices(
+      people.map(({ roleText }) => roleText),
+      ensemble.sections.flatMap(({ roles }) => roles),
+    ).filter(({ removedRoleIds }) => !removedRoleIds.some(roleId => usedRoleIds.has(roleId)));
+  }, [ensemble, people, edits, members, invitations]);
+}
+
 /** The people in one sheet, with the admin's corrections laid over them. */
-export function useImportDraft(
-  { sections, type }: Ensemble,
-  list: OpenedList,
-  sheet: number,
-): ImportDraft {
+export function useImportDraft(ensemble: Ensemble, list: OpenedList, sheet: number): ImportDraft {
+  const { sections, type } = ensemble;
   const lineUp = useMemo(() => createLineUpReader(sections, type), [sections, type]);
   const [{ body, columns, mapping: found }] = useState(() =>
     findLayout(list.sheets[sheet]?.rows ?? [], lineUp),
   );
   const [mapping, setMapping] = useState(found);
   const [roles, setRoles] = useState(new Map<string, string | null>());
-  const [edits, setEdits] = useState(new Map<number, Partial<ListedPerson>>());
+  const [edits, setEdits] = useState<RowEdits>(new Map());
+  const [mergesVoices, setMergesVoices] = useState(true);
   const asRead = useMemo(() => readPeople(body, mapping, lineUp), [body, mapping, lineUp]);
+  const undividedVoices = useUndividedVoices(ensemble, asRead, edits);
+  const mergedVoices = mergesVoices ? undividedVoices : NO_VOICES;
 
   const corrected = useMemo(() => {
+    const matched = asRead.map(person => {
+      const voice = mergedVoices.find(({ roleTexts }) => roleTexts.includes(person.roleText));
+      return voice ? { ...person, roleId: voice.keptRoleId } : person;
+    });
     const people = checkAddresses(
-      asRead.map(person => ({
+      matched.map(person => ({
         ...person,
         roleId: person.roleId ?? roles.get(person.roleText.toLowerCase()) ?? null,
         ...edits.get(person.line),
@@ -72,7 +110,7 @@ export function useImportDraft(
       list.known,
     );
     const unclear = new Map<string, UnclearRole>();
-    asRead.forEach(({ roleText: text, roleId }, index) => {
+    matched.forEach(({ roleText: text, roleId }, index) => {
       const key = text.toLowerCase();
       if (text && !roleId && !people[index]?.obstacle)
         unclear.set(key, {
@@ -82,12 +120,15 @@ export function useImportDraft(
         });
     });
     return { people, unclearRoles: [...unclear.values()].sort((a, b) => b.count - a.count) };
-  }, [asRead, roles, edits, list.known]);
+  }, [asRead, mergedVoices, roles, edits, list.known]);
 
   return {
     ...corrected,
     columns,
     mapping,
+    undividedVoices,
+    mergedVoices,
+    setMergesVoices,
     isCorrected: mapping !== found || roles.size + edits.size > 0,
     setMapping,
     chooseRole: (text, roleId) => setRoles(new Map(roles).set(text.toLowerCase(), roleId)),

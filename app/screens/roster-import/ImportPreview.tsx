@@ -16,6 +16,7 @@ import { PersonForm } from './PersonForm.tsx';
 import { groupOf, GROUPS, PersonRow } from './PersonRow.tsx';
 import { RoleChoices } from './RoleChoices.tsx';
 import { SendList } from './SendList.tsx';
+import { VoiceMergeSwitch } from './VoiceMergeSwitch.tsx';
 
 interface ImportPreviewProps {
   ensemble: Ensemble;
@@ -46,6 +47,7 @@ export function ImportPreview({
   const roleNames = new Map(
     roleOptions(ensemble.sections).map(({ value, label }) => [value, label]),
   );
+  for (const { keptRoleId, name } of draft.mergedVoices) roleNames.set(keptRoleId, name);
 
   async function leaveDraft(leave: () => void): Promise<void> {
     const question = {
@@ -100,6 +102,7 @@ export function ImportPreview({
           <>
             {sheetTabs}
             <ColumnChoices draft={draft} />
+            <VoiceMergeSwitch draft={draft} />
             <RoleChoices draft={draft} ensemble={ensemble} />
           </>
         }

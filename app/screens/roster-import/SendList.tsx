@@ -3,6 +3,7 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 import { useInviteList } from '../../model/inviting.ts';
+import { useMergeVoices } from '../../model/line-up.ts';
 import type { ImportDraft } from '../../model/roster-import.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { useUnsavedGuard } from '../../widgets/fields/use-unsaved-guard.ts';
@@ -19,6 +20,7 @@ export function SendList({ ensembleId, draft, invitationsLeft }: SendListProps):
   const { t } = useTranslation('ensembles');
   const goBack = useGoBack();
   const invite = useInviteList(ensembleId);
+  const merge = useMergeVoices();
   const isSent = useRef(false);
   useUnsavedGuard(draft.isCorrected, () => isSent.current);
   const ready = draft.people.filter(person => !person.obstacle);
@@ -37,7 +39,11 @@ export function SendList({ ensembleId, draft, invitationsLeft }: SendListProps):
       roleId,
       status,
     }));
-    invite.mutate({ people }, { onSuccess: finish });
+    const invitePeople = (): void => invite.mutate({ people }, { onSuccess: finish });
+    // Merging comes first, because each invitation names its role.
+    if (draft.mergedVoices.length > 0)
+      merge.mutate(draft.mergedVoices, { onSuccess: invitePeople });
+    else invitePeople();
   }
 
   return (
@@ -52,7 +58,7 @@ export function SendList({ ensembleId, draft, invitationsLeft }: SendListProps):
           today.length > 0 ? t('import.send', { count: today.length }) : t('import.nothingToSend')
         }
         disabled={today.length === 0}
-        busy={invite.isPending}
+        busy={merge.isPending || invite.isPending}
         onPress={send}
       />
     </>
