@@ -1,6 +1,6 @@
 import { selectDefaultCandidates } from './substitution-defaults.ts';
 
-const member = { userId: 'member', declinedEventIds: ['concert'] };
+const member = { userId: 'member', unavailableEventIds: ['concert'] };
 const nearby = { userId: 'nearby', distanceKm: 12 };
 const hidden = { userId: 'hidden', distanceKm: null };
 const candidates = { members: [member], musicians: [nearby, hidden] };

@@ -23,8 +23,11 @@ export function findOpenSubstitution(
   );
 }
 
-export function countDeclinedEvents(member: MemberCandidate, eventIds: readonly string[]): number {
-  return member.declinedEventIds.filter(eventId => eventIds.includes(eventId)).length;
+export function countUnavailableEvents(
+  member: MemberCandidate,
+  eventIds: readonly string[],
+): number {
+  return member.unavailableEventIds.filter(eventId => eventIds.includes(eventId)).length;
 }
 
 /** Members who have declined none of `eventIds`; without any, the nearest located musicians. */
@@ -36,7 +39,7 @@ export function selectDefaultCandidates(
   const isNew = ({ userId }: { userId: string }): boolean =>
     !previousOffers.some(offer => offer.userId === userId);
   const availableMembers = members.filter(
-    member => isNew(member) && countDeclinedEvents(member, eventIds) === 0,
+    member => isNew(member) && countUnavailableEvents(member, eventIds) === 0,
   );
   const nearbyMusicians = musicians.filter(
     musician => isNew(musician) && musician.distanceKm !== null,

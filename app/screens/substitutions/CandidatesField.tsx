@@ -12,7 +12,7 @@ import { View } from 'react-native';
 import { joinFacts } from '../../formatters/facts.ts';
 import { useInstrumentNames } from '../../formatters/use-instrument-names.ts';
 import { whereabouts } from '../../formatters/whereabouts.ts';
-import { countDeclinedEvents } from '../../model/substitution-defaults.ts';
+import { countUnavailableEvents } from '../../model/substitution-defaults.ts';
 import { Body, Detail, Stack } from '../../theme/primitives.ts';
 import { FieldFrame } from '../../widgets/fields/FieldFrame.tsx';
 import { Notice } from '../../widgets/Notice.tsx';
@@ -34,13 +34,13 @@ function MemberDetails({
   eventIds: readonly string[];
 }): ReactNode {
   const { t } = useTranslation(['substitutions', 'ensembles']);
-  const count = countDeclinedEvents(member, eventIds);
+  const count = countUnavailableEvents(member, eventIds);
   return (
     <>
       <Detail>{joinFacts(member.roleName, t(`ensembles:statuses.${member.status}`))}</Detail>
       {count > 0 && (
         <Remark icon="alert-outline" tone="late">
-          {t('find.declinedEvents', { count })}
+          {t('find.unavailableEvents', { count })}
         </Remark>
       )}
     </>

@@ -36,12 +36,14 @@ const attendeeSchema = rsvpSchema.omit({ eventId: true }).extend({
   membershipId: id,
   name: z.string(),
   roleId: id.nullable(),
+  /** The own role that a member leaves by standing in at this event. */
+  vacatedRoleId: id.nullable(),
 });
 export type Attendee = z.infer<typeof attendeeSchema>;
 
 const answerSummarySchema = z.object({
   counts: answerCountsSchema,
-  /** Roles whose involved players have all answered no. */
+  /** Roles whose involved players have all answered no or stand in for another role. */
   missingRoleIds: z.array(id),
 });
 export type AnswerSummary = z.infer<typeof answerSummarySchema>;

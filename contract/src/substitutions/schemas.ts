@@ -16,8 +16,8 @@ const memberCandidateSchema = z.object({
   name: z.string(),
   status: z.enum(MEMBER_STATUSES),
   roleName: z.string().nullable(),
-  /** The upcoming events of this ensemble to which the member has answered no. */
-  declinedEventIds: z.array(id),
+  /** The events of this ensemble that the member has declined or already stands in at. */
+  unavailableEventIds: z.array(id),
 });
 export type MemberCandidate = z.infer<typeof memberCandidateSchema>;
 

@@ -43,6 +43,7 @@ export class DepartureService {
     return this.db.transaction(async tx => {
       await this.handOver(tx, me, input);
       await this.tellEnsembles(tx, me);
+      await this.terminations.revokeUserOffers(tx, me.id);
       await queries.setState(tx, me.id, 'suspended');
     });
   }

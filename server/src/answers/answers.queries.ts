@@ -45,7 +45,9 @@ export function readAnswerSummary(sql: Sql, eventId: string): Promise<AnswerSumm
 
 export function listAttendees(sql: Sql, eventId: string): Promise<Attendee[]> {
   return sql.rows(
-    `SELECT i.user_id, i.membership_id, i.role_id, u.name, ${ANSWER_COLUMNS}
+    `SELECT i.user_id, i.membership_id, i.role_id, u.name, ${ANSWER_COLUMNS},
+            CASE WHEN i.user_id IN (SELECT user_id FROM event_substitutes WHERE event_id = $1)
+                 THEN get_vacated_role(i.user_id, $1) END AS vacated_role_id
      FROM involvements i
      LEFT JOIN rsvps r USING (event_id, user_id)
      JOIN users u ON u.id = i.user_id

@@ -62,9 +62,13 @@ export async function updateMember(tx: Sql, id: string, changes: MemberChanges):
   );
 }
 
+/** A temporary member's earlier rejection is restored, so that its waiting period still applies. */
 export function endMembership(tx: Sql, id: string, now: Date): Promise<{ userId: string }> {
   return tx.one(
-    `UPDATE memberships SET state = 'removed', state_since = $2, substitute_role_id = NULL, next_state = NULL
+    `UPDATE memberships SET
+       state = CASE next_state WHEN 'rejected' THEN next_state ELSE 'removed' END,
+       state_since = CASE next_state WHEN 'rejected' THEN next_state_since ELSE $2 END,
+       substitute_role_id = NULL, next_state = NULL
      WHERE id = $1 AND state = 'active' RETURNING user_id`,
     [id, now],
   );

@@ -155,13 +155,15 @@ export function findRequestNews(
   );
 }
 
+/** A temporary membership is no approval, so the state that follows it counts. */
 export function findDecision(
   sql: Sql,
   id: string,
 ): Promise<{ ensemble: string; state: 'active' | 'rejected' } | undefined> {
   return sql.first(
-    `SELECT e.name AS ensemble, m.state FROM memberships m JOIN ensembles e ON e.id = m.ensemble_id
-     WHERE m.id = $1 AND m.state IN ('active', 'rejected')`,
+    `SELECT e.name AS ensemble, coalesce(m.next_state, m.state) AS state
+     FROM memberships m JOIN ensembles e ON e.id = m.ensemble_id
+     WHERE m.id = $1 AND coalesce(m.next_state, m.state) IN ('active', 'rejected')`,
     [id],
   );
 }

@@ -5,7 +5,7 @@ export interface Assignment extends SubstitutionKey {
   userId: string;
 }
 
-/** Does nothing for an active member. A pending join request is restored when the membership ends. */
+/** Does nothing for an active member. A join request or its rejection is restored when the membership ends. */
 export async function addTemporaryMember(
   tx: Sql,
   { ensembleId, userId }: Assignment,
@@ -17,7 +17,7 @@ export async function addTemporaryMember(
      ON CONFLICT (user_id, ensemble_id) DO UPDATE SET
        status = 'substitute', permission = 'member', is_leader = false, board_position = NULL,
        state = 'active', state_since = $3,
-       next_state = CASE m.state WHEN 'requested' THEN 'requested' ELSE 'removed' END
+       next_state = m.state, next_state_since = m.state_since
      WHERE m.state <> 'active'`,
     [ensembleId, userId, now],
   );
@@ -72,7 +72,7 @@ export async function endTemporaryMembership(
   now: Date,
 ): Promise<void> {
   await tx.run(
-    `UPDATE memberships SET state = next_state, state_since = $3, next_state = NULL
+    `UPDATE memberships SET state = next_state, state_since = coalesce(next_state_since, $3), next_state = NULL
      WHERE ensemble_id = $1 AND user_id = $2 AND next_state IS NOT NULL AND substitute_role_id IS NULL`,
     [ensembleId, userId, now],
   );

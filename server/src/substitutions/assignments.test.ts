@@ -141,6 +141,37 @@ describe('a member who stands in', () => {
     expect((await band.answerOf(otherEvent, member)).roleId).toBe(band.roleId('Horn 4'));
   });
 
+  const readAttendance = event => ok(band.admin.get(`/events/${event.id}/attendance`));
+
+  it('leaves their own role missing if nobody else holds it', async () => {
+    expect(await readAttendance(band.event)).toMatchObject({
+      counts: { yes: 1, no: 1 },
+      missingRoleIds: [band.roleId('Horn 4')],
+    });
+    expect((await band.answerOf(band.event, member)).vacatedRoleId).toBe(band.roleId('Horn 4'));
+  });
+
+  it('leaves no role missing if another player holds their own', async () => {
+    await band.join({ role: 'Horn 4' });
+
+    expect((await readAttendance(band.event)).missingRoleIds).toEqual([]);
+  });
+
+  it('leaves no role missing at an event that does not involve their own', async () => {
+    const sectionId = band.sections[0].id;
+    await ok(band.admin.patch(`/roles/${band.roleId('Horn 3')}`, { sectionId }));
+    const [sectional] = await band.plan({ ...NEXT_WEEK, sectionIds: [sectionId] });
+    await band.fillVacancy(member, { eventIds: [sectional.id] });
+
+    expect((await readAttendance(sectional)).missingRoleIds).toEqual([]);
+  });
+
+  it('is listed as unavailable for another role at that event', async () => {
+    const { members } = await ok(band.admin.get(`/roles/${band.roleId('Horn 4')}/candidates`));
+
+    expect(members).toMatchObject([{ userId: member.id, unavailableEventIds: [band.event.id] }]);
+  });
+
   it('holds the parts of both roles', async () => {
     const piece = await band.program();
     for (const role of ['Horn 2', 'Horn 3', 'Horn 4']) await band.handOut(piece, [role]);

@@ -40,7 +40,8 @@ export function listReserveMembers(
             ARRAY(SELECT instrument FROM profile_instruments WHERE user_id = m.user_id) AS profile_instruments,
             ARRAY(SELECT e.id FROM events e JOIN rsvps a ON a.event_id = e.id
                   WHERE e.ensemble_id = $2 AND e.ends_at > $3 AND a.user_id = m.user_id AND a.answer = 'no'
-            ) AS declined_event_ids
+                  UNION SELECT event_id FROM event_substitutes WHERE user_id = m.user_id AND ensemble_id = $2
+            ) AS unavailable_event_ids
      FROM active_members m
      JOIN users u ON u.id = m.user_id AND u.state = 'active'
      LEFT JOIN roles r ON r.id = m.own_role_id

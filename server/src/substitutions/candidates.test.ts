@@ -37,7 +37,7 @@ it('reports a member’s declined events from this ensemble only', async () => {
   });
   await ok(member.post(`/events/${band.event.id}/rsvp`, { answer: 'no' }));
 
-  expect((await listCandidates()).members[0].declinedEventIds).toEqual([band.event.id]);
+  expect((await listCandidates()).members[0].unavailableEventIds).toEqual([band.event.id]);
 });
 
 it('lists each matching musician once, nearest first', async () => {

@@ -81,7 +81,7 @@ export class TerminationsService {
     }
   }
 
-  /** For a deleted or banned account, in every ensemble. */
+  /** For a suspended, deleted or banned account, in every ensemble. */
   async revokeUserOffers(tx: Sql, userId: string): Promise<void> {
     for (const ensembleId of await lockOfferingEnsembles(tx, userId))
       await this.revokeMemberOffers(tx, ensembleId, userId);

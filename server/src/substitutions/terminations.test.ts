@@ -1,3 +1,4 @@
+import { DAY } from '@ripieno/contract/durations';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { ok, outcome } from '../../../test/server/client.ts';
 import {
@@ -219,6 +220,60 @@ it('notifies the organizers when the substitute’s account is banned', async ()
   expect(await takeSubjects(server, band.admin)).toEqual([
     'Olive Outsider will not play Horn 3 after all · Riverside Winds',
   ]);
+});
+
+describe('a substitute who suspends their account', () => {
+  let substitution;
+
+  beforeEach(async () => {
+    ({ substitution } = await band.fillVacancy(outsider));
+    await ok(outsider.post('/me/suspend'));
+  });
+
+  it('is reported to the organizers', async () => {
+    expect(await takeSubjects(server, band.admin)).toEqual([
+      'Olive Outsider will not play Horn 3 after all · Riverside Winds',
+    ]);
+  });
+
+  it('leaves the search open and the role missing', async () => {
+    const { missingRoleIds } = await ok(band.admin.get(`/events/${band.event.id}/attendance`));
+
+    expect((await ok(band.admin.get(`/substitutions/${substitution.id}`))).state).toBe('open');
+    expect(missingRoleIds).toEqual([band.roleId('Horn 3')]);
+  });
+});
+
+describe('a rejected applicant who stands in', () => {
+  let expectedStanding;
+
+  const readStanding = async () => {
+    const { standing, againAt } = await ok(outsider.get(`/ensembles/${band.id}/joining`));
+    return { standing, againAt };
+  };
+
+  beforeEach(async () => {
+    server.now = new Date(Date.parse(band.event.startsAt) - 2 * DAY);
+    await ok(band.admin.patch(`/ensembles/${band.id}`, { isPublic: true }));
+    const request = await ok(outsider.post(`/ensembles/${band.id}/requests`));
+    await ok(band.admin.post(`/requests/${request.id}/reject`));
+    const againAt = new Date(server.now.getTime() + 30 * DAY).toISOString();
+    expectedStanding = { standing: 'rejected', againAt };
+    server.now = new Date(server.now.getTime() + DAY);
+    await band.fillVacancy(outsider);
+  });
+
+  it('keeps the waiting period after the last event', async () => {
+    await runExpiryAt(server, band.event.endsAt);
+
+    expect(await readStanding()).toEqual(expectedStanding);
+  });
+
+  it('keeps the waiting period after leaving early', async () => {
+    await ok(outsider.post(`/ensembles/${band.id}/leave`));
+
+    expect(await readStanding()).toEqual(expectedStanding);
+  });
 });
 
 it('applies a member’s absence again when they back out', async () => {

@@ -27,7 +27,7 @@ async function stubSubstitution({ server, ensemble, plan }: Fixture) {
         name: 'Eli Extra',
         status: 'extra',
         roleName: role.name,
-        declinedEventIds: [eventId],
+        unavailableEventIds: [eventId],
       },
     ],
     musicians: [

@@ -51,6 +51,7 @@ export const answerRoutes = [
         membershipId: id,
         name: user.name,
         roleId,
+        vacatedRoleId: null,
       })),
     });
   }),

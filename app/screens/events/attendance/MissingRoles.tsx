@@ -1,4 +1,4 @@
-import type { Attendance } from '@ripieno/contract/schedule/answers';
+import type { Attendance, Attendee } from '@ripieno/contract/schedule/answers';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,20 +15,29 @@ interface MissingRolesProps extends EventSubject {
   attendance: Attendance;
 }
 
-/** One row for each role whose players have all answered no. */
+interface AbsenceRemarkProps {
+  reason: 'declinedBy' | 'vacatedBy';
+  players: readonly Attendee[];
+}
+
+function AbsenceRemark({ reason, players }: AbsenceRemarkProps): ReactNode {
+  const { t } = useTranslation('schedule');
+  if (players.length === 0) return null;
+  return (
+    <Remark icon="alert-outline" tone="no" lines={3}>
+      {t(`attendance.${reason}`, { names: players.map(({ name }) => name).join(', ') })}
+    </Remark>
+  );
+}
+
+/** One row for each role whose players have all answered no or stand in for another role. */
 export function MissingRoles({ event, ensemble, attendance }: MissingRolesProps): ReactNode {
   const { t } = useTranslation('schedule');
   const isUpcoming = takesAnswers(event, useNow());
   const roles = selectRoles(ensemble.sections, attendance.missingRoleIds);
   if (roles.length === 0) return null;
 
-  function formatPlayerNames(roleId: string): string {
-    return attendance.attendees
-      .filter(attendee => attendee.roleId === roleId)
-      .map(({ name }) => name)
-      .join(', ');
-  }
-
+  const { attendees } = attendance;
   const title = t('attendance.missingRoles', { count: roles.length });
   return (
     <View role="group" aria-label={title}>
@@ -40,9 +49,14 @@ export function MissingRoles({ event, ensemble, attendance }: MissingRolesProps)
           title={role.name}
           trailing={isUpcoming && <FindPlayerButton eventId={event.id} role={role} />}
         >
-          <Remark icon="alert-outline" tone="no" lines={3}>
-            {t('attendance.declinedBy', { names: formatPlayerNames(role.id) })}
-          </Remark>
+          <AbsenceRemark
+            reason="declinedBy"
+            players={attendees.filter(({ roleId }) => roleId === role.id)}
+          />
+          <AbsenceRemark
+            reason="vacatedBy"
+            players={attendees.filter(({ vacatedRoleId }) => vacatedRoleId === role.id)}
+          />
         </Row>
       ))}
     </View>
