@@ -8,6 +8,10 @@ export interface Account extends User {
   passwordHash: string | null;
 }
 
+/** A subquery for the name of the user whose id is in `column`. Null for a deleted account. */
+export const selectUserName = (column: string): string =>
+  `(SELECT nullif(name, '') FROM users WHERE id = ${column})`;
+
 export function findAccount(sql: Sql, email: string): Promise<Account | undefined> {
   return sql.first(
     `SELECT ${USER_COLUMNS}, u.state, u.password_hash FROM users u WHERE u.email = $1`,

@@ -1,24 +1,30 @@
+import type { CommentInput } from '@ripieno/contract/comments';
 import type { CommentPage, NumberedComment } from '@ripieno/contract/messages/messages';
+import { selectUserName } from '../accounts/users.queries.ts';
 import type { Sql } from '../platform/database.ts';
 import { toPage } from '../platform/paging.ts';
 
-const PAGE_SIZE = 50;
+export const COMMENTS_PER_PAGE = 50;
 
-/** A `NumberedComment`, from a comment table aliased as `c`. */
-export const COMMENT_COLUMNS = `c.id, c.serial, c.author_id, c.body, c.created_at, c.edited_at,
-  (SELECT nullif(name, '') FROM users WHERE id = c.author_id) AS author_name`;
-
-/** SQL identifiers. `listFunction(viewer, parent)` returns the rows that the viewer may see. */
-interface Identifiers {
-  table: 'message_comments' | 'post_comments';
-  parentTable: 'messages' | 'posts';
-  parentColumn: 'message_id' | 'post_id';
-  listFunction: 'comments_for' | 'list_post_comments';
+interface TableSchema {
+  table: 'message_comments' | 'post_comments' | 'direct_messages';
+  parentTable: 'messages' | 'posts' | 'conversations';
+  parentColumn: 'message_id' | 'post_id' | 'conversation_id';
+  authorColumn: 'author_id' | 'from_id';
+  /** A FROM item with the rows of the parent $2 that the viewer $1 may see. */
+  visibleRows: string;
 }
 
-/** The queries that comments on messages and comments on posts have in common. */
+/** The queries that comments on messages, comments on posts and private messages have in common. */
 export class CommentTable {
-  constructor(private readonly identifiers: Identifiers) {}
+  /** A `NumberedComment`, from the table aliased as `c`. */
+  readonly columns: string;
+
+  constructor(private readonly schema: TableSchema) {
+    const authorId = `c.${schema.authorColumn}`;
+    this.columns = `c.id, c.serial, c.body, c.created_at, c.edited_at,
+      ${authorId} AS author_id, ${selectUserName(authorId)} AS author_name`;
+  }
 
   async listComments(
     sql: Sql,
@@ -27,24 +33,25 @@ export class CommentTable {
     before: number,
   ): Promise<CommentPage> {
     const rows = await sql.rows<NumberedComment>(
-      `SELECT ${COMMENT_COLUMNS} FROM ${this.identifiers.listFunction}($1, $2) c
-       WHERE c.serial < $3 ORDER BY c.serial DESC LIMIT ${PAGE_SIZE + 1}`,
+      `SELECT ${this.columns} FROM ${this.schema.visibleRows} c
+       WHERE c.serial < $3 ORDER BY c.serial DESC LIMIT ${COMMENTS_PER_PAGE + 1}`,
       [viewerId, parentId, before],
     );
-    const [comments, next] = toPage(rows, PAGE_SIZE, row => row.serial);
+    const [comments, next] = toPage(rows, COMMENTS_PER_PAGE, row => row.serial);
     return { comments, next };
   }
 
   readComment(sql: Sql, id: string): Promise<{ parentId: string; authorId: string | null }> {
-    const { table, parentColumn } = this.identifiers;
-    return sql.one(`SELECT ${parentColumn} AS parent_id, author_id FROM ${table} WHERE id = $1`, [
-      id,
-    ]);
+    const { table, parentColumn, authorColumn } = this.schema;
+    return sql.one(
+      `SELECT ${parentColumn} AS parent_id, ${authorColumn} AS author_id FROM ${table} WHERE id = $1`,
+      [id],
+    );
   }
 
   /** Serializes inserts, so that serials follow commit order and a retry finds its first attempt. */
   async lockParent(tx: Sql, parentId: string): Promise<void> {
-    const { parentTable } = this.identifiers;
+    const { parentTable } = this.schema;
     await tx.one(`SELECT id FROM ${parentTable} WHERE id = $1 FOR NO KEY UPDATE`, [parentId]);
   }
 
@@ -54,21 +61,36 @@ export class CommentTable {
     parentId: string,
     clientKey?: string,
   ): Promise<NumberedComment | undefined> {
-    const { table, parentColumn } = this.identifiers;
+    const { table, parentColumn, authorColumn } = this.schema;
     return sql.first(
-      `SELECT ${COMMENT_COLUMNS} FROM ${table} c WHERE author_id = $1 AND ${parentColumn} = $2 AND client_key = $3`,
+      `SELECT ${this.columns} FROM ${table} c WHERE ${authorColumn} = $1 AND ${parentColumn} = $2 AND client_key = $3`,
       [authorId, parentId, clientKey],
+    );
+  }
+
+  insertComment(
+    tx: Sql,
+    authorId: string,
+    parentId: string,
+    input: CommentInput,
+    now: Date,
+  ): Promise<NumberedComment> {
+    const { table, parentColumn, authorColumn } = this.schema;
+    return tx.one(
+      `INSERT INTO ${table} AS c (${authorColumn}, ${parentColumn}, body, client_key, created_at)
+       VALUES ($1, $2, $3, $4, $5) RETURNING ${this.columns}`,
+      [authorId, parentId, input.body, input.clientKey, now],
     );
   }
 
   updateComment(sql: Sql, id: string, body: string, now: Date): Promise<NumberedComment> {
     return sql.one(
-      `UPDATE ${this.identifiers.table} c SET body = $2, edited_at = $3 WHERE id = $1 RETURNING ${COMMENT_COLUMNS}`,
+      `UPDATE ${this.schema.table} c SET body = $2, edited_at = $3 WHERE id = $1 RETURNING ${this.columns}`,
       [id, body, now],
     );
   }
 
   async deleteComment(sql: Sql, id: string): Promise<void> {
-    await sql.run(`DELETE FROM ${this.identifiers.table} WHERE id = $1`, [id]);
+    await sql.run(`DELETE FROM ${this.schema.table} WHERE id = $1`, [id]);
   }
 }

@@ -1,36 +1,22 @@
-import type { CommentInput } from '@ripieno/contract/comments';
-import type { DirectMessagePage } from '@ripieno/contract/messages/conversations';
 import type { NumberedComment } from '@ripieno/contract/messages/messages';
+import { COMMENTS_PER_PAGE, CommentTable } from '../comments/comment-table.ts';
 import type { Sql } from '../platform/database.ts';
-import { toPage } from '../platform/paging.ts';
 import { NOT_BLOCKED } from './conversations.queries.ts';
 
-const PAGE_SIZE = 50;
-
-const COLUMNS = `d.id, d.serial, d.from_id AS author_id, d.body, d.created_at, d.edited_at,
-  (SELECT nullif(name, '') FROM users WHERE id = d.from_id) AS author_name`;
+export const directMessages = new CommentTable({
+  table: 'direct_messages',
+  parentTable: 'conversations',
+  parentColumn: 'conversation_id',
+  authorColumn: 'from_id',
+  visibleRows:
+    '(SELECT * FROM readable_direct_messages WHERE user_id = $1 AND conversation_id = $2)',
+});
 
 /** Some messages of a conversation, by their first and last serial. */
 export interface Stretch {
   conversationId: string;
   first: number;
   last: number;
-}
-
-export async function listDirectMessages(
-  sql: Sql,
-  userId: string,
-  conversationId: string,
-  before: number,
-): Promise<DirectMessagePage> {
-  const rows = await sql.rows<NumberedComment>(
-    `SELECT ${COLUMNS} FROM readable_direct_messages d
-     WHERE d.user_id = $1 AND d.conversation_id = $2 AND d.serial < $3
-     ORDER BY d.serial DESC LIMIT ${PAGE_SIZE + 1}`,
-    [userId, conversationId, before],
-  );
-  const [messages, next] = toPage(rows, PAGE_SIZE, row => row.serial);
-  return { messages, next };
 }
 
 /**
@@ -49,33 +35,7 @@ export function lockConversation(
   );
 }
 
-export function findByClientKey(
-  sql: Sql,
-  fromId: string,
-  conversationId: string,
-  clientKey?: string,
-): Promise<NumberedComment | undefined> {
-  return sql.first(
-    `SELECT ${COLUMNS} FROM direct_messages d WHERE from_id = $1 AND conversation_id = $2 AND client_key = $3`,
-    [fromId, conversationId, clientKey],
-  );
-}
-
-export function insertDirectMessage(
-  tx: Sql,
-  fromId: string,
-  conversationId: string,
-  input: CommentInput,
-  now: Date,
-): Promise<NumberedComment> {
-  return tx.one(
-    `INSERT INTO direct_messages AS d (from_id, conversation_id, body, client_key, created_at)
-     VALUES ($1, $2, $3, $4, $5) RETURNING ${COLUMNS}`,
-    [fromId, conversationId, input.body, input.clientKey, now],
-  );
-}
-
-export function findReadable(
+export function readDirectMessage(
   sql: Sql,
   userId: string,
   id: string,
@@ -84,22 +44,6 @@ export function findReadable(
     'SELECT conversation_id, from_id FROM readable_direct_messages WHERE user_id = $1 AND id = $2',
     [userId, id],
   );
-}
-
-export function rewriteDirectMessage(
-  tx: Sql,
-  id: string,
-  body: string,
-  now: Date,
-): Promise<NumberedComment> {
-  return tx.one(
-    `UPDATE direct_messages d SET body = $2, edited_at = $3 WHERE id = $1 RETURNING ${COLUMNS}`,
-    [id, body, now],
-  );
-}
-
-export async function deleteDirectMessage(tx: Sql, id: string): Promise<void> {
-  await tx.run('DELETE FROM direct_messages WHERE id = $1', [id]);
 }
 
 /** This message and all after it, unless it has been read, deleted or covered by an earlier mail. */
@@ -125,10 +69,10 @@ export function listReceived(
   { conversationId, first, last }: Stretch,
 ): Promise<NumberedComment[]> {
   return sql.rows(
-    `SELECT ${COLUMNS} FROM readable_direct_messages d JOIN conversation_sides s USING (conversation_id, user_id)
-     WHERE d.user_id = $1 AND d.conversation_id = $2 AND d.serial BETWEEN $3 AND $4
-       AND d.from_id IS DISTINCT FROM $1 AND ${NOT_BLOCKED}
-     ORDER BY d.serial LIMIT ${PAGE_SIZE}`,
+    `SELECT ${directMessages.columns} FROM readable_direct_messages c JOIN conversation_sides s USING (conversation_id, user_id)
+     WHERE c.user_id = $1 AND c.conversation_id = $2 AND c.serial BETWEEN $3 AND $4
+       AND c.from_id IS DISTINCT FROM $1 AND ${NOT_BLOCKED}
+     ORDER BY c.serial LIMIT ${COMMENTS_PER_PAGE}`,
     [userId, conversationId, first, last],
   );
 }

@@ -12,14 +12,19 @@ import { publish, Realtime } from '../platform/realtime/realtime.ts';
 import { Refusal } from '../platform/refusal.ts';
 import { peopleOf, readConversation } from './conversations.queries.ts';
 import { directMessageNotice } from './direct-message.notice.ts';
-import * as queries from './direct-messages.queries.ts';
+import {
+  claimForMail,
+  directMessages,
+  lockConversation,
+  readDirectMessage,
+} from './direct-messages.queries.ts';
 import { introduce } from './openings.queries.ts';
 
 const MAIL_AFTER = 15 * MINUTE;
 
 /** Gives the message's conversation. */
 async function requireAuthor(sql: Sql, me: User, id: string): Promise<string> {
-  const { conversationId, fromId } = await queries.findReadable(sql, me.id, id);
+  const { conversationId, fromId } = await readDirectMessage(sql, me.id, id);
   if (fromId !== me.id) throw new Refusal('author_only');
   return conversationId;
 }
@@ -42,18 +47,24 @@ export class DirectMessagesService {
 
   async list(me: User, conversationId: string, before: number): Promise<DirectMessagePage> {
     await readConversation(this.db, me.id, conversationId);
-    return queries.listDirectMessages(this.db, me.id, conversationId, before);
+    const page = await directMessages.listComments(this.db, me.id, conversationId, before);
+    return { messages: page.comments, next: page.next };
   }
 
   send(me: User, conversationId: string, input: CommentInput): Promise<NumberedComment> {
     return this.db.transaction(async tx => {
-      const { otherId } = await queries.lockConversation(tx, me.id, conversationId);
-      const first = await queries.findByClientKey(tx, me.id, conversationId, input.clientKey);
+      const { otherId } = await lockConversation(tx, me.id, conversationId);
+      const first = await directMessages.findByClientKey(
+        tx,
+        me.id,
+        conversationId,
+        input.clientKey,
+      );
       if (first) return first;
       const { canWrite } = await readConversation(tx, me.id, conversationId);
       if (!canWrite || !otherId) throw new Refusal('conversation_closed');
 
-      const message = await queries.insertDirectMessage(
+      const message = await directMessages.insertComment(
         tx,
         me.id,
         conversationId,
@@ -76,21 +87,21 @@ export class DirectMessagesService {
       const { canWrite } = await readConversation(tx, me.id, conversationId);
       if (!canWrite) throw new Refusal('conversation_closed');
       await publish(tx, { type: 'dm.changed', conversationId });
-      return queries.rewriteDirectMessage(tx, id, body, this.clock.now());
+      return directMessages.updateComment(tx, id, body, this.clock.now());
     });
   }
 
   remove(me: User, id: string): Promise<void> {
     return this.db.transaction(async tx => {
       const conversationId = await requireAuthor(tx, me, id);
-      await queries.deleteDirectMessage(tx, id);
+      await directMessages.deleteComment(tx, id);
       await publish(tx, { type: 'dm.changed', conversationId });
     });
   }
 
   private mailIfUnread(id: string): Promise<void> {
     return this.db.transaction(async tx => {
-      const due = await queries.claimForMail(tx, id);
+      const due = await claimForMail(tx, id);
       if (!due) return;
       const { userId, ...stretch } = due;
       await this.notices.send(tx, directMessageNotice, [userId], stretch, { only: 'mail' });

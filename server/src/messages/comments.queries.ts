@@ -1,15 +1,17 @@
 import type { CommentInput } from '@ripieno/contract/comments';
 import type { NumberedComment } from '@ripieno/contract/messages/messages';
-import { COMMENT_COLUMNS, CommentTable } from '../comments/comment-table.ts';
+import { CommentTable } from '../comments/comment-table.ts';
 import type { Sql } from '../platform/database.ts';
 
 export const messageComments = new CommentTable({
   table: 'message_comments',
   parentTable: 'messages',
   parentColumn: 'message_id',
-  listFunction: 'comments_for',
+  authorColumn: 'author_id',
+  visibleRows: 'comments_for($1, $2)',
 });
 
+/** Unlike `messageComments.insertComment`, it also moves the thread to the top of the inbox. */
 export function insertComment(
   tx: Sql,
   authorId: string,
@@ -20,7 +22,7 @@ export function insertComment(
   return tx.one(
     `WITH thread AS (UPDATE messages SET activity = nextval('inbox_serial') WHERE id = $2 RETURNING id, activity)
      INSERT INTO message_comments AS c (message_id, serial, author_id, body, client_key, created_at)
-     SELECT id, activity, $1, $3, $4, $5 FROM thread RETURNING ${COMMENT_COLUMNS}`,
+     SELECT id, activity, $1, $3, $4, $5 FROM thread RETURNING ${messageComments.columns}`,
     [authorId, messageId, input.body, input.clientKey, now],
   );
 }

@@ -7,6 +7,7 @@ import type {
   ReceivedFilesQuery,
 } from '@ripieno/contract/messages/inbox';
 import { EXCERPT_LENGTH } from '@ripieno/contract/messages/terms';
+import { selectUserName } from '../accounts/users.queries.ts';
 import type { Sql } from '../platform/database.ts';
 import { toPage } from '../platform/paging.ts';
 import { HEAD_COLUMNS } from './messages.queries.ts';
@@ -23,7 +24,7 @@ const ENTRY_COLUMNS = `${HEAD_COLUMNS}, left(g.body, ${EXCERPT_LENGTH}) AS body,
                WHEN EXISTS (SELECT FROM votes WHERE poll_id = p.id AND user_id = $1) THEN 'voted'
                ELSE 'open' END
    FROM polls p WHERE p.message_id = g.id) AS poll_state,
-  (SELECT json_build_object('authorName', (SELECT nullif(name, '') FROM users WHERE id = c.author_id),
+  (SELECT json_build_object('authorName', ${selectUserName('c.author_id')},
                             'body', left(c.body, ${EXCERPT_LENGTH}), 'createdAt', c.created_at)
    FROM comments_for($1, g.id) c WHERE g.activity > g.serial ORDER BY c.serial DESC LIMIT 1) AS last_comment`;
 
@@ -92,7 +93,7 @@ export async function listReceivedFiles(
     SELECT kind = coalesce($3, kind) AND fold_text(name) ${likeAll('$4')} FROM files WHERE key = a.file_key)`;
   const rows = await sql.rows<ReceivedFile>(
     `SELECT a.serial, file_info(a.file_key) AS file, a.message_id, a.created_at AS sent_at,
-            (SELECT nullif(name, '') FROM users WHERE id = a.author_id) AS author_name
+            ${selectUserName('a.author_id')} AS author_name
      FROM inboxes mine, LATERAL (
        SELECT a.*, g.author_id, g.created_at
        FROM attachments a JOIN readable_messages g ON g.id = a.message_id AND g.ensemble_id = a.ensemble_id

@@ -4,13 +4,14 @@ import type {
   MessageRecipient,
   TargetInput,
 } from '@ripieno/contract/messages/messages';
+import { selectUserName } from '../accounts/users.queries.ts';
 import type { Sql } from '../platform/database.ts';
 import { POLL_OF_MESSAGE } from '../polls/polls.queries.ts';
 
 /** A `MessageHead` from `g`, for the user $1. */
 export const HEAD_COLUMNS = `
   g.id, g.ensemble_id, g.author_id, g.target_kind, g.is_pinned, g.activity, g.created_at,
-  (SELECT nullif(name, '') FROM users WHERE id = g.author_id) AS author_name,
+  ${selectUserName('g.author_id')} AS author_name,
   CASE g.target_kind WHEN 'all' THEN '[]' ELSE to_json(ARRAY(
     SELECT coalesce(r.name, s.name)
     FROM message_targets t LEFT JOIN roles r ON r.id = t.role_id

@@ -6,7 +6,7 @@ import { Database, type Sql } from '../platform/database.ts';
 import { Notices } from '../platform/notices/notices.ts';
 import { Clock } from '../platform/ports.ts';
 import { postCommentNotice } from './post-comment.notice.ts';
-import { insertComment, listCommentRecipients, postComments } from './post-comments.queries.ts';
+import { listCommentRecipients, postComments } from './post-comments.queries.ts';
 import { readPost } from './posts.queries.ts';
 
 @Injectable()
@@ -30,7 +30,7 @@ export class PostCommentsService extends CommentsService {
     postId: string,
     input: CommentInput,
   ): Promise<NumberedComment> {
-    const comment = await insertComment(tx, authorId, postId, input, this.clock.now());
+    const comment = await postComments.insertComment(tx, authorId, postId, input, this.clock.now());
     const recipientIds = await listCommentRecipients(tx, postId, comment.id);
     const payload = { postId, commentId: comment.id };
     await this.notices.send(tx, postCommentNotice, recipientIds, payload, { only: 'app' });
