@@ -11,7 +11,7 @@ import { selectUserName } from '../accounts/users.queries.ts';
 import type { Sql } from '../platform/database.ts';
 import { toPage } from '../platform/paging.ts';
 import { HEAD_COLUMNS } from './messages.queries.ts';
-import { likeAll, patternsOf } from './search.ts';
+import { likeAll, patternsOf, splitWords } from './search.ts';
 import { IS_UNREAD, MY_INBOXES } from './unread.queries.ts';
 
 const PAGE_SIZE = 20;
@@ -34,10 +34,20 @@ const PINNED = `SELECT g.* FROM mine, LATERAL (
 const TEXT_MATCHES = `t.folded ${likeAll('$3')}
   AND (t.comment_id IS NULL OR EXISTS (SELECT FROM comments_for($1, t.message_id) WHERE id = t.comment_id))`;
 
-/** Collects every match from the trigram index, which is quick only if there are few. */
-const IS_MATCH = `g.id IN (
+/** Collects every match from an index, which is quick only if there are few. */
+const isIndexedMatch = (indexCondition: string): string => `g.id IN (
   SELECT t.message_id FROM message_texts t
-  WHERE t.ensemble_id = mine.ensemble_id AND t.folded LIKE (SELECT fold_text(($3::text[])[1])) AND ${TEXT_MATCHES})`;
+  WHERE t.ensemble_id = mine.ensemble_id AND ${indexCondition} AND ${TEXT_MATCHES})`;
+
+const IS_TRIGRAM_MATCH = isIndexedMatch('t.folded LIKE (SELECT fold_text(($3::text[])[1]))');
+
+/** Takes the words, joined by spaces, as $4. */
+const IS_SHORT_SUBSTRING_MATCH = isIndexedMatch(
+  'list_short_substrings(t.folded) COLLATE "C" @> (SELECT list_short_substrings(fold_text($4)))',
+);
+
+/** Which other characters pg_trgm indexes depends on the database's locale. */
+const hasTrigram = (word = ''): boolean => /[a-z\d]{3}/i.test(word);
 
 const RECENT_THREAD_COUNT = 200;
 
@@ -55,29 +65,38 @@ const latestWhere = (conditions: string[]): string => `
     ORDER BY g.activity DESC LIMIT ${PAGE_SIZE + 1}) g
   ORDER BY g.activity DESC LIMIT ${PAGE_SIZE + 1}`;
 
-export async function listInbox(
+function selectEntries(sql: Sql, threads: string, values: unknown[]): Promise<InboxEntry[]> {
+  return sql.rows(
+    `WITH ${MY_INBOXES} SELECT ${ENTRY_COLUMNS} FROM (${threads}) g ORDER BY g.activity DESC`,
+    values,
+  );
+}
+
+async function searchEntries(
   sql: Sql,
   userId: string,
   { before, q, unread }: InboxQuery,
-): Promise<InboxPage> {
-  const selectEntries = (threads: string): Promise<InboxEntry[]> =>
-    sql.rows(
-      `WITH ${MY_INBOXES} SELECT ${ENTRY_COLUMNS} FROM (${threads}) g ORDER BY g.activity DESC`,
-      q ? [userId, before, patternsOf(q)] : [userId, before],
-    );
+): Promise<InboxEntry[]> {
+  const filters = unread ? [IS_UNREAD] : [];
+  const values = [userId, before, patternsOf(q)];
+  const recent = await selectEntries(sql, latestWhere([IS_RECENT_MATCH, ...filters]), values);
+  if (recent.length > PAGE_SIZE) return recent;
+
+  const words = splitWords(q);
+  if (hasTrigram(words[0]))
+    return selectEntries(sql, latestWhere([IS_TRIGRAM_MATCH, ...filters]), values);
+  const threads = latestWhere([IS_SHORT_SUBSTRING_MATCH, ...filters]);
+  return selectEntries(sql, threads, [...values, words.join(' ')]);
+}
+
+export async function listInbox(sql: Sql, userId: string, query: InboxQuery): Promise<InboxPage> {
+  const { before, q, unread } = query;
   const pinsLead = !q && !unread && before === Number.MAX_SAFE_INTEGER;
-
-  async function selectPage(): Promise<InboxEntry[]> {
-    if (!q) {
-      const latest = latestWhere([unread ? IS_UNREAD : 'NOT g.is_pinned']);
-      return selectEntries(pinsLead ? `${PINNED} UNION ALL (${latest})` : latest);
-    }
-    const filters = unread ? [IS_UNREAD] : [];
-    const recent = await selectEntries(latestWhere([IS_RECENT_MATCH, ...filters]));
-    return recent.length > PAGE_SIZE ? recent : selectEntries(latestWhere([IS_MATCH, ...filters]));
-  }
-
-  const rows = await selectPage();
+  const latest = latestWhere([unread ? IS_UNREAD : 'NOT g.is_pinned']);
+  const threads = pinsLead ? `${PINNED} UNION ALL (${latest})` : latest;
+  const rows = q
+    ? await searchEntries(sql, userId, query)
+    : await selectEntries(sql, threads, [userId, before]);
   const leading = rows.filter(row => pinsLead && row.isPinned);
   const others = rows.filter(row => !leading.includes(row));
   const [page, next] = toPage(others, PAGE_SIZE, row => row.activity);

@@ -58,6 +58,17 @@ it('searches text, comments and polls without case or accents, and takes wildcar
   expect(await find('_ \\')).toEqual([]);
 });
 
+it('finds words of one or two characters anywhere in a text, without case or accents', async () => {
+  const band = await bandWithMessages(server);
+  const texts = ['Clarinet in\nBb', 'Abbey at 8', 'Où?'];
+  for (const body of texts) await band.send({ body });
+  const find = async q => bodies(await inbox(band.horn, { q }));
+  expect(await find('BB')).toEqual([texts[1], texts[0]]);
+  expect(await find('8 bb')).toEqual([texts[1]]);
+  expect(await find('ou?')).toEqual([texts[2]]);
+  expect(await find('nb')).toEqual([]);
+});
+
 it('pages through more matches than one page holds', async () => {
   const band = await bandWithMessages(server);
   const sent = [];

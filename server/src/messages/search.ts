@@ -1,15 +1,19 @@
 import type { Sql } from '../platform/database.ts';
 
-const MOST_WORDS = 8;
+const MAX_WORD_COUNT = 8;
 
-/** A LIKE pattern for each word. The longest comes first, since an index can use only one. */
-export function patternsOf(search: string): string[] {
+/** The longest comes first, since the trigram index can use only one. */
+export function splitWords(search: string): string[] {
   return search
     .normalize('NFKC')
     .split(/\s+/)
     .sort((a, b) => b.length - a.length)
-    .slice(0, MOST_WORDS)
-    .map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+    .slice(0, MAX_WORD_COUNT);
+}
+
+/** A LIKE pattern for each of `splitWords`. */
+export function patternsOf(search: string): string[] {
+  return splitWords(search).map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
 }
 
 /** `folded ${likeAll('$2')}`, for a parameter that holds `patternsOf`. */
