@@ -16,6 +16,7 @@ import { migrate } from './platform/migrate.ts';
 import { PlatformModule } from './platform/platform.module.ts';
 import type { Ports } from './platform/ports.ts';
 import type { Settings } from './platform/settings.ts';
+import { serveLinkPreviews } from './public-pages/link-preview.ts';
 
 @Module({})
 class AppModule {}
@@ -41,6 +42,7 @@ export async function createApp(settings: Settings, ports: Ports): Promise<NestF
   refuseUndecodableQueries(app);
   await app.getHttpAdapter().getInstance().register(multipart);
   await serveWebClient(app);
+  serveLinkPreviews(app);
   app.get(ApiDescription).describe(app);
   return app.init();
 }

@@ -17,6 +17,15 @@ export function readPublicEnsemble(
   );
 }
 
+export function findPublicSummary(
+  sql: Sql,
+  ensembleId: string,
+): Promise<Pick<PublicPage, 'name' | 'city' | 'description'> | undefined> {
+  return sql.first('SELECT name, city, description FROM public_ensembles WHERE id = $1', [
+    ensembleId,
+  ]);
+}
+
 export function listPublicEvents(sql: Sql, ensembleId: string, now: Date): Promise<PublicEvent[]> {
   return sql.rows(
     `SELECT * FROM public_events WHERE ensemble_id = $1 AND ends_at > $2

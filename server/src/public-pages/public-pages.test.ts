@@ -1,5 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { DAY } from '@ripieno/contract/durations';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { ok, outcome } from '../../../test/server/client.ts';
 import {
   createPost,
@@ -10,6 +11,7 @@ import {
   uploadPicture,
 } from '../../../test/server/social.ts';
 import { testServer } from '../../../test/server/test-server.ts';
+import { addLinkPreview } from './link-preview.ts';
 
 const server = testServer();
 
@@ -129,4 +131,25 @@ it('serves no personal post through the open routes', async () => {
 
   for (const path of [`/ensembles/${author.id}/news`, `/posts/${post.id}/thumbnail`])
     expect(await outcome(server.anonymous.get(path)), path).toBe('404 not_found');
+});
+
+describe('the link preview', () => {
+  const indexHtml = readFileSync(new URL('../../../web/index.html', import.meta.url), 'utf8');
+
+  it('has a public ensemble’s name and description, escaped', async () => {
+    const band = await createPublicBand(server, { name: 'Brass "$&" <Co>', city: 'Lyon' });
+    await ok(band.admin.put(`/ensembles/${band.id}/listing`, { description: 'Since\n1901' }));
+    const html = await addLinkPreview(server.db, indexHtml, band.id);
+    expect(html).toContain('"og:title" content="Brass &quot;$&amp;&quot; &lt;Co&gt;"');
+    expect(html).toContain('"og:description" content="Lyon · Since 1901"');
+  });
+
+  it('is left out for a private ensemble', async () => {
+    const band = await server.band();
+    expect(await addLinkPreview(server.db, indexHtml, band.id)).toBe(indexHtml);
+  });
+
+  it('is left out for a malformed id', async () => {
+    expect(await addLinkPreview(server.db, indexHtml, 'not-an-id')).toBe(indexHtml);
+  });
 });
