@@ -142,6 +142,7 @@ export const EXPORT_LIST: Record<`${string}.${string}`, ExportEntry> = {
   ),
   'reports.author_id': leftOut('It could identify the reporter.'),
   'reports.profile_id': leftOut('It could identify the reporter.'),
+  'content_removals.author_id': leftOut('An excerpt that its author gets by email.'),
 
   // Messages
   'messages.author_id': exported(

@@ -35,14 +35,22 @@ export async function readReportQueue(sql: Sql): Promise<ReportQueue> {
   return { reports, totalCount };
 }
 
-/** Deletes every report on the same subject as `reportId`, and returns that subject. */
-export function closeReports(
-  sql: Sql,
-  reportId: string,
-): Promise<Pick<Report, 'subjectType' | 'subjectId'> & Pick<SubjectSnapshot, 'authorId'>> {
+export interface ClosedReport extends Pick<
+  Report,
+  'subjectType' | 'subjectId' | 'subjectText' | 'reason'
+> {
+  authorId: string | null;
+  pictureName: string;
+}
+
+/** Deletes every report on the same subject as `reportId`, and returns the report `reportId`. */
+export function closeReports(sql: Sql, reportId: string): Promise<ClosedReport> {
   return sql.one(
-    `DELETE FROM reports WHERE subject_id = (SELECT subject_id FROM reports WHERE id = $1)
-     RETURNING subject_type, subject_id, author_id`,
+    `WITH closed AS (
+       DELETE FROM reports WHERE subject_id = (SELECT subject_id FROM reports WHERE id = $1) RETURNING *)
+     SELECT r.subject_type, r.subject_id, r.subject_text, r.reason, r.author_id,
+            coalesce(f.name, '') AS picture_name
+     FROM closed r LEFT JOIN files f ON f.key = r.picture_key WHERE r.id = $1`,
     [reportId],
   );
 }

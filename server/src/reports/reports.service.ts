@@ -4,12 +4,22 @@ import { DAY } from '@ripieno/contract/durations';
 import type { ReportInput, ReportQueue } from '@ripieno/contract/social/reports';
 import { SOCIAL_LIMITS } from '@ripieno/contract/social/terms';
 import { Allowances, type Allowance } from '../platform/allowances.ts';
-import { Database } from '../platform/database.ts';
-import { Notices } from '../platform/notices/notices.ts';
-import { Clock } from '../platform/ports.ts';
+import { Database, type Sql } from '../platform/database.ts';
+import { Jobs } from '../platform/jobs.ts';
+import { Notices, UNSENT_MAIL_RETENTION } from '../platform/notices/notices.ts';
+import { Clock, fromNow } from '../platform/ports.ts';
+import { truncateText } from '../platform/truncate-text.ts';
 import { removalNotice } from './removal.notice.ts';
-import { closeReports, readReportQueue, upsertReport } from './reports.queries.ts';
+import { deleteRemovalsBefore, insertRemoval } from './removals.queries.ts';
+import {
+  closeReports,
+  readReportQueue,
+  upsertReport,
+  type ClosedReport,
+} from './reports.queries.ts';
 import { SUBJECT_QUERIES } from './subjects.queries.ts';
+
+const EXCERPT_LENGTH = 200;
 
 const REPORT_RATE_LIMIT: Allowance = {
   limit: SOCIAL_LIMITS.reportsPerDay,
@@ -24,7 +34,12 @@ export class ReportsService {
     private readonly clock: Clock,
     private readonly notices: Notices,
     private readonly allowances: Allowances,
-  ) {}
+    jobs: Jobs,
+  ) {
+    const deleteOldRemovals = (): Promise<void> =>
+      deleteRemovalsBefore(db, fromNow(clock, -UNSENT_MAIL_RETENTION));
+    jobs.define('sweep_content_removals', deleteOldRemovals, { cron: '35 3 * * *' });
+  }
 
   createReport(me: User, input: ReportInput): Promise<void> {
     const now = this.clock.now();
@@ -46,9 +61,20 @@ export class ReportsService {
 
   removeReportedContent(reportId: string): Promise<void> {
     return this.db.transaction(async tx => {
-      const { subjectType, subjectId, authorId } = await closeReports(tx, reportId);
-      await SUBJECT_QUERIES[subjectType].removeSubject(tx, subjectId);
-      if (authorId) await this.notices.send(tx, removalNotice, [authorId], { subjectType });
+      const report = await closeReports(tx, reportId);
+      await SUBJECT_QUERIES[report.subjectType].removeSubject(tx, report.subjectId);
+      await this.notifyAuthor(tx, report);
     });
+  }
+
+  private async notifyAuthor(tx: Sql, report: ClosedReport): Promise<void> {
+    const { authorId, subjectType, subjectText, pictureName, reason } = report;
+    if (!authorId) return;
+    // A private message has one reader, so quoting it would identify the reporter.
+    const excerpt =
+      subjectType === 'direct_message' ? '' : truncateText(subjectText, EXCERPT_LENGTH);
+    const removal = { authorId, excerpt, pictureName, reason };
+    const { removalId } = await insertRemoval(tx, removal, this.clock.now());
+    await this.notices.send(tx, removalNotice, [authorId], { subjectType, removalId });
   }
 }

@@ -1,3 +1,4 @@
+import { DAY } from '@ripieno/contract/durations';
 import { REPORT_SUBJECT_TYPES } from '@ripieno/contract/social/terms';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { ok, outcome } from '../../../test/server/client.ts';
@@ -120,10 +121,44 @@ it('lets a moderator open a private picture only once it is reported', async () 
   expect(await outcome(moderator.get(`/files/${pictureKey}`))).toBe('200');
 });
 
-it('emails the author about a removal', async () => {
-  const { report } = await createReport('post');
-  await ok(moderator.post(`/reports/${report.id}/remove-content`));
-  expect(await server.takeMail(author.email)).toMatchObject([
-    { subject: 'A moderator removed one of your posts' },
-  ]);
+describe('the email about a removal', () => {
+  async function removeContent(subjectType: string) {
+    const { report } = await createReport(subjectType);
+    await ok(moderator.post(`/reports/${report.id}/remove-content`));
+  }
+
+  const countExcerpts = () =>
+    server.db.run('SELECT FROM content_removals WHERE author_id = $1', [author.id]);
+
+  it('gives the author the reason and the text', async () => {
+    await removeContent('post');
+    expect(await server.takeMail(author.email)).toMatchObject([
+      {
+        subject: 'A moderator removed one of your posts',
+        text: expect.stringContaining(`Reported as: Spam or scam\nYou wrote: ${SPAM}`),
+      },
+    ]);
+  });
+
+  it('does not quote a private message', async () => {
+    await removeContent('direct_message');
+    const [mail] = await server.takeMail(author.email);
+    expect(mail.text).not.toContain(SPAM);
+  });
+
+  it('leaves no excerpt once the author’s account is deleted', async () => {
+    await removeContent('post');
+    await ok(author.post('/me/delete'));
+    expect(await countExcerpts()).toBe(0);
+  });
+
+  it.each([
+    [13, 1],
+    [15, 0],
+  ])('after %i days leaves %i stored excerpts', async (dayCount, expectedCount) => {
+    await removeContent('post');
+    await server.advance(dayCount * DAY);
+    await server.runJobs('sweep_content_removals');
+    expect(await countExcerpts()).toBe(expectedCount);
+  });
 });

@@ -12,7 +12,7 @@ import { noticeNamed, type Notice, type Recipient } from './notice.ts';
 import * as queries from './notices.queries.ts';
 
 /** Well past a mail's last attempt. */
-const UNSENT_MAIL_RETENTION = 14 * DAY;
+export const UNSENT_MAIL_RETENTION = 14 * DAY;
 
 export interface Addressed<Payload> {
   /** A user's id, looked up at sending time, or an address as given, which gets mail alone. */
