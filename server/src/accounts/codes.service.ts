@@ -6,11 +6,12 @@ import { LIMITS } from '@ripieno/contract/limits';
 import { Allowances, type Allowance } from '../platform/allowances.ts';
 import { Database, type Sql } from '../platform/database.ts';
 import { Jobs } from '../platform/jobs.ts';
-import { defineNotice, toRecipient } from '../platform/notices/notice.ts';
+import { toRecipient } from '../platform/notices/notice.ts';
 import { Notices } from '../platform/notices/notices.ts';
 import { Clock, fromNow } from '../platform/ports.ts';
 import { Refusal } from '../platform/refusal.ts';
 import { Signer } from '../platform/tokens.ts';
+import { CODE_MINUTES, codeNotice } from './code.notice.ts';
 import {
   deleteExpiredCodes,
   saveCode,
@@ -20,20 +21,7 @@ import {
 } from './codes.queries.ts';
 import { findAccount, type Account } from './users.queries.ts';
 
-const CODE_MINUTES = 30;
 const CODES: Allowance = { limit: LIMITS.codesPerHour, per: HOUR, refusal: 'too_many_codes' };
-
-const codeNotice = defineNotice<{ purpose: CodePurpose; code: string }>({
-  name: 'code',
-  category: 'account',
-  compose: ({ purpose, code }, { t }) => ({
-    subject: t(`accounts:code.${purpose}.subject`, { code }),
-    heading: t(`accounts:code.${purpose}.heading`),
-    paragraphs: [t(`accounts:code.${purpose}.text`)],
-    code,
-    footnote: t('accounts:code.footnote', { minutes: CODE_MINUTES }),
-  }),
-});
 
 /** Six-digit codes that prove a mailbox. */
 @Injectable()

@@ -51,14 +51,10 @@ function nextStep(outcome: EventOutcome, t: Translate): Markup | null {
   }
 }
 
-function describeEvent({ event, language, state }: EventOutcome, t: Translate): Markup {
+function describeEvent({ event, language, state }: EventOutcome): Markup {
   const words = new EventWording(language, event.timeZone);
-  const facts = words.facts(event);
-  if (SHOWS_CURRENT_ANSWER.includes(state))
-    facts.unshift({
-      label: t('schedule:facts.answer'),
-      value: t(`schedule:answers.${event.answer}`),
-    });
+  const facts = [...words.facts(event), ...words.listNotes(event)];
+  if (SHOWS_CURRENT_ANSWER.includes(state)) facts.unshift(words.formatAnswer(event.answer));
   return markup`<div><h2>${words.name(event)}</h2><p class="detail">${event.ensembleName}</p></div>${factList(facts)}`;
 }
 
@@ -81,7 +77,7 @@ export function pageFor(outcome: Outcome, browserLanguage: Language): Page {
     heading: t(`schedule:page.${state}.heading`, values),
     tone: tones[state],
     content: markup`<p>${t(`schedule:page.${state}.text`, values)}</p>
-${visit && [nextStep(visit, t), describeEvent(visit, t)]}
+${visit && [nextStep(visit, t), describeEvent(visit)]}
 ${linkButton(t('schedule:openInApp'), APP_BASE + screen)}`,
   };
 }

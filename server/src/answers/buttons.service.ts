@@ -11,7 +11,7 @@ import { Clock, fromNow } from '../platform/ports.ts';
 import { isRefusal } from '../platform/refusal.ts';
 import { Signer } from '../platform/tokens.ts';
 import { readRsvp } from './answers.queries.ts';
-import { attendanceRequestNotice } from './attendance-request.notice.ts';
+import { newButtonsNotice } from './attendance-request.notice.ts';
 import {
   BUTTON_PURPOSE,
   signButtons,
@@ -89,10 +89,7 @@ export class ButtonsService {
       try {
         await this.db.transaction(async tx => {
           await this.allowances.spend(tx, RESENDING, `buttons ${eventId} ${userId}`);
-          await this.notices.send(tx, attendanceRequestNotice, [userId], {
-            eventId,
-            isResent: true,
-          });
+          await this.notices.send(tx, newButtonsNotice, [userId], { eventId }, { only: 'mail' });
         });
         return { ...visit, state: 'resent' };
       } catch (error) {

@@ -2,7 +2,7 @@ import { HOUR, MINUTE, SECOND } from '@ripieno/contract/durations';
 import { describe, expect, test } from 'vitest';
 import { ok } from '../../../test/server/client.ts';
 import { bandWithProject, suspend, takeButtons } from '../../../test/server/schedule.ts';
-import { testServer } from '../../../test/server/test-server.ts';
+import { linksIn, testServer } from '../../../test/server/test-server.ts';
 
 const server = testServer();
 
@@ -81,6 +81,18 @@ test('fresh emails are limited to three an hour', async () => {
   for (let times = 0; times < 3; times++) await tap(`${buttons.yes}/resend`);
   expect(await tap(`${buttons.yes}/resend`)).toContain('No more emails for now');
   expect(await server.takeMail(player.email)).toHaveLength(3);
+});
+
+test('a fresh email goes to a player who has switched attendance emails off', async () => {
+  const band = await bandWithProject(server);
+  const player = await band.join();
+  const [event] = await band.plan();
+  await ok(band.admin.post(`/events/${event.id}/ask`));
+  const [mail] = await server.takeMail(player.email);
+  await tap(new URL(mail.list.unsubscribe).pathname);
+
+  await tap(`${linksIn(mail)[0]}/resend`);
+  expect(await server.takeMail(player.email)).toHaveLength(1);
 });
 
 describe('a scanner that runs scripts', () => {

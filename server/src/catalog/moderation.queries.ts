@@ -1,4 +1,5 @@
 import type { PieceName, Submission } from '@ripieno/contract/music/catalog';
+import type { Piece } from '@ripieno/contract/music/pieces';
 import type { Sql } from '../platform/database.ts';
 import { identityOf, wordsOf } from './folding.ts';
 
@@ -38,6 +39,20 @@ export function listSubmitters(tx: Sql, id: string): Promise<Submitter[]> {
   return tx.rows(
     'SELECT id AS piece_id, ensemble_id, submitted_by FROM library_pieces WHERE catalog_piece_id = $1',
     [id],
+  );
+}
+
+/** Returns undefined unless `userId` is an active member of the piece's ensemble. */
+export function findSubmittedPiece(
+  sql: Sql,
+  userId: string | null,
+  pieceId: string,
+): Promise<(Piece & { ensembleName: string }) | undefined> {
+  return sql.first(
+    `SELECT p.*, e.name AS ensemble_name
+     FROM pieces p JOIN active_members m USING (ensemble_id) JOIN ensembles e ON e.id = p.ensemble_id
+     WHERE m.user_id = $1 AND p.id = $2`,
+    [userId, pieceId],
   );
 }
 

@@ -36,17 +36,17 @@ export const cancellationNotice = defineNotice<Cancellation>({
       day: words.day(first),
     };
     const path = screenPath.event(first.id);
+    const eventFacts =
+      events.length === 1
+        ? words.facts(first)
+        : events.map(event => ({ label: words.name(event), value: words.start(event) }));
     return {
       subject: t('schedule:cancellation.subject', values),
+      ensembleName: ensemble,
       heading: t('schedule:cancellation.heading', values),
-      paragraphs: [
-        t('schedule:cancellation.text', values),
-        t('schedule:cancellation.reason', { reason }),
-      ],
-      facts:
-        events.length === 1
-          ? words.facts(first)
-          : events.map(event => ({ label: words.name(event), value: words.start(event) })),
+      tone: 'no',
+      paragraphs: [t('schedule:cancellation.text', values)],
+      facts: [...eventFacts, { label: t('schedule:cancellation.reason'), value: reason }],
       buttons: [{ label: t('schedule:openInApp'), url: links.screen(path) }],
       path,
     };

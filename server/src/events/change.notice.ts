@@ -1,7 +1,7 @@
 import { screenPath } from '@ripieno/contract/screen-paths';
 import { defineNotice } from '../platform/notices/notice.ts';
 import type { Translate } from '../platform/texts.ts';
-import { listBriefings } from './briefings.queries.ts';
+import { listBriefings, type Briefing } from './briefings.queries.ts';
 import { EventWording, outline, type EventOutline, type Facts } from './event-wording.ts';
 
 function listDifferences(
@@ -29,6 +29,13 @@ function listDifferences(
   return differences;
 }
 
+/** The changed facts come first. The others follow, so that the mail describes the whole event. */
+function listEventFacts(event: Briefing, differences: Facts, words: EventWording): Facts {
+  const changedLabels = differences.map(({ label }) => label);
+  const unchanged = words.facts(event).filter(({ label }) => !changedLabels.includes(label));
+  return [...differences, ...unchanged, ...words.listGivenAnswer(event)];
+}
+
 /** Compares the events as they were with what they are when the notice goes out. */
 export const changeNotice = defineNotice<{ earlier: EventOutline[] }>({
   name: 'events_changed',
@@ -43,6 +50,7 @@ export const changeNotice = defineNotice<{ earlier: EventOutline[] }>({
         const before = earlierById.get(event.id) ?? event;
         return {
           event,
+          words,
           name: words.name(event),
           day: words.day(before),
           facts: listDifferences(before, outline(event), words, t),
@@ -59,15 +67,16 @@ export const changeNotice = defineNotice<{ earlier: EventOutline[] }>({
       day: first.day,
     };
     const path = screenPath.event(first.event.id);
-    const byDay = changes.map(({ day, facts }) => ({
-      label: day,
+    const byDay = changes.map(({ name, day, facts }) => ({
+      label: `${day} · ${name}`,
       value: facts.map(fact => t('schedule:facts.line', fact)).join('\n'),
     }));
     return {
       subject: t('schedule:change.subject', values),
+      ensembleName: values.ensemble,
       heading: t('schedule:change.heading', values),
       paragraphs: [t('schedule:change.text', values)],
-      facts: changes.length === 1 ? first.facts : byDay,
+      facts: changes.length === 1 ? listEventFacts(first.event, first.facts, first.words) : byDay,
       buttons: [{ label: t('schedule:openInApp'), url: links.screen(path) }],
       footnote: t('schedule:change.footnote'),
       path,

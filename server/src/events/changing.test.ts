@@ -43,8 +43,15 @@ describe('editing', () => {
     expect((await band.answerOf(events[0], player)).answer).toBe('yes');
     const [{ subject, text }] = await mail();
     expect(subject).toMatch(/^Changed: Rehearsal, Tuesday,? 2 March · Riverside Winds$/);
-    expect(text).toMatch(/When: .*20:00.*\n\(was: .*19:30/);
-    expect(text).not.toContain('Where');
+    expect(text).toMatch(/When:\n +20:00.*\n +\(was: 19:30/);
+  });
+
+  test('the email about a change repeats the unchanged facts and the player’s answer', async () => {
+    const { band, player, events, mail } = await season();
+    await ok(player.post(`/events/${events[0].id}/rsvp`, { answer: 'late' }));
+    await band.edit(events[0], { startsAt: '2027-03-02T20:00:00+01:00' });
+    const [{ text }] = await mail();
+    expect(text).toContain('Where: School hall\nYour answer: Late');
   });
 
   test('only what changed spreads to the following events, with one email for all', async () => {
@@ -117,7 +124,7 @@ describe('editing', () => {
     const { band, events, mail } = await season();
     server.now = new Date('2027-03-02T19:40:00+01:00');
     expect(await band.edit(events[0], { venue: 'Gym' })).toMatchObject([{ venue: 'Gym' }]);
-    expect((await mail())[0].text).toContain('Where: Gym\n(was: School hall)');
+    expect((await mail())[0].text).toContain('Where:\n  Gym\n  (was: School hall)');
     server.now = new Date(events[0].endsAt);
     expect(await band.edit(events[0], { venue: 'Old gym' })).toMatchObject([{ venue: 'Old gym' }]);
     expect(await mail()).toEqual([]);
@@ -128,7 +135,9 @@ describe('editing', () => {
     await band.edit(events[1], { notes: 'Bring a pencil' });
     await band.edit(events[0], { venue: 'Gym' });
     await band.edit(events[0]);
-    expect(await mail()).toMatchObject([{ text: expect.stringContaining('Where: School hall') }]);
+    expect(await mail()).toMatchObject([
+      { text: expect.stringContaining('Where:\n  School hall') },
+    ]);
   });
 });
 

@@ -1,7 +1,8 @@
 import type { Language } from '@ripieno/contract/languages';
 import { LIMITS } from '@ripieno/contract/limits';
 import type { EventSummary } from '@ripieno/contract/schedule/events';
-import type { Letter } from '../platform/notices/notice.ts';
+import type { AnswerState } from '@ripieno/contract/schedule/terms';
+import type { LetterFact } from '../platform/notices/notice.ts';
 import { getDateLocale, translator, type Translate } from '../platform/texts.ts';
 import { truncateText } from '../platform/truncate-text.ts';
 
@@ -9,7 +10,7 @@ export type EventOutline = Pick<
   EventSummary,
   'id' | 'type' | 'title' | 'startsAt' | 'endsAt' | 'callAt' | 'venue'
 >;
-export type Facts = NonNullable<Letter['facts']>;
+export type Facts = LetterFact[];
 
 const DAY = { weekday: 'long', day: 'numeric', month: 'long' } as const;
 const TIME = { hour: '2-digit', minute: '2-digit' } as const;
@@ -65,7 +66,7 @@ export class EventWording {
     return toShortLine(title) || this.t(`schedule:types.${type}`);
   }
 
-  day({ startsAt }: EventOutline): string {
+  day({ startsAt }: Pick<EventOutline, 'startsAt'>): string {
     return this.formatter('day').format(new Date(startsAt));
   }
 
@@ -80,7 +81,7 @@ export class EventWording {
     return this.formatter('time').formatRange(new Date(event.startsAt), new Date(event.endsAt));
   }
 
-  start({ startsAt }: EventOutline): string {
+  start({ startsAt }: Pick<EventOutline, 'startsAt'>): string {
     return this.formatter('dayAndTime').format(new Date(startsAt));
   }
 
@@ -93,13 +94,24 @@ export class EventWording {
     return callAt ? this.formatter('time').format(new Date(callAt)) : '';
   }
 
-  facts(event: EventOutline & { notes?: string }): Facts {
+  facts(event: EventOutline): Facts {
     return [
       { label: this.t('schedule:facts.when'), value: this.when(event) },
       { label: this.t('schedule:facts.call'), value: this.call(event) },
       { label: this.t('schedule:facts.venue'), value: event.venue },
-      { label: this.t('schedule:facts.notes'), value: event.notes ?? '' },
     ].filter(({ value }) => value);
+  }
+
+  listNotes({ notes }: { notes: string }): Facts {
+    return notes ? [{ label: this.t('schedule:facts.notes'), value: notes }] : [];
+  }
+
+  formatAnswer(answer: AnswerState): LetterFact {
+    return { label: this.t('schedule:facts.answer'), value: this.t(`schedule:answers.${answer}`) };
+  }
+
+  listGivenAnswer({ answer }: { answer: AnswerState }): Facts {
+    return answer === 'pending' ? [] : [this.formatAnswer(answer)];
   }
 
   private formatter(style: keyof typeof STYLES): Intl.DateTimeFormat {

@@ -17,7 +17,10 @@ export const invitationNotice = defineNotice<{ token: string; tokenHash?: string
     return {
       subject: t('ensembles:invitation.subject', { ensemble }),
       heading: t('ensembles:invitation.heading', { ensemble }),
-      paragraphs: [t('ensembles:invitation.text', { ensemble, inviter: inviterName ?? ensemble })],
+      paragraphs: [
+        t('ensembles:invitation.text', { ensemble, inviter: inviterName ?? ensemble }),
+        t('ensembles:invitation.noInstall'),
+      ],
       facts: roleName ? [{ label: t('ensembles:invitation.role'), value: roleName }] : undefined,
       buttons: [
         { label: t('ensembles:invitation.open'), url: links.screen(screenPath.invitation(token)) },

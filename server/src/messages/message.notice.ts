@@ -1,7 +1,11 @@
+import type { Language } from '@ripieno/contract/languages';
+import { readDateOption } from '@ripieno/contract/messages/poll-rules';
 import { screenPath } from '@ripieno/contract/screen-paths';
 import { personName } from '../accounts/person-name.ts';
-import { defineNotice } from '../platform/notices/notice.ts';
+import { EventWording } from '../events/event-wording.ts';
+import { defineNotice, type LetterContext, type LetterFact } from '../platform/notices/notice.ts';
 import { truncateText } from '../platform/truncate-text.ts';
+import { findCommentContent, findMessageContent, type MessageContent } from './notices.queries.ts';
 
 const HEADLINE_LENGTH = 70;
 
@@ -10,46 +14,51 @@ function getHeadline(body: string): string {
   return truncateText(firstLine, HEADLINE_LENGTH);
 }
 
-interface News {
-  ensemble: string;
-  author: string | null;
-  body: string;
+function formatDateOption(option: string, language: Language): string {
+  const parsed = readDateOption(option);
+  if (!parsed) return option;
+  // The option is a wall-clock time, which parsing and formatting in UTC leave unchanged.
+  const wording = new EventWording(language, 'UTC');
+  const startsAt = `${parsed.date}T${parsed.time || '00:00'}Z`;
+  return parsed.time ? wording.start({ startsAt }) : wording.day({ startsAt });
+}
+
+function listMessageFacts(
+  { targetNames, poll, files }: MessageContent,
+  { t, links, recipient }: LetterContext,
+): LetterFact[] {
+  const pollFacts = poll?.options.map(option => ({
+    label: t('messages:message.poll'),
+    value: `• ${poll.kind === 'date' ? formatDateOption(option, recipient.language) : option}`,
+  }));
+  const fileFacts = files.map(({ key, name }) => ({
+    label: t('messages:message.files', { count: files.length }),
+    value: name,
+    url: links.screen(screenPath.file(key)),
+  }));
+  const targetFact = { label: t('messages:message.sentTo'), value: targetNames.join(', ') };
+  return [...(pollFacts ?? []), ...fileFacts, targetFact].filter(({ value }) => value);
 }
 
 export const messageNotice = defineNotice<{ messageId: string }>({
   name: 'message',
   category: 'messages',
-  async compose({ messageId }, { sql, t, links, recipient }) {
-    const message = await sql.first<
-      News & { hasPoll: boolean; files: { key: string; name: string }[] }
-    >(
-      `SELECT e.name AS ensemble, u.name AS author, g.body,
-         EXISTS (SELECT FROM polls WHERE message_id = g.id) AS has_poll,
-         to_json(ARRAY(
-           SELECT json_build_object('key', f.key, 'name', f.name)
-           FROM attachments a JOIN files f ON f.key = a.file_key
-           WHERE a.message_id = g.id ORDER BY a.serial)) AS files
-       FROM readable_messages g JOIN ensembles e ON e.id = g.ensemble_id
-       LEFT JOIN users u ON u.id = g.author_id
-       WHERE g.id = $1 AND g.user_id = $2`,
-      [messageId, recipient.userId],
-    );
+  async compose({ messageId }, context) {
+    const { sql, t, links, recipient } = context;
+    const message = await findMessageContent(sql, recipient.userId, messageId);
     if (!message) return null;
-    const { ensemble, files, hasPoll } = message;
+    const { ensembleName: ensemble, files, poll } = message;
     const body = message.body || t('messages:message.onlyFiles', { count: files.length });
     const path = screenPath.message(messageId);
     return {
       subject: t('messages:message.subject', { ensemble, headline: getHeadline(body) }),
-      heading: t('messages:message.heading', { name: personName(message.author, t) }),
+      ensembleName: ensemble,
+      heading: t('messages:message.heading', { name: personName(message.authorName, t) }),
       paragraphs: [body],
-      facts: files.map(({ key, name }) => ({
-        label: t('messages:message.file'),
-        value: name,
-        url: links.screen(screenPath.file(key)),
-      })),
+      facts: listMessageFacts(message, context),
       buttons: [
         {
-          label: t(hasPoll ? 'messages:message.vote' : 'messages:message.open'),
+          label: t(poll ? 'messages:message.vote' : 'messages:message.open'),
           url: links.screen(path),
         },
       ],
@@ -63,15 +72,10 @@ export const commentNotice = defineNotice<{ messageId: string; commentId: string
   name: 'message_comment',
   category: 'messages',
   async compose({ messageId, commentId }, { sql, t, recipient }) {
-    const comment = await sql.first<News>(
-      `SELECT e.name AS ensemble, (SELECT name FROM users WHERE id = c.author_id) AS author, c.body
-       FROM readable_messages g JOIN ensembles e ON e.id = g.ensemble_id, comments_for($3, $1) c
-       WHERE g.id = $1 AND c.id = $2 AND g.user_id = $3`,
-      [messageId, commentId, recipient.userId],
-    );
+    const comment = await findCommentContent(sql, recipient.userId, messageId, commentId);
     if (!comment) return null;
-    const { ensemble, author, body } = comment;
-    const subject = t('messages:comment.subject', { ensemble, name: personName(author, t) });
+    const { ensembleName: ensemble, authorName, body } = comment;
+    const subject = t('messages:comment.subject', { ensemble, name: personName(authorName, t) });
     return { subject, heading: subject, paragraphs: [body], path: screenPath.message(messageId) };
   },
 });

@@ -35,6 +35,22 @@ it('sends no mail without the email copy', async () => {
   expect((await ok(band.horn.get('/home'))).unreadNotifications).toBe(1);
 });
 
+it('spells out a date poll’s options in the email copy', async () => {
+  const band = await bandWithMessages(server);
+  await band.send({
+    poll: { kind: 'date', options: ['2027-03-02', '2027-03-09T19:30', 'Any day'] },
+  });
+  const [mail] = await server.takeMail(band.horn.email);
+  expect(mail.text).toMatch(/• Tuesday,? 2 March\n +• Tuesday,? 9 March at 19:30\n +• Any day/);
+});
+
+it('names the target sections in the email copy', async () => {
+  const band = await bandWithMessages(server);
+  await band.toHorns();
+  const [mail] = await server.takeMail(band.horn.email);
+  expect(mail.text).toContain('Sent to: Horns');
+});
+
 it('refuses an empty or foreign target and a foreign file, and posts nothing', async () => {
   const [band, other] = [await bandWithMessages(server), await bandWithMessages(server)];
   const attempt = details => outcome(band.admin.post('/messages', band.message(details)));

@@ -95,3 +95,18 @@ export async function deletePart(tx: Sql, id: string): Promise<void> {
     [id],
   );
 }
+
+export function listOwnPartsInFiles(
+  sql: Sql,
+  userId: string | null,
+  pieceId: string,
+  fileKeys: string[],
+): Promise<(Pick<Part, 'id' | 'label' | 'pages'> & { title: string; ensembleName: string })[]> {
+  return sql.rows(
+    `SELECT v.id, v.label, v.pages, p.title, e.name AS ensemble_name
+     FROM visible_parts v JOIN pieces p ON p.id = v.piece_id JOIN ensembles e ON e.id = v.ensemble_id
+     WHERE v.user_id = $1 AND v.is_own AND v.piece_id = $2 AND v.file_key = ANY($3)
+     ORDER BY v.label`,
+    [userId, pieceId, fileKeys],
+  );
+}

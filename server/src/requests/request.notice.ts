@@ -38,7 +38,7 @@ export const decisionNotice = defineNotice<{ requestId: string }>({
       paragraphs: [
         t(`ensembles:decision.${state}.text`, { days: PEOPLE_LIMITS.daysAfterRejection }),
       ],
-      buttons: [{ label: t('ensembles:decision.open'), url: links.screen(path) }],
+      buttons: [{ label: t('common:openApp'), url: links.screen(path) }],
       path,
     };
   },

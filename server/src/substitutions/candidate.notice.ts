@@ -1,5 +1,6 @@
 import { screenPath } from '@ripieno/contract/screen-paths';
 import type { ReceivedOffer } from '@ripieno/contract/substitutions/schemas';
+import { listBriefings } from '../events/briefings.queries.ts';
 import { defineNotice, type Letter, type LetterContext } from '../platform/notices/notice.ts';
 import { formatFacts } from './format-facts.ts';
 import { signOfferButtons } from './offer-tokens.ts';
@@ -22,13 +23,18 @@ async function composeLetter(
   const offer = await findReceivedOffer(sql, recipient.userId, offerId, now);
   if (!offer || !VALID_STATES[textKey].some(state => state === offer.state)) return null;
   const values = { role: offer.roleName, ensemble: offer.ensembleName };
-  const subject = t(`substitutions:candidate.${textKey}.subject`, values);
+  const eventIds = offer.events.map(({ id }) => id);
+  const visibleEvents =
+    recipient.userId && offer.state === 'accepted'
+      ? await listBriefings(sql, recipient.userId, eventIds)
+      : [];
   const path = screenPath.substitutionOffer(offerId);
   return {
-    subject,
-    heading: subject,
+    subject: t(`substitutions:candidate.${textKey}.subject`, values),
+    ensembleName: offer.ensembleName,
+    heading: t(`substitutions:page.${offer.state}.heading`, values),
     paragraphs: [t(`substitutions:candidate.${textKey}.text`, values)],
-    facts: formatFacts(offer, recipient.language),
+    facts: formatFacts(offer, recipient.language, visibleEvents),
     buttons: [{ label: t('schedule:openInApp'), url: links.screen(path) }],
     path,
   };

@@ -1,20 +1,23 @@
 import type { Language } from '@ripieno/contract/languages';
 import type { SubstitutionSummary } from '@ripieno/contract/substitutions/schemas';
-import { EventWording, type Facts } from '../events/event-wording.ts';
+import { EventWording, type EventOutline, type Facts } from '../events/event-wording.ts';
 import { translator } from '../platform/texts.ts';
 
-/** The role, town, dates and note, for a mail or a page. */
-export function formatFacts(summary: SubstitutionSummary, language: Language): Facts {
+/** The role, town, dates and note, for a mail or a page. A date in `visibleEvents` gets its venue. */
+export function formatFacts(
+  summary: SubstitutionSummary,
+  language: Language,
+  visibleEvents: EventOutline[] = [],
+): Facts {
   const t = translator(language);
   const wording = new EventWording(language, summary.timeZone);
   const dates = summary.events.map(event => {
     const outline = { ...event, title: '', venue: '' };
     const when = wording.when(outline);
     const call = wording.call(outline);
-    return {
-      label: wording.name(outline),
-      value: call ? t('substitutions:facts.withCall', { when, call }) : when,
-    };
+    const time = call ? t('substitutions:facts.withCall', { when, call }) : when;
+    const venue = visibleEvents.find(({ id }) => id === event.id)?.venue;
+    return { label: wording.name(outline), value: venue ? `${time}\n${venue}` : time };
   });
   return [
     { label: t('substitutions:facts.role'), value: summary.roleName },

@@ -45,7 +45,8 @@ export function renderOfferPage({ offer, token, answer, language, refusal }: Off
     status: refusal && REFUSAL_STATUS[refusal.code],
     heading: t(`substitutions:page.${offer.state}.heading`, values),
     tone: offer.state === 'accepted' ? 'yes' : undefined,
-    content: markup`<p>${text}</p>${factList(formatFacts(offer, language))}${confirmButton}
+    content: markup`<p>${text}</p>${factList(formatFacts(offer, language))}
+${confirmButton && markup`<div class="footer">${confirmButton}</div>`}
 ${linkButton(appLabel, APP_BASE + screenPath.substitutionOffer(offer.id))}`,
   };
 }

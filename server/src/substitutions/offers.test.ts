@@ -36,6 +36,14 @@ describe('asking', () => {
     expect(JSON.stringify([offer, mail])).not.toContain(band.event.venue);
   });
 
+  it('mails the venue to the candidate who accepts', async () => {
+    await band.fillVacancy(outsider);
+
+    expect(await server.takeMail(outsider.email)).toMatchObject([
+      { text: expect.stringContaining(band.event.venue) },
+    ]);
+  });
+
   it('mails a candidate once when they are asked twice', async () => {
     const { id } = await ok(band.askPlayers([outsider, outsider]));
     await ok(band.admin.post(`/substitutions/${id}/offers`, { userIds: [outsider.id] }));

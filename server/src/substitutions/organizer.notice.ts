@@ -36,14 +36,15 @@ export const offerUpdateNotice = defineNotice<OfferUpdate>({
 
     const values = {
       role: substitution.roleName,
-      ensemble: substitution.ensembleName,
       names: new Intl.ListFormat(recipient.language).format(names),
     };
-    const subject = t(`substitutions:organizer.${state}.subject`, values);
+    const { ensembleName } = substitution;
+    const heading = t(`substitutions:organizer.${state}.heading`, values);
     const path = screenPath.substitution(substitutionId);
     return {
-      subject,
-      heading: subject,
+      subject: `${heading} · ${ensembleName}`,
+      ensembleName,
+      heading,
       paragraphs: [t(`substitutions:organizer.${state}.text`, values)],
       facts: formatFacts(substitution, recipient.language),
       buttons: [{ label: t('schedule:openInApp'), url: links.screen(path) }],

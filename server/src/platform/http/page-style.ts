@@ -30,10 +30,11 @@ h1 { font-size: 30px; line-height: 1.2; font-weight: 400; color: var(--tone, var
 h2, .button { font-family: inherit; font-weight: 600; }
 h2 { font-size: 22px; }
 p, dd { white-space: pre-line; }
-.detail { color: var(--muted); font-size: 15px; }
-dl { display: grid; grid-template-columns: max-content 1fr; border-bottom: 1px solid var(--line); }
-dt, dd { padding: 8px 0; border-top: 1px solid var(--line); }
-dt { padding-right: 16px; color: var(--muted); }
+.detail, dt { color: var(--muted); font-size: 15px; }
+dl { border-bottom: 1px solid var(--line); }
+dt { padding-top: 8px; border-top: 1px solid var(--line); }
+dd { padding-bottom: 8px; }
+.footer { position: sticky; bottom: 0; margin: -12px 0; padding: 12px 0; background: var(--ground); }
 .buttons { display: grid; grid-auto-flow: column; grid-auto-columns: 1fr; gap: 8px; }
 .button {
   display: grid; place-items: center; width: 100%; min-height: 48px; padding: 4px 8px;

@@ -2,11 +2,11 @@ import type { Language } from '@ripieno/contract/languages';
 import { APP_BASE } from '@ripieno/contract/screen-paths';
 import type { FastifyReply } from 'fastify';
 import { markup, type Markup } from '../html.ts';
+import { groupFacts } from '../notices/facts.ts';
+import type { LetterFact, Tone } from '../notices/notice.ts';
 import { PAGE_STYLE } from './page-style.ts';
 
 export const POST_ON_OPEN_SCRIPT = '/pages/post-on-open.js';
-
-type Tone = 'yes' | 'late' | 'no';
 
 /** A page that the server draws itself, for links in mail that must work without signing in. */
 export interface Page {
@@ -39,8 +39,12 @@ export function linkButton(label: string, url: string): Markup {
   return markup`<a class="button" href="${url}">${label}</a>`;
 }
 
-export function factList(facts: { label: string; value: string }[]): Markup {
-  return markup`<dl>${facts.map(({ label, value }) => markup`<dt>${label}</dt><dd>${value}</dd>`)}</dl>`;
+export function factList(facts: LetterFact[]): Markup {
+  const groups = groupFacts(facts).map(
+    group =>
+      markup`<dt>${group.label}</dt>${group.facts.map(({ value }) => markup`<dd>${value}</dd>`)}`,
+  );
+  return markup`<dl>${groups}</dl>`;
 }
 
 export function sendPage(

@@ -1,11 +1,14 @@
 import { Catch, HttpException, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
 import { REFUSAL_STATUS, type RefusalBody, type RefusalCode } from '@ripieno/contract/refusals';
+import { APP_BASE, screenPath } from '@ripieno/contract/screen-paths';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
 import { isOutage } from '../errors.ts';
+import { markup } from '../html.ts';
 import { logError } from '../logging.ts';
 import { InvalidInput, Refusal, Suspended } from '../refusal.ts';
 import { languageOf, translator, type Translate } from '../texts.ts';
+import { linkButton, sendPage } from './page.ts';
 
 const BY_STATUS: Record<number, RefusalCode> = {
   403: 'forbidden',
@@ -52,14 +55,22 @@ function bodyOf(refusal: Refusal, t: Translate): RefusalBody {
 
 export function sendRefusal(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = error instanceof Refusal ? error : new Refusal(codeOf(error));
-  if (REFUSAL_STATUS[refusal.code] >= 500) {
+  const status = REFUSAL_STATUS[refusal.code];
+  if (status >= 500) {
     // The route's pattern and not its URL, which may hold a token.
     logError('Http', `${request.method} ${request.routeOptions.url}`, error);
   }
-  void reply
-    .status(REFUSAL_STATUS[refusal.code])
-    .type('application/json; charset=utf-8')
-    .send(bodyOf(refusal, translator(languageOf(request.headers))));
+  const language = languageOf(request.headers);
+  const t = translator(language);
+  const body = bodyOf(refusal, t);
+  // A browser that follows a link, as from an email, asks for HTML first. API clients do not.
+  if (request.headers.accept?.startsWith('text/html')) {
+    const appButton = linkButton(t('common:openApp'), APP_BASE + screenPath.home());
+    const content = markup`<p>${body.message}</p>${appButton}`;
+    sendPage(reply, { status, language, heading: t('common:errorHeading'), content });
+  } else {
+    void reply.status(status).type('application/json; charset=utf-8').send(body);
+  }
 }
 
 @Catch()

@@ -63,3 +63,11 @@ it('describes bodies and replies in OpenAPI', async () => {
     'accessToken',
   );
 });
+
+it('answers a browser’s navigation with a page in its language', async () => {
+  const headers = { accept: 'text/html,*/*;q=0.8', 'accept-language': 'de' };
+  expect(await server.anonymous.get('/answ', headers)).toMatchObject({
+    status: 404,
+    body: expect.stringContaining('Das hat nicht geklappt</h1>'),
+  });
+});

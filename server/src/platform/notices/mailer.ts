@@ -1,4 +1,5 @@
 import { Inject, Injectable } from '@nestjs/common';
+import { screenPath } from '@ripieno/contract/screen-paths';
 import { Database } from '../database.ts';
 import { LoggableError } from '../errors.ts';
 import type { Attempt } from '../jobs.ts';
@@ -7,7 +8,8 @@ import { MailTransport } from '../ports.ts';
 import { SETTINGS, type Settings } from '../settings.ts';
 import { addFailedMailJob, recordMailFailure } from './failed-mail.queries.ts';
 import { Letters, type Unwritten } from './letters.ts';
-import { letterAsHtml, letterAsText } from './mail-layout.ts';
+import { renderMailHtml } from './mail-html.ts';
+import { renderMailText } from './mail-text.ts';
 import { noticeNamed } from './notice.ts';
 import { deleteAddressee, findAddressee, findRecipient } from './notices.queries.ts';
 import { unsubscribeLink } from './unsubscribe-link.ts';
@@ -64,19 +66,22 @@ export class Mailer {
     const letter = await notice.compose(payload, context);
     if (!letter) return;
     const unsubscribe = await unsubscribeLink(notice, context);
+    const { links } = context;
+    const site = { label: `Ripieno · ${links.hostname}`, url: links.screen(screenPath.home()) };
+    const options = { language: recipient.language, site, unsubscribe };
     try {
       await this.transport.sendMail({
         from: this.settings.MAIL_FROM,
         to: { name: recipient.name, address: recipient.email },
-        messageId: `<${letterId}@${context.links.hostname}>`,
+        messageId: `<${letterId}@${links.hostname}>`,
         subject: letter.subject.replace(/\s+/g, ' '),
         headers: {
           'Auto-Submitted': 'auto-generated',
           ...(unsubscribe && { 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' }),
         },
         list: unsubscribe && { unsubscribe: unsubscribe.url },
-        text: letterAsText(letter, unsubscribe),
-        html: letterAsHtml(letter, recipient.language, unsubscribe),
+        text: renderMailText(letter, options),
+        html: renderMailHtml(letter, options),
       });
     } catch (error) {
       const { code, responseCode } = error as MailError;

@@ -6,10 +6,12 @@ import type { Links } from '../links.ts';
 import type { Translate } from '../texts.ts';
 import type { Signer } from '../tokens.ts';
 
+export type Tone = 'yes' | 'late' | 'no';
+
 export interface LetterButton {
   label: string;
   url: string;
-  tone?: 'yes' | 'late' | 'no';
+  tone?: Tone;
 }
 
 export type LetterFact = {
@@ -22,15 +24,29 @@ export type LetterFact = {
 /** What a notice says, in plain text. Mail and push each lay it out in their own way. */
 export interface Letter {
   subject: string;
+  /** Shown above the heading. Leave it out if the heading names the ensemble. */
+  ensembleName?: string;
   heading: string;
+  /** Colors the heading. */
+  tone?: Tone;
   paragraphs: string[];
   facts?: LetterFact[];
   /** A code to type, set large. */
   code?: string;
   buttons?: LetterButton[];
+  /** Facts that follow the buttons, so that a long text does not push those out of view. */
+  postscript?: LetterFact[];
   footnote?: string;
   /** The screen that it is about, from screen-paths.ts. Without one it is neither pushed nor listed. */
   path?: string;
+}
+
+/** What the layout of a mail needs besides its letter. */
+export interface MailOptions {
+  language: Language;
+  /** The server that sent the mail. */
+  site: LetterButton;
+  unsubscribe?: LetterButton;
 }
 
 export interface Recipient {
