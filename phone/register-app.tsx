@@ -8,7 +8,7 @@ import type { Device } from '../app/services/device.ts';
 import { listenForNotificationTaps } from './services/notifier.ts';
 import { useServerSelection } from './use-server-selection.ts';
 
-/** The build settings that MainActivity and AppDelegate pass to the root component. */
+/** The build settings that MainActivity and SceneDelegate pass to the root component. */
 interface LaunchProps {
   /** Applies until the user selects another server on the sign-in screen. */
   serverUrl: string;
