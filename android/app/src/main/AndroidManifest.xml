@@ -9,14 +9,19 @@
   <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
   <uses-permission android:name="android.permission.DOWNLOAD_WITHOUT_NOTIFICATION" tools:node="remove" />
 
+  <!-- notifee declares this for scheduled notifications, which the app does not use. -->
+  <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
+
   <!-- The location permission would otherwise hide the app from tablets without location hardware. -->
   <uses-feature android:name="android.hardware.location" android:required="false" />
 
+  <!-- enableOnBackInvokedCallback: React Navigation does not support predictive back. -->
   <application
     android:name=".MainApplication"
     android:label="@string/app_name"
     android:icon="@mipmap/ic_launcher"
     android:allowBackup="false"
+    android:enableOnBackInvokedCallback="false"
     android:localeConfig="@xml/locale_config"
     android:theme="@style/AppTheme"
     android:usesCleartextTraffic="${usesCleartextTraffic}"
