@@ -14,11 +14,13 @@ import type { Notifier } from '../../app/services/device.ts';
 import { LIGHT } from '../../app/theme/palettes.ts';
 
 export const PERMISSION_REQUESTED_KEY = 'notification-permission-asked';
+/** notifee makes an Android channel or an iOS notification silent unless it names a sound. */
+const SYSTEM_SOUND = 'default';
 
 const handlers = new Set<(path: string) => void>();
 /** A tap that starts the app arrives before the navigator listens. */
 let waitingPath: string | undefined;
-let lastOpenedId: string | undefined;
+const openedIds = new Set<string | undefined>();
 
 const isAllowed = ({ authorizationStatus }: NotificationSettings): boolean =>
   authorizationStatus >= AuthorizationStatus.AUTHORIZED;
@@ -29,9 +31,10 @@ const asPlainText = (text: string): string =>
 
 function open({ id, data }: Notification = {}): void {
   const path = data?.path;
-  // The tap that starts the app can come both as an event and as the initial notification.
-  if (typeof path !== 'string' || id === lastOpenedId) return;
-  lastOpenedId = id;
+  // The tap that starts the app can come as an event, and on Android from every call of
+  // `getInitialNotification` too.
+  if (typeof path !== 'string' || openedIds.has(id)) return;
+  openedIds.add(id);
   if (handlers.size === 0) waitingPath = path;
   handlers.forEach(handler => handler(path));
 }
@@ -66,6 +69,7 @@ export const notifier: Notifier = {
       id: category,
       name: getI18n().t(`notificationCategories.${category}`),
       importance: AndroidImportance.HIGH,
+      sound: SYSTEM_SOUND,
     });
     await notifee.displayNotification({
       id,
@@ -78,6 +82,7 @@ export const notifier: Notifier = {
         color: LIGHT.accent,
         pressAction: { id: 'default' },
       },
+      ios: { sound: SYSTEM_SOUND },
     });
   },
 
