@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   ACCESSIBLE,
   getGenericPassword,
@@ -10,9 +11,15 @@ import type { SessionVault, Tokens } from '../../app/services/device.ts';
 /** One entry per server, so that a build for another address never sends it these tokens. */
 export function keychainVault(serverUrl: string): SessionVault {
   const service = `org.ripieno.app.session.${encodeURIComponent(serverUrl)}`;
+  // iOS keeps the entry after an uninstall. The marker shows that this installation wrote it.
+  const markerKey = `${service}.written`;
   return {
     usesCookie: false,
     async read() {
+      if (!(await AsyncStorage.getItem(markerKey))) {
+        await resetGenericPassword({ service });
+        return null;
+      }
       const entry = await getGenericPassword({ service });
       return entry ? (JSON.parse(entry.password) as Tokens) : null;
     },
@@ -23,6 +30,7 @@ export function keychainVault(serverUrl: string): SessionVault {
         accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
         storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
       });
+      await AsyncStorage.setItem(markerKey, 'yes');
     },
     async clear() {
       await resetGenericPassword({ service });
