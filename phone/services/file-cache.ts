@@ -2,6 +2,9 @@ import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import type { FileCache } from '../../app/services/device-files.ts';
 
+/** Deleted at sign-out. On Android, only files under the cache directory can be shared. */
+export const TEMPORARY_DIRECTORY = `${BlobUtil.fs.dirs.CacheDir}/passing`;
+
 // iOS takes a picture's path without an extension to mean a PNG, and looks for that instead.
 const WHOLE = '.file';
 

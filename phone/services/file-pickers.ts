@@ -6,8 +6,10 @@ import {
   types,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
+import BlobUtil from 'react-native-blob-util';
 import { launchImageLibrary } from 'react-native-image-picker';
 import type { DeviceFiles, LocalFile } from '../../app/services/device-files.ts';
+import { TEMPORARY_DIRECTORY } from './file-cache.ts';
 
 const DOCUMENTS = {
   pdf: [types.pdf],
@@ -22,14 +24,27 @@ const local = (uri: string, name: string, size: number | null): LocalFile => ({
   body: { uri, name, type: 'application/octet-stream' },
 });
 
+let pickedFileCount = 0;
+
+/** Moves a picker's copy at `uri` to where a sign-out deletes it, and returns the new URI. */
+async function moveToTemporaryDirectory(uri: string): Promise<string> {
+  const directory = `${TEMPORARY_DIRECTORY}/picked-${Date.now()}-${++pickedFileCount}`;
+  const path = `${directory}/upload.file`;
+  await BlobUtil.fs.mkdir(directory);
+  await BlobUtil.fs.mv(decodeURIComponent(uri.replace('file://', '')), path);
+  return `file://${encodeURI(path)}`;
+}
+
 /** The picker's own address may lapse while the file waits its turn, or a retry. */
 async function copied({ uri, name, size }: DocumentPickerResponse): Promise<LocalFile> {
+  // Android cannot copy an empty file. The server refuses it with a message that says so.
+  if (size === 0) return local(uri, name ?? 'file', size);
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'upload.file' }],
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') throw new Error(copy.copyError);
-  return local(copy.localUri, name ?? 'file', size);
+  return local(await moveToTemporaryDirectory(copy.localUri), name ?? 'file', size);
 }
 
 export const filePickers: Pick<DeviceFiles, 'pickDocuments' | 'pickMedia'> = {
@@ -55,8 +70,10 @@ export const filePickers: Pick<DeviceFiles, 'pickDocuments' | 'pickMedia'> = {
       assetRepresentationMode: 'compatible',
     });
     if (errorCode) throw new Error(errorMessage ?? errorCode);
-    return assets.flatMap(({ uri, fileName = 'file', fileSize = null }) =>
-      uri ? [local(uri, fileName, fileSize)] : [],
-    );
+    const files: LocalFile[] = [];
+    for (const { uri, fileName = 'file', fileSize = null } of assets) {
+      if (uri) files.push(local(await moveToTemporaryDirectory(uri), fileName, fileSize));
+    }
+    return files;
   },
 };

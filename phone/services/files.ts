@@ -1,23 +1,24 @@
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 import type { DeviceFiles } from '../../app/services/device-files.ts';
-import { folderCache, removePath } from './file-cache.ts';
+import { folderCache, removePath, TEMPORARY_DIRECTORY } from './file-cache.ts';
 import { filePickers } from './file-pickers.ts';
 
 const { fs } = BlobUtil;
-// On Android, other apps can be handed only what lies under the cache folder.
-const PASSING = `${fs.dirs.CacheDir}/passing`;
 /** File systems take 255 bytes, and a letter may need three. */
 const NAME_LENGTH = 85;
 
 export const phoneFiles: DeviceFiles = {
   ...filePickers,
   kept: folderCache(`${fs.dirs.DocumentDir}/kept`),
-  passing: { ...folderCache(`${PASSING}/files`), clear: () => removePath(PASSING) },
+  passing: {
+    ...folderCache(`${TEMPORARY_DIRECTORY}/files`),
+    clear: () => removePath(TEMPORARY_DIRECTORY),
+  },
 
   async save(uri, { name, mime }) {
     // The share sheet shows a file under its name on disk.
-    const folder = `${PASSING}/shared-${Date.now()}`;
+    const folder = `${TEMPORARY_DIRECTORY}/shared-${Date.now()}`;
     const fileName = [...name.replaceAll('/', '-')].slice(-NAME_LENGTH).join('');
     await fs.mkdir(folder);
     await fs.cp(decodeURI(uri.replace('file://', '')), `${folder}/${fileName}`);
