@@ -1,5 +1,6 @@
 import type { Point } from '@ripieno/contract/places/points';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import MapView, { Circle, Marker, type LatLng } from 'react-native-maps';
 import { useTheme } from 'styled-components/native';
 import type { MapMarker, MapViewProps } from '../../app/services/map-view.ts';
@@ -12,7 +13,13 @@ const DRAWN_AFTER_MS = 500;
 const coordinateOf = ({ lat, lng }: Point): LatLng => ({ latitude: lat, longitude: lng });
 
 /** Apple's map on iOS and Google's on Android. */
-export function PhoneMap({
+export function PhoneMap(props: MapViewProps): ReactNode {
+  const { isDark } = useTheme();
+  // Android reads `userInterfaceStyle` only when it creates the map.
+  return <NativeMap key={Platform.OS === 'android' ? String(isDark) : undefined} {...props} />;
+}
+
+function NativeMap({
   width,
   height,
   label,
@@ -70,7 +77,7 @@ export function PhoneMap({
         />
       )}
       {markers.map(marker => (
-        <FaceMarker key={[marker.key, marker.look, theme.isDark].join()} marker={marker} />
+        <FaceMarker key={[marker.key, marker.look].join()} marker={marker} />
       ))}
     </MapView>
   );
