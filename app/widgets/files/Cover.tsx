@@ -12,10 +12,14 @@ interface CoverProps {
 
 /** Covers the whole app, its sidebar and tabs included. */
 export function Cover({ label, onClose, children }: CoverProps): ReactNode {
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
   return (
     <Overlay open clear label={label} onClose={onClose}>
-      <Ground style={{ paddingTop: top, paddingBottom: bottom }}>{children}</Ground>
+      <Ground
+        style={{ paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }}
+      >
+        {children}
+      </Ground>
       <ToastsOnTop />
     </Overlay>
   );
