@@ -16,6 +16,7 @@ import { Button } from '../../widgets/Button.tsx';
 import { List } from '../../widgets/List.tsx';
 import { Menu } from '../../widgets/Menu.tsx';
 import { Touchable } from '../../widgets/Touchable.tsx';
+import { useColumnPaging } from '../../widgets/use-column-paging.ts';
 import { CellIcon, CellLegend } from './CellIcon.tsx';
 import { useRatesFormatter } from './use-rates-formatter.ts';
 
@@ -58,21 +59,20 @@ const HeaderCell = styled(Touchable)<{ $width: number }>`
   align-items: center;
 `;
 
-/** Pages through the event columns instead of scrolling sideways, so names and dates stay in view. */
+/** Members by events. */
 export function GridTable({ grid }: { grid: AttendanceGrid }): ReactNode {
   const { t } = useTranslation('attendance');
   const now = useNow();
   const projectRates = useRatesFormatter()(grid);
   const [width, setWidth] = useState(useWindowDimensions().width);
   const [sortOrder, setSortOrder] = useState<SortOrder>('score');
-  const [requestedIndex, setRequestedIndex] = useState<number>();
-
-  const pageSize = Math.max(1, Math.floor((width - MIN_NAME_WIDTH) / useColumnWidth()));
-  const maxIndex = Math.max(0, grid.events.length - pageSize);
-  // The first page ends at the latest event whose roll call is open.
-  const defaultIndex = grid.events.filter(event => isRollCallOpen(event, now)).length - pageSize;
-  const firstIndex = Math.min(maxIndex, Math.max(0, requestedIndex ?? defaultIndex));
-  const visibleEvents = grid.events.slice(firstIndex, firstIndex + pageSize);
+  const paging = useColumnPaging(grid.events, {
+    availableWidth: width - MIN_NAME_WIDTH,
+    minColumnWidth: useColumnWidth(),
+    // The first page ends at the latest event whose roll call is open.
+    initialEndIndex: grid.events.filter(event => isRollCallOpen(event, now)).length,
+  });
+  const { visibleColumns: visibleEvents, firstIndex } = paging;
 
   return (
     <Grow onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
@@ -88,22 +88,15 @@ export function GridTable({ grid }: { grid: AttendanceGrid }): ReactNode {
                 onPress: () => setSortOrder(order),
               }))}
             />
-            {maxIndex > 0 && (
+            {paging.isPaged && (
               <>
                 <Button
                   iconOnly
                   icon="chevron-left"
                   label={t('grid.earlier')}
-                  disabled={firstIndex === 0}
-                  onPress={() => setRequestedIndex(firstIndex - pageSize)}
+                  {...paging.previous}
                 />
-                <Button
-                  iconOnly
-                  icon="chevron-right"
-                  label={t('grid.later')}
-                  disabled={firstIndex === maxIndex}
-                  onPress={() => setRequestedIndex(firstIndex + pageSize)}
-                />
+                <Button iconOnly icon="chevron-right" label={t('grid.later')} {...paging.next} />
               </>
             )}
           </Inline>

@@ -12,6 +12,7 @@ import { Icon } from '../../widgets/Icon.tsx';
 import { List } from '../../widgets/List.tsx';
 import { Remark } from '../../widgets/Remark.tsx';
 import { Touchable } from '../../widgets/Touchable.tsx';
+import { useColumnPaging } from '../../widgets/use-column-paging.ts';
 
 export interface Cell {
   role: PartGrid['roles'][number];
@@ -63,18 +64,18 @@ const Legend = styled(Inline)`
   padding: ${GUTTER}px;
 `;
 
-/** Roles by pieces. Pieces that do not fit are paged, so that both headings always stay in view. */
+/** Roles by pieces. */
 export function Grid({ grid, summary, showsRole, onCell }: GridProps): ReactNode {
   const { t } = useTranslation('music');
   const navigation = useNavigation();
   const fontScale = useFontScale();
   const isSummaryFixed = useWindowDimensions().height >= MIN_HEIGHT_FOR_FIXED_SUMMARY * fontScale;
   const [width, setWidth] = useState(0);
-  const [wantedFirst, setFirst] = useState(0);
-  const total = grid.pieces.length;
-  const fitting = Math.max(1, Math.floor((width - ROLE_WIDTH) / (MIN_COLUMN_WIDTH * fontScale)));
-  const first = Math.max(0, Math.min(wantedFirst, total - fitting));
-  const pieces = grid.pieces.slice(first, first + fitting);
+  const paging = useColumnPaging(grid.pieces, {
+    availableWidth: width - ROLE_WIDTH,
+    minColumnWidth: MIN_COLUMN_WIDTH * fontScale,
+  });
+  const { visibleColumns: pieces, firstIndex } = paging;
   const rows = grid.roles.map((role, index) => ({ role, index }));
 
   const line = ({ role, index }: (typeof rows)[number]): ReactNode => (
@@ -104,23 +105,15 @@ export function Grid({ grid, summary, showsRole, onCell }: GridProps): ReactNode
 
   const pager = (
     <Inline $spread>
-      <Button
-        bare
-        iconOnly
-        icon="chevron-left"
-        label={t('grid.earlier')}
-        disabled={first === 0}
-        onPress={() => setFirst(first - fitting)}
-      />
-      <Detail>{t('grid.range', { from: first + 1, to: first + pieces.length, total })}</Detail>
-      <Button
-        bare
-        iconOnly
-        icon="chevron-right"
-        label={t('grid.later')}
-        disabled={first + fitting >= total}
-        onPress={() => setFirst(first + fitting)}
-      />
+      <Button bare iconOnly icon="chevron-left" label={t('grid.earlier')} {...paging.previous} />
+      <Detail>
+        {t('grid.range', {
+          from: firstIndex + 1,
+          to: firstIndex + pieces.length,
+          total: grid.pieces.length,
+        })}
+      </Detail>
+      <Button bare iconOnly icon="chevron-right" label={t('grid.later')} {...paging.next} />
     </Inline>
   );
 
@@ -129,7 +122,7 @@ export function Grid({ grid, summary, showsRole, onCell }: GridProps): ReactNode
       {isSummaryFixed && summary}
       {width > 0 && (
         <>
-          {fitting < total && pager}
+          {paging.isPaged && pager}
           <Line>
             <RoleCell />
             {pieces.map(({ id, title }) => (
