@@ -6,23 +6,20 @@ import type {
 import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEnsembleChoice } from '../contexts/ensemble-choice.tsx';
 import { useApi, useSession } from '../contexts/session.tsx';
-import { isRefusal } from '../services/failures.ts';
 import { refetchTopics } from '../services/live-topics.ts';
+import { getOrNull } from './get-or-null.ts';
 import type { Mutation } from './mutations.ts';
 
-export function useInvitationLink(token: string): UseQueryResult<InvitationLink> {
+export function useInvitationLink(token: string): UseQueryResult<InvitationLink | null> {
   const { openApi } = useSession();
+  const path = `/invitation-links/${encodeURIComponent(token)}`;
   return useQuery({
     queryKey: ['invitation-link', token],
-    queryFn: () => openApi.get<InvitationLink>(`/invitation-links/${encodeURIComponent(token)}`),
+    queryFn: () => getOrNull<InvitationLink>(openApi, path, 'invitation_gone'),
     // Answering spends the link, so a refetch would report it gone to the one who just used it.
     staleTime: 'static',
     gcTime: 0,
   });
-}
-
-export function isGone(error: unknown): boolean {
-  return isRefusal(error, 'invitation_gone', 'not_found');
 }
 
 /** `onJoined` runs even though the invitation's row has left the screen by then. */

@@ -15,6 +15,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
+import { getOrNull, PARENT_REPORTS_NOT_FOUND } from './get-or-null.ts';
 import { type Mutation, useInboxMutation } from './mutations.ts';
 import { usePages, type Pages } from './pages.ts';
 
@@ -29,13 +30,18 @@ export function useReceivedFiles(filters: { q: string; kind?: FileKind }): Pages
   return usePages(['inbox', 'files'], '/messages/files', filters);
 }
 
-export function useMessage(id: string): UseQueryResult<Message> {
+export function useMessage(id: string): UseQueryResult<Message | null> {
   const api = useApi();
-  return useQuery({ queryKey: messageKey(id), queryFn: () => api.get<Message>(messagePath(id)) });
+  return useQuery({
+    queryKey: messageKey(id),
+    queryFn: () => getOrNull<Message>(api, messagePath(id)),
+  });
 }
 
 export function useMessageComments(id: string): Pages<CommentPage> {
-  return usePages([...messageKey(id), 'comments'], `${messagePath(id)}/comments`);
+  return usePages([...messageKey(id), 'comments'], `${messagePath(id)}/comments`, undefined, {
+    meta: PARENT_REPORTS_NOT_FOUND,
+  });
 }
 
 export function useRecipients(id: string): UseQueryResult<RecipientList> {
@@ -45,6 +51,7 @@ export function useRecipients(id: string): UseQueryResult<RecipientList> {
     queryFn: () => api.get<RecipientList>(`${messagePath(id)}/recipients`),
     // No live event tells of a reading.
     staleTime: 0,
+    meta: PARENT_REPORTS_NOT_FOUND,
   });
 }
 

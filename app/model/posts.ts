@@ -9,15 +9,12 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useAdmittedUserId, useApi } from '../contexts/session.tsx';
-import { getOrNull } from './get-or-null.ts';
+import { getOrNull, PARENT_REPORTS_NOT_FOUND } from './get-or-null.ts';
 import { type Mutation, useNetworkMutation } from './mutations.ts';
 import { usePages, type Pages } from './pages.ts';
 
 const POST_LISTS_KEY = ['network', 'posts'];
 const getPostKey = (postId: string): string[] => ['network', 'post', postId];
-
-/** The parent post or profile has its own `not_found` state, so its lists need no toast. */
-const PARENT_REPORTS_NOT_FOUND = { silentRefusal: 'not_found' } as const;
 
 export const getPostPath = (postId: string): string => `/posts/${encodeURIComponent(postId)}`;
 

@@ -11,13 +11,15 @@ import { permits } from '@ripieno/contract/ensembles/terms';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi, useSession } from '../contexts/session.tsx';
 import { appendQuery } from '../services/query-string.ts';
+import { getOrNull } from './get-or-null.ts';
 import { type Mutation, useMembershipMutation } from './mutations.ts';
 
-export function useJoinTarget(token: string): UseQueryResult<JoinTarget> {
+export function useJoinTarget(token: string): UseQueryResult<JoinTarget | null> {
   const { openApi } = useSession();
+  const path = `/join-links/${encodeURIComponent(token)}`;
   return useQuery({
     queryKey: ['join-target', token],
-    queryFn: () => openApi.get<JoinTarget>(`/join-links/${encodeURIComponent(token)}`),
+    queryFn: () => getOrNull<JoinTarget>(openApi, path, 'join_link_gone'),
   });
 }
 

@@ -54,7 +54,6 @@ export function createQueryClient(showFailure: (message: string) => void): Query
   });
   // The offline sync evicts these queries; garbage collection would delete them from storage too.
   for (const prefix of OFFLINE_KEY_PREFIXES) client.setQueryDefaults(prefix, { gcTime: Infinity });
-  // An open thread renders its own `not_found` state.
-  client.setQueryDefaults(['threads'], { meta: { silentRefusal: 'not_found' } });
+
   return client;
 }

@@ -2,7 +2,7 @@ import type { InvitationLink } from '@ripieno/contract/ensembles/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../contexts/session.tsx';
-import { isGone, useInvitationLink } from '../../model/invitations.ts';
+import { useInvitationLink } from '../../model/invitations.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { Body, Stack, Title } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
@@ -77,24 +77,24 @@ export default function InvitationScreen({ route }: ScreenProps<'Invitation'>): 
 
   return (
     <Screen title={t('link.title')} back={!!user} layout="form">
-      {isGone(query.error) ? (
-        <EmptyState
-          icon="email-remove-outline"
-          title={t('link.gone')}
-          text={t('link.goneText')}
-          action={{ label: t(user ? 'link.toHome' : 'link.toSignIn'), onPress: leave }}
-        />
-      ) : (
-        <QueryView query={query}>
-          {link => (
+      <QueryView query={query}>
+        {link =>
+          link ? (
             <>
               <Greeting link={link} />
               <BarredNotice />
               <NextStep link={link} token={token} />
             </>
-          )}
-        </QueryView>
-      )}
+          ) : (
+            <EmptyState
+              icon="email-remove-outline"
+              title={t('link.gone')}
+              text={t('link.goneText')}
+              action={{ label: t(user ? 'link.toHome' : 'link.toSignIn'), onPress: leave }}
+            />
+          )
+        }
+      </QueryView>
     </Screen>
   );
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../contexts/session.tsx';
 import { useJoinTarget } from '../../model/requests.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
-import { isRefusal } from '../../services/failures.ts';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
@@ -21,16 +20,9 @@ export default function JoinScreen({ route }: ScreenProps<'Join'>): ReactNode {
 
   return (
     <Screen title={t('join.title')} back={!!user} layout="form">
-      {isRefusal(query.error, 'join_link_gone') ? (
-        <EmptyState
-          icon="link-off"
-          title={t('join.gone')}
-          text={t('join.goneText')}
-          action={{ label: t(user ? 'link.toHome' : 'link.toSignIn'), onPress: leave }}
-        />
-      ) : (
-        <QueryView query={query}>
-          {target => (
+      <QueryView query={query}>
+        {target =>
+          target ? (
             <>
               <JoinHeading target={target} />
               {user ? (
@@ -39,9 +31,16 @@ export default function JoinScreen({ route }: ScreenProps<'Join'>): ReactNode {
                 <InlineSignIn purpose="join" />
               )}
             </>
-          )}
-        </QueryView>
-      )}
+          ) : (
+            <EmptyState
+              icon="link-off"
+              title={t('join.gone')}
+              text={t('join.goneText')}
+              action={{ label: t(user ? 'link.toHome' : 'link.toSignIn'), onPress: leave }}
+            />
+          )
+        }
+      </QueryView>
     </Screen>
   );
 }

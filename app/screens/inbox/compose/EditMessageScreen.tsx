@@ -12,6 +12,7 @@ import { useSchemaForm } from '../../../widgets/fields/use-schema-form.ts';
 import { Screen } from '../../../widgets/Screen.tsx';
 import { useGoBack } from '../../../widgets/use-go-back.ts';
 import { WaitingScreen } from '../../../widgets/WaitingScreen.tsx';
+import { MessageGone } from '../MessageGone.tsx';
 import { useTargetWords } from '../use-target-words.ts';
 import { ContentFields } from './ContentFields.tsx';
 
@@ -47,6 +48,7 @@ export default function EditMessageScreen({ route }: ScreenProps<'EditMessage'>)
   const { t } = useTranslation('messages');
   const user = useUser();
   const message = useMessage(route.params.messageId);
+  if (message.data === null) return <MessageGone />;
   if (!message.data) return <WaitingScreen title={t('edit.title')} queries={[message]} />;
   if (message.data.authorId === user.id) return <MessageEditor message={message.data} />;
   return (
