@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { messageSchema } from '@ripieno/contract/messages/messages';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { foundBand } from '../contract/support/scenes.ts';
@@ -25,6 +26,12 @@ test('a player opens a message from Home, votes and comments', async () => {
   fireEvent.press(screen.getByLabelText('Send'));
   expect(await screen.findByText('1 comment')).toBeOnTheScreen();
   await waitFor(() => expect(box).toHaveDisplayValue(''));
+});
+
+test('a link to a message that does not exist says that it is not available', async () => {
+  const { player } = await foundBand(server);
+  await mountApp(server, { as: player, at: `/messages/${randomUUID()}` });
+  expect(await screen.findByText('This message is not available')).toBeOnTheScreen();
 });
 
 test('an organizer composes a message with a poll', async () => {
