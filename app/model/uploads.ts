@@ -1,6 +1,6 @@
 import type { FileInfo } from '@ripieno/contract/files/schemas';
 import { FILE_LIMITS, MEGABYTE, type FileKind } from '@ripieno/contract/files/terms';
-import { useQueryClient } from '@tanstack/react-query';
+import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { getI18n } from 'react-i18next';
 import Toast from 'react-native-toast-message';
@@ -8,7 +8,7 @@ import { useDevice } from '../contexts/device.tsx';
 import { useApi } from '../contexts/session.tsx';
 import type { Api } from '../services/api.ts';
 import type { LocalFile } from '../services/device-files.ts';
-import { Refusal } from '../services/failures.ts';
+import { isRefusal, Refusal } from '../services/failures.ts';
 import { appendQuery } from '../services/query-string.ts';
 import { UploadQueue, type Upload } from '../services/upload-queue.ts';
 import { fileInfoKey } from './files.ts';
@@ -34,6 +34,12 @@ export interface Uploads {
   withdraw(fileKey: string): void;
   clear(): void;
 }
+
+/** Whether the upload failed for a reason that can be temporary. */
+export const isRetryable = ({ error }: Upload): boolean =>
+  !!error &&
+  (!isRefusal(error) ||
+    isRefusal(error, 'email_unconfirmed', 'account_storage_full', 'ensemble_storage_full'));
 
 // If this fails, the server's sweep removes the file later.
 const withdraw = (api: Api, fileKey: string): void =>
@@ -81,6 +87,7 @@ export function useUploads({ ensembleId, kinds }: UploadOptions = {}): Uploads {
   const uploads = useSyncExternalStore(queue.subscribe, queue.snapshot);
   const busy = uploads.some(({ state }) => state === 'waiting' || state === 'sending');
   useEffect(() => queue.clear, [queue]);
+  useEffect(() => onlineManager.subscribe(queue.startWaiting), [queue]);
   useEffect(() => (busy ? device.warnBeforeClose?.() : undefined), [busy, device]);
 
   const actions = useMemo((): Omit<Uploads, 'uploads' | 'busy'> => {

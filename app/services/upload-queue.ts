@@ -1,4 +1,5 @@
 import type { FileInfo } from '@ripieno/contract/files/schemas';
+import { onlineManager } from '@tanstack/react-query';
 import type { LocalFile } from './device-files.ts';
 import type { Transfer } from './http.ts';
 
@@ -57,10 +58,12 @@ export class UploadQueue {
 
   readonly clear = (): void => this.drop(this.uploads.map(({ id }) => id));
 
-  private startWaiting(): void {
+  /** Does nothing while offline, so the queue's owner calls it on reconnect. */
+  readonly startWaiting = (): void => {
+    if (!onlineManager.isOnline()) return;
     const waiting = this.uploads.filter(({ state }) => state === 'waiting');
     waiting.slice(0, AT_ONCE - this.sending.size).forEach(upload => void this.run(upload));
-  }
+  };
 
   private async run({ id, local }: Upload): Promise<void> {
     const controller = new AbortController();

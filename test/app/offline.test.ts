@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import NetInfo from '@react-native-community/netinfo';
 import { rsvpSchema } from '@ripieno/contract/schedule/answers';
 import { eventListSchema, eventSchema } from '@ripieno/contract/schedule/events';
 import { cleanupAsync, screen, waitFor } from '@testing-library/react-native';
@@ -9,6 +8,7 @@ import { phoneFiles } from '../../phone/services/files.ts';
 import { bandWithPiece } from '../contract/support/music.ts';
 import { files, storeFile } from '../memory-server/areas/files.ts';
 import { mountApp } from './support/mount-app.tsx';
+import { emitNetworkState } from './support/network-state.ts';
 import { chosenAnswers, fillIn, press } from './support/queries.ts';
 import { serverForEachTest } from './support/server-for-each-test.ts';
 
@@ -21,11 +21,6 @@ const dumpStorage = async () =>
   JSON.stringify(await AsyncStorage.getMany(await AsyncStorage.getAllKeys()));
 const waitUntilStored = (text: string) =>
   waitFor(async () => expect(await dumpStorage()).toContain(text));
-
-function emitNetworkState(isConnected: boolean) {
-  const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
-  listener({ isConnected });
-}
 
 /** Returns the function that restores the connection. */
 function disconnect() {

@@ -42,7 +42,7 @@ function ServerForm({ selector, onDone }: ServerFormProps): ReactNode {
   }
 
   return (
-    <Form form={form}>
+    <Form form={form} hasOfflineBanner={false}>
       <TextField
         name="address"
         label={t('server.address')}

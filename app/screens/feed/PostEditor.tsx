@@ -13,7 +13,6 @@ import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
 import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
 import { PictureField } from '../../widgets/files/PictureField.tsx';
 import { Notice } from '../../widgets/Notice.tsx';
-import { OfflineBanner } from '../../widgets/OfflineBanner.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { useGoBack } from '../../widgets/use-go-back.ts';
 import { ConfirmBanner } from '../accounts/ConfirmBanner.tsx';
@@ -52,7 +51,6 @@ export function PostEditor({ post, authorId }: PostEditorProps): ReactNode {
       header={<ConfirmBanner />}
       footer={<SubmitButton form={form} label={t(post ? 'common:save' : 'post.publish')} />}
     >
-      <OfflineBanner />
       <Form form={form}>
         {!post && ensembles.length > 0 && (
           <ChoiceField

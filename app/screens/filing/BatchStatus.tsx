@@ -3,12 +3,14 @@ import { FILING_LIMITS } from '@ripieno/contract/filing/terms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isBeingRead, useRemoveDraftFile } from '../../model/filing.ts';
+import { useIsOnline } from '../../model/use-is-online.ts';
 import { Detail, Grow, Inline, Padded, Stack, Strong } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { BatchErrorNotice } from '../../widgets/files/BatchErrorNotice.tsx';
 import { UploadList } from '../../widgets/files/UploadList.tsx';
+import type { BatchUpload } from '../../widgets/files/use-batch-upload.ts';
 import { Notice } from '../../widgets/Notice.tsx';
 import { ProgressBar } from '../../widgets/ProgressBar.tsx';
-import type { BatchUpload } from './use-batch-upload.ts';
 import type { Draft } from './WithDraft.tsx';
 
 interface BatchStatusProps {
@@ -19,24 +21,24 @@ interface BatchStatusProps {
 
 function Uploading({ batch }: { batch: BatchUpload }): ReactNode {
   const { t } = useTranslation('filing');
-  const { uploads, failure } = batch;
+  const { uploads, submitError } = batch;
+  const isOnline = useIsOnline();
   if (uploads.length === 0) return null;
   const done = uploads.filter(({ file, error }) => file || error).length;
   const progress = t('status.uploading', { done, count: uploads.length });
-  const listed = uploads.filter(({ state, error }) => failure || error || state === 'sending');
+  const listed =
+    submitError || !isOnline
+      ? uploads
+      : uploads.filter(({ state, error }) => error || state === 'sending');
   return (
     <Padded>
-      {batch.busy && (
+      {batch.busy && isOnline && (
         <>
           <Strong>{progress}</Strong>
           <ProgressBar label={progress} percent={(100 * done) / uploads.length} />
         </>
       )}
-      {failure && (
-        <Notice tone="danger" action={{ label: t('status.retry'), onPress: batch.retryHandIn }}>
-          {failure.message}
-        </Notice>
-      )}
+      <BatchErrorNotice batch={batch} />
       <UploadList {...batch} uploads={listed} />
     </Padded>
   );

@@ -4,7 +4,7 @@ import type { DraftFile } from '@ripieno/contract/filing/schemas';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../contexts/device.tsx';
-import { useDiscardFiling } from '../../model/filing.ts';
+import { useAddToFiling, useDiscardFiling } from '../../model/filing.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { Detail } from '../../theme/primitives.ts';
 import { useWide } from '../../theme/use-wide.ts';
@@ -12,6 +12,7 @@ import { Button } from '../../widgets/Button.tsx';
 import { useConfirm } from '../../widgets/confirm.tsx';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { DropZone } from '../../widgets/files/DropZone.tsx';
+import { useBatchUpload } from '../../widgets/files/use-batch-upload.ts';
 import { usePickers } from '../../widgets/files/use-pickers.ts';
 import { OfflineBanner } from '../../widgets/OfflineBanner.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
@@ -21,7 +22,6 @@ import { BatchStatus } from './BatchStatus.tsx';
 import { DecisionDialog } from './DecisionDialog.tsx';
 import { EntryRow } from './EntryRow.tsx';
 import { PublishBar } from './PublishBar.tsx';
-import { useBatchUpload } from './use-batch-upload.ts';
 import { WithDraft, type Draft } from './WithDraft.tsx';
 
 const GROUPS = ['undecided', 'ready', 'left_out'] as const;
@@ -46,7 +46,8 @@ function Review({ draft }: { draft: Draft }): ReactNode {
   const { watchDrops } = useDevice().files;
   const confirm = useConfirm();
   const discarding = useDiscardFiling(piece.id);
-  const batch = useBatchUpload(piece);
+  const addToFiling = useAddToFiling(piece.id);
+  const batch = useBatchUpload({ ensembleId: piece.ensembleId, kinds: ['pdf'] }, addToFiling);
   const pickers = usePickers(batch.add);
   const [opened, setOpened] = useState<Entry>();
 

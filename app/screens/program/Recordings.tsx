@@ -1,13 +1,14 @@
 import type { PieceDetail, Recording } from '@ripieno/contract/music/parts';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAddRecordings, useRemoveRecording } from '../../model/pieces.ts';
-import { useUploads } from '../../model/uploads.ts';
 import { Grow, Inline, Padded } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { useConfirm } from '../../widgets/confirm.tsx';
+import { BatchErrorNotice } from '../../widgets/files/BatchErrorNotice.tsx';
 import { MediaPlayer } from '../../widgets/files/MediaPlayer.tsx';
 import { UploadList } from '../../widgets/files/UploadList.tsx';
+import { useBatchUpload } from '../../widgets/files/use-batch-upload.ts';
 import { usePickers } from '../../widgets/files/use-pickers.ts';
 import { GroupHeading } from '../../widgets/GroupHeading.tsx';
 import { OfflineBanner } from '../../widgets/OfflineBanner.tsx';
@@ -55,30 +56,25 @@ export function Recordings({
   );
 }
 
-/** Each recording joins the piece as soon as it has arrived. */
 function RecordingUploads({ piece }: { piece: PieceDetail }): ReactNode {
   const { t } = useTranslation('music');
-  const batch = useUploads({ ensembleId: piece.ensembleId, kinds: ['audio', 'video'] });
+  const addRecordings = useAddRecordings(piece.id);
+  const batch = useBatchUpload(
+    { ensembleId: piece.ensembleId, kinds: ['audio', 'video'] },
+    addRecordings,
+  );
   const pick = usePickers(batch.add);
-  const { mutate: attach, isPending } = useAddRecordings(piece.id);
-  const { uploads, handOver } = batch;
-
-  useEffect(() => {
-    const arrived = uploads.filter(({ file }) => file);
-    if (arrived.length === 0) return;
-    attach(arrived.flatMap(({ file }) => file?.fileKey ?? []));
-    handOver(arrived.map(({ id }) => id));
-  }, [uploads, attach, handOver]);
 
   return (
     <>
       <OfflineBanner reason="upload" />
+      <BatchErrorNotice batch={batch} />
       <UploadList {...batch} />
       <Inline>
         <Button
           icon="music-note-plus"
           label={t('recordings.add')}
-          busy={isPending}
+          busy={addRecordings.isPending}
           onPress={() => pick.documents({ only: 'audio', multiple: true })}
         />
       </Inline>

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenList } from '../../model/roster-import.ts';
 import type { LocalFile } from '../../services/device-files.ts';
+import { Unreachable } from '../../services/failures.ts';
 import { Body, Detail, Stack } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { Form } from '../../widgets/fields/Form.tsx';
@@ -23,7 +24,7 @@ interface ListSourceProps {
 }
 
 export function ListSource({ ensemble, onOpened }: ListSourceProps): ReactNode {
-  const { t } = useTranslation('ensembles');
+  const { t } = useTranslation(['ensembles', 'common']);
   const open = useOpenList(ensemble.id);
   const takeFiles = ([file]: LocalFile[]): void =>
     file && open.mutate({ file }, { onSuccess: onOpened });
@@ -34,6 +35,13 @@ export function ListSource({ ensemble, onOpened }: ListSourceProps): ReactNode {
     onSubmit: async values => onOpened(await open.mutateAsync(values)),
   });
   const { listMegabytes: megabytes, listRows: rows } = PEOPLE_LIMITS;
+  const retryAction =
+    open.isError && open.error instanceof Unreachable
+      ? {
+          label: t('common:retry'),
+          onPress: () => open.mutate(open.variables, { onSuccess: onOpened }),
+        }
+      : undefined;
 
   return (
     <Screen title={t('import.title')} subtitle={ensemble.name} layout="form">
@@ -51,8 +59,12 @@ export function ListSource({ ensemble, onOpened }: ListSourceProps): ReactNode {
           <Detail>{t('import.fileHint', { megabytes, rows })}</Detail>
         </Stack>
       </DropZone>
-      {open.error && <Notice tone="danger">{open.error.message}</Notice>}
-      <Form form={form}>
+      {open.error && (
+        <Notice tone="danger" action={retryAction}>
+          {open.error.message}
+        </Notice>
+      )}
+      <Form form={form} hasOfflineBanner={false}>
         <MultilineField
           name="text"
           label={t('import.paste')}

@@ -28,7 +28,7 @@ export function PersonForm({ person, sections, onDone }: PersonFormProps): React
       onDone({ ...editedOnly(values, person), obstacle: undefined, oddStatus: undefined }),
   });
   return (
-    <Form form={form}>
+    <Form form={form} hasOfflineBanner={false}>
       <TextField name="name" label={t('invite.name')} autoCapitalize="words" autoComplete="off" />
       <EmailField name="email" label={t('invite.email')} autoComplete="off" />
       <RoleField sections={sections} />

@@ -3,6 +3,7 @@ import { FormProvider, type FieldValues } from 'react-hook-form';
 import { Stack } from '../../theme/primitives.ts';
 import { ReportUnsaved } from '../DialogFrame.tsx';
 import { Notice } from '../Notice.tsx';
+import { OfflineBanner } from '../OfflineBanner.tsx';
 import { firstMessage } from './first-message.ts';
 import type { SchemaForm, Submission } from './use-schema-form.ts';
 
@@ -13,6 +14,8 @@ interface FormScope extends Submission {
 
 interface FormProps<Values extends FieldValues, Parsed> {
   form: SchemaForm<Values, Parsed>;
+  /** False if the form submits offline, or its screen shows the banner itself. */
+  hasOfflineBanner?: boolean;
   children: ReactNode;
 }
 
@@ -20,6 +23,7 @@ export const FormScopeContext = createContext<FormScope | null>(null);
 
 export function Form<Values extends FieldValues, Parsed>({
   form,
+  hasOfflineBanner = true,
   children,
 }: FormProps<Values, Parsed>): ReactNode {
   const { submit, busy, unsaved, hold, ...methods } = form;
@@ -37,6 +41,7 @@ export function Form<Values extends FieldValues, Parsed>({
     <FormProvider {...methods}>
       <FormScopeContext value={{ submit, busy, unsaved, hold, shown }}>
         <Stack role="form" $gap={16}>
+          {hasOfflineBanner && <OfflineBanner />}
           {children}
           {!!strayError && <Notice tone="danger">{strayError}</Notice>}
         </Stack>

@@ -5,7 +5,6 @@ import { Grow, Inline, Stack } from '../../theme/primitives.ts';
 import { Button } from '../Button.tsx';
 import { FieldFrame } from '../fields/FieldFrame.tsx';
 import { useField, type FieldProps } from '../fields/use-field.ts';
-import { OfflineBanner } from '../OfflineBanner.tsx';
 import { DropZone } from './DropZone.tsx';
 import { Picture } from './Picture.tsx';
 import { UploadList } from './UploadList.tsx';
@@ -58,7 +57,6 @@ export function PictureField({
               </Inline>
             </Grow>
           </Inline>
-          <OfflineBanner reason="upload" />
           <UploadList {...batch} />
         </Stack>
       </FieldFrame>

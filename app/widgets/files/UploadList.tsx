@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Uploads } from '../../model/uploads.ts';
-import { isRefusal } from '../../services/failures.ts';
+import { isRetryable, type Uploads } from '../../model/uploads.ts';
 import type { Upload } from '../../services/upload-queue.ts';
 import { Detail, Stack } from '../../theme/primitives.ts';
 import { Button } from '../Button.tsx';
@@ -9,11 +8,6 @@ import { ProgressBar } from '../ProgressBar.tsx';
 import { FileLine } from './FileLine.tsx';
 
 type Handlers = Pick<Uploads, 'retry' | 'remove'>;
-
-const mayPassLater = ({ error }: Upload): boolean =>
-  !!error &&
-  (!isRefusal(error) ||
-    isRefusal(error, 'email_unconfirmed', 'account_storage_full', 'ensemble_storage_full'));
 
 const UploadLine = memo(function UploadLine({
   upload,
@@ -31,7 +25,7 @@ const UploadLine = memo(function UploadLine({
       name={name}
       trailing={
         <>
-          {mayPassLater(upload) && (
+          {isRetryable(upload) && (
             <Button
               iconOnly
               icon="refresh"
@@ -72,7 +66,7 @@ export function UploadList({
   remove,
 }: Handlers & Pick<Uploads, 'uploads'>): ReactNode {
   const { t } = useTranslation('files');
-  const failed = uploads.filter(mayPassLater);
+  const failed = uploads.filter(isRetryable);
   if (uploads.length === 0) return null;
   return (
     <Stack>

@@ -29,7 +29,7 @@ export default function NoteForm({ event, answer, onSaved }: NoteFormProps): Rea
     },
   });
   return (
-    <Form form={form}>
+    <Form form={form} hasOfflineBanner={false}>
       <TextField autoFocus name="note" label={t('answer.note')} hint={t('answer.noteHint')} />
       <SubmitButton label={t('answer.saveNote')} />
     </Form>

@@ -121,7 +121,7 @@ export function ComposeForm({ ensemble, restored, keep }: ComposeFormProps): Rea
           {t('compose.resumed')}
         </Notice>
       )}
-      <Form form={form}>
+      <Form form={form} hasOfflineBanner={false}>
         <TargetFields sections={ensemble.sections} target={targetOf(ensemble.id, values)} />
         <ContentFields ensembleId={ensemble.id} />
         <SwitchField name="hasPoll" label={t('compose.addPoll')} />

@@ -1,0 +1,102 @@
+import { filingSchema } from '@ripieno/contract/filing/schemas';
+import { screen, waitFor } from '@testing-library/react-native';
+import * as z from 'zod';
+import { phoneFiles } from '../../phone/services/files.ts';
+import { bandWithPiece } from '../contract/support/music.ts';
+import { fireLayoutEvents } from './support/layout.ts';
+import { mountApp } from './support/mount-app.tsx';
+import { emitNetworkState } from './support/network-state.ts';
+import { fillIn, press } from './support/queries.ts';
+import { serverForEachTest } from './support/server-for-each-test.ts';
+
+const UPLOAD_ROUTE = 'POST /uploads';
+const RECORDINGS_ROUTE = 'POST /pieces/:id/recordings';
+const BANNER_TEXT = /^You are offline/;
+const server = serverForEachTest();
+
+/** Opens `path` as an admin whose pickers return one file. Resolves once `button` is shown. */
+async function openScreen(path: string, button: string) {
+  const { admin, ensemble, piece } = await bandWithPiece(server);
+  const files = [{ name: 'Take 1.wav', size: 4, body: new Blob(['RIFF']) }];
+  jest.spyOn(phoneFiles, 'pickDocuments').mockResolvedValue(files);
+  jest.spyOn(phoneFiles, 'pickMedia').mockResolvedValue(files);
+  server.stubRoute('GET /pieces/:id/filing', filingSchema, { files: [] });
+  server.stubRoute(RECORDINGS_ROUTE, z.object({}), {});
+  const at = path.replace(':ensembleId', ensemble.id).replace(':pieceId', piece.id);
+  await mountApp(server, { as: admin, at });
+  await screen.findByText(button);
+}
+
+/** Waits for the offline banner, and returns the function that restores the connection. */
+async function disconnect() {
+  const restoreServer = server.faults.unreachable();
+  await waitFor(() => {
+    emitNetworkState(false);
+    screen.getAllByText(BANNER_TEXT);
+  });
+  return () => {
+    restoreServer();
+    emitNetworkState(true);
+  };
+}
+
+test.each([
+  { path: '/ensembles/:ensembleId/new-message', buttons: ['Add files'] },
+  { path: '/posts/new', buttons: ['Choose a picture'] },
+  { path: '/profile/edit', buttons: ['Choose a picture'] },
+  { path: '/pieces/:pieceId', buttons: ['Add recordings'] },
+  { path: '/pieces/:pieceId', buttons: ['Add one part', 'Add files'] },
+  { path: '/pieces/:pieceId/filing', buttons: ['Choose PDFs'] },
+])('$path, $buttons: a file picked offline uploads on reconnect', async ({ path, buttons }) => {
+  await openScreen(path, buttons[0]);
+  const reconnect = await disconnect();
+  for (const button of buttons) await press(button);
+  await waitFor(() => {
+    fireLayoutEvents();
+    screen.getByText('Waiting');
+  });
+
+  reconnect();
+  await waitFor(() => expect(server.statuses(UPLOAD_ROUTE)).toEqual([201]));
+});
+
+test('leaving a screen with a waiting upload asks first', async () => {
+  await openScreen('/pieces/:pieceId', 'Add recordings');
+  await disconnect();
+  await press('Add recordings');
+  await screen.findByText('Waiting');
+  await press('Back');
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a recording that could not be attached is retried without a second upload', async () => {
+  await openScreen('/pieces/:pieceId', 'Add recordings');
+  const stopRefusing = server.faults.refuse(RECORDINGS_ROUTE, 'not_found', 'Not now.');
+  await press('Add recordings');
+  await screen.findByText('Try again');
+
+  stopRefusing();
+  await press('Try again');
+  await waitFor(() => expect(server.statuses(RECORDINGS_ROUTE)).toEqual([404, 200]));
+  expect(server.statuses(UPLOAD_ROUTE)).toEqual([201]);
+});
+
+test('a member list picked offline is retried without picking it again', async () => {
+  await openScreen('/ensembles/:ensembleId/import', 'Choose a file');
+  const reconnect = await disconnect();
+  await press('Choose a file');
+  await screen.findByText('Try again');
+
+  reconnect();
+  await press('Try again');
+  await waitFor(() => expect(server.getUnmatchedRequests().join()).toContain('/member-list/file'));
+});
+
+test('a form that is submitted offline keeps its text', async () => {
+  await openScreen('/profile/edit', 'Choose a picture');
+  await disconnect();
+  await fillIn('About you', 'Plays on Tuesdays');
+  await press('Save');
+  await screen.findAllByText(/Check your connection/);
+  expect(screen.getByLabelText('About you')).toHaveDisplayValue('Plays on Tuesdays');
+});
