@@ -57,7 +57,7 @@ export interface ModalProps {
   label: string;
   /** Called on Escape, Android's Back and VoiceOver's escape gesture. */
   onRequestClose(): void;
-  /** Called on iOS once the modal has been dismissed. */
+  /** Called once the modal has been dismissed, except on Android. */
   onDismiss?(): void;
   children: ReactNode;
 }

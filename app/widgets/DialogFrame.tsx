@@ -1,11 +1,13 @@
-import { createContext, useState, type ReactNode } from 'react';
+import { createContext, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, type View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { styled } from 'styled-components/native';
+import { styled, useTheme } from 'styled-components/native';
 import { GUTTER } from '../theme/measures.ts';
-import { Grow, Inline, RowTitle, Stack, Strong } from '../theme/primitives.ts';
-import { Button } from './Button.tsx';
+import { Grow, Hairline, Inline, RowTitle, Stack, Strong } from '../theme/primitives.ts';
+import { Button, type ButtonProps } from './Button.tsx';
+import { DialogActions } from './DialogActions.tsx';
+import { DiscardPrompt } from './DiscardPrompt.tsx';
 import { Overlay, Sheet } from './Overlay.tsx';
 import { Prose } from './Prose.tsx';
 import { ToastsOnTop } from './Toasts.tsx';
@@ -15,7 +17,7 @@ export interface DialogProps {
   title: string;
   onClose(): void;
   /** Buttons, the main one last. */
-  actions?: ReactNode;
+  actions?: readonly ButtonProps[];
   /** For content that scrolls itself: a fixed height and no padding. */
   fill?: boolean;
   children?: ReactNode;
@@ -23,6 +25,11 @@ export interface DialogProps {
 
 /** Lets a form report its unsaved state to the enclosing dialog. */
 export const ReportUnsaved = createContext<((unsaved: boolean) => void) | null>(null);
+
+/** Lets a form put its submit button in the enclosing dialog's footer. */
+export const SetSubmitAction = createContext<((action: ButtonProps | undefined) => void) | null>(
+  null,
+);
 
 // In a browser `box-none` works only from a style sheet.
 const { centred } = StyleSheet.create({
@@ -46,13 +53,16 @@ const Heading = styled(Inline)`
   padding: 4px 4px 4px ${GUTTER}px;
 `;
 
+const TitleBox = styled(Grow)`
+  padding: 10px 0px 4px;
+`;
+
 const Content = styled(Stack)`
   padding: 4px ${GUTTER}px ${GUTTER}px;
 `;
 
-const Actions = styled(Inline)`
-  justify-content: flex-end;
-  padding: 0px ${GUTTER}px ${GUTTER}px;
+const Footer = styled.View`
+  padding: 12px ${GUTTER}px ${GUTTER}px;
 `;
 
 /** The layout of a dialog. Screens use `Dialog`. */
@@ -65,11 +75,54 @@ export function DialogFrame({
   children,
 }: DialogProps): ReactNode {
   const { t } = useTranslation();
+  const { hasLargeText } = useTheme();
   const insets = useSafeAreaInsets();
+  const closeButton = useRef<View>(null);
+  const [submitAction, setSubmitAction] = useState<ButtonProps>();
   const [unsaved, setUnsaved] = useState(false);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   if (isConfirmingClose && !(open && unsaved)) setIsConfirmingClose(false);
-  const requestClose = (): void => (unsaved ? setIsConfirmingClose(true) : onClose());
+
+  function keepEditing(): void {
+    closeButton.current?.focus();
+    setIsConfirmingClose(false);
+  }
+
+  function requestClose(): void {
+    if (isConfirmingClose) keepEditing();
+    else if (unsaved) setIsConfirmingClose(true);
+    else onClose();
+  }
+
+  const Title = hasLargeText ? Strong : RowTitle;
+  const heading = (
+    <Heading $top $gap={4}>
+      <TitleBox>
+        <Title role="heading" aria-level={2}>
+          {title}
+        </Title>
+      </TitleBox>
+      <Button
+        ref={closeButton}
+        bare
+        iconOnly
+        icon="close"
+        label={t('close')}
+        onPress={requestClose}
+      />
+    </Heading>
+  );
+  const footerActions = submitAction ? [submitAction] : actions;
+  const footer = footerActions && !isConfirmingClose && (
+    <>
+      {submitAction && <Hairline />}
+      <Footer>
+        <DialogActions actions={footerActions} />
+      </Footer>
+    </>
+  );
+  // With large text, a fixed heading and footer would leave no room for the content.
+  const scrollsAsWhole = hasLargeText && !fill;
 
   return (
     <Overlay open={open} label={title} onClose={requestClose}>
@@ -78,33 +131,26 @@ export function DialogFrame({
           $fill={fill}
           style={{ marginTop: insets.top + GUTTER, marginBottom: insets.bottom + GUTTER }}
         >
-          <Heading $spread>
-            <RowTitle role="heading" aria-level={2}>
-              {title}
-            </RowTitle>
-            <Button bare iconOnly icon="close" label={t('close')} onPress={requestClose} />
-          </Heading>
+          {!scrollsAsWhole && heading}
           <ReportUnsaved value={setUnsaved}>
             {fill ? (
               <Grow>{children}</Grow>
             ) : (
               <ScrollView keyboardShouldPersistTaps="handled">
-                <Content $gap={16}>
-                  <Prose>{children}</Prose>
-                </Content>
+                {scrollsAsWhole && heading}
+                {!!children && (
+                  <Content $gap={16}>
+                    <SetSubmitAction value={setSubmitAction}>
+                      <Prose>{children}</Prose>
+                    </SetSubmitAction>
+                  </Content>
+                )}
+                {scrollsAsWhole && footer}
               </ScrollView>
             )}
           </ReportUnsaved>
-          {isConfirmingClose && (
-            <Actions $wrap role="alert">
-              <Strong>{t('unsaved.title')}</Strong>
-              <Inline>
-                <Button label={t('unsaved.keep')} onPress={() => setIsConfirmingClose(false)} />
-                <Button label={t('unsaved.discard')} tone="danger" onPress={onClose} />
-              </Inline>
-            </Actions>
-          )}
-          {!isConfirmingClose && !!actions && <Actions $wrap>{actions}</Actions>}
+          {!scrollsAsWhole && footer}
+          {isConfirmingClose && <DiscardPrompt onKeep={keepEditing} onDiscard={onClose} />}
         </Card>
       </KeyboardAvoidingView>
       <ToastsOnTop />

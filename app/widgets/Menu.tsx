@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { TOUCH_TARGET } from '../theme/measures.ts';
+import { useFontScale } from '../theme/use-font-scale.ts';
 import { Button, type Action } from './Button.tsx';
 import type { IconName } from './Icon.tsx';
 import { OptionRow } from './OptionRow.tsx';
@@ -29,15 +30,20 @@ const WIDTH = 280;
 const MARGIN = 8;
 
 /** Beside the anchor, on the sides where the window has most room. */
-function placeNear(anchor: LayoutRectangle, window: { width: number; height: number }): ViewStyle {
-  const wanted = anchor.x < window.width / 2 ? anchor.x : anchor.x + anchor.width - WIDTH;
-  const left = Math.max(MARGIN, Math.min(wanted, window.width - WIDTH - MARGIN));
+function placeNear(
+  anchor: LayoutRectangle,
+  window: { width: number; height: number },
+  fontScale: number,
+): ViewStyle {
+  const width = Math.min(WIDTH * fontScale, window.width - 2 * MARGIN);
+  const alignedLeft = anchor.x < window.width / 2 ? anchor.x : anchor.x + anchor.width - width;
+  const left = Math.max(MARGIN, Math.min(alignedLeft, window.width - width - MARGIN));
   const below = anchor.y < window.height / 2;
   const offset = (below ? anchor.y + anchor.height : window.height - anchor.y) + MARGIN / 2;
   const maxHeight = window.height - offset - TOUCH_TARGET;
   return {
     position: 'absolute',
-    width: WIDTH,
+    width,
     left,
     maxHeight,
     [below ? 'top' : 'bottom']: offset,
@@ -46,6 +52,7 @@ function placeNear(anchor: LayoutRectangle, window: { width: number; height: num
 
 export function Menu({ label, items, icon = 'dots-horizontal', trigger }: MenuProps): ReactNode {
   const window = useWindowDimensions();
+  const fontScale = useFontScale();
   const [anchorView, setAnchorView] = useState<View | null>(null);
   const [anchor, setAnchor] = useState<LayoutRectangle>();
   const [open, setOpen] = useState(false);
@@ -58,9 +65,9 @@ export function Menu({ label, items, icon = 'dots-horizontal', trigger }: MenuPr
 
   function pick(item: MenuItem): void {
     setOpen(false);
-    // iOS presents no dialog or modal screen while the menu is still leaving.
-    if (Platform.OS === 'ios') waiting.current = item;
-    else item.onPress();
+    // Until the menu has closed, iOS presents no other modal and a browser has not restored the focus.
+    if (Platform.OS === 'android') item.onPress();
+    else waiting.current = item;
   }
 
   function runWaiting(): void {
@@ -79,7 +86,7 @@ export function Menu({ label, items, icon = 'dots-horizontal', trigger }: MenuPr
         onClose={() => setOpen(false)}
         onDismiss={runWaiting}
       >
-        <Sheet style={anchor ? placeNear(anchor, window) : { opacity: 0 }}>
+        <Sheet style={anchor ? placeNear(anchor, window, fontScale) : { opacity: 0 }}>
           <ScrollView role="menu" aria-label={label}>
             {items.map((item, index) => (
               <OptionRow key={index} role="menuitem" {...item} onPress={() => pick(item)} />

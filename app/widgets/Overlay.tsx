@@ -10,7 +10,7 @@ interface OverlayProps {
   clear?: boolean;
   /** Asked for by Escape, Android's Back, or a press outside. */
   onClose(): void;
-  /** On iOS, once it has gone. */
+  /** Called once it has closed, except on Android. */
   onDismiss?(): void;
   children: ReactNode;
 }

@@ -1,7 +1,6 @@
 import { createContext, useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequiredContext } from '../contexts/required-context.ts';
-import { Button } from './Button.tsx';
 import { DialogFrame } from './DialogFrame.tsx';
 
 interface Question {
@@ -38,17 +37,15 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
           open
           title={asked.title}
           onClose={() => answer(false)}
-          actions={
-            <>
-              <Button label={asked.cancelLabel ?? t('cancel')} onPress={() => answer(false)} />
-              <Button
-                filled
-                label={asked.confirmLabel}
-                tone={asked.danger ? 'danger' : 'accent'}
-                onPress={() => answer(true)}
-              />
-            </>
-          }
+          actions={[
+            { label: asked.cancelLabel ?? t('cancel'), onPress: () => answer(false) },
+            {
+              filled: true,
+              label: asked.confirmLabel,
+              tone: asked.danger ? 'danger' : 'accent',
+              onPress: () => answer(true),
+            },
+          ]}
         >
           {asked.text}
         </DialogFrame>

@@ -9,6 +9,7 @@ import { Detail, Stack } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { Dialog } from '../../widgets/Dialog.tsx';
 import { ChoiceField } from '../../widgets/fields/ChoiceField.tsx';
+import { DialogSubmitButton } from '../../widgets/fields/DialogSubmitButton.tsx';
 import { Form } from '../../widgets/fields/Form.tsx';
 import { MultiChoiceField } from '../../widgets/fields/MultiChoiceField.tsx';
 import { TextField } from '../../widgets/fields/TextField.tsx';
@@ -51,23 +52,19 @@ export function DecisionDialog({
   const replaceable = [...new Set(joins.map(old => old.label))].filter(old => old !== label);
 
   return (
-    <Dialog
-      open
-      title={name}
-      onClose={onClose}
-      actions={
-        <>
-          {onShowPages && !form.unsaved && (
-            <Button icon="content-cut" label={t('cuts.title')} onPress={onShowPages} />
-          )}
-          <Button filled label={t('decision.save')} busy={form.busy} onPress={form.submit} />
-        </>
-      }
-    >
+    <Dialog open title={name} onClose={onClose}>
       <Form form={form}>
         <Stack $gap={4}>
           <PagePreview fileId={file.id} page={part.firstPage} shape={1.15} />
           <Detail>{joinFacts(file.name, pages)}</Detail>
+          {onShowPages && (
+            <Button
+              icon="content-cut"
+              label={t('cuts.title')}
+              disabled={form.unsaved}
+              onPress={onShowPages}
+            />
+          )}
         </Stack>
         <ChoiceField
           name="fate"
@@ -95,6 +92,7 @@ export function DecisionDialog({
               onPress={() => form.setValue('label', old, { shouldDirty: true })}
             />
           ))}
+        <DialogSubmitButton label={t('decision.save')} />
       </Form>
     </Dialog>
   );

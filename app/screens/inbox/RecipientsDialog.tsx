@@ -25,6 +25,7 @@ export function RecipientsDialog({
   return (
     <Dialog open fill title={title} onClose={onClose}>
       <SearchableList
+        isFocusable
         items={recipients}
         keyOf={recipient => recipient.userId}
         groupOf={groupOf}

@@ -9,8 +9,8 @@ import { normalizeSearchText } from '../../model/search-text.ts';
 import { Detail, Stack } from '../../theme/primitives.ts';
 import { Dialog } from '../../widgets/Dialog.tsx';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
+import { DialogSubmitButton } from '../../widgets/fields/DialogSubmitButton.tsx';
 import { Form } from '../../widgets/fields/Form.tsx';
-import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
 import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
 import { QueryView } from '../../widgets/QueryView.tsx';
 import { Row } from '../../widgets/Row.tsx';
@@ -43,7 +43,7 @@ function CandidateForm({
   return (
     <Form form={form}>
       <PlaceFields sections={ensemble.sections} />
-      <SubmitButton icon="email-fast-outline" label={t('invite.submit')} />
+      <DialogSubmitButton icon="email-fast-outline" label={t('invite.submit')} />
     </Form>
   );
 }

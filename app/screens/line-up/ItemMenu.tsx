@@ -53,8 +53,7 @@ export function ItemMenu({ level, item, siblings, sectionId, onTask }: ItemMenuP
             icon="pencil-outline"
             bare={level === 'roles'}
             iconOnly={level === 'roles'}
-            label={t('lineUp.editSection')}
-            spokenLabel={label}
+            label={level === 'roles' ? label : t('lineUp.editSection')}
             onPress={open}
           />
         )}

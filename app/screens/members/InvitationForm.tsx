@@ -7,8 +7,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpdateInvitation } from '../../model/inviting.ts';
 import { editedOnly } from '../../widgets/fields/edited-only.ts';
+import { DialogSubmitButton } from '../../widgets/fields/DialogSubmitButton.tsx';
 import { Form } from '../../widgets/fields/Form.tsx';
-import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
 import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
 import { PlaceFields } from './PlaceFields.tsx';
 
@@ -33,7 +33,7 @@ export function InvitationForm({ invitation, sections, onDone }: InvitationFormP
   return (
     <Form form={form}>
       <PlaceFields sections={sections} />
-      <SubmitButton label={t('save')} />
+      <DialogSubmitButton label={t('save')} />
     </Form>
   );
 }

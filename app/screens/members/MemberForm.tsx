@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChangeMember } from '../../model/members.ts';
 import { editedOnly } from '../../widgets/fields/edited-only.ts';
+import { DialogSubmitButton } from '../../widgets/fields/DialogSubmitButton.tsx';
 import { Form } from '../../widgets/fields/Form.tsx';
-import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
 import { SwitchField } from '../../widgets/fields/SwitchField.tsx';
 import { TextField } from '../../widgets/fields/TextField.tsx';
 import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
@@ -40,7 +40,7 @@ export function MemberForm({ member, sections, onDone }: MemberFormProps): React
         hint={t('members.boardPositionHint')}
         autoComplete="off"
       />
-      <SubmitButton label={t('common:save')} />
+      <DialogSubmitButton label={t('common:save')} />
     </Form>
   );
 }

@@ -59,7 +59,7 @@ export function OwnPart({ part, zone, projectId }: OwnPartProps): ReactNode {
             navigation.navigate('Part', { pieceId: part.pieceId, partId: part.id, projectId })
           }
         />
-        <Button grow {...saving} />
+        <Button grow={!printing} iconOnly={!!printing} {...saving} />
         {printing && <Button iconOnly {...printing} />}
       </Inline>
     </NarrowStack>

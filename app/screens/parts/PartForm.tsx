@@ -8,15 +8,14 @@ import { useSavePart } from '../../model/parts.ts';
 import type { Sheet } from '../../model/sheets.ts';
 import { Detail, Inline } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { DialogSubmitButton } from '../../widgets/fields/DialogSubmitButton.tsx';
 import { Form } from '../../widgets/fields/Form.tsx';
 import { MultiChoiceField } from '../../widgets/fields/MultiChoiceField.tsx';
-import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
 import { SwitchField } from '../../widgets/fields/SwitchField.tsx';
 import { TextField } from '../../widgets/fields/TextField.tsx';
 import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
 import { AttachmentsField } from '../../widgets/files/AttachmentsField.tsx';
 import { Notice } from '../../widgets/Notice.tsx';
-import { OfflineBanner } from '../../widgets/OfflineBanner.tsx';
 
 interface PartFormProps {
   piece: PieceDetail;
@@ -65,7 +64,6 @@ export default function PartForm({
 
   return (
     <Form form={form}>
-      <OfflineBanner reason="upload" />
       <AttachmentsField
         name="fileKeys"
         label={t(sheet ? 'part.newFile' : 'part.file')}
@@ -96,7 +94,7 @@ export default function PartForm({
         <Notice tone="late">{t('part.replaces', { label: replaced.label || t('score') })}</Notice>
       )}
       <Detail>{t('part.mailHint')}</Detail>
-      <SubmitButton label={t('part.save')} />
+      <DialogSubmitButton label={t('part.save')} />
     </Form>
   );
 }

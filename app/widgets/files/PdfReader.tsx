@@ -100,48 +100,41 @@ export function PdfReader({
           </Grow>
         </Cover>
       ) : (
-        <>
-          {sheet}
-          <ToolBar $spread $gap={0}>
-            <Pager
-              position={pages > 0 ? t('position', { number: page, total: pages }) : ''}
-              back={{ label: t('reader.previous'), disabled: !canTurn(-1) }}
-              forward={{ label: upNext || t('reader.next'), disabled: !canTurn(1) }}
-              onTurn={turn}
-            />
-            <Inline $gap={0}>
-              <Button
-                bare
-                iconOnly
-                icon="magnify-minus-outline"
-                label={t('reader.zoomOut')}
-                disabled={zoom === 1}
-                onPress={() => zoomTo(zoom - ZOOM_STEP)}
-              />
-              <Button
-                bare
-                iconOnly
-                icon="magnify-plus-outline"
-                label={t('reader.zoomIn')}
-                disabled={zoom === MAX_ZOOM}
-                onPress={() => zoomTo(zoom + ZOOM_STEP)}
-              />
-              <Button
-                bare
-                iconOnly
-                icon="fullscreen"
-                label={t('reader.full')}
-                onPress={toggleFull}
-              />
-            </Inline>
-            {!!upNext && (
-              <UpNext>
-                <Detail numberOfLines={1}>{upNext}</Detail>
-              </UpNext>
-            )}
-          </ToolBar>
-        </>
+        sheet
       )}
+      {/* Stays mounted below the cover, so that the focus can return to it. */}
+      <ToolBar $spread $gap={0}>
+        <Pager
+          position={pages > 0 ? t('position', { number: page, total: pages }) : ''}
+          back={{ label: t('reader.previous'), disabled: !canTurn(-1) }}
+          forward={{ label: upNext || t('reader.next'), disabled: !canTurn(1) }}
+          onTurn={turn}
+        />
+        <Inline $gap={0}>
+          <Button
+            bare
+            iconOnly
+            icon="magnify-minus-outline"
+            label={t('reader.zoomOut')}
+            disabled={zoom === 1}
+            onPress={() => zoomTo(zoom - ZOOM_STEP)}
+          />
+          <Button
+            bare
+            iconOnly
+            icon="magnify-plus-outline"
+            label={t('reader.zoomIn')}
+            disabled={zoom === MAX_ZOOM}
+            onPress={() => zoomTo(zoom + ZOOM_STEP)}
+          />
+          <Button bare iconOnly icon="fullscreen" label={t('reader.full')} onPress={toggleFull} />
+        </Inline>
+        {!!upNext && (
+          <UpNext>
+            <Detail numberOfLines={1}>{upNext}</Detail>
+          </UpNext>
+        )}
+      </ToolBar>
     </Screen>
   );
 }

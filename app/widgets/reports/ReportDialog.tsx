@@ -6,9 +6,9 @@ import Toast from 'react-native-toast-message';
 import { useSendReport } from '../../model/reports.ts';
 import { Dialog } from '../Dialog.tsx';
 import { ChoiceField } from '../fields/ChoiceField.tsx';
+import { DialogSubmitButton } from '../fields/DialogSubmitButton.tsx';
 import { Form } from '../fields/Form.tsx';
 import { MultilineField } from '../fields/MultilineField.tsx';
-import { SubmitButton } from '../fields/SubmitButton.tsx';
 import { useSchemaForm } from '../fields/use-schema-form.ts';
 import { Remark } from '../Remark.tsx';
 
@@ -41,7 +41,7 @@ function ReportForm({ subjectType, subjectId, onClose }: ReportDialogProps): Rea
       <Remark icon="eye-outline">
         {t(subjectType === 'direct_message' ? 'report.messageDisclosure' : 'report.disclosure')}
       </Remark>
-      <SubmitButton label={t('report.submit')} />
+      <DialogSubmitButton label={t('report.submit')} />
     </Form>
   );
 }

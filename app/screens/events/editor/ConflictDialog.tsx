@@ -6,7 +6,6 @@ import { joinFacts } from '../../../formatters/facts.ts';
 import { useDates } from '../../../formatters/use-dates.ts';
 import { useEventTimeFormatter } from '../../../formatters/use-event-time-formatter.ts';
 import { Body, Stack, Strong } from '../../../theme/primitives.ts';
-import { Button } from '../../../widgets/Button.tsx';
 import { Dialog } from '../../../widgets/Dialog.tsx';
 import { involvedNames } from '../event-subject.ts';
 
@@ -55,7 +54,7 @@ export function ConflictDialog({
       open
       title={t('eventEditor.conflict.title')}
       onClose={onClose}
-      actions={<Button filled label={t('eventEditor.conflict.review')} onPress={onClose} />}
+      actions={[{ filled: true, label: t('eventEditor.conflict.review'), onPress: onClose }]}
     >
       <Stack>
         {changedFields.map(field => (

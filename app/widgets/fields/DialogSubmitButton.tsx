@@ -1,0 +1,20 @@
+import { useLayoutEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
+import { useRequiredContext } from '../../contexts/required-context.ts';
+import type { Action } from '../Button.tsx';
+import { SetSubmitAction } from '../DialogFrame.tsx';
+import { FormScopeContext } from './Form.tsx';
+
+/** For a long form: puts its submit button in the dialog's footer, which does not scroll. */
+export function DialogSubmitButton({ label, icon }: Pick<Action, 'label' | 'icon'>): null {
+  const { busy, submit } = useRequiredContext(FormScopeContext, 'Form');
+  const setSubmitAction = useRequiredContext(SetSubmitAction, 'Dialog');
+  const onPress = useLatestCallback(submit);
+
+  useLayoutEffect(() => {
+    setSubmitAction({ filled: true, label, icon, busy, onPress });
+    return () => setSubmitAction(undefined);
+  }, [setSubmitAction, label, icon, busy, onPress]);
+
+  return null;
+}
