@@ -51,21 +51,21 @@ function nextStep(outcome: EventOutcome, t: Translate): Markup | null {
   }
 }
 
-function describeEvent({ event, language, state }: EventOutcome): Markup {
+function describeEvent({ event, language, state }: EventOutcome, t: Translate): Markup {
   const words = new EventWording(language, event.timeZone);
-  const facts = [...words.facts(event), ...words.listNotes(event)];
+  const details = event.cancelReason
+    ? [{ label: t('schedule:cancellation.reason'), value: event.cancelReason }]
+    : words.listNotes(event);
+  const facts = [...words.facts(event), ...details];
   if (SHOWS_CURRENT_ANSWER.includes(state)) facts.unshift(words.formatAnswer(event.answer));
-  return markup`<div><h2>${words.name(event)}</h2><p class="detail">${event.ensembleName}</p></div>${factList(facts)}`;
+  return markup`<h2>${words.name(event)}</h2>${factList(facts)}`;
 }
 
 export function pageFor(outcome: Outcome, browserLanguage: Language): Page {
   const { state, language = browserLanguage } = outcome;
   const t = translator(language);
   const visit = 'event' in outcome ? outcome : undefined;
-  const values = visit && {
-    answer: t(`schedule:answers.${visit.claims.answer}`),
-    reason: visit.event.cancelReason ?? '',
-  };
+  const values = visit && { answer: t(`schedule:answers.${visit.claims.answer}`) };
   const screen = visit ? screenPath.event(visit.event.id) : screenPath.home();
   const tones: Partial<Record<Outcome['state'], Page['tone']>> = {
     saved: visit?.claims.answer,
@@ -74,10 +74,11 @@ export function pageFor(outcome: Outcome, browserLanguage: Language): Page {
   return {
     language,
     status: STATUS[state],
+    ensembleName: visit?.event.ensembleName,
     heading: t(`schedule:page.${state}.heading`, values),
     tone: tones[state],
     content: markup`<p>${t(`schedule:page.${state}.text`, values)}</p>
-${visit && [nextStep(visit, t), describeEvent(visit)]}
-${linkButton(t('schedule:openInApp'), APP_BASE + screen)}`,
+${visit && [nextStep(visit, t), describeEvent(visit, t)]}
+${linkButton(t(visit ? 'schedule:openInApp' : 'common:openApp'), APP_BASE + screen)}`,
   };
 }

@@ -37,9 +37,7 @@ export const cancellationNotice = defineNotice<Cancellation>({
     };
     const path = screenPath.event(first.id);
     const eventFacts =
-      events.length === 1
-        ? words.facts(first)
-        : events.map(event => ({ label: words.name(event), value: words.start(event) }));
+      events.length === 1 ? words.facts(first) : events.map(event => words.formatListEntry(event));
     return {
       subject: t('schedule:cancellation.subject', values),
       ensembleName: ensemble,

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { screenPath } from '@ripieno/contract/screen-paths';
 import { defineNotice } from '../platform/notices/notice.ts';
 import type { Translate } from '../platform/texts.ts';
@@ -29,11 +30,33 @@ function listDifferences(
   return differences;
 }
 
+interface EventChange {
+  event: Briefing;
+  words: EventWording;
+  /** The day for which the event was planned before the change. */
+  day: string;
+  differences: Facts;
+}
+
 /** The changed facts come first. The others follow, so that the mail describes the whole event. */
-function listEventFacts(event: Briefing, differences: Facts, words: EventWording): Facts {
+function listEventFacts({ event, words, differences }: EventChange): Facts {
   const changedLabels = differences.map(({ label }) => label);
   const unchanged = words.facts(event).filter(({ label }) => !changedLabels.includes(label));
   return [...differences, ...unchanged, ...words.listGivenAnswer(event)];
+}
+
+/** Differences that all the events share are listed once, above the dates. */
+function listSeriesFacts(changes: EventChange[], t: Translate): Facts {
+  const firstDifferences = changes[0]?.differences ?? [];
+  if (changes.every(({ differences }) => isDeepStrictEqual(differences, firstDifferences)))
+    return [
+      ...firstDifferences,
+      ...changes.map(({ event, words }) => words.formatListEntry(event)),
+    ];
+  return changes.map(({ event, words, day, differences }) => ({
+    label: `${day} · ${words.name(event)}`,
+    value: differences.map(fact => t('schedule:facts.line', fact)).join('\n'),
+  }));
 }
 
 /** Compares the events as they were with what they are when the notice goes out. */
@@ -48,35 +71,26 @@ export const changeNotice = defineNotice<{ earlier: EventOutline[] }>({
       .map(event => {
         const words = new EventWording(recipient.language, event.timeZone);
         const before = earlierById.get(event.id) ?? event;
-        return {
-          event,
-          words,
-          name: words.name(event),
-          day: words.day(before),
-          facts: listDifferences(before, outline(event), words, t),
-        };
+        const differences = listDifferences(before, outline(event), words, t);
+        return { event, words, day: words.day(before), differences };
       })
-      .filter(({ facts }) => facts.length > 0);
+      .filter(({ differences }) => differences.length > 0);
 
     const [first] = changes;
     if (!first) return null;
     const values = {
       ensemble: first.event.ensembleName,
       count: changes.length,
-      event: first.name,
+      event: first.words.name(first.event),
       day: first.day,
     };
     const path = screenPath.event(first.event.id);
-    const byDay = changes.map(({ name, day, facts }) => ({
-      label: `${day} · ${name}`,
-      value: facts.map(fact => t('schedule:facts.line', fact)).join('\n'),
-    }));
     return {
       subject: t('schedule:change.subject', values),
       ensembleName: values.ensemble,
       heading: t('schedule:change.heading', values),
       paragraphs: [t('schedule:change.text', values)],
-      facts: changes.length === 1 ? listEventFacts(first.event, first.facts, first.words) : byDay,
+      facts: changes.length === 1 ? listEventFacts(first) : listSeriesFacts(changes, t),
       buttons: [{ label: t('schedule:openInApp'), url: links.screen(path) }],
       footnote: t('schedule:change.footnote'),
       path,

@@ -54,6 +54,13 @@ describe('editing', () => {
     expect(text).toContain('Where: School hall\nYour answer: Late');
   });
 
+  test('the email about a series states a shared change once, and lists the dates', async () => {
+    const { band, events, mail } = await season();
+    await band.edit(events[0], { venue: 'Gym', scope: 'following' });
+    const [{ text }] = await mail();
+    expect([text.match(/Gym/g).length, text.match(/ at 19:30/g).length]).toEqual([1, 9]);
+  });
+
   test('only what changed spreads to the following events, with one email for all', async () => {
     const { band, events, current, mail } = await season();
     await band.edit(events[4], { venue: 'Church', endsAt: '2027-03-30T22:30:00+02:00' });

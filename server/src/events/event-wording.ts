@@ -102,6 +102,11 @@ export class EventWording {
     ].filter(({ value }) => value);
   }
 
+  /** For a list of several events. */
+  formatListEntry(event: EventOutline): LetterFact {
+    return { label: this.name(event), value: this.start(event) };
+  }
+
   listNotes({ notes }: { notes: string }): Facts {
     return notes ? [{ label: this.t('schedule:facts.notes'), value: notes }] : [];
   }

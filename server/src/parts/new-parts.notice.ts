@@ -25,8 +25,8 @@ export const newPartsNotice = defineNotice<NewParts>({
       heading: title,
       paragraphs: [t(`music:parts.${change}.text`, { ensemble })],
       facts: parts.map(({ label, pages }) => ({
-        label: label || t('music:parts.score'),
-        value: t('music:parts.pages', { count: pages }),
+        label: t('music:parts.yours', { count: parts.length }),
+        value: `${label || t('music:parts.score')} · ${t('music:parts.pages', { count: pages })}`,
       })),
       buttons: [{ label: t('music:parts.open'), url: links.screen(path) }],
       path,

@@ -3,6 +3,7 @@ import type { ReceivedOffer } from '@ripieno/contract/substitutions/schemas';
 import { listBriefings } from '../events/briefings.queries.ts';
 import { defineNotice, type Letter, type LetterContext } from '../platform/notices/notice.ts';
 import { formatFacts } from './format-facts.ts';
+import { getAppButtonLabel } from './offer-page.ts';
 import { signOfferButtons } from './offer-tokens.ts';
 import { findReceivedOffer, type OfferKey } from './offers.queries.ts';
 
@@ -14,6 +15,11 @@ const VALID_STATES = {
   closed: ['withdrawn', 'ended'],
   released: ['withdrawn'],
 } satisfies Record<string, ReceivedOffer['state'][]>;
+
+const TONES: Partial<Record<keyof typeof VALID_STATES, Letter['tone']>> = {
+  accepted: 'yes',
+  released: 'no',
+};
 
 async function composeLetter(
   textKey: keyof typeof VALID_STATES,
@@ -33,9 +39,10 @@ async function composeLetter(
     subject: t(`substitutions:candidate.${textKey}.subject`, values),
     ensembleName: offer.ensembleName,
     heading: t(`substitutions:page.${offer.state}.heading`, values),
+    tone: TONES[textKey],
     paragraphs: [t(`substitutions:candidate.${textKey}.text`, values)],
     facts: formatFacts(offer, recipient.language, visibleEvents),
-    buttons: [{ label: t('schedule:openInApp'), url: links.screen(path) }],
+    buttons: [{ label: getAppButtonLabel(offer, t), url: links.screen(path) }],
     path,
   };
 }

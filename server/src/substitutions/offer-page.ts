@@ -5,7 +5,7 @@ import type { ReceivedOffer } from '@ripieno/contract/substitutions/schemas';
 import { markup } from '../platform/html.ts';
 import { factList, linkButton, postButton, type Page } from '../platform/http/page.ts';
 import type { Refusal } from '../platform/refusal.ts';
-import { translator } from '../platform/texts.ts';
+import { translator, type Translate } from '../platform/texts.ts';
 import { formatFacts } from './format-facts.ts';
 import { getOfferPagePath, type OfferClaims } from './offer-tokens.ts';
 
@@ -16,6 +16,10 @@ interface OfferPageInput {
   language: Language;
   /** Why the submitted answer was not saved. */
   refusal?: Refusal;
+}
+
+export function getAppButtonLabel({ state }: ReceivedOffer, t: Translate): string {
+  return t(state === 'accepted' ? 'substitutions:page.openParts' : 'schedule:openInApp');
 }
 
 /**
@@ -37,17 +41,15 @@ export function renderOfferPage({ offer, token, answer, language, refusal }: Off
       action: `${getOfferPagePath(token)}?version=${offer.version}`,
       fill: answer,
     });
-  const appLabel = t(
-    offer.state === 'accepted' ? 'substitutions:page.openParts' : 'schedule:openInApp',
-  );
   return {
     language,
     status: refusal && REFUSAL_STATUS[refusal.code],
+    ensembleName: offer.ensembleName,
     heading: t(`substitutions:page.${offer.state}.heading`, values),
     tone: offer.state === 'accepted' ? 'yes' : undefined,
     content: markup`<p>${text}</p>${factList(formatFacts(offer, language))}
 ${confirmButton && markup`<div class="footer">${confirmButton}</div>`}
-${linkButton(appLabel, APP_BASE + screenPath.substitutionOffer(offer.id))}`,
+${linkButton(getAppButtonLabel(offer, t), APP_BASE + screenPath.substitutionOffer(offer.id))}`,
   };
 }
 
@@ -58,6 +60,6 @@ export function renderRevokedPage(language: Language): Page {
     status: REFUSAL_STATUS.not_found,
     heading: t('substitutions:page.ended.heading'),
     content: markup`<p>${t('refusals.offer_closed')}</p>
-${linkButton(t('schedule:openInApp'), APP_BASE + screenPath.home())}`,
+${linkButton(t('common:openApp'), APP_BASE + screenPath.home())}`,
   };
 }

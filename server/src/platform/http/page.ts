@@ -12,6 +12,8 @@ export const POST_ON_OPEN_SCRIPT = '/pages/post-on-open.js';
 export interface Page {
   status?: number;
   language: Language;
+  /** Shown above the heading. */
+  ensembleName?: string;
   heading: string;
   tone?: Tone;
   content: Markup;
@@ -49,14 +51,14 @@ export function factList(facts: LetterFact[]): Markup {
 
 export function sendPage(
   reply: FastifyReply,
-  { status = 200, language, heading, tone, content }: Page,
+  { status = 200, language, ensembleName = 'Ripieno', heading, tone, content }: Page,
 ): void {
   const page = markup`<!doctype html>
 <html lang="${language}"><head><meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1"><meta name="robots" content="noindex">
 <title>${heading} · Ripieno</title><link rel="icon" href="data:,">
 <link rel="stylesheet" href="${APP_BASE}/fonts.css"><style>${PAGE_STYLE}</style></head>
-<body><header><div><p>Ripieno</p><h1 class="${tone}">${heading}</h1></div></header>
+<body><header><div><p>${ensembleName}</p><h1 class="${tone}">${heading}</h1></div></header>
 <main>${content}</main></body></html>`;
   void reply.status(status).type('text/html; charset=utf-8').send(page.source);
 }

@@ -72,7 +72,7 @@ function renderSmallPrint(content: Markup | string): Markup {
 }
 
 function renderHeader({ ensembleName = 'Ripieno', heading, tone }: Letter): Markup {
-  return markup`<div ${formatStyle({ text: 'accent' })}>${ensembleName}</div>
+  return markup`<div ${formatStyle({ text: 'accent' }, 'margin-top:16px')}>${ensembleName}</div>
 <h1 ${formatStyle({ text: tone ?? 'ink' }, 'margin:4px 0 0;font-size:26px;line-height:1.2;font-weight:400')}>${heading}</h1>`;
 }
 
@@ -91,24 +91,29 @@ function renderFooter({ site, unsubscribe }: MailOptions): Markup {
   return markup`${renderLink(site)}${unsubscribe && renderLink(unsubscribe)}`;
 }
 
+/** A full-width row whose content is a centered column. */
+function renderSection(colors: ElementColors, content: Markup, css = 'padding:0'): Markup {
+  const row = renderRow({}, 'padding:0 16px 16px;word-break:break-word', content);
+  return renderRow(colors, css, renderTable(row, 'max-width:560px;margin:0 auto'));
+}
+
 export function renderMailHtml(letter: Letter, options: MailOptions): string {
-  const rows = [
-    renderRow({ fill: 'panel' }, 'padding:16px', renderHeader(letter)),
-    renderRow({}, 'padding:0 16px 20px', renderBody(letter)),
-    renderRow(
-      { border: 'line' },
-      'padding:0 16px 16px;border-top:1px solid',
+  // Webmail drops the body element, so each section has its own background.
+  const sections = [
+    renderSection({ fill: 'panel' }, renderHeader(letter)),
+    renderSection({ fill: 'ground' }, renderBody(letter)),
+    renderSection(
+      { fill: 'ground', border: 'line' },
       renderFooter(options),
+      'border-top:1px solid',
     ),
   ];
-  const column = renderTable(rows, 'max-width:560px;margin:0 auto;word-break:break-word');
-  // Webmail drops the body element, so the outer table repeats its background.
   return markup`<!doctype html>
 <html lang="${options.language}"><head><meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta name="color-scheme" content="light dark">
 <title>${letter.subject}</title><style>${DARK_STYLE}</style></head>
 <body ${formatStyle({ fill: 'ground' }, 'margin:0')}>
-${renderTable(renderRow({ fill: 'ground' }, 'padding:0', column))}
+${renderTable(sections)}
 </body></html>`.source;
 }
