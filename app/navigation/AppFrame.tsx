@@ -6,7 +6,8 @@ import { RejectedAnswerBanner } from '../screens/events/answer/RejectedAnswerBan
 import { Grow } from '../theme/primitives.ts';
 import { useWide } from '../theme/use-wide.ts';
 import { visitorOf } from './access.ts';
-import { hasModalOnTop } from './links.ts';
+import { BrandPanel } from './BrandPanel.tsx';
+import { focusedTarget, hasModalOnTop } from './links.ts';
 import { usePlaces, type Place } from './places.ts';
 import { Sidebar } from './Sidebar.tsx';
 import { TabBar } from './TabBar.tsx';
@@ -30,12 +31,14 @@ export function AppFrame({
   const signedIn = visitorOf(useSession().user) === 'signedIn';
   const places = usePlaces();
   const current = currentPlace(state, places);
+  const isPublicPage = focusedTarget(state)?.name === 'PublicPage';
 
   return (
     <Grow
       style={{ flexDirection: wide ? 'row' : 'column', paddingLeft: left, paddingRight: right }}
     >
       {signedIn && wide && <Sidebar places={places} current={current} />}
+      {!signedIn && wide && !isPublicPage && <BrandPanel />}
       <Grow role="main">
         {children}
         {signedIn && !hasModalOnTop(state) && <RejectedAnswerBanner />}
