@@ -31,8 +31,8 @@ export async function seedRequests({ tx }: Sample): Promise<void> {
   await insertRows(tx, 'invitations', [
     {
       ...invitation,
-      name: 'Otto Ostinato',
-      email: 'otto@example.invalid',
+      name: 'Paul Pizzicato',
+      email: 'paul@example.invalid',
       mail_failed: true,
       expires_at: inDays(9),
     },
