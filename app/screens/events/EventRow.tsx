@@ -1,26 +1,20 @@
 import type { EventSummary } from '@ripieno/contract/schedule/events';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { styled } from 'styled-components/native';
 import { eventName } from '../../formatters/event-name.ts';
 import { joinFacts } from '../../formatters/facts.ts';
 import { useDates } from '../../formatters/use-dates.ts';
 import { toWallClock } from '../../formatters/zones.ts';
-import { TOUCH_TARGET } from '../../theme/measures.ts';
-import { Body, Caption, Stack, Title } from '../../theme/primitives.ts';
+import { Body } from '../../theme/primitives.ts';
 import { useWide } from '../../theme/use-wide.ts';
 import { Remark } from '../../widgets/Remark.tsx';
 import { Row, type RowProps } from '../../widgets/Row.tsx';
+import { DayMark } from './DayMark.tsx';
 
 interface EventRowProps extends Pick<RowProps, 'selected' | 'onPress' | 'children' | 'footer'> {
   event: EventSummary;
   zone: string;
 }
-
-const DayMark = styled(Stack)`
-  min-width: ${TOUCH_TARGET}px;
-  padding-top: 4px;
-`;
 
 export function EventRow({ event, zone, children, ...row }: EventRowProps): ReactNode {
   const { t } = useTranslation('schedule');
@@ -34,12 +28,7 @@ export function EventRow({ event, zone, children, ...row }: EventRowProps): Reac
       title={eventName(event, t)}
       struck={cancelled}
       trailing={wide ? null : undefined}
-      leading={
-        <DayMark accessible role="img" aria-label={dates.longDay(date)} $center $gap={0}>
-          <Caption $tone={cancelled ? 'muted' : 'accent'}>{dates.weekday(date)}</Caption>
-          <Title $tone={cancelled ? 'muted' : 'ink'}>{Number(date.slice(8))}</Title>
-        </DayMark>
-      }
+      leading={<DayMark date={date} caption={dates.weekday(date)} isCancelled={cancelled} />}
     >
       <Body $tone="muted" numberOfLines={2}>
         {joinFacts(dates.timeRange(event, zone), event.venue)}

@@ -10,6 +10,7 @@ import { Button } from '../../widgets/Button.tsx';
 import { GroupHeading } from '../../widgets/GroupHeading.tsx';
 import { Remark } from '../../widgets/Remark.tsx';
 import { Row } from '../../widgets/Row.tsx';
+import { DayMark } from '../events/DayMark.tsx';
 import { useOpenAuthor } from '../network/use-open-author.ts';
 
 const COLLAPSED_COUNT = 2;
@@ -37,6 +38,7 @@ export function PublicEventList({ events, linksToEnsemble }: PublicEventListProp
         key={event.id}
         title={eventName(event, t)}
         detail={joinFacts(dates.shortDay(date), dates.timeRange(event, event.timeZone))}
+        leading={<DayMark date={date} caption={dates.shortMonth(date)} isCancelled={isCancelled} />}
         struck={isCancelled}
         onPress={
           linksToEnsemble ? () => openAuthor({ type: 'ensemble', id: event.ensembleId }) : undefined
