@@ -1,9 +1,10 @@
-import type { ReactNode, Ref } from 'react';
+import { useContext, type ReactNode, type Ref } from 'react';
 import { ActivityIndicator, type View } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { RADIUS, TOUCH_TARGET } from '../theme/measures.ts';
 import type { Tone } from '../theme/palettes.ts';
 import { Strong } from '../theme/primitives.ts';
+import { IsInJustifiedRow } from './ButtonRow.tsx';
 import { Icon, type IconName } from './Icon.tsx';
 import { Touchable } from './Touchable.tsx';
 
@@ -40,6 +41,7 @@ export const ButtonFrame = styled(Touchable)<{
   $edge: string;
   $solid?: boolean;
   $grow?: boolean;
+  $justified?: boolean;
   $dim?: boolean;
 }>`
   flex-direction: row;
@@ -55,6 +57,7 @@ export const ButtonFrame = styled(Touchable)<{
   border-color: ${({ $edge }) => $edge};
   background-color: ${({ $edge, $solid }) => ($solid ? $edge : 'transparent')};
   ${({ $dim }) => $dim && 'opacity: 0.45;'}
+  ${({ $justified }) => $justified && 'flex-grow: 1;'}
   ${({ theme, $grow }) => $grow && (theme.hasLargeText ? 'flex-grow: 1;' : 'flex: 1;')}
 `;
 
@@ -76,6 +79,7 @@ export function Button(props: ButtonProps): ReactNode {
     role = 'button',
   } = props;
   const theme = useTheme();
+  const isInJustifiedRow = useContext(IsInJustifiedRow);
   const solid = chosen || props.filled;
   const outline = bare ? 'transparent' : theme[props.quiet ? 'line' : tone];
   const unfilledInk = bare && !iconOnly ? tone : 'ink';
@@ -99,6 +103,7 @@ export function Button(props: ButtonProps): ReactNode {
       $edge={solid ? theme[tone] : outline}
       $solid={solid}
       $grow={props.grow}
+      $justified={isInJustifiedRow && !iconOnly}
       $dim={disabled}
     >
       {busy && <ActivityIndicator aria-hidden color={theme[ink]} />}

@@ -21,7 +21,7 @@ const Frame = styled(Stack)`
 `;
 
 // Without a limit, a long email address would run past both edges.
-const Words = styled(Stack)`
+const BoundedStack = styled(Stack)`
   max-width: 100%;
 `;
 
@@ -29,7 +29,7 @@ export function EmptyState({ icon, title, text, action, children }: EmptyStatePr
   return (
     <Frame $center $gap={16}>
       <Icon name={icon} tone="accent" size={56} />
-      <Words $gap={4}>
+      <BoundedStack $gap={4}>
         <RowTitle $center role="heading" aria-level={2}>
           {title}
         </RowTitle>
@@ -38,9 +38,11 @@ export function EmptyState({ icon, title, text, action, children }: EmptyStatePr
             {text}
           </Body>
         )}
-      </Words>
-      {action && <Button filled {...action} />}
-      {children}
+      </BoundedStack>
+      <BoundedStack $gap={12}>
+        {action && <Button filled {...action} />}
+        {children}
+      </BoundedStack>
     </Frame>
   );
 }

@@ -24,12 +24,14 @@ interface EnsembleSwitcherProps {
 /** The characters that fit beside two actions at 360 px. */
 const MAX_SHORT_TITLE_LENGTH = 13;
 
+// The negative margin keeps the header as high as with a plain title.
 const TitleButton = styled(Touchable)`
   flex-direction: row;
   align-items: center;
   align-self: flex-start;
   max-width: 100%;
   min-height: ${TOUCH_TARGET}px;
+  margin: -6px 0px;
 `;
 
 export const EnsembleSwitcher = memo(function EnsembleSwitcher({

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { TOUCH_TARGET } from '../theme/measures.ts';
-import { Body, Stack } from '../theme/primitives.ts';
+import { Body, Grow, Stack } from '../theme/primitives.ts';
 import { Icon } from './Icon.tsx';
 import { Prose } from './Prose.tsx';
 import { Touchable } from './Touchable.tsx';
@@ -28,7 +28,9 @@ export function Help({ title, children }: { title: string; children: ReactNode }
     <View>
       <Question aria-expanded={open} onPress={() => setOpen(!open)}>
         <Icon name="help-circle-outline" tone="accent" />
-        <Body>{title}</Body>
+        <Grow>
+          <Body>{title}</Body>
+        </Grow>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} tone="muted" />
       </Question>
       {open && (

@@ -1,10 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Animated, Easing } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { useDevice } from '../contexts/device.tsx';
 import { Detail, Stack, Strong } from '../theme/primitives.ts';
 import { ButtonFrame } from './Button.tsx';
+import { IsInJustifiedRow } from './ButtonRow.tsx';
 import { useConfirm } from './confirm.tsx';
 import { Icon, type IconName } from './Icon.tsx';
 
@@ -18,6 +19,11 @@ interface HoldButtonProps {
   busy?: boolean;
   onConfirm(): void;
 }
+
+const Frame = styled(Stack)<{ $justified: boolean }>`
+  flex-grow: ${({ $justified }) => ($justified ? 1 : 0)};
+  max-width: 100%;
+`;
 
 const Progress = styled(Animated.View)`
   position: absolute;
@@ -40,6 +46,7 @@ export function HoldButton({
   const theme = useTheme();
   const device = useDevice();
   const confirm = useConfirm();
+  const isInJustifiedRow = useContext(IsInJustifiedRow);
   const [held] = useState(() => new Animated.Value(0));
 
   const fillTo = (toValue: number, duration: number): void =>
@@ -56,7 +63,7 @@ export function HoldButton({
   }
 
   return (
-    <Stack $gap={4}>
+    <Frame $gap={4} $justified={isInJustifiedRow}>
       <ButtonFrame
         $edge={theme.danger}
         aria-label={label}
@@ -82,6 +89,6 @@ export function HoldButton({
         <Strong selectable={false}>{label}</Strong>
       </ButtonFrame>
       <Detail $center>{t('hold.hint')}</Detail>
-    </Stack>
+    </Frame>
   );
 }

@@ -3,6 +3,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, type ReactNode } from 'react';
 import { GroupHeading } from './GroupHeading.tsx';
 import { MoreButton } from './MoreButton.tsx';
+import { ScreenColumn } from './ScreenColumn.tsx';
 import { usePullToRefresh, type Refresh } from './use-pull-to-refresh.ts';
 
 export interface ListProps<Item> {
@@ -55,17 +56,17 @@ export function List<Item>({
       data={entries}
       keyExtractor={entry => keyOf(entry.item)}
       renderItem={({ item: { item, heading } }) => (
-        <>
+        <ScreenColumn>
           {!!heading && <GroupHeading action={groupActionOf?.(item)}>{heading}</GroupHeading>}
           {renderItem(item)}
-        </>
+        </ScreenColumn>
       )}
-      ListHeaderComponent={<>{header}</>}
+      ListHeaderComponent={<ScreenColumn>{header}</ScreenColumn>}
       ListFooterComponent={
-        <>
+        <ScreenColumn>
           {pages && <MoreButton pages={pages} />}
           {footer}
-        </>
+        </ScreenColumn>
       }
       onEndReached={pages && fetchMore}
       ListEmptyComponent={<>{empty}</>}

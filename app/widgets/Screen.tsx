@@ -2,16 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useContext, useEffect, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
-import { FORM_WIDTH, GUTTER } from '../theme/measures.ts';
 import { Ground, Grow, Hairline, Padded } from '../theme/primitives.ts';
 import { InDetailPane, Surroundings } from './pane.ts';
 import { RefreshScrollView } from './RefreshScrollView.tsx';
+import { IsScreenCentered, ScreenColumn } from './ScreenColumn.tsx';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader.tsx';
 import type { Refresh } from './use-pull-to-refresh.ts';
 
 interface ScreenFrameProps extends ScreenHeaderProps {
   /** `scroll` for full-width rows, `form` for a padded column, `fill` for what scrolls itself. */
   layout?: 'scroll' | 'form' | 'fill';
+  /** Keeps the header, content and footer in one readable column. A form is by default. */
+  centered?: boolean;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   onRefresh?: Refresh;
@@ -22,14 +24,9 @@ const AboveKeyboard = styled.KeyboardAvoidingView`
   flex: 1;
 `;
 
-const ReadableColumn = styled(Padded)`
-  align-self: center;
-  width: 100%;
-  max-width: ${FORM_WIDTH + 2 * GUTTER}px;
-`;
-
 export function Screen({
   layout = 'scroll',
+  centered = layout === 'form',
   footer,
   onRefresh,
   children,
@@ -39,30 +36,35 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const inDetailPane = useContext(InDetailPane);
   const { aboveTabBar } = useContext(Surroundings);
-  const Footer = layout === 'form' ? ReadableColumn : Padded;
 
   useEffect(() => {
     if (!inDetailPane) navigation.setOptions({ title: header.title });
   }, [navigation, inDetailPane, header.title]);
 
   return (
-    <Ground style={{ paddingBottom: aboveTabBar ? 0 : insets.bottom }}>
-      <AboveKeyboard behavior="padding">
-        <ScreenHeader {...header} />
-        {layout === 'fill' ? (
-          <Grow>{children}</Grow>
-        ) : (
-          <RefreshScrollView onRefresh={onRefresh}>
-            {layout === 'form' ? <ReadableColumn $gap={16}>{children}</ReadableColumn> : children}
-          </RefreshScrollView>
-        )}
-        {!!footer && (
-          <>
-            <Hairline />
-            <Footer>{footer}</Footer>
-          </>
-        )}
-      </AboveKeyboard>
-    </Ground>
+    <IsScreenCentered value={centered}>
+      <Ground style={{ paddingBottom: aboveTabBar ? 0 : insets.bottom }}>
+        <AboveKeyboard behavior="padding">
+          <ScreenHeader {...header} />
+          {layout === 'fill' ? (
+            <Grow>{children}</Grow>
+          ) : (
+            <RefreshScrollView onRefresh={onRefresh}>
+              <ScreenColumn>
+                {layout === 'form' ? <Padded $gap={16}>{children}</Padded> : children}
+              </ScreenColumn>
+            </RefreshScrollView>
+          )}
+          {!!footer && (
+            <>
+              <Hairline />
+              <ScreenColumn>
+                <Padded>{footer}</Padded>
+              </ScreenColumn>
+            </>
+          )}
+        </AboveKeyboard>
+      </Ground>
+    </IsScreenCentered>
   );
 }

@@ -8,6 +8,7 @@ import { Detail, Inline, LongTitle, TextColumn, Title } from '../theme/primitive
 import { useFontScale } from '../theme/use-font-scale.ts';
 import { Button } from './Button.tsx';
 import { InDetailPane, Surroundings } from './pane.ts';
+import { ScreenColumn } from './ScreenColumn.tsx';
 import { useGoBack } from './use-go-back.ts';
 
 export interface ScreenHeaderProps {
@@ -38,8 +39,9 @@ const WideSubtitle = styled(Detail)<{ $arrow: boolean }>`
   padding: 0px ${GUTTER}px 6px ${({ $arrow }) => ($arrow ? TOUCH_TARGET + 8 : GUTTER)}px;
 `;
 
-/** A little more than one line of title above one of subtitle. */
-const ROOMY_HEIGHT = 70;
+/** Heights between those of one line and two, at the default text size. */
+const TITLE_WRAP_THRESHOLD = 54;
+const SUBTITLE_WRAP_THRESHOLD = 30;
 
 export function ScreenHeader({
   title,
@@ -56,38 +58,52 @@ export function ScreenHeader({
   const inDetailPane = useContext(InDetailPane);
   const { topLevel } = useContext(Surroundings);
   const arrow = back && !inDetailPane && !topLevel;
-  // Words that wrap beside the actions get more room: the subtitle moves, then the title shrinks.
+  // A title that wraps is set smaller, and a subtitle that wraps moves below the actions.
   const [movedSubtitle, setMovedSubtitle] = useState<string>();
   const [shrunkTitle, setShrunkTitle] = useState<string>();
   const subtitleBeside = !!subtitle && subtitle !== movedSubtitle;
   const Heading = title === shrunkTitle ? LongTitle : Title;
 
-  function makeRoom({ nativeEvent }: LayoutChangeEvent): void {
-    if (nativeEvent.layout.height <= ROOMY_HEIGHT * Math.min(fontScale, MAX_BAR_FONT_SCALE)) return;
-    if (subtitleBeside) setMovedSubtitle(subtitle);
-    else setShrunkTitle(title);
+  function shrinkWrappedTitle({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const titleScale = Math.min(fontScale, MAX_BAR_FONT_SCALE);
+    if (layout.height > TITLE_WRAP_THRESHOLD * titleScale) setShrunkTitle(title);
+  }
+
+  function moveWrappedSubtitle({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (actions && layout.height > SUBTITLE_WRAP_THRESHOLD * fontScale) setMovedSubtitle(subtitle);
   }
 
   return (
     <Panel $top={insets.top}>
-      <TitleBar $gap={4} $arrow={arrow}>
-        {arrow && <Button bare iconOnly icon="arrow-left" label={t('back')} onPress={goBack} />}
-        <TextColumn onLayout={makeRoom}>
-          {heading ?? (
-            <Heading role="heading" aria-level={inDetailPane ? 2 : 1} numberOfLines={2}>
-              {title}
-            </Heading>
-          )}
-          {subtitleBeside && <Detail numberOfLines={2}>{subtitle}</Detail>}
-        </TextColumn>
-        <Inline>{actions}</Inline>
-      </TitleBar>
-      {!!subtitle && !subtitleBeside && (
-        <WideSubtitle $arrow={arrow} numberOfLines={2}>
-          {subtitle}
-        </WideSubtitle>
-      )}
-      {header}
+      <ScreenColumn>
+        <TitleBar $gap={4} $arrow={arrow}>
+          {arrow && <Button bare iconOnly icon="arrow-left" label={t('back')} onPress={goBack} />}
+          <TextColumn>
+            {heading ?? (
+              <Heading
+                role="heading"
+                aria-level={inDetailPane ? 2 : 1}
+                numberOfLines={2}
+                onLayout={shrinkWrappedTitle}
+              >
+                {title}
+              </Heading>
+            )}
+            {subtitleBeside && (
+              <Detail numberOfLines={2} onLayout={moveWrappedSubtitle}>
+                {subtitle}
+              </Detail>
+            )}
+          </TextColumn>
+          <Inline>{actions}</Inline>
+        </TitleBar>
+        {!!subtitle && !subtitleBeside && (
+          <WideSubtitle $arrow={arrow} numberOfLines={2}>
+            {subtitle}
+          </WideSubtitle>
+        )}
+        {header}
+      </ScreenColumn>
     </Panel>
   );
 }

@@ -6,10 +6,14 @@ import { Grow, Inline } from '../theme/primitives.ts';
 import { Button } from './Button.tsx';
 import { EmptyState } from './EmptyState.tsx';
 import { Menu, type MenuItem } from './Menu.tsx';
+import { ScreenColumn } from './ScreenColumn.tsx';
 import { SearchBox } from './SearchBox.tsx';
 
-const Panel = styled(Inline)`
+const Tools = styled(Inline)`
   padding: 2px ${GUTTER}px 12px;
+`;
+
+const Panel = styled.View`
   background-color: ${({ theme }) => theme.panel};
 `;
 
@@ -20,10 +24,14 @@ export function SearchTools({
 }: ComponentProps<typeof SearchBox> & { children?: ReactNode }): ReactNode {
   return (
     <Panel>
-      <Grow>
-        <SearchBox {...box} />
-      </Grow>
-      {children}
+      <ScreenColumn>
+        <Tools>
+          <Grow>
+            <SearchBox {...box} />
+          </Grow>
+          {children}
+        </Tools>
+      </ScreenColumn>
     </Panel>
   );
 }

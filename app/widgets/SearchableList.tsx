@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Grow } from '../theme/primitives.ts';
+import { useWide } from '../theme/use-wide.ts';
 import { List, type ListProps } from './List.tsx';
 import { Menu, type MenuItem } from './Menu.tsx';
 import { FilterMenu, NoMatch, SearchTools } from './SearchTools.tsx';
+import { TileList } from './TileList.tsx';
 import { useSearch } from './use-search.ts';
 
 interface SearchableListProps<Item> extends ListProps<Item> {
@@ -14,6 +16,8 @@ interface SearchableListProps<Item> extends ListProps<Item> {
   filters?: readonly { label: string; test(item: Item): boolean }[];
   /** The first is the order at the start, and the only one with group headings. */
   sorts?: readonly { label: string; compare(a: Item, b: Item): number }[];
+  /** In a wide window, items sit side by side in columns of at least this width. */
+  tileWidth?: number;
 }
 
 function choices(
@@ -34,9 +38,11 @@ export function SearchableList<Item>({
   searchLabel,
   filters = [],
   sorts = [],
+  tileWidth,
   ...list
 }: SearchableListProps<Item>): ReactNode {
   const { t } = useTranslation();
+  const isWide = useWide();
   const [text, setText] = useState('');
   const [filterIndex, setFilterIndex] = useState(0);
   const [sortIndex, setSortIndex] = useState(0);
@@ -53,6 +59,14 @@ export function SearchableList<Item>({
   }
 
   const noMatch = <NoMatch searched={!!hits} onShowAll={showAll} />;
+  // Another view of the items starts at its top.
+  const viewKey = `${filterIndex} ${sortIndex} ${!hits}`;
+  const view: ListProps<Item> = {
+    ...list,
+    items: shown,
+    groupOf: hits || sortIndex > 0 ? undefined : list.groupOf,
+    empty: list.items.length > 0 ? noMatch : list.empty,
+  };
 
   return (
     <Grow>
@@ -73,14 +87,11 @@ export function SearchableList<Item>({
           )}
         </SearchTools>
       )}
-      <List
-        {...list}
-        // Another view of the items starts at its top.
-        key={`${filterIndex} ${sortIndex} ${!hits}`}
-        items={shown}
-        groupOf={hits || sortIndex > 0 ? undefined : list.groupOf}
-        empty={list.items.length > 0 ? noMatch : list.empty}
-      />
+      {isWide && tileWidth ? (
+        <TileList key={viewKey} {...view} divided tileWidth={tileWidth} />
+      ) : (
+        <List key={viewKey} {...view} />
+      )}
     </Grow>
   );
 }

@@ -1,11 +1,23 @@
 import { useState, type ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 import { Grow } from '../theme/primitives.ts';
+import { useFontScale } from '../theme/use-font-scale.ts';
 import { List, type ListProps } from './List.tsx';
 
 const Line = styled.View`
   flex-direction: row;
 `;
+
+const Tile = styled(Grow)<{ $divided?: boolean }>`
+  border-right-width: ${({ $divided }) => ($divided ? 1 : 0)}px;
+  border-color: ${({ theme }) => theme.line};
+`;
+
+interface TileListProps<Item> extends Omit<ListProps<Item>, 'groupActionOf'> {
+  tileWidth: number;
+  /** Draws a hairline to the right of each item. */
+  divided?: boolean;
+}
 
 /** A `List` with as many items side by side as fit. Each group starts a new line. */
 export function TileList<Item>({
@@ -14,10 +26,12 @@ export function TileList<Item>({
   renderItem,
   groupOf,
   tileWidth,
+  divided,
   ...rest
-}: Omit<ListProps<Item>, 'groupActionOf'> & { tileWidth: number }): ReactNode {
+}: TileListProps<Item>): ReactNode {
   const [width, setWidth] = useState(0);
-  const columns = Math.max(1, Math.floor(width / tileWidth));
+  const fontScale = Math.max(1, useFontScale());
+  const columns = Math.max(1, Math.floor(width / (tileWidth * fontScale)));
   const lines: [Item, ...Item[]][] = [];
   for (const item of items) {
     const line = lines.at(-1);
@@ -36,7 +50,9 @@ export function TileList<Item>({
           renderItem={line => (
             <Line>
               {Array.from({ length: columns }, (_, column) => (
-                <Grow key={column}>{line[column] && renderItem(line[column])}</Grow>
+                <Tile key={column} $divided={divided && column < line.length}>
+                  {line[column] && renderItem(line[column])}
+                </Tile>
               ))}
             </Line>
           )}

@@ -1,12 +1,12 @@
 import { styled } from 'styled-components/native';
-import { FORM_WIDTH } from '../theme/measures.ts';
+import { FORM_WIDTH, GUTTER } from '../theme/measures.ts';
 import { Stack } from '../theme/primitives.ts';
 
-/** Centers profiles, posts and public pages at a readable width. */
+/** Centers forms, settings, profiles and posts at a readable width, gutters included. */
 export const ContentColumn = styled.View`
   align-self: center;
   width: 100%;
-  max-width: 720px;
+  max-width: ${FORM_WIDTH + 2 * GUTTER}px;
 `;
 
 /** A left-aligned `Stack` that is at most as wide as a form. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useUser } from '../../contexts/session.tsx';
 import { Body, Detail, Grow, Inline, RowTitle } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
-import { Icon } from '../../widgets/Icon.tsx';
+import { Avatar } from '../../widgets/files/Avatar.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { ConfirmBanner } from './ConfirmBanner.tsx';
 import { AppSection } from './settings/AppSection.tsx';
@@ -24,7 +24,7 @@ export default function AccountScreen(): ReactNode {
       actions={<Button icon="logout" label={t('signOut')} onPress={() => void signOut()} />}
     >
       <Inline $gap={12}>
-        <Icon name="account-circle-outline" tone="accent" size={56} />
+        <Avatar name={user.name} size={64} />
         <Grow>
           <RowTitle>{user.name}</RowTitle>
           <Body selectable $tone="muted">

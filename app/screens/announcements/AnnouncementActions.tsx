@@ -1,7 +1,7 @@
 import type { ListedAnnouncement } from '@ripieno/contract/places/map';
 import type { ReactNode } from 'react';
 import { useUser } from '../../contexts/session.tsx';
-import { Inline } from '../../theme/primitives.ts';
+import { ButtonRow } from '../../widgets/ButtonRow.tsx';
 import { SafetyMenu } from '../../widgets/reports/SafetyMenu.tsx';
 import { MessageButton } from '../conversations/MessageButton.tsx';
 
@@ -18,7 +18,7 @@ export function AnnouncementActions({
 }: AnnouncementActionsProps): ReactNode {
   const isOwn = useUser().id === announcement.userId;
   return (
-    <Inline $wrap role="group" aria-label={announcement.name}>
+    <ButtonRow role="group" aria-label={announcement.name}>
       {!isOwn && <MessageButton to="announcement" id={announcement.id} name={announcement.name} />}
       {children}
       <SafetyMenu
@@ -27,6 +27,6 @@ export function AnnouncementActions({
         authorId={announcement.userId}
         authorName={announcement.name}
       />
-    </Inline>
+    </ButtonRow>
   );
 }

@@ -16,8 +16,9 @@ import {
   type AnnouncementStep,
 } from '../../model/announcements.ts';
 import { useNow } from '../../model/use-now.ts';
-import { Body, Inline, Padded, Stack } from '../../theme/primitives.ts';
+import { Body, Hairline, Padded, Stack } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { ButtonRow } from '../../widgets/ButtonRow.tsx';
 import { GroupHeading } from '../../widgets/GroupHeading.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
 import { Remark } from '../../widgets/Remark.tsx';
@@ -45,10 +46,11 @@ export function OwnAnnouncements(): ReactNode {
           ))}
           <Padded>
             {announcements.length === 0 && <Body $tone="muted">{t('announcements.none')}</Body>}
-            <Inline>
+            <ButtonRow>
               <Button {...announce} />
-            </Inline>
+            </ButtonRow>
           </Padded>
+          <Hairline />
         </>
       )}
     </QueryView>
@@ -86,7 +88,7 @@ function OwnRow({ announcement }: { announcement: OwnAnnouncement }): ReactNode 
       title={title}
       detail={t(`offers.${announcement.kind}`)}
       footer={
-        <Inline $wrap role="group" aria-label={title}>
+        <ButtonRow role="group" aria-label={title}>
           {state !== 'expired' && stepButton(state === 'live' ? 'pause' : 'resume')}
           {state !== 'paused' && stepButton('renew', sayRenewed)}
           <EditAndDelete
@@ -96,7 +98,7 @@ function OwnRow({ announcement }: { announcement: OwnAnnouncement }): ReactNode 
               navigation.navigate('EditAnnouncement', { announcementId: announcement.id })
             }
           />
-        </Inline>
+        </ButtonRow>
       }
     >
       <Stack $gap={4}>

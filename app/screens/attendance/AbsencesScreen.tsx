@@ -27,6 +27,7 @@ export default function AbsencesScreen(): ReactNode {
 
   return (
     <Screen
+      centered
       title={t('away.title')}
       actions={!!query.data?.absences.length && <Button iconOnly {...addAction} />}
       onRefresh={query.refetch}

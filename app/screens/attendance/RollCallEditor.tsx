@@ -3,15 +3,13 @@ import { PRESENCES, type Presence } from '@ripieno/contract/attendance/terms';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
-import { styled } from 'styled-components/native';
 import { eventName } from '../../formatters/event-name.ts';
 import { joinFacts } from '../../formatters/facts.ts';
 import { useDates } from '../../formatters/use-dates.ts';
 import { toWallClock } from '../../formatters/zones.ts';
 import { groupBySection, type WithRoleName } from '../../model/attendance-sections.ts';
 import { useSaveRollCall } from '../../model/roll-call.ts';
-import { FORM_WIDTH } from '../../theme/measures.ts';
-import { Detail, Grow, Inline, Strong } from '../../theme/primitives.ts';
+import { Detail, Inline, Strong } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { useUnsavedGuard } from '../../widgets/fields/use-unsaved-guard.ts';
@@ -28,18 +26,6 @@ const PRESENCE_ICONS: Record<Presence, typeof ANSWER_ICONS.yes> = {
   late: ANSWER_ICONS.late,
   absent: ANSWER_ICONS.no,
 };
-
-const CenteredColumn = styled(Grow)`
-  align-self: center;
-  width: 100%;
-  max-width: ${FORM_WIDTH}px;
-`;
-
-const FooterBar = styled(Inline)`
-  align-self: center;
-  width: 100%;
-  max-width: ${FORM_WIDTH}px;
-`;
 
 export function RollCallEditor({
   event,
@@ -82,12 +68,13 @@ export function RollCallEditor({
 
   return (
     <Screen
+      centered
       layout="fill"
       title={t('rollCall.title')}
       subtitle={joinFacts(eventName(event, translateSchedule), day)}
       footer={
         entries.length > 0 && (
-          <FooterBar $spread>
+          <Inline $spread>
             <Strong role="status">
               {t('rollCall.total', { present: presentCount, total: markedEntries.length })}
             </Strong>
@@ -97,37 +84,35 @@ export function RollCallEditor({
               busy={mutation.isPending}
               onPress={saveRollCall}
             />
-          </FooterBar>
+          </Inline>
         )
       }
     >
-      <CenteredColumn>
-        <SearchableList
-          items={entries}
-          keyOf={entry => entry.userId}
-          groupOf={entry => entry.sectionName}
-          searchKeys={['name', 'roleName']}
-          searchLabel={t('rollCall.search')}
-          renderItem={entry => (
-            <RollCallRow
-              entry={entry}
-              onChange={presence =>
-                setChanges(previous => ({ ...previous, [entry.userId]: presence }))
-              }
-            />
-          )}
-          header={
-            !rollCall.isTaken && entries.length > 0 && <Notice>{t('rollCall.prefilled')}</Notice>
-          }
-          empty={
-            <EmptyState
-              icon="account-group-outline"
-              title={translateSchedule('attendance.empty.title')}
-              text={translateSchedule('attendance.empty.text')}
-            />
-          }
-        />
-      </CenteredColumn>
+      <SearchableList
+        items={entries}
+        keyOf={entry => entry.userId}
+        groupOf={entry => entry.sectionName}
+        searchKeys={['name', 'roleName']}
+        searchLabel={t('rollCall.search')}
+        renderItem={entry => (
+          <RollCallRow
+            entry={entry}
+            onChange={presence =>
+              setChanges(previous => ({ ...previous, [entry.userId]: presence }))
+            }
+          />
+        )}
+        header={
+          !rollCall.isTaken && entries.length > 0 && <Notice>{t('rollCall.prefilled')}</Notice>
+        }
+        empty={
+          <EmptyState
+            icon="account-group-outline"
+            title={translateSchedule('attendance.empty.title')}
+            text={translateSchedule('attendance.empty.text')}
+          />
+        }
+      />
     </Screen>
   );
 }

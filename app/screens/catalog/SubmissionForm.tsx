@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFindNearMatches } from '../../model/catalog.ts';
-import { Detail, Inline, Strong } from '../../theme/primitives.ts';
+import { Detail, Strong } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { ButtonRow } from '../../widgets/ButtonRow.tsx';
 import { Form } from '../../widgets/fields/Form.tsx';
 import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
 import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
@@ -40,7 +41,7 @@ export function SubmissionForm({
             <MatchRow key={piece.id} piece={piece} adding={adding} />
           ))}
         </View>
-        <Inline $wrap>
+        <ButtonRow>
           <Button label={t('add.backToForm')} onPress={near.reset} />
           <Button
             filled
@@ -48,7 +49,7 @@ export function SubmissionForm({
             busy={adding.busy}
             onPress={() => adding.pick(near.variables)}
           />
-        </Inline>
+        </ButtonRow>
       </>
     );
   }

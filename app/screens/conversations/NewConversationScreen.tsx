@@ -24,10 +24,12 @@ export default function NewConversationScreen({
       <QueryView query={query}>
         {({ contacts }) => (
           <SearchableList
+            tileWidth={420}
             items={contacts}
             keyOf={contact => contact.userId}
             renderItem={({ userId, name, roleName, ensembleName }) => (
               <Row
+                fill
                 title={name}
                 detail={joinFacts(roleName, hasSeveral && ensembleName)}
                 onPress={() => !open.isPending && open.mutate({ to: 'member', id: userId })}

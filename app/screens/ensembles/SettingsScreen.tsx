@@ -5,25 +5,26 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinFacts } from '../../formatters/facts.ts';
 import { useLeaveEnsemble } from '../../model/ensembles.ts';
-import { Inline, Padded } from '../../theme/primitives.ts';
+import { Padded } from '../../theme/primitives.ts';
 import { GroupHeading } from '../../widgets/GroupHeading.tsx';
 import { HoldButton } from '../../widgets/HoldButton.tsx';
 import { Row } from '../../widgets/Row.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { CurrentEnsemble } from './CurrentEnsemble.tsx';
 import { DeleteEnsembleButton } from './DeleteEnsembleButton.tsx';
-import { PhoneSwitcher } from './PhoneSwitcher.tsx';
 import { SettingsLinks } from './SettingsLinks.tsx';
+import { useSwitcherHeading } from './use-switcher-heading.tsx';
 
 function Settings({ ensemble }: { ensemble: EnsembleSummary }): ReactNode {
   const { t } = useTranslation('ensembles');
   const navigation = useNavigation();
+  const heading = useSwitcherHeading({ title: t('settings.title') });
   const leave = useLeaveEnsemble(ensemble.id);
   const isAdmin = permits(ensemble.permission, 'admin');
   const edit = (): void => navigation.navigate('EditEnsemble', { ensembleId: ensemble.id });
 
   return (
-    <Screen title={t('settings.title')} header={<PhoneSwitcher />}>
+    <Screen centered title={t('settings.title')} heading={heading}>
       <Row
         icon={isAdmin ? 'pencil-outline' : 'account-group-outline'}
         title={ensemble.name}
@@ -41,17 +42,15 @@ function Settings({ ensemble }: { ensemble: EnsembleSummary }): ReactNode {
         title={ensemble.roleName ?? t('noRole')}
         detail={t(`permissions.${ensemble.permission}`)}
       />
-      <Padded>
-        <Inline $wrap $top $gap={16}>
-          <HoldButton
-            icon="exit-to-app"
-            label={t('settings.leave')}
-            warning={t('settings.leaveWarning', { name: ensemble.name })}
-            busy={leave.isPending}
-            onConfirm={() => leave.mutate()}
-          />
-          {isAdmin && <DeleteEnsembleButton ensemble={ensemble} />}
-        </Inline>
+      <Padded $gap={16}>
+        <HoldButton
+          icon="exit-to-app"
+          label={t('settings.leave')}
+          warning={t('settings.leaveWarning', { name: ensemble.name })}
+          busy={leave.isPending}
+          onConfirm={() => leave.mutate()}
+        />
+        {isAdmin && <DeleteEnsembleButton ensemble={ensemble} />}
       </Padded>
     </Screen>
   );

@@ -13,6 +13,7 @@ export default function FeedScreen(): ReactNode {
   const home = useHome().data;
   return (
     <Screen
+      centered
       layout="fill"
       title={t('places.Feed')}
       actions={

@@ -49,7 +49,6 @@ export default function FeedTab({ notices }: { notices?: ReactNode }): ReactNode
           {isMusician && (
             <Button
               grow
-              filled
               icon="pencil-outline"
               label={t('post.new')}
               onPress={() => navigation.navigate('NewPost')}

@@ -32,19 +32,17 @@ function PostWithComments({ post }: { post: FeedPost }): ReactNode {
   );
 
   const footer = (
-    <ContentColumn>
-      <Stack>
-        {isPrivate && <Remark icon="eye-outline">{t('post.commentDisclosure')}</Remark>}
-        <CommentComposer
-          draftName={`post:${post.id}`}
-          label={t('comments:write')}
-          onSend={input => send(input).then(scrollToEnd)}
-        />
-      </Stack>
-    </ContentColumn>
+    <Stack>
+      {isPrivate && <Remark icon="eye-outline">{t('post.commentDisclosure')}</Remark>}
+      <CommentComposer
+        draftName={`post:${post.id}`}
+        label={t('comments:write')}
+        onSend={input => send(input).then(scrollToEnd)}
+      />
+    </Stack>
   );
   return (
-    <Screen layout="fill" title={t('post.title')} footer={footer}>
+    <Screen centered layout="fill" title={t('post.title')} footer={footer}>
       <ConfirmBanner />
       <ScrollView {...scrollProps}>
         <ContentColumn>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import type { FollowTarget } from '../../model/follows.ts';
 import { GUTTER, TOUCH_TARGET } from '../../theme/measures.ts';
 import { Body, Hairline, Inline, RowTitle } from '../../theme/primitives.ts';
-import { ContentColumn } from '../../widgets/columns.ts';
 import { Touchable } from '../../widgets/Touchable.tsx';
 import { useOpenAuthor } from '../network/use-open-author.ts';
 
@@ -33,7 +33,7 @@ export function AuthorRow({
 }): ReactNode {
   const openAuthor = useOpenAuthor();
   return (
-    <ContentColumn role="group" aria-label={author.name}>
+    <View role="group" aria-label={author.name}>
       <RowLayout>
         <NameButton onPress={() => openAuthor(author)}>
           <RowTitle numberOfLines={2}>{author.name}</RowTitle>
@@ -46,6 +46,6 @@ export function AuthorRow({
         {children}
       </RowLayout>
       <Hairline />
-    </ContentColumn>
+    </View>
   );
 }

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBlockedUsers, useUnblockUser } from '../../model/blocks.ts';
 import { Button } from '../../widgets/Button.tsx';
-import { ContentColumn } from '../../widgets/columns.ts';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { List } from '../../widgets/List.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
@@ -13,19 +12,17 @@ function BlockedUserRow({ id, name }: { id: string; name: string }): ReactNode {
   const { t } = useTranslation('social');
   const unblock = useUnblockUser();
   return (
-    <ContentColumn>
-      <Row
-        title={name}
-        trailing={
-          <Button
-            label={t('blocked.unblock')}
-            spokenLabel={t('blocked.unblockNamed', { name })}
-            busy={unblock.isPending}
-            onPress={() => unblock.mutate(id)}
-          />
-        }
-      />
-    </ContentColumn>
+    <Row
+      title={name}
+      trailing={
+        <Button
+          label={t('blocked.unblock')}
+          spokenLabel={t('blocked.unblockNamed', { name })}
+          busy={unblock.isPending}
+          onPress={() => unblock.mutate(id)}
+        />
+      }
+    />
   );
 }
 
@@ -33,7 +30,7 @@ export default function BlockedUsersScreen(): ReactNode {
   const { t } = useTranslation('social');
   const query = useBlockedUsers();
   return (
-    <Screen layout="fill" title={t('blocked.title')}>
+    <Screen centered layout="fill" title={t('blocked.title')}>
       <QueryView query={query}>
         {({ users }) => (
           <List

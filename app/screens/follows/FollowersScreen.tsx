@@ -1,7 +1,9 @@
 import { useRoute } from '@react-navigation/native';
+import { screenPath } from '@ripieno/contract/screen-paths';
 import type { Follower } from '@ripieno/contract/social/follows';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUser } from '../../contexts/session.tsx';
 import { useApproveFollower, useFollowers, useRemoveFollower } from '../../model/follows.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
@@ -10,6 +12,7 @@ import { QueryView } from '../../widgets/QueryView.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { useConfirm } from '../../widgets/confirm.tsx';
 import { useInstrumentsFormatter } from '../../formatters/use-instruments-formatter.ts';
+import { useCopyLinkAction } from '../network/CopyLinkButton.tsx';
 import { AuthorRow } from './AuthorRow.tsx';
 
 type ListName = 'followers' | 'followRequests';
@@ -68,8 +71,9 @@ export default function FollowersScreen(): ReactNode {
   const isPending = useRoute().name === 'FollowRequests';
   const listName = isPending ? 'followRequests' : 'followers';
   const query = useFollowers(isPending);
+  const copyProfileLink = useCopyLinkAction(screenPath.profile(useUser().id));
   return (
-    <Screen layout="fill" title={t(`${listName}.title`)}>
+    <Screen centered layout="fill" title={t(`${listName}.title`)}>
       <QueryView query={query}>
         {({ pages }) => (
           <List
@@ -83,6 +87,7 @@ export default function FollowersScreen(): ReactNode {
                 icon="account-multiple-outline"
                 title={t(`${listName}.empty`)}
                 text={t('followers.hint')}
+                action={copyProfileLink}
               />
             }
             pages={query}

@@ -2,25 +2,18 @@ import { PEOPLE_LIMITS } from '@ripieno/contract/ensembles/terms';
 import type { FollowList, SearchResults } from '@ripieno/contract/social/follows';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { styled } from 'styled-components/native';
 import { useUser } from '../../contexts/session.tsx';
 import { joinFacts } from '../../formatters/facts.ts';
 import { useFollows, useNetworkSearch } from '../../model/follows.ts';
 import { normalizeSearchText } from '../../model/search-text.ts';
-import { GUTTER } from '../../theme/measures.ts';
-import { ContentColumn } from '../../widgets/columns.ts';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { List } from '../../widgets/List.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
-import { SearchBox } from '../../widgets/SearchBox.tsx';
 import { useInstrumentsFormatter } from '../../formatters/use-instruments-formatter.ts';
+import { SearchTools } from '../../widgets/SearchTools.tsx';
 import { AuthorRow, type ListedAuthor } from './AuthorRow.tsx';
 import { FollowButton } from './FollowButton.tsx';
-
-const SearchBar = styled(ContentColumn)`
-  padding: 0px ${GUTTER}px 12px;
-`;
 
 function AuthorList({ authors, empty }: { authors: ListedAuthor[]; empty: ReactNode }): ReactNode {
   return (
@@ -88,12 +81,11 @@ export default function FollowingScreen(): ReactNode {
   );
   return (
     <Screen
+      centered
       layout="fill"
       title={t('following.title')}
       header={
-        <SearchBar>
-          <SearchBox label={t(`search.label.${kind}`)} value={inputText} onChange={setInputText} />
-        </SearchBar>
+        <SearchTools label={t(`search.label.${kind}`)} value={inputText} onChange={setInputText} />
       }
     >
       {searchText.length >= PEOPLE_LIMITS.searchLetters ? (

@@ -23,7 +23,7 @@ export function SearchPanel({ label, search, onChange }: SearchPanelProps): Reac
     <SearchTools label={label} value={search.text} onChange={text => onChange({ ...search, text })}>
       <Button
         iconOnly
-        icon="email-mark-as-unread"
+        icon="message-badge-outline"
         label={t('onlyUnread')}
         chosen={search.unread}
         onPress={() => onChange({ ...search, unread: !search.unread })}

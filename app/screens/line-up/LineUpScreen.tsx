@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { Body, Hairline, Inline } from '../../theme/primitives.ts';
 import { Button, type Action } from '../../widgets/Button.tsx';
+import { ButtonRow } from '../../widgets/ButtonRow.tsx';
 import { Dialog } from '../../widgets/Dialog.tsx';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { ExpandingRow } from '../../widgets/ExpandingRow.tsx';
@@ -41,14 +42,14 @@ function SectionRow({ section, siblings, onTask }: SectionRowProps): ReactNode {
         </Inline>
       ))}
       <Hairline />
-      <Inline $wrap>
+      <ButtonRow>
         <Button
           icon="plus"
           label={t('lineUp.roles.add')}
           onPress={() => onTask({ kind: 'add', level: 'roles', sectionId: section.id })}
         />
         <ItemMenu level="sections" item={section} siblings={siblings} onTask={onTask} />
-      </Inline>
+      </ButtonRow>
     </ExpandingRow>
   );
 }
@@ -66,6 +67,7 @@ function LineUp({ ensemble }: { ensemble: Ensemble }): ReactNode {
 
   return (
     <Screen
+      centered
       title={t('lineUp.title')}
       subtitle={ensemble.name}
       actions={<Button iconOnly {...addSection} />}

@@ -3,8 +3,8 @@ import type { NearbyEnsemble } from '@ripieno/contract/places/map';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../contexts/session.tsx';
-import { Inline } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { ButtonRow } from '../../widgets/ButtonRow.tsx';
 import { FollowButton } from '../follows/FollowButton.tsx';
 
 /** What can be done with an ensemble found on the map. */
@@ -13,7 +13,7 @@ export function EnsembleActions({ ensemble }: { ensemble: NearbyEnsemble }): Rea
   const navigation = useNavigation();
   const mayJoin = useUser().kind === 'musician' && !ensemble.membership;
   return (
-    <Inline $wrap>
+    <ButtonRow>
       <FollowButton key={ensemble.id} type="ensemble" id={ensemble.id} />
       <Button
         icon="earth"
@@ -27,6 +27,6 @@ export function EnsembleActions({ ensemble }: { ensemble: NearbyEnsemble }): Rea
           onPress={() => navigation.navigate('RequestToJoin', { ensembleId: ensemble.id })}
         />
       )}
-    </Inline>
+    </ButtonRow>
   );
 }

@@ -18,9 +18,8 @@ interface MapFiltersProps {
 }
 
 const Bar = styled(Inline)`
-  padding: 8px ${GUTTER}px;
-  border-bottom-width: 1px;
-  border-color: ${({ theme }) => theme.line};
+  padding: 8px ${GUTTER}px 12px;
+  background-color: ${({ theme }) => theme.panel};
 `;
 
 const Share = styled.View`

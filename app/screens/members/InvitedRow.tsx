@@ -5,8 +5,8 @@ import { useDates } from '../../formatters/use-dates.ts';
 import { toWallClock } from '../../formatters/zones.ts';
 import { useRevoke } from '../../model/inviting.ts';
 import { getDisplayName, type RosterInvitation } from '../../model/roster.ts';
-import { Inline } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { ButtonRow } from '../../widgets/ButtonRow.tsx';
 import { ExpandingRow } from '../../widgets/ExpandingRow.tsx';
 import { HoldButton } from '../../widgets/HoldButton.tsx';
 import { Remark } from '../../widgets/Remark.tsx';
@@ -31,7 +31,7 @@ function InvitationActions({ invitation, ensemble, onEdit }: InvitedRowProps): R
   const resend = useResendAction(ensemble.id, [invitation]);
   const revoke = useRevoke();
   return (
-    <Inline $wrap $top>
+    <ButtonRow alwaysJustify>
       <Button icon="pencil-outline" label={t('members.edit')} onPress={() => onEdit(invitation)} />
       <Button {...resend} />
       <HoldButton
@@ -41,7 +41,7 @@ function InvitationActions({ invitation, ensemble, onEdit }: InvitedRowProps): R
         busy={revoke.isPending}
         onConfirm={() => revoke.mutate(invitation.id)}
       />
-    </Inline>
+    </ButtonRow>
   );
 }
 
@@ -51,6 +51,7 @@ export function InvitedRow({ invitation, ensemble, onEdit }: InvitedRowProps): R
   const { state } = invitation;
   return (
     <ExpandingRow
+      fill
       id={invitation.id}
       title={getDisplayName(invitation)}
       detail={invitation.roleName ?? t('noRole')}

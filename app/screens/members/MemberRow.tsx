@@ -5,8 +5,9 @@ import { useUser } from '../../contexts/session.tsx';
 import { joinFacts } from '../../formatters/facts.ts';
 import { useRemoveMember } from '../../model/members.ts';
 import type { RosterMember } from '../../model/roster.ts';
-import { Detail, Inline } from '../../theme/primitives.ts';
+import { Detail } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { ButtonRow } from '../../widgets/ButtonRow.tsx';
 import { ExpandingRow } from '../../widgets/ExpandingRow.tsx';
 import { HoldButton } from '../../widgets/HoldButton.tsx';
 import { Remark } from '../../widgets/Remark.tsx';
@@ -25,7 +26,7 @@ function MemberActions({ member, onEdit }: MemberRowProps): ReactNode {
   const isMe = useUser().id === member.userId;
   const remove = useRemoveMember();
   return (
-    <Inline $wrap $top>
+    <ButtonRow alwaysJustify>
       {!isMe && <MessageButton to="member" id={member.userId} name={member.name} />}
       <ProfileButton userId={member.userId} />
       {onEdit && (
@@ -40,7 +41,7 @@ function MemberActions({ member, onEdit }: MemberRowProps): ReactNode {
           onConfirm={() => remove.mutate(member.id)}
         />
       )}
-    </Inline>
+    </ButtonRow>
   );
 }
 
@@ -57,6 +58,7 @@ export function MemberRow({ member, onEdit }: MemberRowProps): ReactNode {
   );
   return (
     <ExpandingRow
+      fill
       id={member.id}
       title={member.name}
       detail={detail}

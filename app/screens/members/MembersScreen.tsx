@@ -15,7 +15,7 @@ import { Menu } from '../../widgets/Menu.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { CurrentEnsemble } from '../ensembles/CurrentEnsemble.tsx';
-import { PhoneSwitcher } from '../ensembles/PhoneSwitcher.tsx';
+import { useSwitcherHeading } from '../ensembles/use-switcher-heading.tsx';
 import { useGroupInvitations } from '../invitations/use-group-invitations.ts';
 import { Roster } from './Roster.tsx';
 import { RosterNotices } from './RosterNotices.tsx';
@@ -24,6 +24,7 @@ function EnsembleMembers({ summary }: { summary: EnsembleSummary }): ReactNode {
   const { t } = useTranslation('ensembles');
   const navigation = useNavigation();
   const wide = useWide();
+  const heading = useSwitcherHeading({ title: t('members.title') });
   const ensembleQuery = useEnsemble(summary.id);
   const membersQuery = useMembers(summary.id);
   const invitationsQuery = useSentInvitations(summary);
@@ -68,7 +69,7 @@ function EnsembleMembers({ summary }: { summary: EnsembleSummary }): ReactNode {
     <Screen
       title={t('members.title')}
       subtitle={joinFacts(
-        wide && summary.name,
+        (wide || !!heading) && summary.name,
         memberCount > 0 && t('members.count', { count: memberCount }),
         invitedCount > 0 && t('members.invitedCount', { count: invitedCount }),
       )}
@@ -78,7 +79,7 @@ function EnsembleMembers({ summary }: { summary: EnsembleSummary }): ReactNode {
           <Menu label={t('members.more')} items={more} />
         </>
       }
-      header={<PhoneSwitcher />}
+      heading={heading}
       layout="fill"
     >
       <QueryView query={ensembleQuery}>

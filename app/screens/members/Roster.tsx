@@ -49,6 +49,7 @@ export function Roster({ ensemble, members, invitations, ...frame }: RosterProps
     <>
       <SearchableList
         {...frame}
+        tileWidth={340}
         items={entries}
         keyOf={entry => entry.id}
         groupOf={entry =>

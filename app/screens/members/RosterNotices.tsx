@@ -4,9 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSentInvitations } from '../../model/inviting.ts';
 import { useRequests } from '../../model/requests.ts';
-import { Padded } from '../../theme/primitives.ts';
 import { Banner } from '../../widgets/Banner.tsx';
-import { Notice } from '../../widgets/Notice.tsx';
 import { useResendAction } from './use-resend-action.ts';
 
 /** What waits for an admin, above the members. */
@@ -31,22 +29,19 @@ export function RosterNotices({ ensemble }: { ensemble: EnsembleSummary }): Reac
           {t('members.invitationsFailed')}
         </Banner>
       )}
-      {waiting + expired.length + undelivered.length > 0 && (
-        <Padded>
-          {waiting > 0 && (
-            <Notice icon="account-clock-outline" action={review}>
-              {t('requests.count', { count: waiting })}
-            </Notice>
-          )}
-          {expired.length > 0 && (
-            <Notice tone="late" action={resend}>
-              {t('members.expired', { count: expired.length })}
-            </Notice>
-          )}
-          {undelivered.length > 0 && (
-            <Notice tone="no">{t('members.undelivered', { count: undelivered.length })}</Notice>
-          )}
-        </Padded>
+
+      {waiting > 0 && (
+        <Banner tone="accent" icon="account-clock-outline" action={review}>
+          {t('requests.count', { count: waiting })}
+        </Banner>
+      )}
+      {expired.length > 0 && (
+        <Banner tone="late" action={{ ...resend, icon: undefined }}>
+          {t('members.expired', { count: expired.length })}
+        </Banner>
+      )}
+      {undelivered.length > 0 && (
+        <Banner tone="no">{t('members.undelivered', { count: undelivered.length })}</Banner>
       )}
     </>
   );

@@ -5,8 +5,8 @@ import { joinFacts } from '../../formatters/facts.ts';
 import { usePersonName } from '../../formatters/use-person-name.ts';
 import { useSentAt } from '../../formatters/use-sent-at.ts';
 import { useDismissReport, useRemoveReportedContent, useReportQueue } from '../../model/reports.ts';
-import { Inline } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { ButtonRow } from '../../widgets/ButtonRow.tsx';
 import { useConfirm } from '../../widgets/confirm.tsx';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { AttachmentList } from '../../widgets/files/AttachmentList.tsx';
@@ -52,7 +52,7 @@ function ReportRow({ report }: { report: Report }): ReactNode {
           {!!report.note && (
             <Remark icon="flag-outline">{t('queue.note', { note: report.note })}</Remark>
           )}
-          <Inline $wrap>
+          <ButtonRow>
             <Button
               icon="check"
               label={t('queue.dismiss')}
@@ -66,7 +66,7 @@ function ReportRow({ report }: { report: Report }): ReactNode {
               busy={remove.isPending}
               onPress={() => void confirmRemoval()}
             />
-          </Inline>
+          </ButtonRow>
         </>
       }
     />

@@ -8,6 +8,7 @@ import { toWallClock } from '../../formatters/zones.ts';
 import { useApproveSubmission, useSubmissionMatches } from '../../model/catalog.ts';
 import { Body, Caption, Detail, Inline, TextColumn } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { ButtonRow } from '../../widgets/ButtonRow.tsx';
 import { NarrowStack } from '../../widgets/columns.ts';
 import { useConfirm } from '../../widgets/confirm.tsx';
 import { Dialog } from '../../widgets/Dialog.tsx';
@@ -40,7 +41,7 @@ export function SubmissionReview({ submission }: { submission: Submission }): Re
           ensembles: submission.ensembleNames.join(', '),
         })}
       </Detail>
-      <Inline $wrap>
+      <ButtonRow>
         <Button
           tone="yes"
           label={t('moderation.approve')}
@@ -49,7 +50,7 @@ export function SubmissionReview({ submission }: { submission: Submission }): Re
         />
         <Button label={t('moderation.correct')} onPress={() => setForm('correct')} />
         <Button tone="danger" label={t('moderation.reject')} onPress={() => setForm('reject')} />
-      </Inline>
+      </ButtonRow>
       {matches?.length === 0 && <Detail>{t('moderation.noNearMatches')}</Detail>}
       {!!matches?.length && <Caption>{t('moderation.nearMatches')}</Caption>}
       {matches?.map(piece => (

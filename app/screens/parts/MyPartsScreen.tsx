@@ -7,19 +7,17 @@ import { joinFacts } from '../../formatters/facts.ts';
 import { useKeepFiles } from '../../model/kept-files.ts';
 import { useMyParts } from '../../model/parts.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
-import { useWide } from '../../theme/use-wide.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
-import { EnsembleSwitcher } from '../../widgets/EnsembleSwitcher.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
+import { useSwitcherHeading } from '../ensembles/use-switcher-heading.tsx';
 import { NoEnsemble } from '../home/NoEnsemble.tsx';
 import { FolderList } from './FolderList.tsx';
 import { useSavedKeys } from './use-saved-keys.ts';
 
 export default function MyPartsScreen({ navigation }: ScreenProps<'Parts'>): ReactNode {
   const { t } = useTranslation(['music', 'common']);
-  const wide = useWide();
   const { chosen, current, ensembles, query: choice } = useEnsembleChoice();
   const query = useMyParts();
   const folders = useMemo(
@@ -29,6 +27,7 @@ export default function MyPartsScreen({ navigation }: ScreenProps<'Parts'>): Rea
   const shownEnsembles = chosen ? [chosen] : ensembles;
   const organizes = shownEnsembles.some(({ permission }) => permits(permission, 'organizer'));
   const title = t('mine.title');
+  const heading = useSwitcherHeading({ title, allowAll: true });
 
   const empty = (
     <EmptyState
@@ -47,9 +46,7 @@ export default function MyPartsScreen({ navigation }: ScreenProps<'Parts'>): Rea
     <Screen
       layout="fill"
       title={title}
-      heading={
-        !wide && ensembles.length > 1 ? <EnsembleSwitcher allowAll title={title} /> : undefined
-      }
+      heading={heading}
       subtitle={
         shownEnsembles.length > 1
           ? t('common:switcher.all')

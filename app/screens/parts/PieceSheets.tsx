@@ -3,8 +3,9 @@ import type { PieceDetail } from '@ripieno/contract/music/parts';
 import { lazy, Suspense, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sheetsOf, type Sheet } from '../../model/sheets.ts';
-import { Body, Hairline, Inline, Padded } from '../../theme/primitives.ts';
+import { Body, Hairline, Padded } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { ButtonRow } from '../../widgets/ButtonRow.tsx';
 import { NarrowStack } from '../../widgets/columns.ts';
 import { Dialog } from '../../widgets/Dialog.tsx';
 import { Shimmer } from '../../widgets/Shimmer.tsx';
@@ -30,10 +31,10 @@ export function PieceSheets({
       <Padded>
         <NarrowStack $gap={16}>
           {sheets.length === 0 && <Body $tone="muted">{t('piece.noParts')}</Body>}
-          <Inline $wrap>
+          <ButtonRow>
             <FilePartsButton pieceId={piece.id} />
             <Button icon="plus" label={t('piece.addOne')} onPress={() => setEditing({})} />
-          </Inline>
+          </ButtonRow>
         </NarrowStack>
       </Padded>
       <Hairline />

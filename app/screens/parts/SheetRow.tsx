@@ -7,8 +7,9 @@ import { useDates } from '../../formatters/use-dates.ts';
 import { toWallClock } from '../../formatters/zones.ts';
 import { useRemovePart } from '../../model/parts.ts';
 import type { Sheet } from '../../model/sheets.ts';
-import { Detail, Inline } from '../../theme/primitives.ts';
+import { Detail } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { ButtonRow } from '../../widgets/ButtonRow.tsx';
 import { useConfirm } from '../../widgets/confirm.tsx';
 import { ExpandingRow } from '../../widgets/ExpandingRow.tsx';
 import { useSaveActions } from '../../widgets/files/SaveButton.tsx';
@@ -67,7 +68,7 @@ function SheetActions({ sheet: { part, loans }, ensemble, onEdit }: SheetRowProp
           dates.date(toWallClock(part.uploadedAt, ensemble.timeZone).date),
         )}
       </Detail>
-      <Inline $wrap>
+      <ButtonRow>
         <Button
           icon="book-open-page-variant-outline"
           label={t('part.open')}
@@ -86,7 +87,7 @@ function SheetActions({ sheet: { part, loans }, ensemble, onEdit }: SheetRowProp
             onPress={() => removal.mutate(loan.id)}
           />
         ))}
-      </Inline>
+      </ButtonRow>
     </>
   );
 }

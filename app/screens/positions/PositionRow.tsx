@@ -2,8 +2,8 @@ import type { Position } from '@ripieno/contract/places/positions';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeletePosition, useSavePosition } from '../../model/positions.ts';
-import { Inline } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { ButtonRow } from '../../widgets/ButtonRow.tsx';
 import { Remark } from '../../widgets/Remark.tsx';
 import { Row } from '../../widgets/Row.tsx';
 import { EditAndDelete } from '../network/EditAndDelete.tsx';
@@ -25,7 +25,7 @@ export function PositionRow({
       title={roleName}
       detail={position.text}
       footer={
-        <Inline $wrap role="group" aria-label={roleName}>
+        <ButtonRow role="group" aria-label={roleName}>
           <Button
             label={t(open ? 'positions.close' : 'positions.reopen')}
             busy={save.isPending}
@@ -36,7 +36,7 @@ export function PositionRow({
             deletion={deletion}
             onEdit={onEdit}
           />
-        </Inline>
+        </ButtonRow>
       }
     >
       {open ? (

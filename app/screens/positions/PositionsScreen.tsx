@@ -52,6 +52,7 @@ function Positions({ ensemble }: { ensemble: Ensemble }): ReactNode {
 
   return (
     <Screen
+      centered
       title={t('positions.title')}
       subtitle={ensemble.name}
       actions={<Button iconOnly={!wide} {...add} />}

@@ -4,8 +4,8 @@ import { screenPath } from '@ripieno/contract/screen-paths';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../contexts/session.tsx';
-import { Inline } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { ButtonRow } from '../../widgets/ButtonRow.tsx';
 import { SafetyMenu } from '../../widgets/reports/SafetyMenu.tsx';
 import { FollowButton } from '../follows/FollowButton.tsx';
 import { CopyLinkButton } from '../network/CopyLinkButton.tsx';
@@ -17,14 +17,14 @@ export function ProfileActions({ profile }: { profile: Profile }): ReactNode {
   const { id, name, isPrivate } = profile;
   if (useUser().id !== id) {
     return (
-      <Inline $wrap>
+      <ButtonRow>
         <FollowButton type="user" id={id} needsApproval={isPrivate} />
         <SafetyMenu subjectType="profile" subjectId={id} authorId={id} authorName={name} />
-      </Inline>
+      </ButtonRow>
     );
   }
   return (
-    <Inline $wrap>
+    <ButtonRow>
       <Button
         filled={profile.instruments.length === 0}
         icon="pencil-outline"
@@ -36,6 +36,6 @@ export function ProfileActions({ profile }: { profile: Profile }): ReactNode {
         onPress={() => navigation.navigate('Followers')}
       />
       <CopyLinkButton path={screenPath.profile(id)} />
-    </Inline>
+    </ButtonRow>
   );
 }

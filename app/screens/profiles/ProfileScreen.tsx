@@ -19,7 +19,7 @@ export default function ProfileScreen({ route }: ScreenProps<'Profile'>): ReactN
   const { userId } = route.params;
   const isOwn = useUser().id === userId;
   return (
-    <Screen layout="fill" title={t('profile.title')} header={<ConfirmBanner />}>
+    <Screen centered layout="fill" title={t('profile.title')} header={<ConfirmBanner />}>
       {isOwn ? <OwnProfileTab /> : <OtherProfile userId={userId} />}
     </Screen>
   );

@@ -31,7 +31,7 @@ interface ProfileViewProps {
 }
 
 const Fact = styled.View`
-  padding: 8px ${GUTTER}px;
+  padding: 4px ${GUTTER}px 12px;
 `;
 
 export function ProfileView({ profile, remarks, announcements }: ProfileViewProps): ReactNode {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { Grow, Hairline, Inline, RowTitle, Stack } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { ButtonRow } from '../../widgets/ButtonRow.tsx';
 
 interface RepeatedFieldsProps {
   name: string;
@@ -59,9 +60,9 @@ export function RepeatedFields({
           </Fragment>
         );
       })}
-      <Inline>
+      <ButtonRow>
         <Button icon="plus" label={addLabel} onPress={() => append(blank)} />
-      </Inline>
+      </ButtonRow>
     </Stack>
   );
 }

@@ -16,7 +16,7 @@ import { SearchableList } from '../../widgets/SearchableList.tsx';
 import { Split } from '../../widgets/Split.tsx';
 import { SubmissionState } from '../catalog/SubmissionState.tsx';
 import { CurrentEnsemble } from '../ensembles/CurrentEnsemble.tsx';
-import { PhoneSwitcher } from '../ensembles/PhoneSwitcher.tsx';
+import { useSwitcherHeading } from '../ensembles/use-switcher-heading.tsx';
 import { PiecePane } from './PiecePane.tsx';
 
 export default function LibraryScreen(props: ScreenProps<'Library'>): ReactNode {
@@ -35,6 +35,7 @@ function Library({
 }: ScreenProps<'Library'> & { ensemble: EnsembleSummary }): ReactNode {
   const { t } = useTranslation('music');
   const wide = useWide();
+  const heading = useSwitcherHeading({ title: t('library.title') });
   const query = useLibrary(ensemble.id);
   const removal = useRemovePiece();
   const leavingId = removal.isPending ? removal.variables : undefined;
@@ -58,7 +59,7 @@ function Library({
         ensemble.name,
         query.data && t('library.count', { count: pieces.length }),
       )}
-      header={<PhoneSwitcher />}
+      heading={heading}
       actions={organizes && <Button iconOnly {...add} />}
     >
       <QueryView query={query}>

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useEnsembleChoice } from '../../contexts/ensemble-choice.tsx';
 import { useAdmittedUserId, useSession } from '../../contexts/session.tsx';
 import { useFollow } from '../../model/follows.ts';
-import { Inline } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { ButtonRow } from '../../widgets/ButtonRow.tsx';
 import { InlineSignIn } from '../accounts/InlineSignIn.tsx';
 import { FollowButton } from '../follows/FollowButton.tsx';
 
@@ -42,7 +42,7 @@ export function PublicPageActions({
 
   return (
     <>
-      <Inline $wrap>
+      <ButtonRow>
         {isAnonymous && (
           <Button
             filled
@@ -66,7 +66,7 @@ export function PublicPageActions({
             onPress={() => navigation.navigate('NewPost', { authorId: page.id })}
           />
         )}
-      </Inline>
+      </ButtonRow>
       {isAnonymous && deferredAction && <InlineSignIn purpose={deferredAction} />}
     </>
   );

@@ -64,6 +64,7 @@ export default function PublicPageScreen({ route }: ScreenProps<'PublicPage'>): 
   const query = usePublicPage(route.params.ensembleId);
   return (
     <Screen
+      centered
       layout="fill"
       title={query.data?.name ?? t('publicPage.title')}
       actions={query.data && <CopyLinkButton path={screenPath.publicPage(query.data.id)} />}

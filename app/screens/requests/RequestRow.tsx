@@ -9,6 +9,7 @@ import { toWallClock } from '../../formatters/zones.ts';
 import { useApproveRequest, useRejectRequest } from '../../model/requests.ts';
 import { Body, Detail, Inline } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { ButtonRow } from '../../widgets/ButtonRow.tsx';
 import { NarrowStack } from '../../widgets/columns.ts';
 import { useConfirm } from '../../widgets/confirm.tsx';
 import { ExpandingRow } from '../../widgets/ExpandingRow.tsx';
@@ -94,10 +95,10 @@ export function RequestRow({
     >
       <NarrowStack $gap={16}>
         {!!request.note && <Body selectable>{request.note}</Body>}
-        <Inline $wrap>
+        <ButtonRow>
           <MessageButton to="request" id={request.id} name={request.name} />
           <ProfileButton userId={request.userId} />
-        </Inline>
+        </ButtonRow>
         <Decision key={request.id} {...props} />
       </NarrowStack>
     </ExpandingRow>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useRequests } from '../../model/requests.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
+import { GroupHeading } from '../../widgets/GroupHeading.tsx';
 import { List } from '../../widgets/List.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
@@ -16,7 +17,7 @@ function Requests({ ensemble }: { ensemble: Ensemble }): ReactNode {
   const query = useRequests(ensemble);
   const { joinLink } = useGroupInvitations(ensemble.id);
   return (
-    <Screen title={t('requests.title')} subtitle={ensemble.name} layout="fill">
+    <Screen centered title={t('requests.title')} subtitle={ensemble.name} layout="fill">
       <QueryView query={query}>
         {({ requests }) => (
           <List
@@ -29,6 +30,11 @@ function Requests({ ensemble }: { ensemble: Ensemble }): ReactNode {
                 startsOpen={request === requests[0]}
               />
             )}
+            header={
+              requests.length > 0 && (
+                <GroupHeading>{t('requests.count', { count: requests.length })}</GroupHeading>
+              )
+            }
             empty={
               <EmptyState
                 icon="account-clock-outline"

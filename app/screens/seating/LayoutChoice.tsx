@@ -1,8 +1,8 @@
 import { LAYOUTS, type Layout } from '@ripieno/contract/seating/terms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Inline } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { ButtonRow } from '../../widgets/ButtonRow.tsx';
 
 export function LayoutChoice({
   value,
@@ -13,7 +13,7 @@ export function LayoutChoice({
 }): ReactNode {
   const { t } = useTranslation('seating');
   return (
-    <Inline $wrap role="radiogroup" aria-label={t('layout')}>
+    <ButtonRow alwaysJustify role="radiogroup" aria-label={t('layout')}>
       {LAYOUTS.map(layout => (
         <Button
           key={layout}
@@ -24,6 +24,6 @@ export function LayoutChoice({
           onPress={() => layout !== value && onChange(layout)}
         />
       ))}
-    </Inline>
+    </ButtonRow>
   );
 }

@@ -12,6 +12,11 @@ export const SectionDot = styled.View<{ $section?: Section }>`
   background-color: ${({ theme, $section }) => ($section ? blockColour(theme, $section.order) : theme.muted)};
 `;
 
+const Entries = styled(Inline)`
+  row-gap: 4px;
+  padding-top: 8px;
+`;
+
 /** The colours of the sections that have a block or a seated player. */
 export function Legend({
   lineUp,
@@ -21,7 +26,7 @@ export function Legend({
   const used = new Set(seats.flatMap(seat => [seat.sectionId, seat.membershipId]));
   for (const player of players) if (used.has(player.id)) used.add(player.roleId);
   return (
-    <Inline $wrap $gap={12}>
+    <Entries $wrap $gap={12}>
       {lineUp.sections
         .filter(({ id, roles }) => used.has(id) || roles.some(role => used.has(role.id)))
         .map(section => (
@@ -30,6 +35,6 @@ export function Legend({
             <Detail>{section.name}</Detail>
           </Inline>
         ))}
-    </Inline>
+    </Entries>
   );
 }

@@ -8,8 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { joinFacts } from '../../formatters/facts.ts';
 import { useCreatePlan, usePlans } from '../../model/seating.ts';
-import { Body, Hairline, Inline, Padded, RowTitle } from '../../theme/primitives.ts';
+import { Body, Hairline, Padded, RowTitle } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { ButtonRow } from '../../widgets/ButtonRow.tsx';
 import { Menu } from '../../widgets/Menu.tsx';
 import { OpenInvitationsRemark } from '../invitations/OpenInvitationsRemark.tsx';
 import { ChartView } from './ChartView.tsx';
@@ -59,7 +60,7 @@ export function PlanOffer({ projectId, ensemble, players, onCreated }: PlanOffer
       </ScrollView>
       <Hairline />
       <Padded>
-        <Inline $wrap>
+        <ButtonRow>
           <Button
             filled
             label={t('offer.accept')}
@@ -81,7 +82,7 @@ export function PlanOffer({ projectId, ensemble, players, onCreated }: PlanOffer
               onPress: () => create.mutate({ copyFrom: plan.projectId }),
             }))}
           />
-        </Inline>
+        </ButtonRow>
       </Padded>
     </>
   );

@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useProjectSeating } from '../../model/seating.ts';
-import { Inline, Padded } from '../../theme/primitives.ts';
+import { Padded } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { ButtonRow } from '../../widgets/ButtonRow.tsx';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
 import type { ProjectSubject } from '../projects/project-subject.ts';
@@ -47,11 +48,11 @@ export default function ProjectSeating({ project, ensemble }: ProjectSubject): R
               action={<PrintButton path={`/projects/${project.id}/seating.pdf`} />}
             />
             <Padded>
-              <Inline>
+              <ButtonRow>
                 {organizes && (
                   <Button filled icon="seat-outline" label={t('edit')} onPress={edit} />
                 )}
-              </Inline>
+              </ButtonRow>
             </Padded>
           </ScrollView>
         );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Inline } from '../../theme/primitives.ts';
 import { Button } from '../Button.tsx';
+import { ButtonRow } from '../ButtonRow.tsx';
 import type { IconName } from '../Icon.tsx';
 import { FieldFrame } from './FieldFrame.tsx';
 import { useField, type FieldProps } from './use-field.ts';
@@ -14,18 +14,19 @@ export function ChoiceField({ name, label, hint, options }: ChoiceFieldProps): R
   const { value: chosen, error, attach, onChange } = useField<string>(name);
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <Inline $wrap role="radiogroup" aria-label={label}>
+      <ButtonRow alwaysJustify role="radiogroup" aria-label={label}>
         {options.map(({ value, ...face }, index) => (
           <Button
             key={value}
             ref={index === 0 ? attach : undefined}
             role="radio"
             {...face}
+            quiet={!!chosen}
             chosen={value === chosen}
             onPress={() => onChange(value)}
           />
         ))}
-      </Inline>
+      </ButtonRow>
     </FieldFrame>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Inline } from '../../theme/primitives.ts';
 import { Button } from '../Button.tsx';
+import { ButtonRow } from '../ButtonRow.tsx';
 import type { ChoiceFieldProps } from './ChoiceField.tsx';
 import { FieldFrame } from './FieldFrame.tsx';
 import { useField } from './use-field.ts';
@@ -10,7 +10,7 @@ export function MultiChoiceField({ name, label, hint, options }: ChoiceFieldProp
   const { value: values = [], error, attach, onChange } = useField<string[]>(name);
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <Inline $wrap role="group" aria-label={label}>
+      <ButtonRow alwaysJustify role="group" aria-label={label}>
         {options.map((option, index) => {
           const chosen = values.includes(option.value);
           const others = values.filter(value => value !== option.value);
@@ -21,12 +21,13 @@ export function MultiChoiceField({ name, label, hint, options }: ChoiceFieldProp
               role="checkbox"
               label={option.label}
               icon={chosen ? 'checkbox-marked-outline' : 'checkbox-blank-outline'}
+              quiet
               chosen={chosen}
               onPress={() => onChange(chosen ? others : [...others, option.value])}
             />
           );
         })}
-      </Inline>
+      </ButtonRow>
     </FieldFrame>
   );
 }

@@ -6,8 +6,8 @@ import { useField, type FieldProps } from './use-field.ts';
 export function SwitchField({ name, label, hint }: FieldProps): ReactNode {
   const { value = false, error, onChange } = useField<boolean>(name);
   return (
-    <FieldFrame hint={hint} error={error}>
-      <Switch label={label} value={value} onChange={onChange} />
+    <FieldFrame error={error}>
+      <Switch label={label} hint={hint} value={value} onChange={onChange} />
     </FieldFrame>
   );
 }

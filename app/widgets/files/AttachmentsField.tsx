@@ -8,8 +8,9 @@ import { useFileInfo } from '../../model/files.ts';
 import type { UploadOptions } from '../../model/uploads.ts';
 import type { LocalFile } from '../../services/device-files.ts';
 import { isRefusal } from '../../services/failures.ts';
-import { Detail, Inline, Stack } from '../../theme/primitives.ts';
+import { Detail, Stack } from '../../theme/primitives.ts';
 import { Button } from '../Button.tsx';
+import { ButtonRow } from '../ButtonRow.tsx';
 import { FieldFrame } from '../fields/FieldFrame.tsx';
 import { useField, type FieldProps } from '../fields/use-field.ts';
 import { DropZone } from './DropZone.tsx';
@@ -82,7 +83,7 @@ export function AttachmentsField(props: AttachmentsFieldProps): ReactNode {
             <Attached key={fileKey} fileKey={fileKey} onRemove={remove} />
           ))}
           <UploadList {...batch} />
-          <Inline $wrap>
+          <ButtonRow>
             {kinds.some(kind => kind !== 'image' && kind !== 'video') && (
               <Button
                 icon="paperclip"
@@ -97,7 +98,7 @@ export function AttachmentsField(props: AttachmentsFieldProps): ReactNode {
                 onPress={() => pick.media({ videos, multiple: true })}
               />
             )}
-          </Inline>
+          </ButtonRow>
         </Stack>
       </FieldFrame>
     </DropZone>

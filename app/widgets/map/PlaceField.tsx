@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { useDevice } from '../../contexts/device.tsx';
 import { cameraOn } from '../../model/map-geometry.ts';
-import { Inline, InputBox, Stack } from '../../theme/primitives.ts';
+import { InputBox, Stack } from '../../theme/primitives.ts';
 import { Button } from '../Button.tsx';
+import { ButtonRow } from '../ButtonRow.tsx';
 import { FieldFrame } from '../fields/FieldFrame.tsx';
 import { useField } from '../fields/use-field.ts';
 import { Remark } from '../Remark.tsx';
@@ -81,10 +82,10 @@ export function PlaceField({ label, hint, exact, near, radiusKm = 0 }: PlaceFiel
             {t('place.placed')}
           </Remark>
         )}
-        <Inline $wrap>
+        <ButtonRow>
           <Button {...locate} />
           {pin && <Button quiet label={t('place.remove')} onPress={() => place(undefined)} />}
-        </Inline>
+        </ButtonRow>
       </Stack>
     </FieldFrame>
   );

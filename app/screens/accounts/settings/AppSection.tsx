@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../../contexts/session.tsx';
 import { useChangeAccount } from '../../../model/account-settings.ts';
-import { Body, Detail, Hairline, Inline, Padded, Stack } from '../../../theme/primitives.ts';
+import { Detail, Inline, Stack } from '../../../theme/primitives.ts';
 import { THEME_CHOICES, useThemeChoice } from '../../../theme/theme-choice.tsx';
 import { Button } from '../../../widgets/Button.tsx';
 import { Row } from '../../../widgets/Row.tsx';
@@ -46,21 +46,19 @@ function ThemeButtons(): ReactNode {
   const { t } = useTranslation('accounts');
   const { choice, choose } = useThemeChoice();
   return (
-    <Padded>
-      <Body>{t('account.theme')}</Body>
-      <Inline role="radiogroup" aria-label={t('account.theme')}>
-        {THEME_CHOICES.map(theme => (
-          <Button
-            grow
-            key={theme}
-            role="radio"
-            label={t(`account.themes.${theme}`)}
-            chosen={theme === choice}
-            onPress={() => choose(theme)}
-          />
-        ))}
-      </Inline>
-    </Padded>
+    <Inline role="radiogroup" aria-label={t('account.theme')}>
+      {THEME_CHOICES.map(theme => (
+        <Button
+          grow
+          quiet
+          key={theme}
+          role="radio"
+          label={t(`account.themes.${theme}`)}
+          chosen={theme === choice}
+          onPress={() => choose(theme)}
+        />
+      ))}
+    </Inline>
   );
 }
 
@@ -88,8 +86,7 @@ export function AppSection(): ReactNode {
         detail={LANGUAGE_NAMES[language]}
         content={LanguageChoice}
       />
-      <ThemeButtons />
-      <Hairline />
+      <Row icon="theme-light-dark" title={t('account.theme')} footer={<ThemeButtons />} />
     </Section>
   );
 }

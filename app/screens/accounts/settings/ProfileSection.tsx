@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { accountChanges } from '@ripieno/contract/accounts/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
 import { useUser } from '../../../contexts/session.tsx';
 import { useChangeAccount } from '../../../model/account-settings.ts';
-import { Detail, Hairline, Padded } from '../../../theme/primitives.ts';
+import { GUTTER } from '../../../theme/measures.ts';
+import { Hairline } from '../../../theme/primitives.ts';
 import { Form } from '../../../widgets/fields/Form.tsx';
 import { SubmitButton } from '../../../widgets/fields/SubmitButton.tsx';
 import { TextField } from '../../../widgets/fields/TextField.tsx';
@@ -12,6 +14,10 @@ import { useSchemaForm } from '../../../widgets/fields/use-schema-form.ts';
 import { Row } from '../../../widgets/Row.tsx';
 import { Switch } from '../../../widgets/Switch.tsx';
 import { DialogRow, Section, type SettingFormProps } from './Section.tsx';
+
+const SwitchRow = styled.View`
+  padding: 4px ${GUTTER}px 12px;
+`;
 
 function NameForm({ onDone }: SettingFormProps): ReactNode {
   const { t } = useTranslation(['accounts', 'common']);
@@ -52,14 +58,15 @@ export function ProfileSection(): ReactNode {
       />
       {user.kind === 'musician' && (
         <>
-          <Padded $gap={0}>
+          <SwitchRow>
             <Switch
+              icon="lock-outline"
               label={t('account.private')}
+              hint={t(isPrivate ? 'account.privateHint' : 'account.publicHint')}
               value={isPrivate}
               onChange={on => mutate({ isPrivate: on })}
             />
-            <Detail>{t(isPrivate ? 'account.privateHint' : 'account.publicHint')}</Detail>
-          </Padded>
+          </SwitchRow>
           <Hairline />
         </>
       )}

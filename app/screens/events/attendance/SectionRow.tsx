@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { countAnswers, type SectionGroup } from '../../../model/attendance-sections.ts';
 import { GUTTER } from '../../../theme/measures.ts';
-import { Body, Grow, Hairline, Inline, Strong } from '../../../theme/primitives.ts';
+import { Body, Grow, Inline, Strong } from '../../../theme/primitives.ts';
 import { AnswersBar } from '../../../widgets/AnswersBar.tsx';
 import { Icon } from '../../../widgets/Icon.tsx';
 import { Touchable } from '../../../widgets/Touchable.tsx';
@@ -15,7 +15,14 @@ interface SectionRowProps extends SectionGroup<Attendee> {
   eventId: string;
   missingRoleIds: readonly string[];
   isEditable: boolean;
+  isHalfWidth: boolean;
 }
+
+const Frame = styled.View<{ $isHalfWidth: boolean }>`
+  width: ${({ $isHalfWidth }) => ($isHalfWidth ? 50 : 100)}%;
+  border-bottom-width: 1px;
+  border-color: ${({ theme }) => theme.line};
+`;
 
 const Summary = styled(Touchable)`
   gap: 2px;
@@ -34,13 +41,14 @@ export function SectionRow({
   eventId,
   missingRoleIds,
   isEditable,
+  isHalfWidth,
 }: SectionRowProps): ReactNode {
   const { t } = useTranslation('schedule');
   const [open, setOpen] = useState(false);
   const counts = countAnswers(players);
   const noteCount = players.filter(player => player.note).length;
   return (
-    <>
+    <Frame $isHalfWidth={isHalfWidth}>
       <Summary aria-expanded={open} onPress={() => setOpen(!open)}>
         <Inline>
           <Grow>
@@ -74,7 +82,6 @@ export function SectionRow({
           ))}
         </Players>
       )}
-      <Hairline />
-    </>
+    </Frame>
   );
 }

@@ -6,6 +6,7 @@ import { styled } from 'styled-components/native';
 import { BLANK_OPTION, type MessageValues } from '../../../model/message-form.ts';
 import { Inline, TextColumn } from '../../../theme/primitives.ts';
 import { Button } from '../../../widgets/Button.tsx';
+import { ButtonRow } from '../../../widgets/ButtonRow.tsx';
 import { ChoiceField } from '../../../widgets/fields/ChoiceField.tsx';
 import { DateField } from '../../../widgets/fields/DateField.tsx';
 import { TextField } from '../../../widgets/fields/TextField.tsx';
@@ -68,9 +69,9 @@ export function PollFields({ kind }: { kind: MessageValues['pollKind'] }): React
       />
       {fields.map(drawRow)}
       {fields.length < MESSAGE_LIMITS.pollOptions && (
-        <Inline>
+        <ButtonRow>
           <Button icon="plus" label={t('compose.addOption')} onPress={() => append(BLANK_OPTION)} />
-        </Inline>
+        </ButtonRow>
       )}
     </>
   );

@@ -9,8 +9,9 @@ import { joinFacts } from '../../../formatters/facts.ts';
 import { useDates } from '../../../formatters/use-dates.ts';
 import { toInstant } from '../../../formatters/zones.ts';
 import { useClosePoll, useVote } from '../../../model/polls.ts';
-import { Caption, Detail, Inline, Stack } from '../../../theme/primitives.ts';
+import { Caption, Detail, Stack } from '../../../theme/primitives.ts';
 import { Button } from '../../../widgets/Button.tsx';
+import { ButtonRow } from '../../../widgets/ButtonRow.tsx';
 import { NarrowStack } from '../../../widgets/columns.ts';
 import { PlanEventButton } from './PlanEventButton.tsx';
 import { PollOption } from './PollOption.tsx';
@@ -84,7 +85,7 @@ export function PollView({ message, poll: saved }: { message: Message; poll: Pol
             {...dateTime}
           />
         ))}
-      <Inline $wrap>
+      <ButtonRow>
         {!isClosed && ownVote !== null && (
           <Button quiet label={t('poll.withdraw')} onPress={() => vote.mutate(null)} />
         )}
@@ -103,7 +104,7 @@ export function PollView({ message, poll: saved }: { message: Message; poll: Pol
             onPress={() => close.mutate(!isClosed)}
           />
         )}
-      </Inline>
+      </ButtonRow>
     </NarrowStack>
   );
 }

@@ -9,8 +9,9 @@ import { useReadReceipt } from '../../../model/use-read-receipt.ts';
 import { messagePath } from '../../../model/messages.ts';
 import type { Pages } from '../../../model/pages.ts';
 import { useReplying } from '../../../model/replies.ts';
-import { Hairline, Inline, Padded } from '../../../theme/primitives.ts';
+import { Hairline, Padded } from '../../../theme/primitives.ts';
 import { Button } from '../../../widgets/Button.tsx';
+import { ButtonRow } from '../../../widgets/ButtonRow.tsx';
 import { CommentList } from '../../../widgets/comments/CommentList.tsx';
 import { CommentComposer } from '../../../widgets/comments/CommentComposer.tsx';
 import { AttachmentList } from '../../../widgets/files/AttachmentList.tsx';
@@ -82,10 +83,10 @@ export function Thread({ message, comments, onRefresh, onDeleted }: ThreadProps)
           {!!body && <LinkedText>{body}</LinkedText>}
           <AttachmentList files={message.attachments} />
           {poll && <PollView message={message} poll={poll} />}
-          <Inline $wrap>
+          <ButtonRow>
             {replyToAuthor && <Button quiet {...replyToAuthor} />}
             {organizes && <ReadersButton messageId={id} />}
-          </Inline>
+          </ButtonRow>
         </Padded>
         <Hairline />
         {commentCount > 0 && (
