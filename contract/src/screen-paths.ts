@@ -6,6 +6,7 @@ export const screenPath = {
   notificationSettings: (): string => '/notification-settings',
   home: (): string => '/home',
   event: (eventId: string): string => `/events/${eventId}`,
+  attendance: (eventId: string): string => `/events/${eventId}?view=list`,
   file: (fileKey: string): string => `/files/${fileKey}`,
   message: (messageId: string): string => `/messages/${messageId}`,
   conversation: (conversationId: string): string => `/conversations/${conversationId}`,

@@ -5,7 +5,12 @@ import { silence, upload } from '../../../test/server/files.ts';
 import { bodies, inbox } from '../../../test/server/messages.ts';
 import { SPRING } from '../../../test/server/schedule.ts';
 import { sitting } from '../../../test/server/seating.ts';
-import { createOutsider, createVacancy, NEXT_WEEK } from '../../../test/server/substitutions.ts';
+import {
+  createOutsider,
+  createVacancy,
+  NEXT_WEEK,
+  takeSubjects,
+} from '../../../test/server/substitutions.ts';
 import { PUBLIC_URL, testServer } from '../../../test/server/test-server.ts';
 
 const server = testServer();
@@ -192,6 +197,31 @@ describe('a member who stands in', () => {
       await sendMessage(role, { targetKind: 'roles', targetIds: [band.roleId(role)] });
 
     expect(bodies(await inbox(member))).toEqual(['Horn 4', 'Horn 3']);
+  });
+});
+
+describe('a substitute who answers no', () => {
+  const answer = body => ok(outsider.post(`/events/${band.event.id}/rsvp`, body));
+
+  beforeEach(async () => {
+    await band.fillVacancy(outsider);
+    await takeSubjects(server, band.admin);
+  });
+
+  it('is reported to the organizers once', async () => {
+    await answer({ answer: 'no' });
+    await answer({ answer: 'no', note: 'Ill' });
+
+    expect(await takeSubjects(server, band.admin)).toEqual([
+      'Olive Outsider cannot play Horn 3 on Tuesday 2 March · Riverside Winds',
+    ]);
+  });
+
+  it('is not reported after changing back to yes', async () => {
+    await answer({ answer: 'no' });
+    await answer({ answer: 'yes' });
+
+    expect(await takeSubjects(server, band.admin)).toEqual([]);
   });
 });
 

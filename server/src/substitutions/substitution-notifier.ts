@@ -1,11 +1,14 @@
 import { Injectable } from '@nestjs/common';
 import { usersWith } from '../ensembles/access.ts';
-import type { Sql } from '../platform/database.ts';
+import { Database, type Sql } from '../platform/database.ts';
+import { Jobs } from '../platform/jobs.ts';
 import type { Notice } from '../platform/notices/notice.ts';
 import { Notices } from '../platform/notices/notices.ts';
 import { publish, Realtime } from '../platform/realtime/realtime.ts';
 import { listOffersInState, type OfferKey } from './offers.queries.ts';
 import { offerUpdateNotice, type OfferUpdate } from './organizer.notice.ts';
+import { substituteAbsenceNotice } from './substitute-absence.notice.ts';
+import { findSubstituteAbsence, type SubstituteAbsenceKey } from './substitute-absence.queries.ts';
 import type { SubstitutionKey } from './substitutions.queries.ts';
 
 async function listSubscribers(sql: Sql, key: SubstitutionKey): Promise<string[]> {
@@ -21,10 +24,14 @@ async function listSubscribers(sql: Sql, key: SubstitutionKey): Promise<string[]
 @Injectable()
 export class SubstitutionNotifier {
   constructor(
+    private readonly db: Database,
     private readonly notices: Notices,
+    jobs: Jobs,
     realtime: Realtime,
   ) {
     realtime.route('substitution.changed', listSubscribers);
+    // Enqueued by a trigger on rsvps.
+    jobs.define<SubstituteAbsenceKey>('report_substitute_absence', key => this.reportAbsence(key));
   }
 
   publishChange(tx: Sql, { ensembleId, substitutionId }: SubstitutionKey): Promise<void> {
@@ -54,5 +61,11 @@ export class SubstitutionNotifier {
       state,
       userIds,
     });
+  }
+
+  private async reportAbsence(key: SubstituteAbsenceKey): Promise<void> {
+    const absence = await findSubstituteAbsence(this.db, key);
+    if (absence)
+      await this.notices.send(this.db, substituteAbsenceNotice, absence.organizerIds, key);
   }
 }
