@@ -44,7 +44,7 @@ test('another parser reads the same text and instants', async () => {
   const [entry] = await entries();
   expect(entry).toMatchObject({
     summary: `${title} · Riverside Winds`,
-    description: 'Call time 19:00\n\nBlack shoes\nStand, light',
+    description: 'Call time 19:00 CET\n\nBlack shoes\nStand, light',
   });
   expect([entry.start.toISOString(), entry.end.toISOString(), entry.location]).toEqual([
     event.startsAt,

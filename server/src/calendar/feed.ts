@@ -31,8 +31,10 @@ export function writeFeed(events: FeedEvent[], language: Language, links: Links)
   const callLabel = t('schedule:facts.call');
 
   function entry(event: FeedEvent): Component {
+    // Calendar apps convert the start to the device's zone, but not a time in the description.
     const call =
-      event.callAt && `${callLabel} ${new EventWording(language, event.timeZone).call(event)}`;
+      event.callAt &&
+      `${callLabel} ${new EventWording(language, event.timeZone).call(event, 'timeWithZone')}`;
     const description = [call, event.notes].filter(Boolean).join('\n\n');
     const properties: Property[] = [
       ['uid', {}, 'text', event.id],

@@ -18,6 +18,7 @@ const STYLES = {
   day: DAY,
   date: { ...DAY, year: 'numeric' },
   time: TIME,
+  timeWithZone: { ...TIME, timeZoneName: 'short' },
   dayAndTime: { ...DAY, ...TIME },
   // The reader's own zone is unknown here, so the ensemble's is always named.
   full: { ...DAY, ...TIME, year: 'numeric', timeZoneName: 'short' },
@@ -90,8 +91,8 @@ export class EventWording {
   }
 
   /** Empty when the event has no call time. */
-  call({ callAt }: EventOutline): string {
-    return callAt ? this.formatter('time').format(new Date(callAt)) : '';
+  call({ callAt }: EventOutline, style: 'time' | 'timeWithZone' = 'time'): string {
+    return callAt ? this.formatter(style).format(new Date(callAt)) : '';
   }
 
   facts(event: EventOutline): Facts {
