@@ -119,6 +119,7 @@ export const receivedInvitationSchema = z.object({
   ensembleId: id,
   ensembleName: z.string(),
   roleName: z.string().nullable(),
+  status: z.enum(MEMBER_STATUSES),
   inviterName: z.string().nullable(),
   expiresAt: instant,
 });

@@ -13,7 +13,14 @@ export const invitationNotice = defineNotice<{ token: string; tokenHash?: string
   async compose({ token, tokenHash = hashToken(token) }, { sql, t, now, links }) {
     const invitation = await findByLink(sql, tokenHash, now);
     if (!invitation) return null;
-    const { ensembleName: ensemble, inviterName, roleName } = invitation;
+    const { ensembleName: ensemble, inviterName, roleName, status } = invitation;
+    const facts = [
+      { label: t('ensembles:invitation.role'), value: roleName ?? '' },
+      {
+        label: t('ensembles:export.columns.status'),
+        value: status === 'permanent' ? '' : t(`ensembles:export.statuses.${status}`),
+      },
+    ];
     return {
       subject: t('ensembles:invitation.subject', { ensemble }),
       heading: t('ensembles:invitation.heading', { ensemble }),
@@ -21,7 +28,7 @@ export const invitationNotice = defineNotice<{ token: string; tokenHash?: string
         t('ensembles:invitation.text', { ensemble, inviter: inviterName ?? ensemble }),
         t('ensembles:invitation.noInstall'),
       ],
-      facts: roleName ? [{ label: t('ensembles:invitation.role'), value: roleName }] : undefined,
+      facts: facts.filter(({ value }) => value),
       buttons: [
         { label: t('ensembles:invitation.open'), url: links.screen(screenPath.invitation(token)) },
       ],

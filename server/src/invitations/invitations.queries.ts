@@ -3,7 +3,7 @@ import type { Sql } from '../platform/database.ts';
 import { hashToken } from '../platform/tokens.ts';
 
 const RECEIVED_COLUMNS = `
-  i.id, i.ensemble_id, e.name AS ensemble_name, r.name AS role_name,
+  i.id, i.ensemble_id, e.name AS ensemble_name, r.name AS role_name, i.status,
   nullif(inviter.name, '') AS inviter_name, i.expires_at`;
 
 /** Takes the present time as $1. */

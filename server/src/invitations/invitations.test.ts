@@ -183,3 +183,9 @@ describe('inviting', () => {
     expect(await server.takeMail(email)).toMatchObject([{ messageId: tried[0] }]);
   });
 });
+
+it('tells an invited extra their status', async () => {
+  const { mail, inviteToken } = await invite(await server.band(), { status: 'extra' });
+  expect(mail.text).toContain('Status: Extra');
+  expect((await ok(server.anonymous.get(`/invitation-links/${inviteToken}`))).status).toBe('extra');
+});

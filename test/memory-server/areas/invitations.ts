@@ -60,12 +60,13 @@ export function acceptInvitation(world: World, invitation: Invitation, user: Acc
 }
 
 export function describeReceived(invitation: Invitation): ReceivedInvitation {
-  const { id, ensemble, roleId, inviter, expiresAt } = invitation;
+  const { id, ensemble, roleId, status, inviter, expiresAt } = invitation;
   return {
     id,
     ensembleId: ensemble.id,
     ensembleName: ensemble.name,
     roleName: roleName(ensemble, roleId),
+    status,
     inviterName: inviter.name,
     expiresAt,
   };
