@@ -72,6 +72,11 @@ export function proposeParts(
   }
 
   const seen = cuts.map(cut => cut.reading).filter(({ kind }) => kind !== 'unsure');
+  // A choir sings from one score, which often names no voice.
+  if (band.type === 'choir' && named.kind === 'unsure' && seen.length === 0) {
+    const roleIds = band.roles.map(role => role.id);
+    return [{ firstPage: 1, fate: 'roles', roleIds, label: '', doubt: null }];
+  }
   // Movements open like parts, so a file with a name of its own is cut only between different names.
   const names = new Set(seen.map(reading => JSON.stringify(reading, withoutKeys)));
   if (named.kind === 'unsure' || names.size > 1) return cuts.map(propose);
