@@ -57,15 +57,16 @@ export interface ImportDraft {
   correct(line: number, changes: Partial<ListedPerson>): void;
 }
 
+type RoleChoices = Map<string, string | null>;
 type RowEdits = Map<number, Partial<ListedPerson>>;
 
 const NO_VOICES: UndividedVoice[] = [];
 
-/** Excludes a voice if a member, an invitation or an edited row has a role that merging would remove. */
+/** Excludes a voice if a member, an invitation or a correction has a role that merging would remove. */
 function useUndividedVoices(
   ensemble: Ensemble,
   people: readonly ListedPerson[],
-  edits: RowEdits,
+  { edits, roles }: { edits: RowEdits; roles: RoleChoices },
 ): UndividedVoice[] {
   const members = useMembers(ensemble.id).data?.members;
   const invitations = useSentInvitations(ensemble).data?.invitations;
@@ -74,11 +75,12 @@ function useUndividedVoices(
     const usedRoleIds = new Set(
       [...members, ...invitations, ...edits.values()].map(({ roleId }) => roleId),
     );
+    for (const roleId of roles.values()) usedRoleIds.add(roleId);
     return findUndividedVoices(
       people.map(({ roleText }) => roleText),
-      ensemble.sections.flatMap(({ roles }) => roles),
+      ensemble.sections.flatMap(section => section.roles),
     ).filter(({ removedRoleIds }) => !removedRoleIds.some(roleId => usedRoleIds.has(roleId)));
-  }, [ensemble, people, edits, members, invitations]);
+  }, [ensemble, people, edits, roles, members, invitations]);
 }
 
 /** The people in one sheet, with the admin's corrections laid over them. */
@@ -89,11 +91,11 @@ export function useImportDraft(ensemble: Ensemble, list: OpenedList, sheet: numb
     findLayout(list.sheets[sheet]?.rows ?? [], lineUp),
   );
   const [mapping, setMapping] = useState(found);
-  const [roles, setRoles] = useState(new Map<string, string | null>());
+  const [roles, setRoles] = useState<RoleChoices>(new Map());
   const [edits, setEdits] = useState<RowEdits>(new Map());
   const [mergesVoices, setMergesVoices] = useState(true);
   const asRead = useMemo(() => readPeople(body, mapping, lineUp), [body, mapping, lineUp]);
-  const undividedVoices = useUndividedVoices(ensemble, asRead, edits);
+  const undividedVoices = useUndividedVoices(ensemble, asRead, { edits, roles });
   const mergedVoices = mergesVoices ? undividedVoices : NO_VOICES;
 
   const corrected = useMemo(() => {
