@@ -2,6 +2,7 @@ import type { Pin } from '@ripieno/contract/places/map';
 import { WORLD, type Bounds, type Point } from '@ripieno/contract/places/points';
 import { MARKER_SIZE, WORLD_PIXELS, type Camera, type Viewport } from '../services/map-view.ts';
 
+const COUNTRY_ZOOM = 5;
 const TOWNS_ZOOM = 9;
 const WHOLE_WORLD: Camera = { lat: 40, lng: 0, zoom: 2 };
 const STEPS_INTO_CLUSTER = 2;
@@ -9,6 +10,9 @@ const STEPS_INTO_CLUSTER = 2;
 export function cameraOn(point: Point | undefined, zoom = TOWNS_ZOOM): Camera {
   return point ? { lat: point.lat, lng: point.lng, zoom } : WHOLE_WORLD;
 }
+
+/** The middle of such a view is nobody's location, so distances from it would mislead. */
+export const isWorldView = ({ zoom }: Camera): boolean => zoom < COUNTRY_ZOOM;
 
 export function holds({ south, west, north, east }: Bounds, { lat, lng }: Point): boolean {
   return lat >= south && lat <= north && lng >= west && lng <= east;

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../contexts/device.tsx';
 import { useOwnAnnouncements } from '../../model/announcements.ts';
-import { boundsOf, cameraOn, holds } from '../../model/map-geometry.ts';
+import { boundsOf, cameraOn, holds, isWorldView } from '../../model/map-geometry.ts';
 import { useDevicePoint } from '../../model/map.ts';
 import { useOwnProfile } from '../../model/profiles.ts';
 import { Grow } from '../../theme/primitives.ts';
@@ -65,7 +65,7 @@ function Explorer({ home }: { home: Point | undefined }): ReactNode {
     if (viewport && !asList) moveTo(viewport);
   }
 
-  const isAway = !!viewport && !(home && holds(viewport, home));
+  const isAway = !!viewport && !isWorldView(viewport) && !(home && holds(viewport, home));
   const from = isAway && !selected ? roundPoint(viewport) : home;
   const list = (
     <Grow>
