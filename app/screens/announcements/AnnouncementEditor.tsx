@@ -1,3 +1,5 @@
+import type { EnsembleSummary } from '@ripieno/contract/ensembles/schemas';
+import { readRole } from '@ripieno/contract/instruments/roles';
 import {
   announcementInput,
   type AnnouncementInput,
@@ -9,6 +11,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
+import { useEnsembleChoice } from '../../contexts/ensemble-choice.tsx';
 import { useSaveAnnouncement } from '../../model/announcements.ts';
 import { ChoiceField } from '../../widgets/fields/ChoiceField.tsx';
 import { Form } from '../../widgets/fields/Form.tsx';
@@ -31,11 +34,15 @@ interface AnnouncementEditorProps {
   saved?: OwnAnnouncement;
 }
 
-function startingValues({ profile, saved }: AnnouncementEditorProps): Partial<AnnouncementInput> {
+function startingValues(
+  { profile, saved }: AnnouncementEditorProps,
+  ensembles: readonly EnsembleSummary[],
+): Partial<AnnouncementInput> {
   if (saved) return { ...saved, lat: saved.approxLat, lng: saved.approxLng };
   const { city, lat, lng, instruments } = profile;
+  const [ownRole] = ensembles.flatMap(({ roleName, type }) => readRole(roleName ?? '', type) ?? []);
   return {
-    instrument: instruments[0]?.instrument,
+    instrument: (instruments[0] ?? ownRole)?.instrument,
     kind: 'fill_in',
     text: '',
     radius: USUAL_RADIUS_KM,
@@ -50,10 +57,11 @@ export function AnnouncementEditor({ profile, saved }: AnnouncementEditorProps):
   const goBack = useGoBack();
   const save = useSaveAnnouncement(saved?.id);
   const instruments = useInstrumentOptions();
+  const { ensembles } = useEnsembleChoice();
   const days = PLACE_LIMITS.announcementDays;
   const form = useSchemaForm({
     schema: announcementInput,
-    defaultValues: { ...startingValues({ profile, saved }), makeProfilePublic: false },
+    defaultValues: { ...startingValues({ profile, saved }, ensembles), makeProfilePublic: false },
     async onSubmit(input) {
       await save.mutateAsync(input);
       if (!saved)

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../contexts/session.tsx';
+import { Button } from '../../widgets/Button.tsx';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
 
 export function NoEnsemble(): ReactNode {
@@ -22,6 +23,12 @@ export function NoEnsemble(): ReactNode {
         icon: 'plus',
         onPress: () => navigation.navigate('CreateEnsemble'),
       }}
-    />
+    >
+      <Button
+        icon="map-outline"
+        label={t('home.noEnsemble.find')}
+        onPress={() => navigation.navigate('Network', { tab: 'map' })}
+      />
+    </EmptyState>
   );
 }

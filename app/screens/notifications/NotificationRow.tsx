@@ -35,7 +35,7 @@ export function NotificationRow({
       leading={<Icon name={ICONS[category]} tone={isNew ? 'accent' : 'muted'} />}
       onPress={() => linkTo(path)}
     >
-      {!!body && <Detail numberOfLines={3}>{body}</Detail>}
+      {!!body && !title.endsWith(body) && <Detail numberOfLines={3}>{body}</Detail>}
       <Inline>
         {isNew && (
           <Detail $strong $tone="accent">
