@@ -1,23 +1,33 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { EnsembleList, EnsembleSummary } from '@ripieno/contract/ensembles/schemas';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { createContext, type ReactNode, useCallback } from 'react';
+import { createContext, type ReactNode } from 'react';
+import {
+  resolveSelection,
+  type EnsembleSelection,
+  type ResolvedSelection,
+} from '../model/ensemble-selection.ts';
 import { useDevice } from './device.tsx';
 import { useRequiredContext } from './required-context.ts';
 import { useAdmittedUserId, useApi } from './session.tsx';
 
-interface EnsembleChoice {
+interface EnsembleChoice extends ResolvedSelection {
   ensembles: EnsembleSummary[];
-  /** `null` stands for all of them. */
-  chosen: EnsembleSummary | null;
-  /** For screens that show one ensemble: the chosen one, or else the first. */
-  current: EnsembleSummary | null;
+  /** Sets the filter, and with it the current ensemble. */
   choose(ensembleId: string | null): void;
+  /** An active filter follows the current ensemble, but none is started. */
+  setCurrent(ensembleId: string): void;
   /** Tells "not loaded" and "failed" from "has no ensemble". */
   query: UseQueryResult<EnsembleList>;
 }
 
 const NONE: EnsembleSummary[] = [];
+const NO_SELECTION: EnsembleSelection = { ensembleId: null };
+
+async function readSelection(storageKey: string): Promise<EnsembleSelection> {
+  const json = await AsyncStorage.getItem(storageKey);
+  return json ? (JSON.parse(json) as EnsembleSelection) : NO_SELECTION;
+}
 
 const EnsembleChoiceContext = createContext<EnsembleChoice | null>(null);
 
@@ -25,11 +35,11 @@ export function EnsembleChoiceProvider({ children }: { children: ReactNode }): R
   const api = useApi();
   const client = useQueryClient();
   const userId = useAdmittedUserId();
-  const storageKey = `ensemble-choice:${userId}`;
+  const storageKey = `ensemble-selection:${userId}`;
 
   const remembered = useQuery({
     queryKey: [storageKey],
-    queryFn: () => AsyncStorage.getItem(storageKey),
+    queryFn: () => readSelection(storageKey),
     staleTime: 'static',
     enabled: userId !== null,
   });
@@ -40,19 +50,22 @@ export function EnsembleChoiceProvider({ children }: { children: ReactNode }): R
     enabled: userId !== null && !remembered.isPending,
   });
 
-  const choose = useCallback(
-    (ensembleId: string | null): void => {
-      client.setQueryData([storageKey], ensembleId);
-      AsyncStorage.setItem(storageKey, ensembleId ?? '').catch(console.warn);
-    },
-    [client, storageKey],
-  );
-
   const ensembles = query.data?.ensembles ?? NONE;
-  const chosen = ensembles.find(ensemble => ensemble.id === remembered.data) ?? null;
-  const current = chosen ?? ensembles[0] ?? null;
+  const { chosen, current } = resolveSelection(remembered.data ?? NO_SELECTION, ensembles);
+
+  function saveSelection(ensembleId: string | null, isFiltered: boolean): void {
+    const filteredAmongIds = isFiltered ? ensembles.map(({ id }) => id) : undefined;
+    const selection: EnsembleSelection = { ensembleId, filteredAmongIds };
+    client.setQueryData([storageKey], selection);
+    AsyncStorage.setItem(storageKey, JSON.stringify(selection)).catch(console.warn);
+  }
+
+  const choose = (ensembleId: string | null): void =>
+    saveSelection(ensembleId ?? current?.id ?? null, ensembleId !== null);
+  const setCurrent = (ensembleId: string): void => saveSelection(ensembleId, chosen !== null);
+
   return (
-    <EnsembleChoiceContext value={{ ensembles, chosen, current, choose, query }}>
+    <EnsembleChoiceContext value={{ ensembles, chosen, current, choose, setCurrent, query }}>
       {children}
     </EnsembleChoiceContext>
   );
@@ -60,6 +73,12 @@ export function EnsembleChoiceProvider({ children }: { children: ReactNode }): R
 
 export function useEnsembleChoice(): EnsembleChoice {
   return useRequiredContext(EnsembleChoiceContext, 'DataProviders');
+}
+
+/** The ensemble's name, or undefined for a user who has only one ensemble. */
+export function useEnsembleLabel(ensembleId: string): string | undefined {
+  const { ensembles } = useEnsembleChoice();
+  return ensembles.length > 1 ? ensembles.find(({ id }) => id === ensembleId)?.name : undefined;
 }
 
 /** Falls back to the device's time zone while the ensemble is unknown. */

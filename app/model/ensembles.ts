@@ -27,16 +27,16 @@ export function useEnsemble(ensembleId: string | undefined): UseQueryResult<Ense
   });
 }
 
-/** The new ensemble becomes the chosen one. */
+/** The new ensemble becomes the current one. */
 export function useCreateEnsemble(): Mutation<CreateEnsembleInput, Ensemble> {
   const api = useApi();
   const client = useQueryClient();
-  const { choose } = useEnsembleChoice();
+  const { setCurrent } = useEnsembleChoice();
   return useMutation({
     mutationFn: (input: CreateEnsembleInput) => api.post<Ensemble>('/ensembles', input),
     async onSuccess(ensemble) {
       await refetchTopics(client, ['ensembles', 'home']);
-      choose(ensemble.id);
+      setCurrent(ensemble.id);
     },
   });
 }

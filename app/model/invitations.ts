@@ -4,7 +4,6 @@ import type {
   ReceivedInvitation,
 } from '@ripieno/contract/ensembles/schemas';
 import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useEnsembleChoice } from '../contexts/ensemble-choice.tsx';
 import { useApi, useSession } from '../contexts/session.tsx';
 import { refetchTopics } from '../services/live-topics.ts';
 import { getOrNull } from './get-or-null.ts';
@@ -29,17 +28,14 @@ export function useAcceptInvitation(
 ): Mutation<AcceptInvitationInput> {
   const { api, user, setUser } = useSession();
   const client = useQueryClient();
-  const { chosen, choose } = useEnsembleChoice();
   return useMutation({
     mutationFn: (input: AcceptInvitationInput) =>
       api.post(`/invitations/${invitation.id}/accept`, input),
     onSuccess(_reply, { becomeMusician }) {
       if (becomeMusician && user) setUser({ ...user, kind: 'musician' });
-      // With another ensemble chosen, nothing of the new one would show.
-      if (chosen) choose(invitation.ensembleId);
       onJoined();
     },
-    onSettled: () => refetchTopics(client, ['ensembles', 'home']),
+    onSettled: () => refetchTopics(client, ['ensembles', 'home', 'notifications']),
   });
 }
 
@@ -48,6 +44,6 @@ export function useDeclineInvitation(invitation: ReceivedInvitation): Mutation {
   const client = useQueryClient();
   return useMutation({
     mutationFn: () => api.post(`/invitations/${invitation.id}/decline`),
-    onSettled: () => refetchTopics(client, ['home']),
+    onSettled: () => refetchTopics(client, ['home', 'notifications']),
   });
 }

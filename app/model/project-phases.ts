@@ -1,6 +1,6 @@
 import type { Project } from '@ripieno/contract/schedule/projects';
 
-type Phase = 'running' | 'coming' | 'past';
+export type Phase = 'running' | 'coming' | 'past';
 
 export function phaseOf(project: Project, today: string): Phase {
   if (project.endDate < today) return 'past';
@@ -8,9 +8,12 @@ export function phaseOf(project: Project, today: string): Phase {
 }
 
 /** Those under way, then those to come, then the past ones from the latest back. */
-export function byRelevance(projects: readonly Project[], today: string): Project[] {
+export function byRelevance(
+  projects: readonly Project[],
+  getPhase: (project: Project) => Phase,
+): Project[] {
   const byStart = [...projects].sort((a, b) => a.startDate.localeCompare(b.startDate));
   const inPhase = (phase: Phase): Project[] =>
-    byStart.filter(project => phaseOf(project, today) === phase);
+    byStart.filter(project => getPhase(project) === phase);
   return [...inPhase('running'), ...inPhase('coming'), ...inPhase('past').reverse()];
 }

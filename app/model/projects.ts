@@ -2,21 +2,33 @@ import type { Project, ProjectInput, ProjectList } from '@ripieno/contract/sched
 import {
   skipToken,
   useMutation,
+  useQueries,
   useQuery,
+  type UseQueryOptions,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
+import type { Api } from '../services/api.ts';
 import { refetchTopics, SCHEDULE_TOPICS } from '../services/live-topics.ts';
 import type { Mutation } from './mutations.ts';
 import { scheduleKeys } from './query-keys.ts';
 
-export function useProjects(ensembleId: string): UseQueryResult<ProjectList> {
-  const api = useApi();
-  return useQuery({
+function createProjectsQuery(api: Api, ensembleId: string): UseQueryOptions<ProjectList> {
+  return {
     queryKey: scheduleKeys.projects(ensembleId),
     queryFn: () => api.get<ProjectList>(`/ensembles/${ensembleId}/projects`),
-  });
+  };
+}
+
+export function useProjects(ensembleId: string): UseQueryResult<ProjectList> {
+  return useQuery(createProjectsQuery(useApi(), ensembleId));
+}
+
+/** One query for each of `ensembleIds`, in that order. */
+export function useProjectLists(ensembleIds: readonly string[]): UseQueryResult<ProjectList>[] {
+  const api = useApi();
+  return useQueries({ queries: ensembleIds.map(id => createProjectsQuery(api, id)) });
 }
 
 export function useProject(projectId: string | undefined): UseQueryResult<Project> {

@@ -73,7 +73,7 @@ export function Sidebar({ places, current }: { places: Place[]; current?: Place 
     >
       <Head $gap={12} $hasSwitcher={ensembles.length > 0}>
         <Name $tone="accent">{t('appName')}</Name>
-        <EnsembleSwitcher boxed allowAll={current?.name === 'Home' || current?.name === 'Parts'} />
+        <EnsembleSwitcher boxed allowAll={current?.spansEnsembles} />
       </Head>
       <ScrollView>{entriesAt('tab', 'side')}</ScrollView>
       {entriesAt('foot')}

@@ -14,15 +14,23 @@ export interface Place {
   spot: 'tab' | 'side' | 'foot';
   /** Shown to this kind of account alone. */
   only?: User['kind'] | 'moderator';
+  /** It can show all ensembles at once. */
+  spansEnsembles?: boolean;
   /** A hook giving the number of things that wait there. */
   useBadge?(): number;
 }
 
 /** The app opens at the first that the user has. */
 const PLACES: readonly Place[] = [
-  { name: 'Home', icon: 'calendar-month', spot: 'tab', only: 'musician' },
-  { name: 'Projects', icon: 'folder-music-outline', spot: 'tab', only: 'musician' },
-  { name: 'Parts', icon: 'music-clef-treble', spot: 'tab', only: 'musician' },
+  { name: 'Home', icon: 'calendar-month', spot: 'tab', only: 'musician', spansEnsembles: true },
+  {
+    name: 'Projects',
+    icon: 'folder-music-outline',
+    spot: 'tab',
+    only: 'musician',
+    spansEnsembles: true,
+  },
+  { name: 'Parts', icon: 'music-clef-treble', spot: 'tab', only: 'musician', spansEnsembles: true },
   {
     name: 'Inbox',
     icon: 'email-outline',

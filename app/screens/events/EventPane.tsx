@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useEnsembleLabel } from '../../contexts/ensemble-choice.tsx';
 import { eventName } from '../../formatters/event-name.ts';
 import { joinFacts } from '../../formatters/facts.ts';
 import { useDates } from '../../formatters/use-dates.ts';
@@ -38,11 +39,17 @@ function LoadedEvent({
   const dates = useDates();
   const tabs = useEventTabs(subject);
   const { event, ensemble } = subject;
+  const ensembleLabel = useEnsembleLabel(ensemble.id);
   const day = dates.shortDay(toWallClock(event.startsAt, ensemble.timeZone).date);
   return (
     <TabbedScreen
       title={eventName(event, t)}
-      subtitle={joinFacts(day, dates.time(event.startsAt, ensemble.timeZone), event.venue)}
+      subtitle={joinFacts(
+        day,
+        dates.time(event.startsAt, ensemble.timeZone),
+        ensembleLabel,
+        event.venue,
+      )}
       actions={mayChange(subject) && <EventActions event={event} />}
       tabs={tabs}
       tab={view}

@@ -3,14 +3,12 @@ import type { EventSummary } from '@ripieno/contract/schedule/events';
 import type { Home, HomeEnsemble } from '@ripieno/contract/schedule/home';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { eventName } from '../../formatters/event-name.ts';
-import { useDates } from '../../formatters/use-dates.ts';
 import { usePeriodHeading } from '../../formatters/use-period-heading.ts';
-import { takesAnswers, useExpectedEvents } from '../../model/answers.ts';
-import { findOverlaps } from '../../model/overlaps.ts';
+import { takesAnswers } from '../../model/answers.ts';
 import { useOwnSubstitutions } from '../../model/substitutions.ts';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { List } from '../../widgets/List.tsx';
+import { useOverlapWarnings } from '../events/use-overlap-warnings.ts';
 import { EventCard } from './EventCard.tsx';
 import { HomeNotices } from './HomeNotices.tsx';
 import { NextStep } from './NextStep.tsx';
@@ -36,8 +34,6 @@ export function Agenda({
   onOpen,
   onRefresh,
 }: AgendaProps): ReactNode {
-  const { t } = useTranslation('schedule');
-  const dates = useDates();
   const periodHeading = usePeriodHeading(now);
   const substitutions = useOwnSubstitutions();
   const offerCount = substitutions.data?.offers.length ?? 0;
@@ -47,16 +43,7 @@ export function Agenda({
   const ensembleNameOf = (event: EventSummary): string =>
     ensembleById.get(event.ensembleId)?.name ?? '';
   // A clash matters even when the switcher hides the other ensemble.
-  const overlaps = findOverlaps(useExpectedEvents(home.events));
-
-  function overlapWarning(event: EventSummary): string | undefined {
-    const other = overlaps.get(event.id);
-    if (!other) return undefined;
-    const name = eventName(other, t);
-    return other.ensembleId === event.ensembleId
-      ? t('home.overlaps', { event: name, time: dates.time(other.startsAt, zoneOf(other)) })
-      : t('home.overlapsElsewhere', { event: name, ensemble: ensembleNameOf(other) });
-  }
+  const getOverlapWarning = useOverlapWarnings(home);
 
   const unfinished = ensembles.filter(ensemble => ensemble.nextSteps.length > 0);
   const isBlank =
@@ -71,7 +58,7 @@ export function Agenda({
           event={event}
           zone={zoneOf(event)}
           ensembleName={ensembles.length > 1 ? ensembleNameOf(event) : undefined}
-          overlapWarning={overlapWarning(event)}
+          overlapWarning={getOverlapWarning(event)}
           takesAnswers={takesAnswers(event, now)}
           selected={event.id === selectedId}
           onOpen={onOpen}

@@ -3,7 +3,7 @@ import type { HomeEnsemble } from '@ripieno/contract/schedule/home';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { todayIn } from '../../formatters/zones.ts';
-import { byRelevance } from '../../model/project-phases.ts';
+import { byRelevance, phaseOf } from '../../model/project-phases.ts';
 import { useProjects } from '../../model/projects.ts';
 import { Padded } from '../../theme/primitives.ts';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
@@ -31,7 +31,8 @@ export function NextStep({ ensemble, alone }: NextStepProps): ReactNode {
   if (!step) return null;
 
   function take(): void {
-    const [project] = byRelevance(projects.data?.projects ?? [], todayIn(ensemble.timeZone));
+    const today = todayIn(ensemble.timeZone);
+    const [project] = byRelevance(projects.data?.projects ?? [], other => phaseOf(other, today));
     if (step === 'invite') navigation.navigate('Invite', { ensembleId: ensemble.id });
     else if (step === 'events' && project)
       navigation.navigate('NewEvent', { projectId: project.id });

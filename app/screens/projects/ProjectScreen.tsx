@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { permits } from '@ripieno/contract/ensembles/terms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useEnsembleLabel } from '../../contexts/ensemble-choice.tsx';
+import { joinFacts } from '../../formatters/facts.ts';
 import { projectFacts } from '../../formatters/project-facts.ts';
 import { useDates } from '../../formatters/use-dates.ts';
 import { useEnsemble } from '../../model/ensembles.ts';
@@ -37,6 +39,7 @@ function LoadedProject(subject: ProjectSubject): ReactNode {
   const navigation = useNavigation();
   const dates = useDates();
   const wide = useWide();
+  const ensembleLabel = useEnsembleLabel(ensemble.id);
   const tabs = useProjectTabs(subject);
   const current = tabs.find(tab => tab.value === params.tab && !tab.hidden) ?? tabs[0];
 
@@ -44,7 +47,7 @@ function LoadedProject(subject: ProjectSubject): ReactNode {
     <TabbedScreen
       title={project.theme}
       back={!wide}
-      subtitle={projectFacts(project, dates, t)}
+      subtitle={joinFacts(ensembleLabel, projectFacts(project, dates, t))}
       actions={
         permits(ensemble.permission, 'organizer') && (
           <Button

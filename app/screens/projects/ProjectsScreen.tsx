@@ -1,92 +1,69 @@
-import { useNavigation } from '@react-navigation/native';
-import type { EnsembleSummary } from '@ripieno/contract/ensembles/schemas';
 import { permits } from '@ripieno/contract/ensembles/terms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEnsembleChoice } from '../../contexts/ensemble-choice.tsx';
-import { projectFacts } from '../../formatters/project-facts.ts';
-import { useDates } from '../../formatters/use-dates.ts';
-import { todayIn } from '../../formatters/zones.ts';
-import { byRelevance, phaseOf } from '../../model/project-phases.ts';
-import { useProjects } from '../../model/projects.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { useWide } from '../../theme/use-wide.ts';
-import { Button } from '../../widgets/Button.tsx';
+import { Button, type Action } from '../../widgets/Button.tsx';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
 import { EnsembleSwitcher } from '../../widgets/EnsembleSwitcher.tsx';
-import { List } from '../../widgets/List.tsx';
+import { Menu } from '../../widgets/Menu.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
-import { Row } from '../../widgets/Row.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { NoEnsemble } from '../home/NoEnsemble.tsx';
+import { ProjectList } from './ProjectList.tsx';
 
 export default function ProjectsScreen({ navigation }: ScreenProps<'Projects'>): ReactNode {
-  const { t } = useTranslation('schedule');
+  const { t } = useTranslation(['schedule', 'common']);
   const wide = useWide();
-  const { current, ensembles, query } = useEnsembleChoice();
-  const add =
-    current && permits(current.permission, 'organizer')
-      ? () => navigation.navigate('NewProject', { ensembleId: current.id })
-      : undefined;
+  const { chosen, current, ensembles, query } = useEnsembleChoice();
+  const shownEnsembles = chosen ? [chosen] : ensembles;
+  const addActions = shownEnsembles
+    .filter(({ permission }) => permits(permission, 'organizer'))
+    .map(({ id, name }): Action => ({
+      label: name,
+      onPress: () => navigation.navigate('NewProject', { ensembleId: id }),
+    }));
+  const [firstAction] = addActions;
+
+  const empty = (
+    <EmptyState
+      icon="folder-music-outline"
+      title={t('projects.empty.title')}
+      text={
+        firstAction
+          ? t('steps.project.text', { ensemble: firstAction.label })
+          : t('projects.empty.text')
+      }
+      action={firstAction && { ...firstAction, label: t('steps.project.action'), icon: 'plus' }}
+    />
+  );
   const switches = !wide && ensembles.length > 1;
   return (
     <Screen
       layout="fill"
       title={t('projects.title')}
-      heading={switches ? <EnsembleSwitcher title={t('projects.title')} /> : undefined}
-      subtitle={current?.name}
-      actions={
-        add && <Button iconOnly={!wide} icon="plus" label={t('projects.add')} onPress={add} />
-      }
+      heading={switches ? <EnsembleSwitcher allowAll title={t('projects.title')} /> : undefined}
+      subtitle={shownEnsembles.length > 1 ? t('common:switcher.all') : current?.name}
+      actions={<AddProjectButton actions={addActions} />}
     >
       <QueryView query={query}>
-        {() => (current ? <ProjectRows ensemble={current} onAdd={add} /> : <NoEnsemble />)}
+        {() =>
+          current ? <ProjectList ensembles={shownEnsembles} empty={empty} /> : <NoEnsemble />
+        }
       </QueryView>
     </Screen>
   );
 }
 
-function ProjectRows({
-  ensemble,
-  onAdd,
-}: {
-  ensemble: EnsembleSummary;
-  onAdd?(): void;
-}): ReactNode {
+/** `actions` has one entry for each ensemble. With several, the button opens them as a menu. */
+function AddProjectButton({ actions }: { actions: readonly Action[] }): ReactNode {
   const { t } = useTranslation('schedule');
-  const navigation = useNavigation();
-  const dates = useDates();
-  const query = useProjects(ensemble.id);
-  const today = todayIn(ensemble.timeZone);
-  return (
-    <QueryView query={query}>
-      {({ projects }) => (
-        <List
-          items={byRelevance(projects, today)}
-          keyOf={project => project.id}
-          groupOf={project => t(`projects.phases.${phaseOf(project, today)}`)}
-          renderItem={project => (
-            <Row
-              title={project.theme}
-              detail={projectFacts(project, dates, t)}
-              onPress={() => navigation.navigate('Project', { projectId: project.id })}
-            />
-          )}
-          empty={
-            <EmptyState
-              icon="folder-music-outline"
-              title={t('projects.empty.title')}
-              text={
-                onAdd
-                  ? t('steps.project.text', { ensemble: ensemble.name })
-                  : t('projects.empty.text')
-              }
-              action={onAdd && { label: t('steps.project.action'), icon: 'plus', onPress: onAdd }}
-            />
-          }
-          onRefresh={query.refetch}
-        />
-      )}
-    </QueryView>
+  const wide = useWide();
+  const label = t('projects.add');
+  const renderButton = (onPress: () => void): ReactNode => (
+    <Button iconOnly={!wide} icon="plus" label={label} onPress={onPress} />
   );
+  if (actions.length > 1) return <Menu label={label} items={actions} trigger={renderButton} />;
+  return actions[0] && renderButton(actions[0].onPress);
 }

@@ -1,0 +1,30 @@
+import { screen } from '@testing-library/react-native';
+import { foundBand, invite } from '../contract/support/scenes.ts';
+import { mountApp } from './support/mount-app.tsx';
+import { serverForEachTest } from './support/server-for-each-test.ts';
+
+const server = serverForEachTest();
+
+/** One player in two bands, each with one project and one rehearsal at the same time. */
+async function createFreelancer() {
+  const [band, otherBand] = [await foundBand(server), await foundBand(server)];
+  const { player } = band;
+  const { id } = await invite(otherBand.admin, otherBand.ensemble, { email: player.user.email });
+  await player.api.tell(`POST /invitations/${id}/accept`, {});
+  const [event] = await band.plan();
+  await otherBand.plan({ title: 'Sectional' });
+  return { player, event };
+}
+
+test('Projects lists the projects of all ensembles', async () => {
+  const { player } = await createFreelancer();
+  await mountApp(server, { as: player, at: '/projects' });
+  expect(await screen.findAllByText('Spring concert')).toHaveLength(2);
+});
+
+test('an event warns of an overlap with another ensemble', async () => {
+  const { player, event } = await createFreelancer();
+  await mountApp(server, { as: player, at: `/events/${event.id}` });
+  await screen.findByText('Your answer');
+  expect(await screen.findByText('Overlaps Sectional with Riverside Winds')).toBeOnTheScreen();
+});
