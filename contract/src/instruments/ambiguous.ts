@@ -35,6 +35,7 @@ const SENSES: Record<Ambiguous, Senses> = {
   'sousa?': { fanfare: 'tuba' },
   'contrabass?': { brass_band: 'tuba', fanfare: 'tuba', elsewhere: 'double_bass' },
   'horn?': { brass_band: 'tenor_horn', elsewhere: 'horn' },
+  'trom?': { brass_band: 'trombone' },
   'cor?': { brass_band: null, choir: null, elsewhere: 'horn' },
   'drums?': { orchestra: 'percussion', elsewhere: 'drum_set' },
   'timbales?': { big_band: 'percussion', elsewhere: 'timpani' },
@@ -45,13 +46,16 @@ const SENSES: Record<Ambiguous, Senses> = {
     orchestra: null,
     elsewhere: 'keyboard',
   },
+  // Also Spanish for the harpsichord.
+  'clave?': { orchestra: null, choir: null, custom: null, elsewhere: 'percussion' },
   'tb?': { big_band: 'trombone', fanfare: 'trombone' },
   'sax?': {},
   'unclear?': {},
 };
 
-/** Names whose key says which instrument is meant, whatever the ensemble. */
+/** Names whose key says which instrument is meant. */
 const BY_KEY: Partial<Record<Instrument | Ambiguous, Partial<Record<Key, Instrument>>>> = {
+  flute: { G: 'alto_flute' },
   clarinet: { Eb: 'eb_clarinet' },
   cornet: { Eb: 'soprano_cornet' },
   'horn?': { F: 'horn' },
@@ -71,7 +75,9 @@ export function instrumentMeant(
   key: Key | undefined,
   type: EnsembleType,
 ): Instrument | undefined {
-  const byKey = key && BY_KEY[name]?.[key];
+  // These have no tubas, so a key beside their bass is the piece's.
+  const isPieceKey = name === 'bass?' && (type === 'choir' || type === 'big_band');
+  const byKey = key && !isPieceKey && BY_KEY[name]?.[key];
   if (byKey) return byKey;
   if (!isAmbiguous(name)) return name;
   const senses = SENSES[name];

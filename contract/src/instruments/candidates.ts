@@ -1,12 +1,12 @@
 import type { EnsembleType } from '../ensembles/terms.ts';
-import type { Meaning } from './aliases.ts';
+import { EVERYDAY_PART_WORDS, type Meaning } from './aliases.ts';
 import { isPercussionHeading } from './groups.ts';
 import { isVoicing } from './lexicon.ts';
 import { findMentions, isWhole, partOf, type Mention } from './mentions.ts';
-import { PART_WORD } from './qualifiers.ts';
+import { PART_WORD, TITLE_NOUNS } from './qualifiers.ts';
 import { familyOf } from './terms.ts';
 import { gapAt, isJoiner, type Token } from './tokens.ts';
-import { GAP } from './words.ts';
+import { GAP, listed } from './words.ts';
 
 /** Names that stand together in a file name, and may be the part's or a piece of the title. */
 interface Group {
@@ -32,14 +32,17 @@ const hasDetails = (mention: Mention): boolean =>
 const isProse = (token: Token | undefined): boolean =>
   token !== undefined &&
   token.kind !== 'filler' &&
+  token.kind !== 'remark' &&
   (token.kind !== 'number' || token.form === 'cardinal') &&
   !/^\d/.test(token.text);
 
 const COUNT = /^(\d|two|three|four|deux|trois|zwei|drei|twee|drie|dos|tres|due|tre)$/;
 /** Also "high", "old" and "low" in Spanish, German and French. */
 const ALSO_ADJECTIVES: readonly Meaning[] = ['alto?', 'alt?', 'bass?'];
-/** The spellings among them that a choir's titles do not use. */
-const UNMISTAKABLE_VOICE = /^(alti|bass|bassus)$/;
+/** Slight names that titles rarely use, which are therefore read in any position. */
+const RARE_IN_TITLES = /^(alti|altos?|bass|bassus|[^aeiouy]{3}|vla|sop|v[cnl]|fl|c[lb]|fg|hn)$/;
+const PART_ENDINGS = listed(EVERYDAY_PART_WORDS);
+const WITH_OR_WITHOUT = /^(with|avec|mit|met|con|no|without|sans|ohne|zonder|sin|senza)$/;
 
 /** What each sign adds to a candidate's weight. */
 const WEIGHT = {
@@ -63,25 +66,27 @@ function namesSheet(token: Token | undefined): boolean {
 /** Whether the name is in a list such as "for two oboes, strings and continuo". */
 function isScoring(tokens: readonly Token[], mention: Mention): boolean {
   const { start, end } = mention;
+  // "Hymn for Trumpet 2" is a part, and "Sonata for Trumpet No. 2" a piece.
+  const endsInNumber = isNumbered(mention) && end === tokens.length;
+  if (endsInNumber && !tokens.slice(start).some(token => token.kind === 'counter')) return false;
   let at = start - (COUNT.test(tokens[start - 1]?.text ?? '') ? 2 : 1);
   const afterComma = tokens[at + 1]?.separator.includes(',') && end < tokens.length;
   if ((afterComma || isJoiner(tokens[at])) && !isNumbered(mention)) {
     while (tokens[at]?.kind !== 'for' && gapAt(tokens, at) < GAP.dash) at--;
   }
 
-  return (
-    tokens[at]?.kind === 'for' &&
-    gapAt(tokens, at + 1) <= Math.max(GAP.space, gapAt(tokens, at)) &&
-    !namesSheet(tokens[at - 1])
-  );
+  const preposition = tokens[at];
+  if (!preposition || gapAt(tokens, at + 1) > Math.max(GAP.space, preposition.gap)) return false;
+  return namesSheet(tokens[at - 1])
+    ? WITH_OR_WITHOUT.test(preposition.text)
+    : preposition.kind === 'for';
 }
 
 function precedesGenre(tokens: readonly Token[], mention: Mention): boolean {
-  return (
-    tokens[mention.end]?.kind === 'genre' &&
-    gapAt(tokens, mention.end) <= GAP.space &&
-    !hasDetails(mention)
-  );
+  const next = tokens[mention.end];
+  if (!next || next.gap > GAP.space || hasDetails(mention)) return false;
+  const endsTitle = TITLE_NOUNS.includes(next.text) && gapAt(tokens, mention.end + 1) > GAP.space;
+  return next.kind === 'genre' || endsTitle;
 }
 
 function continues(
@@ -102,17 +107,37 @@ function continues(
   const listsPercussion = family === 'percussion' && nextFamily === family;
   if (listsPercussion && (isNumbered(first) || isPercussionHeading(first))) return true;
   if (inner === GAP.dash || (first.name.everyday && outer <= inner)) return false;
+  const before = tokens[first.start - 1];
+  const endsTitle = before?.kind === 'genre' || isJoiner(before);
   if (last.name.meaning === 'choir') return inner <= GAP.space;
   if (isWhole(last.name.meaning) || isWhole(next.name.meaning)) {
-    return (first.start > 0 && inner < outer) || (isNumbered(last) && inner <= GAP.hyphen);
+    if (isNumbered(last)) return inner <= GAP.hyphen;
+    // "Cello score" is the cellist's part, unless the cello ends a title.
+    if (next.name.meaning === 'sheet' && !endsTitle) return inner <= Math.min(outer, GAP.space);
+    return first.start > 0 && inner < outer;
   }
   if (inner < outer) return true;
-  const followsGenre = tokens[first.start - 1]?.kind === 'genre';
-  return (
-    family === nextFamily &&
-    !followsGenre &&
-    (inner === outer || inner === GAP.comma || isNumbered(last))
-  );
+  if (before?.kind === 'genre') return false;
+  if (family === nextFamily) return inner === outer || inner === GAP.comma || isNumbered(last);
+  return inner === outer && !endsTitle && isSlugPair(last, next);
+}
+
+/** "gala-flute-harp" is for both players. In "mozart-clarinet-violin1", the first is the soloist. */
+function isSlugPair(previous: Mention, next: Mention): boolean {
+  const { meaning, abbreviated } = previous.name;
+  const isAlike = !meaning.endsWith('?') && abbreviated === next.name.abbreviated;
+  return isAlike && /^[-_]$/.test(next.name.separator) && !isNumbered(next);
+}
+
+/** Whether a name is so short or so common a word that its position has to confirm it. */
+function isSlight({ name }: Mention): boolean {
+  return name.text.length <= 3 || ALSO_ADJECTIVES.includes(name.meaning);
+}
+
+/** Where no viola plays, "va" is a word of the title, as in "Va, pensiero". */
+function isForeignInitials({ name }: Mention, type: EnsembleType): boolean {
+  const hasViolas = type === 'orchestra' || type === 'custom';
+  return !hasViolas && name.meaning === 'viola' && name.text.length <= 2;
 }
 
 function weigh(
@@ -142,14 +167,15 @@ function weigh(
     !namesSheet(tokens[first.start - 2]);
   if (isScoring(tokens, first) || precedesGenre(tokens, last) || (afterArticle && !detailed))
     return WEIGHT.none;
-  if (all(name => name.everyday) && !(opens && closes)) return WEIGHT.none;
+  if (mentions.length === 1 && isForeignInitials(first, type)) return WEIGHT.none;
+  const endsAsPart = endsName && type !== 'choir' && PART_ENDINGS.includes(last.name.text);
+  if (all(name => name.everyday) && !(opens && closes) && !endsAsPart) return WEIGHT.none;
 
-  const isVoice = type === 'choir' && all(name => UNMISTAKABLE_VOICE.test(name.text));
-  const slight =
-    !isVoice && all(name => name.text.length <= 3 || ALSO_ADJECTIVES.includes(name.meaning));
-  if (slight && !closes && !detailed && !(opens && first.start > 0)) return WEIGHT.none;
+  const slight = mentions.every(isSlight);
+  const isConfirmed = closes || all(name => RARE_IN_TITLES.test(name.text));
+  if (slight && !isConfirmed && !detailed && !(opens && first.start > 0)) return WEIGHT.none;
   if (!detailed && all(name => name.text.length <= 2 || name.everyday))
-    return closes ? WEIGHT.initials : WEIGHT.none;
+    return isConfirmed ? WEIGHT.initials : WEIGHT.none;
   return (
     (slight ? WEIGHT.slightName : WEIGHT.name) +
     (opens && !startsName ? WEIGHT.opensAfterTitle : 0) +
@@ -196,7 +222,8 @@ function isUnmistakable(mention: Mention): boolean {
  */
 export function isRival(best: Candidate, other: Candidate): boolean {
   const mentions = [...best.mentions, ...other.mentions];
-  const isAdjacent = other.end === best.start && best.gapBefore <= GAP.hyphen;
+  const isPlayer = other.mentions.some(({ name }) => name.meaning !== 'sheet');
+  const isAdjacent = isPlayer && other.end === best.start && best.gapBefore <= GAP.hyphen;
   const isEmbedded = best.weight <= WEIGHT.name && other.weight > WEIGHT.voicing;
   return (
     other.weight === best.weight || isEmbedded || (isAdjacent && !mentions.some(isUnmistakable))

@@ -69,8 +69,9 @@ function isUnknownCompound({ name: first }: Mention, next: Mention | undefined):
 }
 
 /** A choir's "Tenor B": voices have no key, so the letter names a division or a second choir. */
-function hasLetteredVoice({ name, details }: Mention): boolean {
-  return SIZES.includes(name.meaning) && (details.key === 'A' || details.key === 'Bb');
+function hasLetteredVoice({ name, end }: Mention, tokens: readonly Token[]): boolean {
+  const [previous, last] = [tokens[end - 2], tokens[end - 1]];
+  return SIZES.includes(name.meaning) && previous === name && /^[ab]$/.test(last?.text ?? '');
 }
 
 /** "Horn 1 for Alto Sax": one instrument's part, written out for another. */
@@ -103,7 +104,7 @@ export function isDoubtful(
     unnumbered.some(mention => hasDetachedNumber(mention, tokens)) ||
     (type !== 'orchestra' && unnumbered.length > 0 && hasFlexibleLine(tokens)) ||
     (type === 'orchestra' && mentions.some(mention => followsChorus(mention, tokens))) ||
-    (type === 'choir' && mentions.some(hasLetteredVoice)) ||
+    (type === 'choir' && mentions.some(mention => hasLetteredVoice(mention, tokens))) ||
     mentions.some(mention => hasInitial(mention, tokens)) ||
     mentions.some((mention, index) => isUnknownCompound(mention, mentions[index + 1])) ||
     hasSubstitution(tokens)

@@ -90,11 +90,7 @@ export function readGroup(mentions: readonly Mention[], type: EnsembleType): Par
   ) {
     return { kind: 'voices', voices: voicesOf(mentions) };
   }
-  if (meanings.includes('sheet')) {
-    if (players.length !== 1) return { kind: 'score' };
-    // "Trumpet score" is a trumpet part to some, and the score of a trumpet piece to others.
-    if (meanings[0] !== 'sheet' && !parts[0]?.numbers.length) return UNSURE;
-  }
+  if (meanings.includes('sheet') && players.length !== 1) return { kind: 'score' };
   if (
     parts.length === 0 ||
     parts.length < players.length ||

@@ -1,9 +1,10 @@
 import type { EnsembleType } from '../ensembles/terms.ts';
 import type { Meaning } from './aliases.ts';
+import { unglue } from './glued-words.ts';
 import { readGroup } from './groups.ts';
 import { findMentions, type Mention } from './mentions.ts';
 import type { PartReading } from './readings.ts';
-import { isJoiner, toTokens, unglue } from './tokens.ts';
+import { isJoiner, toTokens } from './tokens.ts';
 import { toWords } from './words.ts';
 
 /** A running header such as "Violin 1 3" ends in the page's number. */

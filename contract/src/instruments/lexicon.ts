@@ -18,7 +18,9 @@ export type Entry =
   | { kind: 'clef'; clef: Clef }
   | { kind: keyof typeof SMALL_WORDS };
 
-const VOICING = /^(?!sat$)(?=...)s{0,3}a{0,2}t{0,3}(bar)?b{0,2}$/;
+const VOICING = /^(?!sat$)(?=...)(s{1,3}(m|mz|c{1,2}(?=t))?)?a{0,2}t{0,3}(bar)?b{0,2}$/;
+/** An ordinal such as "IIdo" or "Ière", or a division such as "IIb". */
+const SUFFIXED_ROMAN_NUMERAL = /^(?!io|ie$|ida|ive)(i{1,3}|iv)([abeo]|[mdzt][oa]|ere?|eme)$/;
 const PLURAL_ENDINGS = ['s', 'es', 'n', 'en', 'ten'];
 /** Shorter words are too easily something else once a letter is dropped. */
 const SHORTEST_MISSPELLING = 6;
@@ -32,10 +34,23 @@ function entriesOf<K extends string>(lists: Partial<Record<K, string>>): [K, str
   return Object.entries(lists) as [K, string][];
 }
 
+/** A name without its accents, with its umlauts spelled out, and with its accented letters lost. */
+function listAsciiSpellings(name: string): string[] {
+  const decomposed = name.normalize('NFD').replace(/ß/g, 'ss');
+  if (decomposed === name) return [name];
+  return [decomposed, decomposed.replace(/\u0308/g, 'e'), name].map(text =>
+    text.replace(/[^a-z]/g, ''),
+  );
+}
+
+const parseNames = (list: string): string[] => [
+  ...new Set(listed(list).flatMap(listAsciiSpellings)),
+];
+
 type Spelling = [text: string, abbreviated: boolean];
 
-function listSpellings(meaning: Meaning): Spelling[] {
-  const [names = [], abbreviations = []] = (ALIASES[meaning] ?? '').split('|').map(listed);
+export function listSpellings(meaning: Meaning): Spelling[] {
+  const [names = [], abbreviations = []] = (ALIASES[meaning] ?? '').split('|').map(parseNames);
   return [
     ...names.map((text): Spelling => [text, false]),
     ...abbreviations.map((text): Spelling => [text, true]),
@@ -47,12 +62,12 @@ function listContractions(names: ReadonlyMap<string, Entry>): [string, Entry][] 
   const meanings = new Map<string, Meaning | null>();
   for (const [text, entry] of names) {
     if (entry.kind !== 'name' || entry.abbreviated || entry.everyday) continue;
-    const contraction = removeVowels(withoutDoubles(text));
+    const contraction = removeVowels(text);
     const isShared = meanings.has(contraction) && meanings.get(contraction) !== entry.meaning;
     meanings.set(contraction, isShared ? null : entry.meaning);
   }
   return [...meanings].flatMap(([text, meaning]): [string, Entry][] =>
-    meaning && text.length >= MIN_CONTRACTION_LENGTH && !/[aeiouy]/.test(text) && !names.has(text)
+    meaning && text.length >= MIN_CONTRACTION_LENGTH && !/[aeiouy]/.test(text)
       ? [[text, { kind: 'name', meaning, abbreviated: true }]]
       : [],
   );
@@ -65,9 +80,10 @@ function buildLexicon(): { exact: Map<string, Entry>; loose: Map<string, Entry> 
   const everyday = new Set(listed(EVERYDAY_WORDS));
 
   for (const [base, words, meaning] of COMPOUNDS) {
+    const modifiers = parseNames(words);
     for (const [text, abbreviated] of listSpellings(base)) {
       const entry: Entry = { kind: 'name', meaning, abbreviated };
-      for (const word of listed(words))
+      for (const word of modifiers)
         exact
           .set(word + text, entry)
           .set(text + word, entry)
@@ -80,7 +96,7 @@ function buildLexicon(): { exact: Map<string, Entry>; loose: Map<string, Entry> 
     }
   }
   const loose = new Map([...exact].map(([text, entry]) => [withoutDoubles(text), entry]));
-  for (const [text, entry] of listContractions(exact)) exact.set(text, entry);
+  for (const [text, entry] of listContractions(loose)) if (!exact.has(text)) exact.set(text, entry);
 
   ORDINALS.forEach((list, at) => add(list, { kind: 'number', values: [at + 1], form: 'ordinal' }));
   CARDINALS.forEach((list, index) =>
@@ -101,6 +117,8 @@ function numeral(text: string): Entry | undefined {
   if (/^(0?[1-8]|12|123|1234|13|23|234|24|34)$/.test(text)) {
     return { kind: 'number', values: [...text].map(Number).filter(Boolean), form: 'digit' };
   }
+  const [, roman] = SUFFIXED_ROMAN_NUMERAL.exec(text) ?? [];
+  if (roman) return lookUpPhrase(roman);
   return /^[1-8][a-z]+$/.test(text)
     ? { kind: 'number', values: [parseInt(text, 10)], form: 'ordinal' }
     : undefined;
@@ -110,7 +128,8 @@ function numeral(text: string): Entry | undefined {
 export function lookUpPhrase(text: string): Entry | undefined {
   const { exact } = (lexicon ??= buildLexicon());
   const entry = exact.get(text);
-  if (entry) return entry;
+  // No plural ends in -on: "Clarinette Basson" is not one of "clarinette basso".
+  if (entry || text.endsWith('on')) return entry;
   for (const ending of PLURAL_ENDINGS) {
     const singular = text.endsWith(ending) && exact.get(text.slice(0, -ending.length));
     if (
@@ -121,6 +140,10 @@ export function lookUpPhrase(text: string): Entry | undefined {
       return singular;
   }
   return undefined;
+}
+
+export function isName(text: string): boolean {
+  return lookUpPhrase(text)?.kind === 'name';
 }
 
 /** What one word means, forgiving doubled letters as in "Picollo". */

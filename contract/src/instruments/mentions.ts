@@ -18,21 +18,24 @@ export interface Mention {
 
 const WHOLES: readonly Meaning[] = ['score', 'sheet', 'choir', 'all_parts'] satisfies Whole[];
 
-/** After these, a bare "sol" or "fa" names the clef. */
-const LOW_BRASS: readonly Meaning[] = [
-  'trombone',
-  'baritone',
-  'baritone?',
-  'euphonium',
-  'tuba',
-  'bass?',
-];
+const EUPHONIUMS: readonly Meaning[] = ['baritone', 'baritone?', 'euphonium'];
+const LOW_BRASS: readonly Meaning[] = [...EUPHONIUMS, 'trombone', 'tuba', 'bass?'];
 /** Only horns are paired first with third and second with fourth, as in "Horn 13". */
 const HORNS: readonly Meaning[] = ['horn', 'horn?', 'cor?'];
 const HORN_PAIR = /^(13|24)$/;
 /** A big band's "lead" is the first of these. */
 const LEAD_PLAYERS: readonly Meaning[] = ['alto?', 'alto_sax', 'trumpet', 'trombone'];
-const CLEF_BY_NOTE: Record<string, Clef> = { sol: 'treble', fa: 'bass' };
+/** After these, "Alt" is the alto. */
+const HAS_ALTO: readonly Meaning[] = [
+  'sax?',
+  'soprano?',
+  'mezzo_soprano',
+  'alt?',
+  'tenor?',
+  'vocals',
+  'soprano',
+];
+const SIZED_FAMILIES: readonly Meaning[] = ['sax?', 'clarinet', 'trombone'];
 /** Keys of natural brass that no role states. They are skipped, to reach the part's number. */
 const RARE_KEY = /^(h|si|as|ab|lab|des|fis)$/;
 /** Beside an instrument and a number, "voice" means a part and no singer. */
@@ -40,6 +43,8 @@ const VOICE_AS_PART = /^(voice|voix|voz|voce)$/;
 const RECORDER_SIZE = /^(soprano|alto|tenor|bass)$/;
 /** Before a name, these are articles and pronouns more often than keys. */
 const NO_KEY_BEFORE = /^(la|do|re|mi|sol|e)$/;
+/** Before these English names, "E" is an E♭ that lost its sign, and no Italian "and". */
+const E_FLAT_NAME = /^(clarinet|cornet|tuba)$/;
 
 export function isWhole(meaning: Meaning): meaning is Whole {
   return WHOLES.includes(meaning);
@@ -56,9 +61,29 @@ function opensNextName(tokens: readonly Token[], at: number): boolean {
 function isQualifier({ name, details }: Mention, token: Token, next: Token | undefined): boolean {
   // "Recorder 1 (Treble, Tenor)" lists the sizes that one player needs.
   if (name.meaning === 'recorder' && RECORDER_SIZE.test(token.text)) return token.gap < GAP.dash;
+  // "Trumpet Alt" is an alternative part in English, and an old one in German.
+  if (token.text === 'alt') return !HAS_ALTO.includes(name.meaning) && !isWhole(name.meaning);
   if (token.gap === GAP.dash || /[,&+/]/.test(token.separator)) return false;
   if (VOICE_AS_PART.test(token.text)) return details.numbers.length > 0 || next?.kind === 'number';
   return HORNS.includes(name.meaning) && Boolean(details.key) && /^(alto|basso)$/.test(token.text);
+}
+
+/** A clef without the word for it: "Tuba Fa", "Baritone Treble", "Euphonium (bass)". */
+function getBareClef({ name }: Mention, { text, separator }: Token): Clef | undefined {
+  if (!LOW_BRASS.includes(name.meaning)) return undefined;
+  if (text === 'sol' || text === 'treble') return 'treble';
+  const isBassClef =
+    text === 'bass' && separator.includes('(') && EUPHONIUMS.includes(name.meaning);
+  return text === 'fa' || isBassClef ? 'bass' : undefined;
+}
+
+/** Across a comma or dash, only a catalogue's order makes one name: "Sax - Tenor", "Clarinet, Bass". */
+function mayCompleteName({ name }: Mention, token: Mention['name']): boolean {
+  if (/[&+/]/.test(token.separator) || isWhole(token.meaning)) return false;
+  if (token.gap < GAP.dash && !token.separator.includes(',')) return true;
+  return (
+    name.gap > GAP.space && SIZED_FAMILIES.includes(name.meaning) && token.meaning.endsWith('?')
+  );
 }
 
 /** Takes in the part numbers after the name, and returns how many tokens they span. */
@@ -90,7 +115,20 @@ function takeDetail(mention: Mention, tokens: readonly Token[]): number {
   // "Clarinet No. 2", "Clarinete principal y 1º"
   const leadsToNumber = /^n[or]?$/.test(token.text) || (details.solo && isJoiner(token));
   if (leadsToNumber && next?.kind === 'number' && token.gap < GAP.dash) return 1;
+  // "Trumpet in C or Bb 2"
+  if (
+    details.key &&
+    token.kind === 'and' &&
+    next?.kind === 'key' &&
+    tokens[at + 2]?.kind !== 'name'
+  )
+    return 2;
   const opensTitle = opensPhrase(tokens, at);
+  const clef = opensTitle ? undefined : getBareClef(mention, token);
+  if (clef) {
+    details.clef = clef;
+    return 1;
+  }
 
   switch (token.kind) {
     case 'number':
@@ -101,10 +139,9 @@ function takeDetail(mention: Mention, tokens: readonly Token[]): number {
       details.key = next.key;
       return 2;
     case 'key':
-      if (opensTitle || (isJoiner(token) && next?.kind === 'name')) return 0;
-      if (LOW_BRASS.includes(mention.name.meaning) && token.text in CLEF_BY_NOTE)
-        details.clef = CLEF_BY_NOTE[token.text];
-      else details.key ??= token.key;
+      if (opensTitle) return 0;
+      if (next?.kind === 'name' && (isJoiner(token) || isWhole(mention.name.meaning))) return 0;
+      details.key ??= token.key;
       return 1;
     case 'clef':
       details.clef = token.clef;
@@ -115,13 +152,15 @@ function takeDetail(mention: Mention, tokens: readonly Token[]): number {
       return 1;
     case 'filler':
       return 1;
+    case 'word':
+      // "Si♭" without its sign
+      if (token.text !== 'si' || next?.kind === 'word') return 0;
+      details.key ??= 'Bb';
+      return 1;
     case 'name': {
       if (isQualifier(mention, token, next)) return 1;
       // "Sax 1 alto", "Clarinet Bb bass"
-      const whole =
-        token.gap < GAP.dash &&
-        !/[,&+/]/.test(token.separator) &&
-        lookUpPhrase(mention.name.text + token.text);
+      const whole = mayCompleteName(mention, token) && lookUpPhrase(mention.name.text + token.text);
       const needsBoth =
         [token, mention.name].some(name => name.meaning === 'sax?') || details.numbers.length === 0;
       if (!whole || whole.kind !== 'name') return 0;
@@ -138,10 +177,14 @@ function takeDetail(mention: Mention, tokens: readonly Token[]): number {
 function keyBefore(tokens: readonly Token[], at: number): Key | undefined {
   const [before, token, next] = [tokens[at - 1], tokens[at], tokens[at + 1]];
   if (token?.text === 'petit' && next?.text === 'bugle') return 'Eb';
-  if (token?.kind !== 'key' || before?.kind === 'in' || NO_KEY_BEFORE.test(token.text))
-    return undefined;
+  if (token?.kind !== 'key' || before?.kind === 'in') return undefined;
+  // "Minuet G Flute" is no alto flute.
+  if (token.text === 'g' && token.gap <= gapAt(tokens, at + 1)) return undefined;
+  const isEFlat = token.text === 'e' && E_FLAT_NAME.test(next?.text ?? '');
+  if (NO_KEY_BEFORE.test(token.text) && !isEFlat) return undefined;
   // A lone letter may be the title's, as in "Op. 35b Bass".
-  const leansOnTitle = token.text.length === 1 && token.gap < gapAt(tokens, at + 1);
+  const leansOnTitle =
+    token.text.length === 1 && token.gap < gapAt(tokens, at + 1) && !token.separator.includes('.');
   return leansOnTitle ? undefined : token.key;
 }
 
@@ -199,8 +242,20 @@ export function findMentions(tokens: readonly Token[], inFileName: boolean): Men
   return mentions;
 }
 
+/** Exports and uploads drop "♭" from a file name, which leaves "Clarinet in E" and "E Bass". */
+function restoreFlatSign(mention: Mention, type: EnsembleType): Mention {
+  const { name, details } = mention;
+  if (type === 'brass_band' && name.text === 'ebass')
+    return { ...mention, name: { ...name, meaning: 'tuba' }, details: { ...details, key: 'Eb' } };
+  const isNatural = type === 'orchestra' && name.meaning !== 'clarinet';
+  return details.key !== 'E' || isNatural || type === 'choir'
+    ? mention
+    : { ...mention, details: { ...details, key: 'Eb' } };
+}
+
 /** The part that a mention names in this type of ensemble, if that is clear. */
-export function partOf({ name, details }: Mention, type: EnsembleType): PartName | undefined {
+export function partOf(mention: Mention, type: EnsembleType): PartName | undefined {
+  const { name, details } = restoreFlatSign(mention, type);
   // Saxophone parts never state a clef, so "Bari T.C." is the horn.
   const meaning = name.meaning === 'bari?' && details.clef ? 'baritone?' : name.meaning;
   const instrument = isWhole(meaning) ? undefined : instrumentMeant(meaning, details.key, type);

@@ -1,11 +1,14 @@
 import type { Meaning } from './aliases.ts';
+import { MOVEMENT_NAMES } from './qualifiers.ts';
 import { gapAt, isJoiner, opensPhrase, type Token } from './tokens.ts';
 import { GAP } from './words.ts';
 
 export const USUAL_HIGHEST = 4;
 /** Germans write "2. Horn" for the second horn; others write "2. Flute" for the second file. */
 const GERMAN_NAME =
-  /(floe?ten?|oboe|fagott|klarinetten?|saxo(f|ph)on|altsax|horn|kornett|trompeten?|posaunen?|bariton|violinen?|geigen?|sopran|alt|^klar|^trp|^pos|^flg?h)$/;
+  /(floe?ten?|oboe|fagott|klarinetten?|saxo(f|ph)on|(alt|tenor)sax|horn|kornett|trompeten?|posaunen?|bariton|violinen?|geigen?|sopran|alt|^klar|^trp|^pos|^flg?h)$/;
+/** These come late in a set, so a low number is the part's even when "1." has lost its full stop. */
+const GERMAN_BAND_NAME = /^(trompete|posaune)$/;
 /** These close a set, so "1." or "2." before one is no file count. */
 const LOW_NAME = /^(tenor|bass|tuba)$/;
 /** Others are undivided or open a numbered set, so a low number before them counts files. */
@@ -25,12 +28,19 @@ const DIVIDED_FURTHER_DOWN: readonly Meaning[] = [
   'violin',
 ];
 const DIVIDED: readonly Meaning[] = [...DIVIDED_FURTHER_DOWN, 'flute', 'oboe', 'bassoon'];
+/** Words that take the number after them: "Act 2", "Part 2", "Suite 2". */
+const NUMBERED_KINDS: readonly Token['kind'][] = ['counter', 'filler', 'genre'];
 /** Words after a number that make it a quantity, as in "2 pages" or "4 hands". */
-const UNIT = /^(pages|seiten|copies|hands|mains|string|stimmig)$/;
+const UNIT = /^(pages|seiten|copies|hands|mains|string|cordes?|cuerdas|stimmig)$/;
 
 /** Whether an instrument usually has several parts, so that a missed number misfiles one. */
 export function isDivided(meaning: Meaning): boolean {
   return DIVIDED.includes(meaning);
+}
+
+function getUsualPartCount(meaning: Meaning): number {
+  if (DIVIDED_FURTHER_DOWN.includes(meaning) || meaning === 'percussion') return USUAL_HIGHEST;
+  return isDivided(meaning) ? 3 : 2;
 }
 
 /** Whether the number at `index` is a version, date, quantity, movement or file count. */
@@ -44,7 +54,13 @@ export function isOtherNumber(tokens: readonly Token[], index: number, meaning: 
     if (/^\d\d/.test(nextText) || token.gap >= GAP.hyphen) return true;
     if (isPair && !isDivided(meaning) && meaning !== 'percussion') return true;
   }
+  const mayCountOthers =
+    token.text.startsWith('0') ||
+    (token.form === 'roman' && (token.gap === GAP.dash || MOVEMENT_NAMES.includes(nextText)));
+  if (mayCountOthers && Math.max(...token.values) > getUsualPartCount(meaning)) return true;
   if (!next || next.gap > GAP.space) return false;
+  // "Oboe 8 Songs"
+  if (next.kind === 'word' && Math.min(...token.values) > USUAL_HIGHEST + 1) return true;
   const isOrdinal = token.form === 'ordinal' || next.separator === '. ';
   return UNIT.test(nextText) || (isOrdinal && next.kind === 'counter' && !isNumeric(afterNext));
 }
@@ -117,36 +133,51 @@ export function numbersBefore(
     return sameForm && numbersFrom(tokens, at).end === end;
   };
   while (start < end - 1 && !opensList(start)) start++;
-  const found = { numbers: numbersFrom(tokens, start).numbers, start, doubtful: false };
-  if (!inFileName) return found;
+  const { numbers } = numbersFrom(tokens, start);
+  const owner = inFileName ? findNumberOwner(tokens, start, name) : 'part';
+  return owner === 'other' ? undefined : { numbers, start, doubtful: owner === 'either' };
+}
 
-  const [outer, inner] = [gapAt(tokens, start), gapAt(tokens, end)];
+/** Whether the numbers from `start` on, which precede `name` in a file name, are the part's. */
+function findNumberOwner(
+  tokens: readonly Token[],
+  start: number,
+  name: Token & { kind: 'name' },
+): 'part' | 'other' | 'either' {
+  const { numbers, end } = numbersFrom(tokens, start);
+  const [before, first, last, after] = [start - 1, start, end - 1, end].map(index => tokens[index]);
+  if (!first || !after || last?.kind !== 'number' || after.gap >= GAP.comma) return 'other';
+  if (before?.kind === 'solo') return 'part';
+
+  const [outer, inner] = [first.gap, after.gap];
   const setApart = outer > Math.max(inner, GAP.space);
-  const before = tokens[start - 1];
-  if (before?.kind === 'solo' && inner < GAP.comma) return found;
   const inDigits = /^\d\D/.test(last.text);
-  const claimed =
-    before?.kind === 'counter' ||
-    ((before?.kind === 'filler' || before?.kind === 'genre') && !inDigits);
-  const usual = Math.max(...found.numbers) <= USUAL_HIGHEST;
-  if (inner >= GAP.comma || last.text.startsWith('0') || (claimed && !setApart)) return undefined;
+  const claimed = !inDigits && before && NUMBERED_KINDS.includes(before.kind);
+  const usual = Math.max(...numbers) <= USUAL_HIGHEST;
+  if (last.text.startsWith('0') || (claimed && !setApart)) return 'other';
+  if (last.form === 'ordinal') {
+    const isAttached = inner <= Math.max(outer, inDigits ? GAP.hyphen : GAP.space);
+    return setApart || (usual && isAttached) ? 'part' : 'other';
+  }
 
-  if (last.form === 'ordinal')
-    return setApart || (usual && inner <= Math.max(outer, inDigits ? GAP.hyphen : GAP.space))
-      ? found
-      : undefined;
-  if (!usual || last.values.length > 1 || (outer < GAP.dash && /^\d+$/.test(before?.text ?? '')))
-    return undefined;
-  if (
-    last.form === 'digit' &&
-    outer > GAP.none &&
-    tokens[end]?.separator.startsWith('.') &&
-    (GERMAN_NAME.test(name.text) || (LOW_NAME.test(name.text) && Number(last.text) <= 2))
-  )
-    return found;
-  if (!setApart && inner > GAP.none) return undefined;
+  const followsNumber = /^\d+$/.test(before?.text ?? '');
+  // "07 2. Flöte" has its running number already.
+  const followsIndex = (start === 1 ? /^\d\d$/ : /^0\d$/).test(before?.text ?? '');
+  if (!usual || last.values.length > 1 || outer === GAP.none) return 'other';
+  if (followsNumber && first.separator === '.') return 'other';
+  const hasFullStop = after.separator.startsWith('.');
+  const isGerman =
+    GERMAN_NAME.test(name.text) || (LOW_NAME.test(name.text) && Math.max(...numbers) <= 2);
+  if ((hasFullStop && isGerman) || (followsIndex && isDivided(name.meaning))) return 'part';
+  if (followsNumber && outer < GAP.dash) return 'other';
+  if (last.form === 'digit' && GERMAN_BAND_NAME.test(name.text)) return 'part';
+
+  // "Dances 1 & 2 Clarinet"
+  const isList = numbers.length > 1 && /[&+]/.test(last.separator) && isDivided(name.meaning);
+  if (!setApart && inner > GAP.none) return isList ? 'either' : 'other';
+  if (numbers.length > 1) return 'part';
   const divided = last.form === 'roman' ? DIVIDED : DIVIDED_FURTHER_DOWN;
-  if (outer === GAP.none || (found.numbers.length === 1 && !divided.includes(name.meaning)))
-    return undefined;
-  return { ...found, doubtful: found.numbers.length === 1 };
+  if (!divided.includes(name.meaning)) return 'other';
+  // A movement's numeral takes a full stop, and none of these instruments is the first file of a set.
+  return (last.form === 'roman' ? hasFullStop : last.text !== '1') ? 'either' : 'part';
 }

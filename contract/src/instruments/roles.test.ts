@@ -22,6 +22,7 @@ describe('typed text', () => {
     ['wind_band', '3rd trombone', 'Bass trombone'],
     ['brass_band', 'EEb Tuba', 'E♭ bass'],
     ['brass_band', 'Principal cornet', 'Solo cornet'],
+    ['brass_band', 'Rep', 'Repiano cornet'],
     ['choir', 'A2', 'Alto 2'],
     ['wind_band', 'Clarinet', undefined],
     ['wind_band', 'Clarinet 4', undefined],

@@ -1,9 +1,10 @@
 import type { EnsembleType } from '../ensembles/terms.ts';
+import { unglue } from './glued-words.ts';
+import { spellOutInitials } from './initials.ts';
 import { findMentions, partOf } from './mentions.ts';
 import { playersOf, type ReadRole } from './players.ts';
 import type { PartName } from './readings.ts';
-import { toTokens, unglue } from './tokens.ts';
-import { spellOutVoices } from './voice-initials.ts';
+import { toTokens } from './tokens.ts';
 import { runTogether, toWords } from './words.ts';
 
 /** Every instrument in a role's name: "Flute 2 / Piccolo" has two. */
@@ -11,7 +12,7 @@ function partsOfRole(name: string, type: EnsembleType): PartName[] {
   const words = unglue(toWords(name));
   const named = findMentions(toTokens(words), false);
   const mentions =
-    named.length > 0 ? named : findMentions(toTokens(spellOutVoices(words, type)), false);
+    named.length > 0 ? named : findMentions(toTokens(spellOutInitials(words, type)), false);
   return mentions.flatMap(mention => partOf(mention, type) ?? []);
 }
 

@@ -1,52 +1,17 @@
-import { lookUpPhrase, lookUpWord, type Entry } from './lexicon.ts';
+import { isName, lookUpPhrase, lookUpWord, type Entry } from './lexicon.ts';
+import { MODE } from './qualifiers.ts';
 import { GAP, runTogether, type Word } from './words.ts';
 
 /** A word or phrase with its meaning. `from` and `to` count words, `to` exclusive. */
 export type Token = Entry & Word & { from: number; to: number };
 
 const LONGEST_PHRASE = 4;
-const PHRASE_KINDS: readonly Entry['kind'][] = ['key', 'clef', 'filler', 'word'];
+const PHRASE_KINDS: readonly Entry['kind'][] = ['key', 'clef', 'to', 'filler', 'word'];
 const DETAIL_KINDS: readonly Entry['kind'][] = ['number', 'key', 'in', 'and'];
-const GLUED = [
-  /^(solo|bes|es|bb|eb)(.{3,})$/,
-  /^(.{2,}?)(solo|sib|mib|bes|bb|eb|ut|fa|tc|bc|iii|ii|iv)$/,
-  /^(.{4,})(one|two|three|four|primo|secondo)$/,
-  /^(.{5,})(i|f|c|b|d|part|partij|stimme)$/,
-];
-/** Keeps the horn out of "Matterhorn" and the flute out of "Zauberflöte". */
-const SHORTEST_GLUED_NAME = 6;
 const SIZE = /^(soprano?|alto?|tenor|bass)$/;
 
-const isName = (text: string): boolean => lookUpPhrase(text)?.kind === 'name';
-
-/** Where to cut a word such as "besbas", "violinoii" or "bolerotrompette". */
-function seamOf(text: string): number | undefined {
-  if (lookUpPhrase(text)) return undefined;
-  for (const pattern of GLUED) {
-    const [, head = '', tail = ''] = pattern.exec(text) ?? [];
-    if (isName(head) || isName(tail)) return head.length;
-  }
-  if (lookUpWord(text)) return undefined;
-  for (let index = 1; index <= text.length - SHORTEST_GLUED_NAME; index++) {
-    // A single letter is a key or belongs to the word: the Swedish "valthorn" is no "althorn".
-    if (index === 1 && lookUpPhrase(text.charAt(0))?.kind !== 'key') continue;
-    const entry = lookUpPhrase(text.slice(index));
-    if (entry?.kind === 'name' && !entry.everyday) return index;
-  }
-  return undefined;
-}
-
-/** Separates instruments' names from whatever was typed against them. */
-export function unglue(words: readonly Word[]): Word[] {
-  return words.flatMap(word => {
-    const seam = seamOf(word.text);
-    if (seam === undefined) return word;
-    return [
-      { ...word, text: word.text.slice(0, seam) },
-      { text: word.text.slice(seam), separator: '', gap: GAP.none },
-    ];
-  });
-}
+const breaksPhrase = (word: Word): boolean =>
+  word.gap === GAP.dash || /[,&+/)]/.test(word.separator);
 
 /** Completes the first name in "Alto & Bass Clarinet" or "Bass and Snare Drum". */
 export function expandSharedNouns(words: readonly Word[]): Word[] {
@@ -61,13 +26,11 @@ export function expandSharedNouns(words: readonly Word[]): Word[] {
 }
 
 function phraseAt(words: readonly Word[], from: number, length: number): Entry | undefined {
+  if (from + length > words.length) return undefined;
   const phrase = words.slice(from, from + length);
-  const broken = phrase
-    .slice(1)
-    .some(word => word.gap === GAP.dash || /[,&+/]/.test(word.separator));
-  if (phrase.length < length || broken) return undefined;
   const entry = lookUpPhrase(runTogether(phrase));
-  if (entry?.kind !== 'name') return entry && PHRASE_KINDS.includes(entry.kind) ? entry : undefined;
+  if (!entry || phrase.slice(1).some(breaksPhrase)) return undefined;
+  if (entry.kind !== 'name') return PHRASE_KINDS.includes(entry.kind) ? entry : undefined;
 
   const [first, second] = phrase;
   // The letter in "Suite in E Bass" or "Plan B-Cl" is the title's; "E-Bass" is German.
@@ -87,7 +50,7 @@ function phraseAt(words: readonly Word[], from: number, length: number): Entry |
 /** Neither "Trombone bass clef" nor "Trombone, Bass Drum" without its comma is a bass trombone. */
 function lendsLastWord(words: readonly Word[], from: number, last: number): boolean {
   const following = phraseAt(words, last, 2)?.kind;
-  if (following !== 'name') return following === 'clef';
+  if (following !== 'name') return following === 'clef' || following === 'word';
   return (
     words[last]?.text === 'bass' && isName(words[from]?.text ?? '') && !phraseAt(words, last + 1, 2)
   );
@@ -106,8 +69,10 @@ export function toTokens(words: readonly Word[]): Token[] {
   let to = 0;
   words.forEach((word, from) => {
     if (from < to) return;
-    const [entry = { kind: 'word' }, length] = longestAt(words, from);
+    const [match, length] = longestAt(words, from);
     to = from + length;
+    const isTonality = match?.kind === 'key' && MODE.test(words[to]?.text ?? '');
+    const entry: Entry = match && !isTonality ? match : { kind: 'word' };
     tokens.push({ ...word, ...entry, text: runTogether(words.slice(from, to)), from, to });
   });
   return tokens;
@@ -125,6 +90,9 @@ export function isJoiner(token: Token | undefined): boolean {
 
 /** Whether a number or key begins other words, as in "Oboe - A Little Suite" or "Horn - 3 Dances". */
 export function opensPhrase(tokens: readonly Token[], at: number): boolean {
+  // The bracket in "Clarinet (Bb) 2 Gala" closes the key, and sets nothing apart.
+  if (/^\)[\s_]?$/.test(tokens[at]?.separator ?? '') && tokens[at - 1]?.kind === 'key')
+    return false;
   const kind = tokens[at + 1]?.kind;
   return (
     (kind === 'word' || kind === 'genre' || kind === 'counter') &&

@@ -13,11 +13,17 @@ export interface Word {
 export const LONGEST_NAME = 255;
 
 const ORDINAL_ENDING =
-  'st|nd|rd|th|ste|de|te|ter|ers?|e?res?|nde?s?|i?emes?|mes?|e|[rdtm]?[oa]|era|ero|[dnr]';
+  'st|nd|rd|th|ste|de|te|ter|ers?|e?res?|n?de?s?|i?emes?|mes?|e|[rdtmz]?[oa]|[rd][oa]s|era|ero|on|[nr]';
 const WORD = new RegExp(
-  `\\d(?:${ORDINAL_ENDING})(?![a-z])|1st|2nd|3rd|4th|\\d+|[a-z\\u00c0-\\u1fff\\u3040-\\ud7ff]+`,
+  `\\d(?:${ORDINAL_ENDING})(?![a-z])|1st|2nd|3rd|4th|4t(?![a-z\\d])|\\d+|[a-z\\u00c0-\\u1fff\\u3040-\\ud7ff]+`,
   'g',
 );
+
+/** "2 ème", "1.er" */
+const DETACHED_ORDINAL_ENDING = /(\d)[\s._-](ere?|i?eme|nd|rd|th)(?![a-z])/g;
+
+/** "IIdo" and "IIb" have no camelCase hump. */
+const SUFFIXED_ROMAN_NUMERAL = /\b(III?|IV)([abeo]|[dzt][oa]|eme)\b/g;
 
 /** Cyrillic capitals that look like the names of keys, and are typed for them by mistake. */
 const KEY_HOMOGLYPHS: Record<string, string> = {
@@ -32,8 +38,7 @@ const CATALAN_PICCOLO = /(flauti)\u0301(?![a-z])/gi;
 
 function fold(text: string): string {
   return text
-    .replace(/%20/g, ' ')
-    .replace(/(\d)\.?[º°ª]/g, '$1o ')
+    .replace(/(\d)\.?[º°ª^]/g, '$1o\u200b')
     .replace(/♭/g, 'b')
     .replace(
       /(in[\s_])(.)/g,
@@ -43,8 +48,11 @@ function fold(text: string): string {
     .replace(CATALAN_PICCOLO, '$1m')
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/([a-z])([A-Z])/g, '$1\u200b$2')
+    .replace(/\b(I{1,3}|IV)(?=(?:in|and)\b)/g, '$1\u200b')
+    .replace(SUFFIXED_ROMAN_NUMERAL, numeral => numeral.toLowerCase())
     .replace(/([A-Z])([A-Z][a-z])/g, '$1\u200b$2')
     .toLowerCase()
+    .replace(DETACHED_ORDINAL_ENDING, '$1$2')
     .replace(/['’]s\b/g, 's')
     .replace(/ß/g, 'ss')
     .replace(/œ/g, 'oe')
@@ -77,7 +85,7 @@ export function toWords(text: string): Word[] {
 
 /** One spelling for "Bass Clarinet", "bass-clarinet" and "Bassclarinet". */
 export function runTogether(words: readonly Word[]): string {
-  return words.map(word => word.text).join('');
+  return words.reduce((text, word) => text + word.text, '');
 }
 
 /** The entries of a list that is written as one string. */

@@ -1,0 +1,66 @@
+import type { EnsembleType } from '../ensembles/terms.ts';
+import { lookUpPhrase } from './lexicon.ts';
+import { GAP, type Word } from './words.ts';
+
+const VOICES: Record<string, string> = { s: 'soprano', a: 'alto', t: 'tenor', b: 'bass' };
+
+const SAXOPHONES = { as: 'altosax', ts: 'tenorsax' };
+/** Short forms that one type of ensemble knows, and that are ordinary words or initials elsewhere. */
+const SHORT_FORMS: Partial<Record<EnsembleType, ReadonlyMap<string, string>>> = {
+  orchestra: new Map(Object.entries({ v: 'violin', bc: 'continuo' })),
+  wind_band: new Map(Object.entries(SAXOPHONES)),
+  fanfare: new Map(Object.entries(SAXOPHONES)),
+  big_band: new Map(Object.entries({ ...SAXOPHONES, a: 'altosax' })),
+  brass_band: new Map(Object.entries({ rep: 'repiano', ripieno: 'repiano' })),
+};
+
+const isDivision = (word: Word | undefined): boolean => /^([12]|ii?)$/.test(word?.text ?? '');
+
+/** Spells out the initials in a name that has no other word for a player. */
+export function spellOutInitials(words: readonly Word[], type: EnsembleType): readonly Word[] {
+  if (type === 'choir') return spellOutLastVoices(spellOutFirstVoice(words));
+  return words.map((word, index) => {
+    const text = SHORT_FORMS[type]?.get(word.text);
+    const isNumbered = /^[1-3]$/.test(words[index + 1]?.text ?? '');
+    const gapAfter = words[index + (isNumbered ? 2 : 1)]?.gap ?? GAP.dash;
+    // A single letter needs its number against it: "V1", but not "Sonata a 2".
+    const isDistinct = word.text.length > 1 || (isNumbered && words[index + 1]?.gap === GAP.none);
+    return text && isDistinct && gapAfter > GAP.space && !isBoundToPrevious(word, words[index - 1])
+      ? { ...word, text }
+      : word;
+  });
+}
+
+/** "S1 - Evening Hymn" */
+function spellOutFirstVoice(words: readonly Word[]): readonly Word[] {
+  const [first, second] = words;
+  if (first?.text.length !== 1 || !isDivision(second) || second?.gap !== GAP.none) return words;
+  // "A1" and "B2" also index a choir's folder.
+  const text = /[st]/.test(first.text) && VOICES[first.text];
+  return text ? [{ ...first, text }, ...words.slice(1)] : words;
+}
+
+/** Choirs end a name with "S1", "A", "TB" or "T1 T2". After "in" or "version", they are no voices. */
+function spellOutLastVoices(words: readonly Word[]): readonly Word[] {
+  const index = words.length - (isDivision(words[words.length - 1]) ? 2 : 1);
+  const [previous, word] = [words[index - 1], words[index]];
+  if (!word || !/^(s|a|t|b|sa|tb)$/.test(word.text)) return words;
+
+  const head = words.slice(0, index);
+  const mayContinueList = isDivision(previous) || /[&+]/.test(word.separator);
+  const spelledHead = mayContinueList ? spellOutLastVoices(head) : head;
+  if (spelledHead === head && isBoundToPrevious(word, previous)) return words;
+  const voices = [...word.text].map((letter, letterIndex) => ({
+    text: VOICES[letter] ?? letter,
+    separator: letterIndex === 0 && spelledHead === head ? word.separator : '&',
+    gap: word.gap,
+  }));
+  return [...spelledHead, ...voices, ...words.slice(index + 1)];
+}
+
+/** Whether a letter belongs to the word before it: "23b", "in A", "version B", "S.A.T.B." */
+function isBoundToPrevious({ gap }: Word, previous: Word | undefined): boolean {
+  if (!previous || gap === GAP.dash) return false;
+  const kind = lookUpPhrase(previous.text)?.kind;
+  return gap === GAP.none || kind === 'in' || kind === 'counter' || /^[a-z]$/.test(previous.text);
+}
