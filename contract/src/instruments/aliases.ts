@@ -42,14 +42,13 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
   oboe: 'oboe oboi hautbois hautboy hobo hoboe oboedamore hautboisdamour | ob htb hb hbs hbois htbs htbois hautb',
   english_horn: `englishhorn coranglais englischhorn englischeshorn engelsehoorn althobo cornoinglés cornoinglese cornanglès corneinglês oboedacaccia | enghorn englhorn enghn ehn eh cornoingl coringl corang corangl`,
   bassoon:
-    'bassoon basson fagott fagotte fagot fagotto fagotti | bsn bssn bn fg fag fgt bson bsoon',
+    'bassoon basoon basson fagott fagotte fagot fagotto fagotti | bsn bssn bn fg fag fgt bson bsoon',
   contrabassoon: 'doublebassoon | cbsn cbn cfg kfg cfag',
-  eb_clarinet:
-    'petiteclarinette requinto requint requinta clarinettopiccolo piccoloclarinet | ptecl pteclar req rqto',
+  eb_clarinet: 'petiteclarinette requinto requint requinta | ptecl pteclar req rqto',
   clarinet: `clarinet clarinette clarinete clarinetto clarinetti klarinet klarinett klarinette clarionet | cl clar clari clarin clt clrt clte clnt kl klar`,
-  basset_horn: 'bassethorn bassetthorn bassethoorn cordebasset cornodibassetto',
+  basset_horn: 'bassethorn bassetthorn bassethoorn cordebasset cornodibassetto cornidibassetto',
   alto_clarinet: '| acl',
-  bass_clarinet: 'clarone | bcl bclar',
+  bass_clarinet: 'clarone baseclarinet | bcl bclar',
   contrabass_clarinet: 'contraltoclarinet | cbcl',
   'sax?':
     'sax saxo saxophone saxophon saxofón saxofone saxofoon saxofono saxofoni sassofono sassofoni | sx',
@@ -65,13 +64,13 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
   repiano_cornet: 'repiano',
   cornet: `cornet kornet kornett kornette corneta cornetta cornette cornetto cornetti cornetín | cnt crnt crt cort corn ct`,
   trumpet: `trumpet trompette trompete trompet trompeta tromba trombe clarino clarini piccolotrumpet piccolotrompete trompettepiccolo | picctpt clno tpt trp trpt tmpt tpet tp tr tpta tpte trump tromp trompt`,
-  flugelhorn: `flügelhorn flügelhörner flugelhoorn flügel flugal flugalhorn bugle bugel fliscorno fiscorno fiscorn fliscorn flicorno flicorni repianobugel | flic flugelh flh flgh flhn flghn flg flug flis flisc flno bug`,
+  flugelhorn: `flügelhorn flügelhörner flugelhoorn flügel flugle flugal flugalhorn bugle bugel fliscorno fiscorno fiscorn fliscorn flicorno flicorni repianobugel | flic flugelh flh flgh flhn flghn flg flug flis flisc flno bug`,
   tenor_horn: `tenorhorn tenorhörner tenorhoorn altohorn althorn althörner althoorn saxhornalto bassflugelhorn genis | tenorh tenh thn tenhorn tenhn`,
   baritone: `baritonehorn barihorn baritonhorn baritonhoorn saxhornbaryton bombardinobarítono cornobarítono trompabarítono`,
   trombone: `trombone tromboni trombón trombo posaune sackbut sacqueboute | tbn trne tbne tbone tbon trb trbn trbne trmb pos bone`,
   bass_trombone: '| btbn btrb btb bbone bpos',
   euphonium: `euphonium euphonien euphonion eufonium eufonio bombardino bombardi tenortuba tubatenor saxhornbasse | euph eupho euf euphon bomb bdino bno`,
-  tuba: `tuba tuben sousaphone sousaphon sousafoon sousafón susafono soubassophone soubasse souba sousas helicon helikon bombardon saxhorncontrebasse | tba`,
+  tuba: `tuba tuben sousaphone susaphone sousaphon sousafoon sousafón susafono soubassophone soubasse souba sousas helicon helikon bombardon saxhorncontrebasse | tba`,
   'tb?': '| tb',
   'bs?': '| bs',
   'sousa?': 'sousa',
@@ -83,13 +82,14 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
   timpani: 'timpani timpano tympani timpany pauke pauk kettledrum | timp pk',
   'timbales?': 'timbale timbal | timb',
   percussion: `percussion percusión percussió percussão percussioni percussione percussie perkussion schlagwerk slagwerk auxiliarypercussion auxpercussion
-    snare snaredrum sidedrum bassdrum tenordrum fielddrum cymbal crashcymbal suspendedcymbal triangle tambourine conga bongo cowbell shaker maracas castanets woodblock tamtam tomtom toms quads quadtoms drumline snareline tenorline
-    gong claves guiro cabasa djembe cajon templeblocks sleighbells windchimes brakedrum congadrum bongodrum logdrum oceandrum vibraslap hihat handclap marktree battery marchingtenors marchingbass marchingbassdrum quints washboard surdo agogo repinique guira tambora
+    snaredrum sidedrum bassdrum basedrum marchingbassdrum kickdrum tenordrum fielddrum quaddrum tomdrum brakedrum congadrum bongodrum handdrum logdrum oceandrum taikodrum
+    snare cymbal crashcymbal suspendedcymbal triangle tambourine conga bongo cowbell shaker maracas castanets woodblock tamtam tomtom toms quads quadtoms drumline snareline tenorline
+    gong claves guiro cabasa djembe cajon templeblocks sleighbells windchimes vibraslap belltree agogobells hihat handclap marktree battery marchingtenors marchingbass quints washboard surdo agogo repinique guira tambora
     caisseclaire grossecaisse grossescaisses cymbale tambour tambourin castagnette accessoires kleinetrommel großetrommel kltrommel grtrommel trommel becken triangel tamburin kastagnette
     kleinetrom grotetrom overslagtrom bekken tamboerijn caja cajaclara caixa redoblante tarola bombo plato plats pratos platillo tambor pandereta castañuelas triángulo
-    grancassa cassa rullante tamburo tamburi tamburello triangolo nacchere piatti piatto | perc percu percs auxperc slw cym cymb bdrum sdrum bd sd gcaisse cclaire gc kltr grtr`,
+    grancassa cassa rullante tamburo tamburi tamburello triangolo nacchere piatti piatto | perc percu percs auxperc slw cym cymb aux tamb sndr snaredr bassdr bdrum sdrum bd sd gcaisse cclaire gc kltr grtr`,
   mallets: `mallet keyboardpercussion stabspiel stabspiele laminas crotales crotali jeudetimbres campanelli campane campanetubolari campanas campanastubulares cloches glocken
-    glockenspiel xylophone xylophon xylofon xylofoon xilófono xilofón vibraphone vibraphon vibrafon vibrafoon vibráfono marimba bells orchestrabells handbells tubularbells clochestubulaires chimes röhrenglocken buisklokken klokkenspel campanologo belllyre lyra lira | glock glsp xyl xylo vibes vib vibra`,
+    glockenspiel xylophone xylophon xylofon xylofoon xilófono xilofón vibraphone vibraphon vibrafon vibrafoon vibráfono marimba bells orchestrabells bellkit bellset handbells tubularbells clochestubulaires chimes röhrenglocken buisklokken klokkenspel campanologo belllyre lyra lira | glock glsp xyl xylo vibes vib vibra`,
   drum_set: `drumset drumscore setdebatería setdebatterie drumkit drum drumstel batería batteria kit drummer | dr drs drms batt`,
   'drums?': 'schlagzeug batterie | schlz schlgz',
 
@@ -107,7 +107,7 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
     'continuo bassocontinuo bassecontinue bajocontinuo generalbass figuredbass | cont bassocont',
   harp: 'harp harpe harfe arpa arpe | hp hrp hfe',
   guitar: `guitar guitare gitarre gitaar guitarra chitarra electricguitar acousticguitar jazzguitar rhythmguitar egitarre | gtr guit git`,
-  bass_guitar: `electricbass basselectric basseélectrique ebass bajoeléctrico bassoelettrico elektrischebas elektrischerbass | elbass elecbass bgtr`,
+  bass_guitar: `electricbass baseguitar basselectric basseélectrique ebass bajoeléctrico bassoelettrico elektrischebas elektrischerbass | elbass elecbass bgtr`,
   banjo: 'banjo',
   mandolin: 'mandolin mandoline mandolina mandolino',
   lute: 'lute luth laute luit laud liuto theorbo theorbe tiorba',
@@ -130,7 +130,7 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
   viol: 'violadagamba violedegambe gamba gambe bassviol trebleviol tenorviol | vdg',
   cello: `cello celli violoncello violoncelli violoncelle violonchelo violoncelo violincello violoncelloconcertino chelo | vc vcs vcl vlc vcllo vcello vcelle`,
   double_bass: `doublebass stringbass bassstring uprightbass acousticbass contrebasseacordes basseacordes snaarbas streichbass violone | vlne db dbass dblbass strbass stbass kb`,
-  'contrabass?': `contrabass contrabas contrebasse kontrabass kontrabässe kontrabas contrabajo contrabbasso contrabbassi contrabasso contrabassi contrabaix contrabaixo | cb ctb cbass cbasse cbasso ctrebasse`,
+  'contrabass?': `contrabass contrabas contrebasse kontrabass kontrabässe kontrabasso kontrabas contrabajo contrabbasso contrabbassi contrabasso contrabassi contrabaix contrabaixo | cb ctb cbass cbasse cbasso ctrebasse`,
 
   conductor: `conductor conducteur conductrice direction chef chefdorchestre chefdechoeur dirigent dirigentin direktion chorleitung chorleiter chorleiterin directie dirección director directora direttore musicaldirector musicdirector bandmaster bandleader pianoconductor | cond`,
   score: `fullscore fullorchestra conductorscore conductorsscore condensedscore orchestralscore studyscore shortscore transposedscore concertscore partitur partituur dirigierpartitur gesamtpartitur particell guión partiturageneral partituracompleta partitiongenerale partitioncomplete partitiondorchestre`,
@@ -142,7 +142,7 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
 const SOPRANO = 'soprano soprani sopran sopraan sop sopr';
 const ALTO = 'alto altos alt alti contralto contralti';
 const TENOR = 'ténor tenors tenore tenori ten tnr';
-const BARITONE = 'baritone bariton baryton barítono baritoni bari bary barit bar';
+const BARITONE = 'baritone bariton baryton barítono baritoni bari bary barry barit bar';
 const BASS = 'bass basse bas basso bassi bajo baja baix baixo bs';
 const CONTRABASS = 'contrabass contrabas contrebasse kontrabass contrabajo contrabbasso cb kb';
 
@@ -152,6 +152,7 @@ export const COMPOUNDS: readonly (readonly [base: Meaning, words: string, result
   ['flute', BASS, 'bass_flute'],
   ['recorder', `${SOPRANO} ${ALTO} ${TENOR} ${BASS} descant treble sopranino`, 'recorder'],
   ['bassoon', `contra contre kontra contro ${CONTRABASS}`, 'contrabassoon'],
+  ['clarinet', 'piccolo requinto', 'eb_clarinet'],
   ['clarinet', ALTO, 'alto_clarinet'],
   ['clarinet', BASS, 'bass_clarinet'],
   ['clarinet', `${CONTRABASS} contra contraalto contraalt kontraalt`, 'contrabass_clarinet'],
@@ -187,8 +188,8 @@ export const COMPOUNDS: readonly (readonly [base: Meaning, words: string, result
 
 /** Everyday words that end a part's name far more often than a title, as in "Fight Song Bells". */
 export const EVERYDAY_PART_WORDS =
-  'bells lyra lira kit keys voice voix voz voce gesang zang fiddle battery';
+  'bells lyra lira kit keys voice voix voz voce gesang zang mezzo fiddle battery aux';
 
 /** Names that are also ordinary words in titles, as in "Bells of Peace" or "Canto general". */
 export const EVERYDAY_WORDS = `${EVERYDAY_PART_WORDS} celeste chant canto cantus tiple singer chef campane campanas
-  cloches glocken rhodes plato drummer sousa laud laute mezzo sopra bomb bug corn`;
+  cloches glocken rhodes plato drummer sousa laud laute horner sopra bomb bug corn`;

@@ -2,7 +2,8 @@ import type { EnsembleType } from '../ensembles/terms.ts';
 import { EVERYDAY_PART_WORDS, type Meaning } from './aliases.ts';
 import { isPercussionHeading } from './groups.ts';
 import { isVoicing } from './lexicon.ts';
-import { findMentions, isWhole, partOf, type Mention } from './mentions.ts';
+import { partOf } from './mentioned-parts.ts';
+import { findMentions, isWhole, type Mention } from './mentions.ts';
 import { PART_WORD, TITLE_NOUNS } from './qualifiers.ts';
 import { familyOf } from './terms.ts';
 import { gapAt, isJoiner, type Token } from './tokens.ts';
@@ -108,7 +109,7 @@ function continues(
   if (listsPercussion && (isNumbered(first) || isPercussionHeading(first))) return true;
   if (inner === GAP.dash || (first.name.everyday && outer <= inner)) return false;
   const before = tokens[first.start - 1];
-  const endsTitle = before?.kind === 'genre' || isJoiner(before);
+  const endsTitle = before?.kind === 'genre' || before?.kind === 'name' || isJoiner(before);
   if (last.name.meaning === 'choir') return inner <= GAP.space;
   if (isWhole(last.name.meaning) || isWhole(next.name.meaning)) {
     if (isNumbered(last)) return inner <= GAP.hyphen;
@@ -117,7 +118,7 @@ function continues(
     return first.start > 0 && inner < outer;
   }
   if (inner < outer) return true;
-  if (before?.kind === 'genre') return false;
+  if (before?.kind === 'genre' && !isNumbered(last)) return false;
   if (family === nextFamily) return inner === outer || inner === GAP.comma || isNumbered(last);
   return inner === outer && !endsTitle && isSlugPair(last, next);
 }
@@ -135,7 +136,7 @@ function isSlight({ name }: Mention): boolean {
 }
 
 /** Where no viola plays, "va" is a word of the title, as in "Va, pensiero". */
-function isForeignInitials({ name }: Mention, type: EnsembleType): boolean {
+function isViolaLookalike({ name }: Mention, type: EnsembleType): boolean {
   const hasViolas = type === 'orchestra' || type === 'custom';
   return !hasViolas && name.meaning === 'viola' && name.text.length <= 2;
 }
@@ -167,8 +168,10 @@ function weigh(
     !namesSheet(tokens[first.start - 2]);
   if (isScoring(tokens, first) || precedesGenre(tokens, last) || (afterArticle && !detailed))
     return WEIGHT.none;
-  if (mentions.length === 1 && isForeignInitials(first, type)) return WEIGHT.none;
-  const endsAsPart = endsName && type !== 'choir' && PART_ENDINGS.includes(last.name.text);
+  if (mentions.length === 1 && isViolaLookalike(first, type)) return WEIGHT.none;
+  // A choir's titles often end in "voice" or "bells".
+  const isChoralTitle = type === 'choir' && last.name.meaning !== 'mezzo_soprano';
+  const endsAsPart = endsName && !isChoralTitle && PART_ENDINGS.includes(last.name.text);
   if (all(name => name.everyday) && !(opens && closes) && !endsAsPart) return WEIGHT.none;
 
   const slight = mentions.every(isSlight);
@@ -209,7 +212,7 @@ export function findCandidates(tokens: readonly Token[], type: EnsembleType): Ca
     .sort((a, b) => b.weight - a.weight);
 }
 
-/** A bare "score" is not: "cello-score" may be the cello's part. */
+/** A bare "score" is not: "concerto-cello-score" may be the cello's part. */
 function isUnmistakable(mention: Mention): boolean {
   const { meaning } = mention.name;
   return isNumbered(mention) || (isWhole(meaning) && meaning !== 'sheet');
@@ -218,7 +221,7 @@ function isUnmistakable(mention: Mention): boolean {
 /**
  * Whether `other` is as likely as `best`. Besides a tie, that is a name directly before an
  * unnumbered one (the harp in "Gala_harp-timpani" may end the title or share the part), and any
- * player beside a name that is embedded in other words, as in "Piano Man - Bells".
+ * player beside a name that is embedded in other words, as in "Piano Lesson - Bells".
  */
 export function isRival(best: Candidate, other: Candidate): boolean {
   const mentions = [...best.mentions, ...other.mentions];

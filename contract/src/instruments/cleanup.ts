@@ -16,6 +16,7 @@ const NOISE_PATTERNS = [
   /(\.?pdf){1,2}$/i,
   // Duplicates: "(1)", "copy 2", "scan 3"
   /(\s?\(\d{1,2}\)|[\s_]([ck]op(y|ie|ia)|scan|revised)[\s_]?\d)+$/i,
+  /^[ck]op(y|ie|ia) (of|de|di|von|van) /i,
   // Versions. A capital "V2" may be the second violin.
   /[\s_-](v\d+|\d\.0)$/,
   // Dates that start with the day or month: "1.2.2031", "3-4-31"

@@ -6,6 +6,8 @@ const AMBIGUOUS_NAMES = {
   'a number that may count pages or movements': ['Gala - Flute 1 of 2', 'Suite - II. Flauto'],
   'numbers that may end the title': ['Dances 1 & 2 Clarinet'],
   'an alto that may be an alternative': ['Gala - Flute Alt'],
+  'a size within one family': ['Clarinet Quartet - Bass', 'Sax Trio - Baritone'],
+  'a title like a part, after a part': ['Oboe - TR4 Rally - Composer'],
   'a pair of horns that may be a range': ['Gala - Horn 1-3', 'Gala - Horn 2-4'],
   'a line of a flexible arrangement': ['Gala - Part 3 - Clarinet', '2. Stimme in B Trompete'],
   'an initial that may be a key': ['Gala - B. Trombone', 'Gala - E. Horn', 'Polka - B-Kl 2'],

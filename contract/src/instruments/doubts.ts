@@ -14,6 +14,8 @@ const MAX_NUMBER_DISTANCE = 3;
 const SIZES: readonly Meaning[] = ['soprano?', 'alto?', 'alt?', 'tenor?', 'bass?'];
 /** Beside one of these, "bass" may be a drum or a keyboard sound. */
 const BASS_MODIFIERS: readonly Meaning[] = ['percussion', 'keyboard'];
+const CONSORT = /^(trio|quartet|quatuor|quintet|sextet|ensemble)/;
+const CONSORT_FAMILIES: readonly Meaning[] = ['flute', 'recorder', 'clarinet', 'trombone'];
 const PARTS_WORD = /^(parts|stimmen|auszuge|parties|partijen|particellas|partes|parti)$/;
 const SUBSTITUTION_WORD = /^(for|from|to|as|pour|fur|statt|als|voor|para|per)$/;
 
@@ -92,6 +94,25 @@ function followsChorus({ name, start }: Mention, tokens: readonly Token[]): bool
   return isStringOrVoice && previous?.kind === 'name' && previous.meaning === 'choir';
 }
 
+/** The bass of a "Clarinet Quartet" is a clarinet, and the baritone of a "Sax Trio" a saxophone. */
+function followsConsort({ name, start }: Mention, tokens: readonly Token[]): boolean {
+  const family = tokens[start - 2];
+  if (family?.kind !== 'name' || !CONSORT.test(tokens[start - 1]?.text ?? '')) return false;
+  if (family.meaning === 'sax?') return name.meaning === 'baritone?' || name.meaning === 'bass?';
+  return CONSORT_FAMILIES.includes(family.meaning) && SIZES.includes(name.meaning);
+}
+
+/** In "Oboe - TR4 Rally - Composer", the name that opens may be the part and `candidate` the title. */
+export function followsLeadingPart(
+  candidate: Candidate,
+  other: Candidate,
+  tokens: readonly Token[],
+): boolean {
+  const isNumbered = other.mentions.some(({ details }) => details.numbers.length > 0);
+  const leads = other.start === 0 && (isNumbered || gapAt(tokens, other.end) === GAP.dash);
+  return leads && tokens.slice(candidate.end).some(token => token.kind === 'word');
+}
+
 export function isDoubtful(
   { mentions }: Candidate,
   tokens: readonly Token[],
@@ -105,7 +126,7 @@ export function isDoubtful(
     (type !== 'orchestra' && unnumbered.length > 0 && hasFlexibleLine(tokens)) ||
     (type === 'orchestra' && mentions.some(mention => followsChorus(mention, tokens))) ||
     (type === 'choir' && mentions.some(mention => hasLetteredVoice(mention, tokens))) ||
-    mentions.some(mention => hasInitial(mention, tokens)) ||
+    mentions.some(mention => hasInitial(mention, tokens) || followsConsort(mention, tokens)) ||
     mentions.some((mention, index) => isUnknownCompound(mention, mentions[index + 1])) ||
     hasSubstitution(tokens)
   );

@@ -1,7 +1,7 @@
 import type { EnsembleType } from '../ensembles/terms.ts';
 import { findCandidates, isRival } from './candidates.ts';
 import { cleanFileName } from './cleanup.ts';
-import { isDoubtful } from './doubts.ts';
+import { followsLeadingPart, isDoubtful } from './doubts.ts';
 import { unglue } from './glued-words.ts';
 import { readGroup, UNSURE } from './groups.ts';
 import { spellOutInitials } from './initials.ts';
@@ -44,7 +44,7 @@ function read(words: readonly Word[], type: EnsembleType): PartReading {
   const reading = readGroup(best.mentions, type);
   const contested = others.some(
     other =>
-      isRival(best, other) &&
+      (isRival(best, other) || followsLeadingPart(best, other, tokens)) &&
       JSON.stringify(readGroup(other.mentions, type)) !== JSON.stringify(reading),
   );
   return contested ? UNSURE : reading;

@@ -2,13 +2,13 @@ import { isName, lookUpPhrase, lookUpWord } from './lexicon.ts';
 import { GAP, type Word } from './words.ts';
 
 const GLUED = [
-  /^(solo|bes|es|bb|eb)(.{3,})$/,
-  /^(.{2,}?)(solo|sib|mib|bes|bb|eb|ut|fa|tc|bc|iii|ii|iv)$/,
+  /^(solo|bes|es|bb|eb|[be]flat)(.{3,})$/,
+  /^(.{2,}?)(solo|sib|mib|bes|bb|eb|[be]flat|ut|fa|tc|bc|iii|ii|iv)$/,
   /^(f)(horn)$/,
   /^(first|second|third|fourth)(.{4,})$/,
-  /^(.{4,}|sax)(in|one|two|three|four|prim(?:er)?[oa]|se[cg][ou]nd[oa])$/,
+  /^(?!.*bone$)(.{4,}|sax|vln)(in|one|two|three|four|prim(?:er)?[oa]|se[cg][ou]nd[oa])$/,
   /^(.{3,})(part|partij|stimme|begleitung|begeleiding)$/,
-  /^(.{4,})(in)([a-g]|[be]b|es)$/,
+  /^(.{4,})(in)([a-g]|[be]b|es|do|re|fa|la|sib)$/,
   /^(.{5,}|oboe|horn|tuba)(i|f|c|b|d)$/,
   /^(vl|vn|vln)(i)$/,
 ];
@@ -42,4 +42,3 @@ export function unglue(words: readonly Word[]): Word[] {
     ),
   );
 }
-

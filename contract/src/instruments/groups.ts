@@ -1,7 +1,8 @@
 import type { EnsembleType } from '../ensembles/terms.ts';
 import type { Meaning } from './aliases.ts';
 import { isVoicing } from './lexicon.ts';
-import { isWhole, partOf, type Mention } from './mentions.ts';
+import { partOf } from './mentioned-parts.ts';
+import { isWhole, type Mention } from './mentions.ts';
 import type { PartName, PartReading } from './readings.ts';
 import { familyOf, INSTRUMENTS_BY_FAMILY, type Instrument } from './terms.ts';
 

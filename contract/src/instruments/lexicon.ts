@@ -128,8 +128,8 @@ function numeral(text: string): Entry | undefined {
 export function lookUpPhrase(text: string): Entry | undefined {
   const { exact } = (lexicon ??= buildLexicon());
   const entry = exact.get(text);
-  // No plural ends in -on: "Clarinette Basson" is not one of "clarinette basso".
-  if (entry || text.endsWith('on')) return entry;
+  // No plural ends so: "Basson" is not one of "basso", nor "C Horn" of "Chor".
+  if (entry || text.endsWith('on') || text.endsWith('rn')) return entry;
   for (const ending of PLURAL_ENDINGS) {
     const singular = text.endsWith(ending) && exact.get(text.slice(0, -ending.length));
     if (

@@ -1,6 +1,4 @@
-import type { EnsembleType } from '../ensembles/terms.ts';
 import type { Meaning, Whole } from './aliases.ts';
-import { instrumentMeant } from './ambiguous.ts';
 import { lookUpPhrase } from './lexicon.ts';
 import { isOtherNumber, numbersBefore, numbersFrom } from './numbers.ts';
 import type { Clef, Key, PartName } from './readings.ts';
@@ -43,6 +41,8 @@ const VOICE_AS_PART = /^(voice|voix|voz|voce)$/;
 const RECORDER_SIZE = /^(soprano|alto|tenor|bass)$/;
 /** Before a name, these are articles and pronouns more often than keys. */
 const NO_KEY_BEFORE = /^(la|do|re|mi|sol|e)$/;
+/** Keys that would change the instrument, and also open titles: "Clarinete Mi Tierra". */
+const KEY_OR_WORD = /^(e|mi|g|sol)$/;
 /** Before these English names, "E" is an E♭ that lost its sign, and no Italian "and". */
 const E_FLAT_NAME = /^(clarinet|cornet|tuba)$/;
 
@@ -61,11 +61,16 @@ function opensNextName(tokens: readonly Token[], at: number): boolean {
 function isQualifier({ name, details }: Mention, token: Token, next: Token | undefined): boolean {
   // "Recorder 1 (Treble, Tenor)" lists the sizes that one player needs.
   if (name.meaning === 'recorder' && RECORDER_SIZE.test(token.text)) return token.gap < GAP.dash;
-  // "Trumpet Alt" is an alternative part in English, and an old one in German.
-  if (token.text === 'alt') return !HAS_ALTO.includes(name.meaning) && !isWhole(name.meaning);
   if (token.gap === GAP.dash || /[,&+/]/.test(token.separator)) return false;
   if (VOICE_AS_PART.test(token.text)) return details.numbers.length > 0 || next?.kind === 'number';
   return HORNS.includes(name.meaning) && Boolean(details.key) && /^(alto|basso)$/.test(token.text);
+}
+
+/** "Trumpet Alt" is an alternative or, in German, old part. "Messe mit Orgel Alt" is for the altos. */
+function isAlternativeMark({ name, start, end }: Mention, tokens: readonly Token[]): boolean {
+  const previous = tokens[start - 1];
+  if (tokens[end]?.text !== 'alt' || previous?.kind === 'for' || isJoiner(previous)) return false;
+  return !HAS_ALTO.includes(name.meaning) && !isWhole(name.meaning);
 }
 
 /** A clef without the word for it: "Tuba Fa", "Baritone Treble", "Euphonium (bass)". */
@@ -78,11 +83,14 @@ function getBareClef({ name }: Mention, { text, separator }: Token): Clef | unde
 }
 
 /** Across a comma or dash, only a catalogue's order makes one name: "Sax - Tenor", "Clarinet, Bass". */
-function mayCompleteName({ name }: Mention, token: Mention['name']): boolean {
+function mayCompleteName({ name }: Mention, token: Mention['name'], inFileName: boolean): boolean {
   if (/[&+/]/.test(token.separator) || isWhole(token.meaning)) return false;
   if (token.gap < GAP.dash && !token.separator.includes(',')) return true;
   return (
-    name.gap > GAP.space && SIZED_FAMILIES.includes(name.meaning) && token.meaning.endsWith('?')
+    inFileName &&
+    name.gap > GAP.space &&
+    SIZED_FAMILIES.includes(name.meaning) &&
+    token.meaning.endsWith('?')
   );
 }
 
@@ -108,7 +116,7 @@ function takeNumbers(mention: Mention, tokens: readonly Token[]): number {
 }
 
 /** Takes in one more detail after the name, and returns how many tokens it spans. */
-function takeDetail(mention: Mention, tokens: readonly Token[]): number {
+function takeDetail(mention: Mention, tokens: readonly Token[], inFileName: boolean): number {
   const { details, end: at } = mention;
   const [token, next] = [tokens[at], tokens[at + 1]];
   if (!token || opensNextName(tokens, at)) return 0;
@@ -139,7 +147,11 @@ function takeDetail(mention: Mention, tokens: readonly Token[]): number {
       details.key = next.key;
       return 2;
     case 'key':
-      if (opensTitle) return 0;
+      if (
+        opensTitle ||
+        (KEY_OR_WORD.test(token.text) && next?.kind === 'word' && next.gap <= GAP.space)
+      )
+        return 0;
       if (next?.kind === 'name' && (isJoiner(token) || isWhole(mention.name.meaning))) return 0;
       details.key ??= token.key;
       return 1;
@@ -158,9 +170,10 @@ function takeDetail(mention: Mention, tokens: readonly Token[]): number {
       details.key ??= 'Bb';
       return 1;
     case 'name': {
-      if (isQualifier(mention, token, next)) return 1;
+      if (isQualifier(mention, token, next) || isAlternativeMark(mention, tokens)) return 1;
       // "Sax 1 alto", "Clarinet Bb bass"
-      const whole = mayCompleteName(mention, token) && lookUpPhrase(mention.name.text + token.text);
+      const whole =
+        mayCompleteName(mention, token, inFileName) && lookUpPhrase(mention.name.text + token.text);
       const needsBoth =
         [token, mention.name].some(name => name.meaning === 'sax?') || details.numbers.length === 0;
       if (!whole || whole.kind !== 'name') return 0;
@@ -234,34 +247,11 @@ export function findMentions(tokens: readonly Token[], inFileName: boolean): Men
       end: at + 1,
       doubtful: false,
     };
-    for (let taken = 1; taken > 0; mention.end += taken) taken = takeDetail(mention, tokens);
+    for (let taken = 1; taken > 0; mention.end += taken)
+      taken = takeDetail(mention, tokens, inFileName);
     takeDetailsBefore(mention, tokens, floor, inFileName);
     mentions.push(mention);
     floor = mention.end;
   });
   return mentions;
-}
-
-/** Exports and uploads drop "♭" from a file name, which leaves "Clarinet in E" and "E Bass". */
-function restoreFlatSign(mention: Mention, type: EnsembleType): Mention {
-  const { name, details } = mention;
-  if (type === 'brass_band' && name.text === 'ebass')
-    return { ...mention, name: { ...name, meaning: 'tuba' }, details: { ...details, key: 'Eb' } };
-  const isNatural = type === 'orchestra' && name.meaning !== 'clarinet';
-  return details.key !== 'E' || isNatural || type === 'choir'
-    ? mention
-    : { ...mention, details: { ...details, key: 'Eb' } };
-}
-
-/** The part that a mention names in this type of ensemble, if that is clear. */
-export function partOf(mention: Mention, type: EnsembleType): PartName | undefined {
-  const { name, details } = restoreFlatSign(mention, type);
-  // Saxophone parts never state a clef, so "Bari T.C." is the horn.
-  const meaning = name.meaning === 'bari?' && details.clef ? 'baritone?' : name.meaning;
-  const instrument = isWhole(meaning) ? undefined : instrumentMeant(meaning, details.key, type);
-  if (!instrument) return undefined;
-  const { solo, ...others } = details;
-  return instrument === 'cornet' && solo
-    ? { instrument: 'solo_cornet', ...others }
-    : { instrument, ...details };
 }

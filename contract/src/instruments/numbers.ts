@@ -1,6 +1,6 @@
 import type { Meaning } from './aliases.ts';
 import { MOVEMENT_NAMES } from './qualifiers.ts';
-import { gapAt, isJoiner, opensPhrase, type Token } from './tokens.ts';
+import { isJoiner, opensPhrase, type Token } from './tokens.ts';
 import { GAP } from './words.ts';
 
 export const USUAL_HIGHEST = 4;

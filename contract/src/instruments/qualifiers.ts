@@ -78,7 +78,7 @@ export const SMALL_WORDS = {
   /** An instrument after one of these is part of a phrase, as in "Sound the Trumpet". */
   article: 'the le les el lo los las il der die das den het de du des del della that my',
   /** Instruments next to one of these belong to the title. */
-  genre: `concerto concerti concertino concierto konzert sonata sonate sonatina sonatine suite voluntary tune duet duo trio quartet quartett quatuor quintet quintett quintette sextet octet ensemble feature
+  genre: `concerto concerti concertino concierto konzert conc sonata sonate sonatina sonatine suite voluntary tune duet duo trio quartet quartett quatuor quintet quintett quintette sextet octet ensemble feature
     partita method studies cue cues`,
   /** These only seem to name a part: well-known titles, a line for any player, Strauss's catalogue, leaders. */
   word: `magicflute fluteenchantee flautamagica flautomagico gabrielsoboe tubamirum 76trombones seventysixtrombones

@@ -31,6 +31,8 @@ describe('typed text', () => {
     ['wind_band', 'Chef de pupitre', undefined],
     ['wind_band', '', undefined],
     ['brass_band', 'Bass', undefined],
+    ['brass_band', 'Section rep', undefined],
+    ['wind_band', 'Trombone, Bass', undefined],
   ])('in a %s, "%s" is %s', (type, text, name) => {
     expect(createRoleMatcher(rolesOf(type), type)(text)?.name).toBe(name);
   });

@@ -1,18 +1,24 @@
 import type { EnsembleType } from '../ensembles/terms.ts';
 import { unglue } from './glued-words.ts';
 import { spellOutInitials } from './initials.ts';
-import { findMentions, partOf } from './mentions.ts';
+import { partOf } from './mentioned-parts.ts';
+import { findMentions, type Mention } from './mentions.ts';
 import { playersOf, type ReadRole } from './players.ts';
 import type { PartName } from './readings.ts';
 import { toTokens } from './tokens.ts';
-import { runTogether, toWords } from './words.ts';
+import { runTogether, toWords, type Word } from './words.ts';
+
+/** Outside a choir, only at the start: "Section rep" is no repiano cornet. */
+function findInitials(words: readonly Word[], type: EnsembleType): Mention[] {
+  const mentions = findMentions(toTokens(spellOutInitials(words, type)), false);
+  return mentions.filter(({ start }) => type === 'choir' || start === 0);
+}
 
 /** Every instrument in a role's name: "Flute 2 / Piccolo" has two. */
 function partsOfRole(name: string, type: EnsembleType): PartName[] {
   const words = unglue(toWords(name));
   const named = findMentions(toTokens(words), false);
-  const mentions =
-    named.length > 0 ? named : findMentions(toTokens(spellOutInitials(words, type)), false);
+  const mentions = named.length > 0 ? named : findInitials(words, type);
   return mentions.flatMap(mention => partOf(mention, type) ?? []);
 }
 

@@ -15,6 +15,7 @@ const DISTINCTIVE_NAMES: readonly Meaning[] = [
   'baritone?',
   'trombone',
   'euphonium',
+  'harpsichord',
   'cello',
 ];
 
