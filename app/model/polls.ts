@@ -2,6 +2,7 @@ import type { Message } from '@ripieno/contract/messages/messages';
 import type { Poll } from '@ripieno/contract/messages/polls';
 import { useQueryClient } from '@tanstack/react-query';
 import { refetchTopics } from '../services/live-topics.ts';
+import { storeWriteResult } from '../services/query-updates.ts';
 import { messageKey } from './messages.ts';
 import { type Mutation, type SendRequest, useApiMutation } from './mutations.ts';
 
@@ -14,7 +15,8 @@ function usePollMutation<Input>(
     // Quick taps reach the server in the order in which they were made.
     scope: { id: `poll:${messageId}` },
     onSuccess(poll) {
-      client.setQueryData<Message>(
+      storeWriteResult<Message>(
+        client,
         messageKey(messageId),
         message => message && { ...message, poll },
       );

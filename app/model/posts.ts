@@ -9,6 +9,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useAdmittedUserId, useApi } from '../contexts/session.tsx';
+import { storeWriteResult } from '../services/query-updates.ts';
 import { getOrNull, PARENT_REPORTS_NOT_FOUND } from './get-or-null.ts';
 import { type Mutation, useNetworkMutation } from './mutations.ts';
 import { usePages, type Pages } from './pages.ts';
@@ -70,7 +71,7 @@ export function useSetReaction(postId: string): Mutation<ReactionKind | null, Fe
         ...page,
         posts: page.posts.map(post => (post.id === updated.id ? updated : post)),
       });
-      client.setQueryData(getPostKey(updated.id), updated);
+      storeWriteResult(client, getPostKey(updated.id), updated);
       client.setQueriesData<InfiniteData<PostPage>>(
         { queryKey: POST_LISTS_KEY },
         data => data && { ...data, pages: data.pages.map(updatePage) },

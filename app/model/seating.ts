@@ -13,6 +13,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
+import { storeWriteResult } from '../services/query-updates.ts';
 import type { Mutation } from './mutations.ts';
 
 export const seatingKeys = {
@@ -46,7 +47,8 @@ export function usePlans(ensembleId: string): UseQueryResult<PlanList> {
 }
 
 export function storePlan(client: QueryClient, projectId: string, plan: Plan | null): void {
-  client.setQueryData<ProjectSeating>(
+  storeWriteResult<ProjectSeating>(
+    client,
     seatingKeys.project(projectId),
     seating => seating && { ...seating, plan },
   );
