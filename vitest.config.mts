@@ -7,6 +7,7 @@ export default defineConfig({
       '{contract,server}/src/**/*.test.ts',
       'test/{access,bad-input,contract,hosting,languages}/**/*.test.ts',
     ],
+    globalSetup: ['test/server/template-database.ts'],
     setupFiles: ['test/server/seed-properties.ts'],
     // Each file has a database and a pool of its own.
     maxWorkers: 3,

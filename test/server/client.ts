@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { SOCKET_PROTOCOL } from '@ripieno/contract/realtime';
 import WebSocket from 'ws';
+import { sendHttpRequest } from './http-request.ts';
 
 /** Calls the API as the app does, with one refresh after a 401. Without a session it is anonymous. */
 export class Client {
@@ -38,26 +39,17 @@ export class Client {
 
   /** One exchange, with no refresh. A FormData body goes as multipart. */
   async send(method: string, path: string, body?: unknown, headers = {}) {
-    const isJson =
-      body !== undefined && !(body instanceof FormData || body instanceof URLSearchParams);
-    const response = await fetch(this.origin + path, {
+    const reply = await sendHttpRequest(this.origin + path, {
       method,
-      redirect: 'manual',
-      body: isJson ? JSON.stringify(body) : body,
+      body,
       headers: {
-        ...(isJson && { 'content-type': 'application/json' }),
         ...(this.session && { authorization: `Bearer ${this.session.accessToken}` }),
         ...headers,
       },
     });
-    const bytes = Buffer.from(await response.arrayBuffer());
-    const gotJson = bytes.length > 0 && response.headers.get('content-type')?.includes('json');
-    return {
-      status: response.status,
-      headers: response.headers,
-      bytes,
-      body: gotJson ? JSON.parse(bytes.toString()) : bytes.toString(),
-    };
+    const text = reply.bytes.toString();
+    const isJson = text.length > 0 && reply.headers.get('content-type')?.includes('json');
+    return { ...reply, body: isJson ? JSON.parse(text) : text };
   }
 
   /** Opens /ws. `events` fills as they arrive, and `closed` gives the close code. */

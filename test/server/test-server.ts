@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
-import { afterAll, beforeAll, beforeEach, vi } from 'vitest';
+import { afterAll, beforeAll, beforeEach, inject, vi } from 'vitest';
 import { SessionsService } from '../../server/src/accounts/sessions.service.ts';
 import { createApp } from '../../server/src/create-app.ts';
 import { Database } from '../../server/src/platform/database.ts';
@@ -30,7 +30,7 @@ export class TestServer {
   private cleanUp: () => Promise<unknown>;
 
   async start(environment = {}, ports = {}) {
-    const database = await createThrowawayDatabase();
+    const database = await createThrowawayDatabase(inject('templateDatabase'));
     this.files = await temporaryStore();
     this.cleanUp = () => Promise.all([database.drop(), this.files.drop()]);
     const settings = readSettings({
