@@ -16,6 +16,7 @@ const createProject = (platform, testMatch) => ({
   // Selects the `.ios.js` or `.android.js` files of React Native and its libraries.
   haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
   testMatch,
+  transform: { '^.+\\.(js|ts|tsx)$': '<rootDir>/test/app/support/transformer.cjs' },
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: [
@@ -32,8 +33,8 @@ module.exports = {
     // Only the tests whose code path depends on the platform run a second time.
     createProject('android', ['<rootDir>/test/app/{screens,platform}.test.ts']),
   ],
-  // Jest's default leaves one core idle, which is half of a two-core machine.
-  maxWorkers: 2,
+  // `npm test` runs the other suites at the same time.
+  maxWorkers: '50%',
   // A cold run compiles each screen inside the first test that opens it.
   testTimeout: 120_000,
 };

@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { chromiumPath } from './dev/support/chromium.ts';
+import { findChromium } from './dev/support/chromium.ts';
 
 // Chromium honors only the last --disable-features switch, so this list replaces Playwright's.
 const DISABLED_FEATURES = [
@@ -9,6 +9,8 @@ const DISABLED_FEATURES = [
   'WebUIOmniboxAimPopup',
   'WebUIOmniboxFullPopup',
   'WebUIOmniboxPopup',
+  // Most contexts open one page, and would never use a second renderer.
+  'SpareRendererForSitePerProcess',
   // Playwright also disables these. They drop early input or make requests of their own.
   'AimEnabled',
   'AvoidUnnecessaryBeforeUnloadCheckSync',
@@ -24,6 +26,7 @@ export default defineConfig({
   testDir: 'test/journeys',
   // Each worker runs a server, a database and a browser of its own.
   workers: 2,
+  fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   // The report lists a test that passes only on a retry as flaky.
   retries: process.env.CI ? 2 : 0,
@@ -32,11 +35,14 @@ export default defineConfig({
   reporter: 'list',
   use: {
     launchOptions: {
-      executablePath: chromiumPath(),
+      // The headless shell has no browser UI, so each context costs less.
+      executablePath: findChromium(['chromium-headless-shell']),
       args: ['--disable-gpu', `--disable-features=${DISABLED_FEATURES.join()}`],
     },
     viewport: { width: 1280, height: 800 },
     locale: 'en-GB',
+    // Animations take CPU time, and a click waits for them to end.
+    reducedMotion: 'reduce',
     timezoneId: 'Europe/Paris',
     // Precaching would download the whole app in every test. offline.spec.ts allows it.
     serviceWorkers: 'block',
