@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 import { useDevice } from '../contexts/device.tsx';
 import { RADIUS } from '../theme/measures.ts';
+import { IsInJustifiedRow } from './ButtonRow.tsx';
 
 interface OverlayProps {
   open: boolean;
@@ -52,7 +53,8 @@ export function Overlay({
           onClose();
         }}
       />
-      {children}
+      {/* A button in a `ButtonRow` may render a dialog, which is no part of that row. */}
+      <IsInJustifiedRow value={false}>{children}</IsInJustifiedRow>
     </Modal>
   );
 }

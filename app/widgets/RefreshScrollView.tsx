@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { RefreshControl, ScrollView, type ScrollViewProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { ScreenColumn } from './ScreenColumn.tsx';
 import { usePullToRefresh, type Refresh } from './use-pull-to-refresh.ts';
 
 interface RefreshScrollViewProps extends ScrollViewProps {
@@ -11,6 +12,7 @@ interface RefreshScrollViewProps extends ScrollViewProps {
 
 export function RefreshScrollView({
   onRefresh,
+  children,
   ...scrollProps
 }: RefreshScrollViewProps): ReactNode {
   const theme = useTheme();
@@ -20,6 +22,8 @@ export function RefreshScrollView({
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl tintColor={theme.muted} {...pull} />}
       {...scrollProps}
-    />
+    >
+      <ScreenColumn>{children}</ScreenColumn>
+    </ScrollView>
   );
 }

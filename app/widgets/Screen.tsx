@@ -50,9 +50,7 @@ export function Screen({
             <Grow>{children}</Grow>
           ) : (
             <RefreshScrollView onRefresh={onRefresh}>
-              <ScreenColumn>
-                {layout === 'form' ? <Padded $gap={16}>{children}</Padded> : children}
-              </ScreenColumn>
+              {layout === 'form' ? <Padded $gap={16}>{children}</Padded> : children}
             </RefreshScrollView>
           )}
           {!!footer && (

@@ -14,6 +14,7 @@ export interface ScreenTab {
 }
 
 interface TabbedScreenProps extends Omit<ScreenHeaderProps, 'header'> {
+  centered?: boolean;
   tabs: readonly ScreenTab[];
   /** The first tab stands in for one that is unknown or hidden. */
   tab: string | undefined;

@@ -46,7 +46,13 @@ function Exchange({ conversation, pages }: ExchangeProps): ReactNode {
   );
 
   return (
-    <Screen layout="fill" title={name} subtitle={about ?? t('private.subtitle')} footer={footer}>
+    <Screen
+      centered
+      layout="fill"
+      title={name}
+      subtitle={about ?? t('private.subtitle')}
+      footer={footer}
+    >
       <ConfirmBanner />
       <RefreshScrollView {...scrollProps} onRefresh={pages.refetch}>
         <MoreButton pages={pages} label={t('private.earlier')} onPress={preservePosition} />

@@ -1,18 +1,17 @@
 import type { FeedPost } from '@ripieno/contract/social/posts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { useUser } from '../../contexts/session.tsx';
 import { getPostPath, usePostComments } from '../../model/posts.ts';
 import { useReplying } from '../../model/replies.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { Stack } from '../../theme/primitives.ts';
-import { ContentColumn } from '../../widgets/columns.ts';
 import { CommentList } from '../../widgets/comments/CommentList.tsx';
 import { CommentComposer } from '../../widgets/comments/CommentComposer.tsx';
 import { GroupHeading } from '../../widgets/GroupHeading.tsx';
 import { MoreButton } from '../../widgets/MoreButton.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
+import { RefreshScrollView } from '../../widgets/RefreshScrollView.tsx';
 import { Remark } from '../../widgets/Remark.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { ConfirmBanner } from '../accounts/ConfirmBanner.tsx';
@@ -44,23 +43,21 @@ function PostWithComments({ post }: { post: FeedPost }): ReactNode {
   return (
     <Screen centered layout="fill" title={t('post.title')} footer={footer}>
       <ConfirmBanner />
-      <ScrollView {...scrollProps}>
-        <ContentColumn>
-          <PostView post={post} />
-          <GroupHeading>{t('comments:title')}</GroupHeading>
-          <MoreButton pages={comments} label={t('comments:earlier')} />
-          <QueryView query={comments}>
-            {({ pages }) => (
-              <CommentList
-                subjectType="post_comment"
-                comments={pages.flatMap(page => page.comments).reverse()}
-                moderates={post.canManage}
-                {...commentActions}
-              />
-            )}
-          </QueryView>
-        </ContentColumn>
-      </ScrollView>
+      <RefreshScrollView {...scrollProps}>
+        <PostView post={post} />
+        <GroupHeading>{t('comments:title')}</GroupHeading>
+        <MoreButton pages={comments} label={t('comments:earlier')} />
+        <QueryView query={comments}>
+          {({ pages }) => (
+            <CommentList
+              subjectType="post_comment"
+              comments={pages.flatMap(page => page.comments).reverse()}
+              moderates={post.canManage}
+              {...commentActions}
+            />
+          )}
+        </QueryView>
+      </RefreshScrollView>
     </Screen>
   );
 }

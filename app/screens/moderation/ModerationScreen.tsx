@@ -27,6 +27,7 @@ export default function ModerationScreen({
   }
   return (
     <TabbedScreen
+      centered
       title={t('moderation.title')}
       tabs={tabs}
       tab={route.params?.tab}

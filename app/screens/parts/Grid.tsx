@@ -29,7 +29,7 @@ interface GridProps {
 const ROLE_WIDTH = 132;
 const MIN_COLUMN_WIDTH = 76;
 /** In a shorter window the summary scrolls with the rows, or it would leave them no room. */
-const MIN_HEIGHT_FOR_FIXED_SUMMARY = 560;
+const MIN_HEIGHT_FOR_FIXED_SUMMARY = 720;
 
 const MARKS = {
   own: { icon: 'check', tone: 'yes' },

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAddRecordings, useRemoveRecording } from '../../model/pieces.ts';
 import { Grow, Inline, Padded } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { ButtonRow } from '../../widgets/ButtonRow.tsx';
 import { useConfirm } from '../../widgets/confirm.tsx';
 import { BatchErrorNotice } from '../../widgets/files/BatchErrorNotice.tsx';
 import { MediaPlayer } from '../../widgets/files/MediaPlayer.tsx';
@@ -70,14 +71,14 @@ function RecordingUploads({ piece }: { piece: PieceDetail }): ReactNode {
       <OfflineBanner reason="upload" />
       <BatchErrorNotice batch={batch} />
       <UploadList {...batch} />
-      <Inline>
+      <ButtonRow>
         <Button
           icon="music-note-plus"
           label={t('recordings.add')}
           busy={addRecordings.isPending}
           onPress={() => pick.documents({ only: 'audio', multiple: true })}
         />
-      </Inline>
+      </ButtonRow>
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { LocalFile } from '../../services/device-files.ts';
 import { Grow, Inline, Stack } from '../../theme/primitives.ts';
 import { Button } from '../Button.tsx';
+import { ButtonRow } from '../ButtonRow.tsx';
 import { FieldFrame } from '../fields/FieldFrame.tsx';
 import { useField, type FieldProps } from '../fields/use-field.ts';
 import { DropZone } from './DropZone.tsx';
@@ -40,7 +41,7 @@ export function PictureField({
           <Inline $gap={12}>
             {!!value && <Picture fileKey={value} label={label} size={104} />}
             <Grow>
-              <Inline $wrap>
+              <ButtonRow>
                 <Button
                   icon="image-outline"
                   label={t(value ? 'field.changePicture' : 'field.choosePicture')}
@@ -54,7 +55,7 @@ export function PictureField({
                     onPress={() => set(null)}
                   />
                 )}
-              </Inline>
+              </ButtonRow>
             </Grow>
           </Inline>
           <UploadList {...batch} />

@@ -60,6 +60,7 @@ export function Thread({ message, comments, onRefresh, onDeleted }: ThreadProps)
 
   return (
     <Screen
+      centered
       layout="fill"
       title={author}
       subtitle={joinFacts(
