@@ -3,10 +3,11 @@ import {
   Platform,
   ScrollView,
   useWindowDimensions,
-  View,
   type LayoutRectangle,
+  type View,
   type ViewStyle,
 } from 'react-native';
+import { styled } from 'styled-components/native';
 import { TOUCH_TARGET } from '../theme/measures.ts';
 import { useFontScale } from '../theme/use-font-scale.ts';
 import { Button, type Action } from './Button.tsx';
@@ -28,6 +29,10 @@ interface MenuProps {
 
 const WIDTH = 280;
 const MARGIN = 8;
+
+const Anchor = styled.View`
+  max-width: 100%;
+`;
 
 /** Beside the anchor, on the sides where the window has most room. */
 function placeNear(
@@ -77,7 +82,7 @@ export function Menu({ label, items, icon = 'dots-horizontal', trigger }: MenuPr
 
   if (items.length === 0) return null;
   return (
-    <View ref={setAnchorView} collapsable={false}>
+    <Anchor ref={setAnchorView} collapsable={false}>
       {trigger ? trigger(show) : <Button iconOnly icon={icon} label={label} onPress={show} />}
       <Overlay
         clear
@@ -94,6 +99,6 @@ export function Menu({ label, items, icon = 'dots-horizontal', trigger }: MenuPr
           </ScrollView>
         </Sheet>
       </Overlay>
-    </View>
+    </Anchor>
   );
 }

@@ -12,6 +12,7 @@ interface SearchableListProps<Item> extends ListProps<Item> {
   /** The properties to search, as dotted paths. */
   searchKeys: readonly string[];
   searchLabel: string;
+  autoFocusSearch?: boolean;
   /** "All" is offered before these. */
   filters?: readonly { label: string; test(item: Item): boolean }[];
   /** The first is the order at the start, and the only one with group headings. */
@@ -36,6 +37,7 @@ function choices(
 export function SearchableList<Item>({
   searchKeys,
   searchLabel,
+  autoFocusSearch,
   filters = [],
   sorts = [],
   tileWidth,
@@ -71,7 +73,12 @@ export function SearchableList<Item>({
   return (
     <Grow>
       {list.items.length > 0 && (
-        <SearchTools label={searchLabel} value={text} onChange={setText}>
+        <SearchTools
+          autoFocus={autoFocusSearch}
+          label={searchLabel}
+          value={text}
+          onChange={setText}
+        >
           {filters.length > 0 && (
             <FilterMenu
               items={choices([{ label: t('list.all') }, ...filters], filterIndex, setFilterIndex)}

@@ -1,8 +1,9 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { View } from 'react-native';
+import { Platform, type View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { GUTTER } from '../theme/measures.ts';
+import { useWide } from '../theme/use-wide.ts';
 import { Dialog } from './Dialog.tsx';
 import { OptionRow } from './OptionRow.tsx';
 import { SearchableList } from './SearchableList.tsx';
@@ -45,6 +46,8 @@ export function Select<Value extends string>({
   onChange,
 }: SelectProps<Value>): ReactNode {
   const { t } = useTranslation();
+  // Elsewhere, a focused search box would cover the options with an on-screen keyboard.
+  const isDesktop = useWide() && Platform.OS === 'web';
   const [open, setOpen] = useState(false);
   const current = options.find(option => option.value === value);
   const vacant = !current || (!!prompt && value === null);
@@ -83,6 +86,7 @@ export function Select<Value extends string>({
             groupOf={option => option.group}
             renderItem={renderOption}
             searchKeys={['label', 'group', 'keywords']}
+            autoFocusSearch={isDesktop}
             searchLabel={t('list.search')}
           />
         ) : (

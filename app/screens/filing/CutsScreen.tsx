@@ -2,6 +2,7 @@ import type { Entry } from '@ripieno/contract/filing/review';
 import type { Decision, DraftFile } from '@ripieno/contract/filing/schemas';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTheme } from 'styled-components/native';
 import { useDecide, useJoinToPrevious, usePagePreview } from '../../model/filing.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { Body, Padded } from '../../theme/primitives.ts';
@@ -53,7 +54,8 @@ function Pages({
   const joining = useJoinToPrevious(draft.piece.id);
   const { width, height } = usePagePreview(file.id, 1).data ?? A4;
   const [opened, setOpened] = useState<Entry>();
-  const [large, setLarge] = useState(false);
+  const { hasLargeText } = useTheme();
+  const [large, setLarge] = useState(hasLargeText);
   // Ticking a page again brings back the roles that a slip of the finger took away.
   const joined = useRef(new Map<number, Decision>());
 

@@ -1,7 +1,7 @@
 import type { Entry } from '@ripieno/contract/filing/review';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { styled } from 'styled-components/native';
+import { styled, useTheme } from 'styled-components/native';
 import { joinFacts } from '../../formatters/facts.ts';
 import { Detail } from '../../theme/primitives.ts';
 import { useWide } from '../../theme/use-wide.ts';
@@ -17,6 +17,7 @@ const PreviewFrame = styled.View<{ $wide: boolean }>`
 export function EntryRow({ entry, onPress }: { entry: Entry; onPress(): void }): ReactNode {
   const { t } = useTranslation('filing');
   const wide = useWide();
+  const { hasLargeText } = useTheme();
   const { file, part, outcome, replaces, joins } = entry;
   const { holders, pages, problem } = useEntryWords(entry);
   const isPlaced = outcome === 'ready' || outcome === 'clash';
@@ -28,9 +29,12 @@ export function EntryRow({ entry, onPress }: { entry: Entry; onPress(): void }):
       title={isPlaced ? holders : part.label || holders}
       detail={joinFacts(isPlaced ? part.label : '', pages)}
       leading={
-        <PreviewFrame $wide={wide}>
-          <PagePreview fileId={file.id} page={part.firstPage} shape={1.1} />
-        </PreviewFrame>
+        // With large text a phone has no room for it. The row's dialog shows the page too.
+        (wide || !hasLargeText) && (
+          <PreviewFrame $wide={wide}>
+            <PagePreview fileId={file.id} page={part.firstPage} shape={1.1} />
+          </PreviewFrame>
+        )
       }
       onPress={onPress}
     >

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
 import { useChangeLineUp, type Level } from '../../model/line-up.ts';
 import { Inline } from '../../theme/primitives.ts';
 import { Button, type Action } from '../../widgets/Button.tsx';
@@ -23,6 +24,10 @@ interface ItemMenuProps {
   onTask(task: Task): void;
 }
 
+const Controls = styled(Inline)`
+  max-width: 100%;
+`;
+
 export function ItemMenu({ level, item, siblings, sectionId, onTask }: ItemMenuProps): ReactNode {
   const { t } = useTranslation('ensembles');
   const change = useChangeLineUp(level);
@@ -44,7 +49,7 @@ export function ItemMenu({ level, item, siblings, sectionId, onTask }: ItemMenuP
   ];
 
   return (
-    <Inline $gap={4}>
+    <Controls $gap={4}>
       <Menu
         label={label}
         items={items}
@@ -74,6 +79,6 @@ export function ItemMenu({ level, item, siblings, sectionId, onTask }: ItemMenuP
         disabled={index === siblings.length - 1}
         onPress={() => change.mutate({ id, order: index + 1 })}
       />
-    </Inline>
+    </Controls>
   );
 }

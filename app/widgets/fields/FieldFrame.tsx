@@ -8,11 +8,26 @@ interface FieldFrameProps {
   error?: string;
   /** The id of the line below the input, for the input's `aria-describedby`. */
   noteId?: string;
+  /** For an input so tall that an error below it would be out of view. */
+  isErrorAbove?: boolean;
   children: ReactNode;
 }
 
 /** The label above an input, and its error or hint below. */
-export function FieldFrame({ label, hint, error, noteId, children }: FieldFrameProps): ReactNode {
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  noteId,
+  isErrorAbove,
+  children,
+}: FieldFrameProps): ReactNode {
+  const errorLine = !!error && (
+    <Inline $top $gap={4} id={noteId} role="alert" aria-live="polite">
+      <Icon name="alert-circle-outline" tone="danger" size={20} />
+      <Detail $tone="danger">{error}</Detail>
+    </Inline>
+  );
   return (
     <Stack $gap={4}>
       {!!label && (
@@ -20,13 +35,9 @@ export function FieldFrame({ label, hint, error, noteId, children }: FieldFrameP
           {label}
         </Detail>
       )}
+      {isErrorAbove && errorLine}
       {children}
-      {!!error && (
-        <Inline $top $gap={4} id={noteId} role="alert" aria-live="polite">
-          <Icon name="alert-circle-outline" tone="danger" size={20} />
-          <Detail $tone="danger">{error}</Detail>
-        </Inline>
-      )}
+      {!isErrorAbove && errorLine}
       {!error && !!hint && <Detail id={noteId}>{hint}</Detail>}
     </Stack>
   );

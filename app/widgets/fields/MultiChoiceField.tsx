@@ -9,7 +9,7 @@ import { useField } from './use-field.ts';
 export function MultiChoiceField({ name, label, hint, options }: ChoiceFieldProps): ReactNode {
   const { value: values = [], error, attach, onChange } = useField<string[]>(name);
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame label={label} hint={hint} error={error} isErrorAbove>
       <ButtonRow alwaysJustify role="group" aria-label={label}>
         {options.map((option, index) => {
           const chosen = values.includes(option.value);

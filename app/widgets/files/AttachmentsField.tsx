@@ -56,7 +56,7 @@ export function AttachmentsField(props: AttachmentsFieldProps): ReactNode {
   const { name, label, ensembleId, kinds = FILE_KINDS, max = FILE_LIMITS.batch } = props;
   const { t } = useTranslation('files');
   const canDrop = !!useDevice().files.watchDrops;
-  const { value = [], error, onChange } = useField<string[]>(name);
+  const { value = [], error, attach, onChange } = useField<string[]>(name);
   const batch = useFieldUploads(name, { ensembleId, kinds }, keys => onChange([...value, ...keys]));
   const pick = usePickers(add);
   const videos = kinds.includes('video');
@@ -86,6 +86,7 @@ export function AttachmentsField(props: AttachmentsFieldProps): ReactNode {
           <ButtonRow>
             {kinds.some(kind => kind !== 'image' && kind !== 'video') && (
               <Button
+                ref={attach}
                 icon="paperclip"
                 label={t('field.addFiles')}
                 onPress={() => pick.documents({ only, multiple: true })}

@@ -2,10 +2,10 @@ import type { FileInfo } from '@ripieno/contract/files/schemas';
 import type { FileKind } from '@ripieno/contract/files/terms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { styled } from 'styled-components/native';
+import { styled, useTheme } from 'styled-components/native';
 import { fileFacts } from '../../formatters/files.ts';
 import { TOUCH_TARGET } from '../../theme/measures.ts';
-import { Detail, Grow, Inline, Strong } from '../../theme/primitives.ts';
+import { Detail, Inline, Strong, TextColumn } from '../../theme/primitives.ts';
 import { Icon, type IconName } from '../Icon.tsx';
 import { Picture, PictureFrame } from './Picture.tsx';
 
@@ -42,14 +42,15 @@ interface FileLineProps {
 
 export function FileLine({ file, name, children, trailing }: FileLineProps): ReactNode {
   const { t } = useTranslation('files');
+  const { hasLargeText } = useTheme();
   return (
     <Line $gap={12}>
       <FileMark file={file} />
-      <Grow>
-        <Strong numberOfLines={2}>{file?.name ?? name}</Strong>
+      <TextColumn>
+        <Strong numberOfLines={hasLargeText ? undefined : 2}>{file?.name ?? name}</Strong>
         {file && <Detail>{fileFacts(file, t)}</Detail>}
         {children}
-      </Grow>
+      </TextColumn>
       <Inline $gap={0}>{trailing}</Inline>
     </Line>
   );
