@@ -1,7 +1,7 @@
+import type { CommentPage } from '@ripieno/contract/comments';
 import type { FileKind } from '@ripieno/contract/files/terms';
 import type { InboxPage, ReceivedFilePage } from '@ripieno/contract/messages/inbox';
 import type {
-  CommentPage,
   Message,
   MessageChanges,
   MessageInput,

@@ -1,4 +1,4 @@
-import type { CommentPage } from '@ripieno/contract/messages/messages';
+import type { CommentPage } from '@ripieno/contract/comments';
 import type { FeedPost, PostInput, PostPage } from '@ripieno/contract/social/posts';
 import type { ReactionKind } from '@ripieno/contract/social/terms';
 import {

@@ -7,6 +7,8 @@ export const clientKey = storableString.min(1).max(64);
 /** What one person wrote: below a message or a post, or to one other person. */
 export const commentSchema = z.object({
   id,
+  /** Rises with each comment. */
+  serial: z.int(),
   /** Both are null once the author has deleted their account. */
   authorId: id.nullable(),
   authorName: z.string().nullable(),
@@ -15,6 +17,13 @@ export const commentSchema = z.object({
   editedAt: instant.nullable(),
 });
 export type Comment = z.infer<typeof commentSchema>;
+
+/** Newest first. */
+export const commentPageSchema = z.object({
+  comments: z.array(commentSchema),
+  next: z.int().nullable(),
+});
+export type CommentPage = z.infer<typeof commentPageSchema>;
 
 export const commentChanges = z.object({ body: requiredText });
 export type CommentChanges = z.infer<typeof commentChanges>;

@@ -1,9 +1,6 @@
+import { commentPageSchema, commentSchema } from '@ripieno/contract/comments';
 import { inboxPageSchema } from '@ripieno/contract/messages/inbox';
-import {
-  commentPageSchema,
-  messageSchema,
-  numberedCommentSchema,
-} from '@ripieno/contract/messages/messages';
+import { messageSchema } from '@ripieno/contract/messages/messages';
 import { pollSchema } from '@ripieno/contract/messages/polls';
 import { homeSchema } from '@ripieno/contract/schedule/home';
 import { expect, test } from 'vitest';
@@ -34,11 +31,9 @@ onBothServers(server => {
       option: 1,
     });
     expect(poll).toMatchObject({ totals: [0, 1], ownVote: 1, voters: null });
-    const comment = await player.api.create(
-      numberedCommentSchema,
-      `/messages/${theirs.id}/comments`,
-      { body: 'If dry' },
-    );
+    const comment = await player.api.create(commentSchema, `/messages/${theirs.id}/comments`, {
+      body: 'If dry',
+    });
     expect(
       (await admin.api.ask(commentPageSchema, `GET /messages/${theirs.id}/comments`)).comments,
     ).toEqual([comment]);

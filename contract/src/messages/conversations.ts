@@ -1,6 +1,6 @@
 import * as z from 'zod';
+import { commentSchema } from '../comments.ts';
 import { id, instant } from '../values.ts';
-import { numberedCommentSchema } from './messages.ts';
 
 const ORIGINS = ['announcement', 'position', 'request'] as const;
 
@@ -41,7 +41,7 @@ export type ConversationPage = z.infer<typeof conversationPageSchema>;
 
 /** Newest first. */
 export const directMessagePageSchema = z.object({
-  messages: z.array(numberedCommentSchema),
+  messages: z.array(commentSchema),
   next: z.int().nullable(),
 });
 export type DirectMessagePage = z.infer<typeof directMessagePageSchema>;

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { clientKey, commentSchema } from '../comments.ts';
+import { clientKey } from '../comments.ts';
 import { fileInfoSchema, fileKey } from '../files/schemas.ts';
 import { id, instant, text } from '../values.ts';
 import { pollInput, pollSchema } from './polls.ts';
@@ -92,13 +92,3 @@ export const recipientListSchema = z.object({
 });
 export type RecipientList = z.infer<typeof recipientListSchema>;
 export type MessageRecipient = RecipientList['recipients'][number];
-
-export const numberedCommentSchema = commentSchema.extend({ serial: z.int() });
-export type NumberedComment = z.infer<typeof numberedCommentSchema>;
-
-/** Newest first. */
-export const commentPageSchema = z.object({
-  comments: z.array(numberedCommentSchema),
-  next: z.int().nullable(),
-});
-export type CommentPage = z.infer<typeof commentPageSchema>;

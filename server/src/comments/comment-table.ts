@@ -1,5 +1,4 @@
-import type { CommentInput } from '@ripieno/contract/comments';
-import type { CommentPage, NumberedComment } from '@ripieno/contract/messages/messages';
+import type { Comment, CommentInput, CommentPage } from '@ripieno/contract/comments';
 import { selectUserName } from '../accounts/users.queries.ts';
 import type { Sql } from '../platform/database.ts';
 import { toPage } from '../platform/paging.ts';
@@ -17,7 +16,7 @@ interface TableSchema {
 
 /** The queries that comments on messages, comments on posts and private messages have in common. */
 export class CommentTable {
-  /** A `NumberedComment`, from the table aliased as `c`. */
+  /** A `Comment`, from the table aliased as `c`. */
   readonly columns: string;
 
   constructor(private readonly schema: TableSchema) {
@@ -32,7 +31,7 @@ export class CommentTable {
     parentId: string,
     before: number,
   ): Promise<CommentPage> {
-    const rows = await sql.rows<NumberedComment>(
+    const rows = await sql.rows<Comment>(
       `SELECT ${this.columns} FROM ${this.schema.visibleRows} c
        WHERE c.serial < $3 ORDER BY c.serial DESC LIMIT ${COMMENTS_PER_PAGE + 1}`,
       [viewerId, parentId, before],
@@ -60,7 +59,7 @@ export class CommentTable {
     authorId: string,
     parentId: string,
     clientKey?: string,
-  ): Promise<NumberedComment | undefined> {
+  ): Promise<Comment | undefined> {
     const { table, parentColumn, authorColumn } = this.schema;
     return sql.first(
       `SELECT ${this.columns} FROM ${table} c WHERE ${authorColumn} = $1 AND ${parentColumn} = $2 AND client_key = $3`,
@@ -74,7 +73,7 @@ export class CommentTable {
     parentId: string,
     input: CommentInput,
     now: Date,
-  ): Promise<NumberedComment> {
+  ): Promise<Comment> {
     const { table, parentColumn, authorColumn } = this.schema;
     return tx.one(
       `INSERT INTO ${table} AS c (${authorColumn}, ${parentColumn}, body, client_key, created_at)
@@ -83,7 +82,7 @@ export class CommentTable {
     );
   }
 
-  updateComment(sql: Sql, id: string, body: string, now: Date): Promise<NumberedComment> {
+  updateComment(sql: Sql, id: string, body: string, now: Date): Promise<Comment> {
     return sql.one(
       `UPDATE ${this.schema.table} c SET body = $2, edited_at = $3 WHERE id = $1 RETURNING ${this.columns}`,
       [id, body, now],

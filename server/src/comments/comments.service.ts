@@ -1,6 +1,5 @@
 import type { User } from '@ripieno/contract/accounts/schemas';
-import type { CommentInput } from '@ripieno/contract/comments';
-import type { CommentPage, NumberedComment } from '@ripieno/contract/messages/messages';
+import type { Comment, CommentInput, CommentPage } from '@ripieno/contract/comments';
 import type { Database, Sql } from '../platform/database.ts';
 import type { Clock } from '../platform/ports.ts';
 import { Refusal } from '../platform/refusal.ts';
@@ -32,7 +31,7 @@ export abstract class CommentsService {
     authorId: string,
     parentId: string,
     input: CommentInput,
-  ): Promise<NumberedComment>;
+  ): Promise<Comment>;
 
   /** Runs in the transaction of an update or a deletion. */
   protected onCommentChanged?(tx: Sql, parentId: string, commentId: string): Promise<void>;
@@ -42,7 +41,7 @@ export abstract class CommentsService {
     return this.table.listComments(this.db, me.id, parentId, before);
   }
 
-  createComment(me: User, parentId: string, input: CommentInput): Promise<NumberedComment> {
+  createComment(me: User, parentId: string, input: CommentInput): Promise<Comment> {
     return this.db.transaction(async tx => {
       await this.requireParent(tx, me.id, parentId);
       await this.table.lockParent(tx, parentId);
@@ -51,7 +50,7 @@ export abstract class CommentsService {
     });
   }
 
-  updateComment(me: User, commentId: string, body: string): Promise<NumberedComment> {
+  updateComment(me: User, commentId: string, body: string): Promise<Comment> {
     return this.db.transaction(async tx => {
       const { parentId, authorId } = await this.table.readComment(tx, commentId);
       await this.requireParent(tx, me.id, parentId);

@@ -3,6 +3,8 @@ import type { User } from '@ripieno/contract/accounts/schemas';
 import {
   commentChanges,
   commentInput,
+  commentSchema,
+  type Comment,
   type CommentChanges,
   type CommentInput,
 } from '@ripieno/contract/comments';
@@ -10,7 +12,6 @@ import {
   directMessagePageSchema,
   type DirectMessagePage,
 } from '@ripieno/contract/messages/conversations';
-import { numberedCommentSchema, type NumberedComment } from '@ripieno/contract/messages/messages';
 import { pageQuery, type PageQuery } from '@ripieno/contract/paging';
 import { ConfirmedOnly, Me } from '../platform/auth/auth.guard.ts';
 import { Creates, Id, Replies, RepliesEmpty } from '../platform/http/decorators.ts';
@@ -32,22 +33,22 @@ export class DirectMessagesController {
 
   @Post('conversations/:id/messages')
   @ConfirmedOnly()
-  @Creates(numberedCommentSchema)
+  @Creates(commentSchema)
   send(
     @Me() me: User,
     @Id() conversationId: string,
     @Body({ schema: commentInput }) input: CommentInput,
-  ): Promise<NumberedComment> {
+  ): Promise<Comment> {
     return this.messages.send(me, conversationId, input);
   }
 
   @Patch('direct-messages/:id')
-  @Replies(numberedCommentSchema)
+  @Replies(commentSchema)
   edit(
     @Me() me: User,
     @Id() id: string,
     @Body({ schema: commentChanges }) changes: CommentChanges,
-  ): Promise<NumberedComment> {
+  ): Promise<Comment> {
     return this.messages.edit(me, id, changes.body);
   }
 

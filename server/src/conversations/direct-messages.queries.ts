@@ -1,4 +1,4 @@
-import type { NumberedComment } from '@ripieno/contract/messages/messages';
+import type { Comment } from '@ripieno/contract/comments';
 import { COMMENTS_PER_PAGE, CommentTable } from '../comments/comment-table.ts';
 import type { Sql } from '../platform/database.ts';
 import { NOT_BLOCKED } from './conversations.queries.ts';
@@ -67,7 +67,7 @@ export function listReceived(
   sql: Sql,
   userId: string | null,
   { conversationId, first, last }: Stretch,
-): Promise<NumberedComment[]> {
+): Promise<Comment[]> {
   return sql.rows(
     `SELECT ${directMessages.columns} FROM readable_direct_messages c JOIN conversation_sides s USING (conversation_id, user_id)
      WHERE c.user_id = $1 AND c.conversation_id = $2 AND c.serial BETWEEN $3 AND $4

@@ -1,9 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import type { User } from '@ripieno/contract/accounts/schemas';
-import type { CommentInput } from '@ripieno/contract/comments';
+import type { Comment, CommentInput } from '@ripieno/contract/comments';
 import { MINUTE } from '@ripieno/contract/durations';
 import type { DirectMessagePage } from '@ripieno/contract/messages/conversations';
-import type { NumberedComment } from '@ripieno/contract/messages/messages';
 import { Database, type Sql } from '../platform/database.ts';
 import { Jobs, type Job } from '../platform/jobs.ts';
 import { Notices } from '../platform/notices/notices.ts';
@@ -51,7 +50,7 @@ export class DirectMessagesService {
     return { messages: page.comments, next: page.next };
   }
 
-  send(me: User, conversationId: string, input: CommentInput): Promise<NumberedComment> {
+  send(me: User, conversationId: string, input: CommentInput): Promise<Comment> {
     return this.db.transaction(async tx => {
       const { otherId } = await lockConversation(tx, me.id, conversationId);
       const first = await directMessages.findByClientKey(
@@ -80,7 +79,7 @@ export class DirectMessagesService {
     });
   }
 
-  edit(me: User, id: string, body: string): Promise<NumberedComment> {
+  edit(me: User, id: string, body: string): Promise<Comment> {
     return this.db.transaction(async tx => {
       const conversationId = await requireAuthor(tx, me, id);
       // Otherwise editing would carry new words past a block.

@@ -3,15 +3,13 @@ import type { User } from '@ripieno/contract/accounts/schemas';
 import {
   commentChanges,
   commentInput,
+  commentPageSchema,
+  commentSchema,
+  type Comment,
   type CommentChanges,
   type CommentInput,
-} from '@ripieno/contract/comments';
-import {
-  commentPageSchema,
-  numberedCommentSchema,
   type CommentPage,
-  type NumberedComment,
-} from '@ripieno/contract/messages/messages';
+} from '@ripieno/contract/comments';
 import { pageQuery, type PageQuery } from '@ripieno/contract/paging';
 import { ConfirmedOnly, Me } from '../platform/auth/auth.guard.ts';
 import { Creates, Id, Replies, RepliesEmpty } from '../platform/http/decorators.ts';
@@ -33,22 +31,22 @@ export class MessageCommentsController {
 
   @Post('messages/:id/comments')
   @ConfirmedOnly()
-  @Creates(numberedCommentSchema)
+  @Creates(commentSchema)
   createComment(
     @Me() me: User,
     @Id() messageId: string,
     @Body({ schema: commentInput }) input: CommentInput,
-  ): Promise<NumberedComment> {
+  ): Promise<Comment> {
     return this.comments.createComment(me, messageId, input);
   }
 
   @Patch('message-comments/:id')
-  @Replies(numberedCommentSchema)
+  @Replies(commentSchema)
   updateComment(
     @Me() me: User,
     @Id() id: string,
     @Body({ schema: commentChanges }) changes: CommentChanges,
-  ): Promise<NumberedComment> {
+  ): Promise<Comment> {
     return this.comments.updateComment(me, id, changes.body);
   }
 

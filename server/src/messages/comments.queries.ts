@@ -1,5 +1,4 @@
-import type { CommentInput } from '@ripieno/contract/comments';
-import type { NumberedComment } from '@ripieno/contract/messages/messages';
+import type { Comment, CommentInput } from '@ripieno/contract/comments';
 import { CommentTable } from '../comments/comment-table.ts';
 import type { Sql } from '../platform/database.ts';
 
@@ -18,7 +17,7 @@ export function insertComment(
   messageId: string,
   input: CommentInput,
   now: Date,
-): Promise<NumberedComment> {
+): Promise<Comment> {
   return tx.one(
     `WITH thread AS (UPDATE messages SET activity = nextval('inbox_serial') WHERE id = $2 RETURNING id, activity)
      INSERT INTO message_comments AS c (message_id, serial, author_id, body, client_key, created_at)

@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { CommentInput } from '@ripieno/contract/comments';
-import type { NumberedComment } from '@ripieno/contract/messages/messages';
+import type { Comment, CommentInput } from '@ripieno/contract/comments';
 import { CommentsService, type ParentAccess } from '../comments/comments.service.ts';
 import { Database, type Sql } from '../platform/database.ts';
 import { Notices } from '../platform/notices/notices.ts';
@@ -39,7 +38,7 @@ export class MessageCommentsService extends CommentsService {
     authorId: string,
     messageId: string,
     input: CommentInput,
-  ): Promise<NumberedComment> {
+  ): Promise<Comment> {
     const comment = await queries.insertComment(tx, authorId, messageId, input, this.clock.now());
     const payload = { messageId, commentId: comment.id };
     await indexComment(tx, comment.id);

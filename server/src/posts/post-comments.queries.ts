@@ -1,4 +1,4 @@
-import type { NumberedComment } from '@ripieno/contract/messages/messages';
+import type { Comment } from '@ripieno/contract/comments';
 import { CommentTable } from '../comments/comment-table.ts';
 import type { Sql } from '../platform/database.ts';
 
@@ -28,7 +28,7 @@ export function findVisibleComment(
   viewerId: string | null,
   postId: string,
   commentId: string,
-): Promise<NumberedComment | undefined> {
+): Promise<Comment | undefined> {
   return sql.first(
     `SELECT ${postComments.columns} FROM posts p, find_visible_author($1, p.author_id), list_post_comments($1, p.id) c
      WHERE p.id = $2 AND c.id = $3`,

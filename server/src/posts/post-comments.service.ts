@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import type { CommentInput } from '@ripieno/contract/comments';
-import type { NumberedComment } from '@ripieno/contract/messages/messages';
+import type { Comment, CommentInput } from '@ripieno/contract/comments';
 import { CommentsService, type ParentAccess } from '../comments/comments.service.ts';
 import { Database, type Sql } from '../platform/database.ts';
 import { Notices } from '../platform/notices/notices.ts';
@@ -29,7 +28,7 @@ export class PostCommentsService extends CommentsService {
     authorId: string,
     postId: string,
     input: CommentInput,
-  ): Promise<NumberedComment> {
+  ): Promise<Comment> {
     const comment = await postComments.insertComment(tx, authorId, postId, input, this.clock.now());
     const recipientIds = await listCommentRecipients(tx, postId, comment.id);
     const payload = { postId, commentId: comment.id };

@@ -1,4 +1,4 @@
-import { commentPageSchema } from '@ripieno/contract/messages/messages';
+import { commentPageSchema } from '@ripieno/contract/comments';
 import {
   blockListSchema,
   followerPageSchema,

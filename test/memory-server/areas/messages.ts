@@ -1,10 +1,9 @@
-import { commentInput } from '@ripieno/contract/comments';
+import { commentInput, type Comment } from '@ripieno/contract/comments';
 import { inboxPageSchema, readInput } from '@ripieno/contract/messages/inbox';
 import {
   messageInput,
   messageSchema,
   type MessageInput,
-  type NumberedComment,
 } from '@ripieno/contract/messages/messages';
 import { voteInput } from '@ripieno/contract/messages/polls';
 import { randomUUID } from 'node:crypto';
@@ -21,7 +20,7 @@ interface MessageRow extends MessageInput {
   author: Account;
   createdAt: string;
   activity: number;
-  comments: NumberedComment[];
+  comments: Comment[];
   votes: Map<Account, number | null>;
   readUpTo: Map<Account, number>;
 }

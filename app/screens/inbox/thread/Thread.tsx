@@ -1,5 +1,5 @@
-import type { Comment } from '@ripieno/contract/comments';
-import type { CommentPage, Message } from '@ripieno/contract/messages/messages';
+import type { Comment, CommentPage } from '@ripieno/contract/comments';
+import type { Message } from '@ripieno/contract/messages/messages';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinFacts } from '../../../formatters/facts.ts';
