@@ -1,6 +1,7 @@
 import { DAY } from '@ripieno/contract/durations';
 import { randomToken } from '../../server/src/platform/tokens.ts';
-import { saveJoinToken, saveRequest } from '../../server/src/requests/requests.queries.ts';
+import { saveJoinToken } from '../../server/src/requests/join-links.queries.ts';
+import { saveRequest } from '../../server/src/requests/requests.queries.ts';
 import { roleId, WIND_BAND } from './ensembles.ts';
 import { PLAYERS } from './people.ts';
 import { NETWORK_MUSICIANS } from './places.ts';

@@ -9,7 +9,7 @@ import { Database } from '../platform/database.ts';
 import { Links } from '../platform/links.ts';
 import { Refusal } from '../platform/refusal.ts';
 import { randomToken } from '../platform/tokens.ts';
-import { findByJoinToken, readJoinToken, saveJoinToken } from './requests.queries.ts';
+import { findByJoinToken, readJoinToken, saveJoinToken } from './join-links.queries.ts';
 
 /** Pixels for each module: sharp when it fills a printed page. */
 const PRINT_SCALE = 24;

@@ -10,30 +10,7 @@ import { sectionsOf } from '../ensembles/ensembles.queries.ts';
 import type { Sql } from '../platform/database.ts';
 
 /** On `ensembles e`: someone is there to answer a request. */
-const IS_ATTENDED = 'EXISTS (SELECT FROM acting_admins WHERE ensemble_id = e.id)';
-
-export function findByJoinToken(sql: Sql, token: string): Promise<JoinTarget | undefined> {
-  return sql.first(
-    `SELECT id, name, type, city FROM ensembles e WHERE join_token = $1 AND ${IS_ATTENDED}`,
-    [token],
-  );
-}
-
-export async function readJoinToken(sql: Sql, ensembleId: string): Promise<string | null> {
-  const [token] = await sql.column<string | null>(
-    'SELECT join_token FROM ensembles WHERE id = $1',
-    [ensembleId],
-  );
-  return token ?? null;
-}
-
-export async function saveJoinToken(
-  sql: Sql,
-  ensembleId: string,
-  token: string | null,
-): Promise<void> {
-  await sql.run('UPDATE ensembles SET join_token = $2 WHERE id = $1', [ensembleId, token]);
-}
+export const IS_ATTENDED = 'EXISTS (SELECT FROM acting_admins WHERE ensemble_id = e.id)';
 
 export interface Approach extends JoinTarget, Pick<JoinOffer, 'sections'> {
   state: 'requested' | 'active' | 'rejected' | 'removed' | null;
