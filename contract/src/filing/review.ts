@@ -1,10 +1,6 @@
+import type { Role } from '../ensembles/schemas.ts';
 import type { Part } from '../music/parts.ts';
 import type { DraftFile, DraftPart } from './schemas.ts';
-
-interface Role {
-  id: string;
-  name: string;
-}
 
 type Published = Pick<Part, 'roleId' | 'label' | 'isBorrowed'>;
 

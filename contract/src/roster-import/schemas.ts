@@ -22,6 +22,7 @@ export const openedListSchema = z.object({
   invitationsLeft: z.int(),
 });
 export type OpenedList = z.infer<typeof openedListSchema>;
+export type Sheets = OpenedList['sheets'];
 
 export const pastedListInput = z.object({ text: storableString.regex(/\S/, 'required') });
 export type PastedListInput = z.infer<typeof pastedListInput>;

@@ -11,13 +11,6 @@ export async function setState(
   );
 }
 
-export function ensemblesKnowing(tx: Sql, userId: string): Promise<string[]> {
-  return tx.column(
-    `SELECT ensemble_id FROM memberships WHERE user_id = $1 AND state IN ('active', 'requested')`,
-    [userId],
-  );
-}
-
 /**
  * Deletes the user's row, so that each table's own ON DELETE rule decides what goes and what stays.
  * A blank row with the old sign-ins takes its place, to tell devices why they are turned away.

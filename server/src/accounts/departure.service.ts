@@ -3,7 +3,7 @@ import type { User } from '@ripieno/contract/accounts/schemas';
 import type { DepartureInput, Handover, HandoverList } from '@ripieno/contract/accounts/settings';
 import { DAY } from '@ripieno/contract/durations';
 import {
-  announceMembers,
+  announceAccountChange,
   appointAdmin,
   deleteEnsemble,
   lockSoleCharges,
@@ -42,7 +42,7 @@ export class DepartureService {
   suspend(me: User, input: DepartureInput): Promise<void> {
     return this.db.transaction(async tx => {
       await this.handOver(tx, me, input);
-      await this.tellEnsembles(tx, me);
+      await announceAccountChange(tx, me.id);
       await this.terminations.revokeUserOffers(tx, me.id);
       await queries.setState(tx, me.id, 'suspended');
     });
@@ -53,7 +53,7 @@ export class DepartureService {
     if (!caller) throw new Refusal('not_signed_in');
     return this.db.transaction(async tx => {
       await queries.setState(tx, caller.user.id, 'active');
-      await this.tellEnsembles(tx, caller.user);
+      await announceAccountChange(tx, caller.user.id);
       return this.sessions.issueTokens(tx, caller.user.id, caller.sessionId);
     });
   }
@@ -64,7 +64,7 @@ export class DepartureService {
         if (hasOtherMembers) await queries.promoteSeniorMember(tx, ensembleId, me.id);
         else await deleteEnsemble(tx, ensembleId);
       }
-      await this.tellEnsembles(tx, me);
+      await announceAccountChange(tx, me.id);
       await this.terminations.revokeUserOffers(tx, me.id);
       await queries.replaceWithTombstone(tx, me.id, this.clock.now());
     });
@@ -82,10 +82,5 @@ export class DepartureService {
       await appointAdmin(tx, ensembleId, named.membershipId);
     }
     return charges.filter(({ successors }) => successors.length === 0);
-  }
-
-  private async tellEnsembles(tx: Sql, user: User): Promise<void> {
-    for (const ensembleId of await queries.ensemblesKnowing(tx, user.id))
-      await announceMembers(tx, ensembleId);
   }
 }

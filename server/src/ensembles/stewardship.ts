@@ -1,3 +1,4 @@
+import type { Handover } from '@ripieno/contract/accounts/settings';
 import type { Sql } from '../platform/database.ts';
 import { publish } from '../platform/realtime/realtime.ts';
 import { Refusal } from '../platform/refusal.ts';
@@ -15,23 +16,23 @@ export function announceMembers(
   );
 }
 
+/** Announces a change of the user's account to each ensemble that lists them or their request. */
+export async function announceAccountChange(tx: Sql, userId: string): Promise<void> {
+  const ensembleIds = await tx.column(
+    `SELECT ensemble_id FROM memberships WHERE user_id = $1 AND state IN ('active', 'requested')`,
+    [userId],
+  );
+  for (const ensembleId of ensembleIds) await announceMembers(tx, ensembleId);
+}
+
 /** Call it after a change, with the ensemble locked. Refusing undoes the change. */
 export async function requireAnAdmin(tx: Sql, ensembleId: string): Promise<void> {
   const admins = await tx.run('SELECT FROM acting_admins WHERE ensemble_id = $1', [ensembleId]);
   if (admins === 0) throw new Refusal('last_admin');
 }
 
-export interface SoleCharge {
-  ensembleId: string;
-  name: string;
-  /** The other members who could take over today. */
-  successors: { membershipId: string; name: string }[];
-  /** Suspended members count here, though they cannot take over. */
-  hasOtherMembers: boolean;
-}
-
 /** The ensembles that would have no admin without this user. Locks all of the user's ensembles. */
-export async function lockSoleCharges(tx: Sql, userId: string): Promise<SoleCharge[]> {
+export async function lockSoleCharges(tx: Sql, userId: string): Promise<Handover[]> {
   await tx.run(
     `SELECT FROM ensembles WHERE id IN (SELECT ensemble_id FROM active_members WHERE user_id = $1)
      ORDER BY id FOR NO KEY UPDATE`,

@@ -1,6 +1,5 @@
-import { ensemblesKnowing } from '../accounts/departure.queries.ts';
 import { findAccount } from '../accounts/users.queries.ts';
-import { announceMembers, lockSoleCharges } from '../ensembles/stewardship.ts';
+import { announceAccountChange, lockSoleCharges } from '../ensembles/stewardship.ts';
 import { CommandError, normalizeEmail, type HostCommand } from './command.ts';
 
 export const banAccount: HostCommand = {
@@ -14,8 +13,7 @@ export const banAccount: HostCommand = {
       await tx.run(`UPDATE users SET state = 'banned', is_moderator = false WHERE id = $1`, [
         account.id,
       ]);
-      for (const ensembleId of await ensemblesKnowing(tx, account.id))
-        await announceMembers(tx, ensembleId);
+      await announceAccountChange(tx, account.id);
 
       const warnings = ensemblesWithoutAdmin.map(
         ({ name, ensembleId }) =>

@@ -20,6 +20,9 @@ const SENT_COLUMNS = `
   CASE WHEN i.declined THEN 'declined' WHEN i.mail_failed THEN 'undelivered'
        WHEN i.expires_at <= $2 THEN 'expired' ELSE 'open' END AS state`;
 
+/** The confirmed account that has the address of `invitations i`, or null. */
+const CONFIRMED_USER_ID = '(SELECT id FROM users WHERE email = i.email AND email_confirmed)';
+
 export function listSent(sql: Sql, ensembleId: string, now: Date): Promise<SentInvitation[]> {
   return sql.rows(
     `SELECT ${SENT_COLUMNS} FROM invitations i WHERE ensemble_id = $1 AND accepted_at IS NULL ORDER BY 2, 3`,
@@ -109,7 +112,7 @@ export function saveInvitations(
        invited_by = $3, expires_at = $4, accepted_at = NULL, declined = false, mail_failed = false
      WHERE $6
      RETURNING ${SENT_COLUMNS}, i.email AS address,
-               (SELECT id FROM users WHERE email = i.email AND email_confirmed) AS user_id`,
+               ${CONFIRMED_USER_ID} AS user_id`,
     [
       batch.ensembleId,
       batch.now,
@@ -130,7 +133,7 @@ export function updateInvitation(
     `UPDATE invitations i SET role_id = CASE WHEN $2 THEN $3 ELSE role_id END,
        status = coalesce($4, status), permission = coalesce($5, permission)
      WHERE id = $1 AND accepted_at IS NULL
-     RETURNING (SELECT id FROM users WHERE email = i.email AND email_confirmed) AS user_id`,
+     RETURNING ${CONFIRMED_USER_ID} AS user_id`,
     [id, roleId !== undefined, roleId, status, permission],
   );
 }
@@ -138,7 +141,7 @@ export function updateInvitation(
 export function deleteSent(tx: Sql, id: string): Promise<{ userId: string | null }> {
   return tx.one(
     `DELETE FROM invitations i WHERE id = $1 AND accepted_at IS NULL
-     RETURNING (SELECT id FROM users WHERE email = i.email AND email_confirmed) AS user_id`,
+     RETURNING ${CONFIRMED_USER_ID} AS user_id`,
     [id],
   );
 }

@@ -1,13 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import { SECOND } from '@ripieno/contract/durations';
-import type { OpenedList } from '@ripieno/contract/roster-import/schemas';
+import type { Sheets } from '@ripieno/contract/roster-import/schemas';
 import pLimit from 'p-limit';
 import { ListWorker } from '../platform/ports.ts';
 import { Refusal } from '../platform/refusal.ts';
 
 const TIMEOUT = 30 * SECOND;
 
-type Sheets = OpenedList['sheets'];
 export type WorkerReply = { sheets: Sheets } | Pick<Refusal, 'code' | 'values'>;
 
 /**

@@ -1,14 +1,12 @@
 import { PEOPLE_LIMITS } from '@ripieno/contract/ensembles/terms';
 import { holdsAddress } from '@ripieno/contract/roster-import/cells';
 import { findHeader } from '@ripieno/contract/roster-import/columns';
-import type { ListRow, OpenedList } from '@ripieno/contract/roster-import/schemas';
+import type { ListRow, Sheets } from '@ripieno/contract/roster-import/schemas';
 import { readHeader } from '@ripieno/contract/roster-import/words';
 import { Refusal } from '../platform/refusal.ts';
 import { readTables, splitCells } from '../tables/tables.ts';
 import type { Table } from '../tables/workbook.ts';
 import { isAddressList, splitAddressList } from './address-list.ts';
-
-type Sheets = OpenedList['sheets'];
 
 /** A spreadsheet saves its formatted but empty rows too. */
 const ROWS_WITH_EMPTY = 100_000;

@@ -1,12 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import type { User } from '@ripieno/contract/accounts/schemas';
-import type { OpenedList } from '@ripieno/contract/roster-import/schemas';
+import type { OpenedList, Sheets } from '@ripieno/contract/roster-import/schemas';
 import { requireStanding } from '../ensembles/access.ts';
 import { InvitingService } from '../invitations/inviting.service.ts';
 import { Database } from '../platform/database.ts';
 import { listKnownAddresses } from './roster-import.queries.ts';
-
-type Sheets = OpenedList['sheets'];
 
 @Injectable()
 export class RosterImportService {
