@@ -39,7 +39,7 @@ export class ConversationsService {
   open(me: User, opening: OpeningInput): Promise<Conversation> {
     const { to } = opening;
     return this.db.transaction(async tx => {
-      const other = await openings.findCounterpart(tx, me.id, opening, this.clock.now());
+      const other = await openings.readCounterpart(tx, me.id, opening, this.clock.now());
       let id = await openings.lockPair(tx, me.id, other.userId);
       if (!id) {
         if (to === 'announcement' || to === 'position')

@@ -31,7 +31,7 @@ const IS_REACHABLE = `u.id <> $1 AND u.state = 'active'
   AND NOT EXISTS (SELECT FROM blocked_pairs b WHERE b.user_id = $1 AND b.other_id = u.id)`;
 
 /** Refuses with `not_found` if there is nobody whom the user may write to this way. */
-export function findCounterpart(
+export function readCounterpart(
   sql: Sql,
   userId: string,
   { to, id }: OpeningInput,

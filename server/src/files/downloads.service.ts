@@ -7,7 +7,7 @@ import { Database } from '../platform/database.ts';
 import { Clock, fromNow } from '../platform/ports.ts';
 import { Refusal } from '../platform/refusal.ts';
 import { Signer } from '../platform/tokens.ts';
-import { findOpenable } from './files.queries.ts';
+import { readOpenableFile } from './files.queries.ts';
 import { Files } from './files.ts';
 import type { Sendable } from './send-file.ts';
 
@@ -30,7 +30,7 @@ export class DownloadsService {
   ) {}
 
   info(me: User, fileKey: string): Promise<FileInfo> {
-    return findOpenable(this.db, me.id, fileKey);
+    return readOpenableFile(this.db, me.id, fileKey);
   }
 
   async open(me: User, fileKey: string): Promise<Sendable> {

@@ -22,7 +22,11 @@ export function insertFile(sql: Sql, file: FileInfo, owner: Owner, now: Date): P
 }
 
 /** Refuses with `not_found` unless the user may open the file now. */
-export async function findOpenable(sql: Sql, userId: string, fileKey: string): Promise<FileInfo> {
+export async function readOpenableFile(
+  sql: Sql,
+  userId: string,
+  fileKey: string,
+): Promise<FileInfo> {
   const { file } = await sql.one<{ file: FileInfo }>(
     'SELECT file_info($2) AS file WHERE may_open_file($1, $2)',
     [userId, fileKey],

@@ -51,7 +51,7 @@ export async function reviseFile(tx: Sql, fileId: string, page: number, now: Dat
   );
 }
 
-export async function findFileKey(sql: Sql, fileId: string, page: number): Promise<string> {
+export async function readFileKey(sql: Sql, fileId: string, page: number): Promise<string> {
   const { fileKey } = await sql.one<{ fileKey: string }>(
     `SELECT file_key FROM filing_files WHERE id = $1 AND state = 'read' AND $2 <= pages`,
     [fileId, page],

@@ -4,7 +4,7 @@ import pLimit, { type LimitFunction } from 'p-limit';
 import { requireStanding } from '../ensembles/access.ts';
 import { Pdfs } from '../pdf/pdfs.ts';
 import { Database } from '../platform/database.ts';
-import { findFileKey } from './filing.queries.ts';
+import { readFileKey } from './filing.queries.ts';
 
 @Injectable()
 export class PreviewsService {
@@ -36,7 +36,7 @@ export class PreviewsService {
     return queue(async () => {
       try {
         if (!isClientConnected()) return undefined;
-        return await this.pdfs.preview(await findFileKey(this.db, fileId, page), page);
+        return await this.pdfs.preview(await readFileKey(this.db, fileId, page), page);
       } finally {
         if (queue.pendingCount === 0) this.queuesByEnsembleId.delete(ensembleId);
       }

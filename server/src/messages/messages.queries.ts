@@ -56,7 +56,7 @@ export async function insertMessage(
   return id;
 }
 
-export function findByClientKey(
+export function readByClientKey(
   sql: Sql,
   authorId: string,
   clientKey?: string,

@@ -53,7 +53,7 @@ export class MessagesService {
         this.clock.now(),
       );
       if (!messageId) {
-        const first = await queries.findByClientKey(tx, me.id, input.clientKey);
+        const first = await queries.readByClientKey(tx, me.id, input.clientKey);
         if (first.fingerprint !== fingerprint) throw new Refusal('already_sent');
         return queries.readMessage(tx, me.id, first.id);
       }

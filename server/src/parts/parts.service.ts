@@ -3,7 +3,7 @@ import type { User } from '@ripieno/contract/accounts/schemas';
 import type { PartInput } from '@ripieno/contract/music/parts';
 import { requireStanding } from '../ensembles/access.ts';
 import { Files } from '../files/files.ts';
-import { findOpenable } from '../files/files.queries.ts';
+import { readOpenableFile } from '../files/files.queries.ts';
 import { Pdfs } from '../pdf/pdfs.ts';
 import { Database, type Sql } from '../platform/database.ts';
 import { Refusal } from '../platform/refusal.ts';
@@ -61,7 +61,7 @@ export class PartsService {
   }
 
   private async countPages(me: User, fileKey: string): Promise<number> {
-    const { kind, name } = await findOpenable(this.db, me.id, fileKey);
+    const { kind, name } = await readOpenableFile(this.db, me.id, fileKey);
     if (kind !== 'pdf') throw new Refusal('wrong_file_kind', { name });
     return this.pdfs.countPages(fileKey);
   }

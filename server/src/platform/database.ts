@@ -69,7 +69,7 @@ export class Sql {
     return (await this.execute(text, values)).rows.map(([value]) => value as Value);
   }
 
-  /** Gives the number of rows changed. */
+  /** Returns the number of rows changed or selected. */
   async run(text: string, values: unknown[] = []): Promise<number> {
     return (await this.execute(text, values)).rowCount ?? 0;
   }
