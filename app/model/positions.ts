@@ -1,4 +1,3 @@
-import type { Listing } from '@ripieno/contract/places/listings';
 import type {
   PositionChange,
   PositionInput,
@@ -30,18 +29,4 @@ export function useSavePosition(
 
 export function useDeletePosition(id: string): Mutation {
   return useNetworkMutation(api => api.delete(`/positions/${id}`));
-}
-
-export function useListing(ensembleId: string): UseQueryResult<Listing> {
-  const api = useApi();
-  return useQuery({
-    queryKey: ['network', 'listing', ensembleId],
-    queryFn: () => api.get<Listing>(`/ensembles/${encodeURIComponent(ensembleId)}/listing`),
-  });
-}
-
-export function useSaveListing(ensembleId: string): Mutation<Listing> {
-  return useNetworkMutation((api, listing: Listing) =>
-    api.put(`/ensembles/${ensembleId}/listing`, listing),
-  );
 }

@@ -3,7 +3,7 @@ import type { PollInput } from '@ripieno/contract/messages/polls';
 import { Files } from '../../server/src/files/files.ts';
 import { insertComment } from '../../server/src/messages/comments.queries.ts';
 import { addAttachments } from '../../server/src/messages/messages.queries.ts';
-import { indexComment, indexMessage } from '../../server/src/messages/search.ts';
+import { indexComment, indexMessage } from '../../server/src/messages/search-index.queries.ts';
 import { insertPoll } from '../../server/src/polls/polls.queries.ts';
 import { WIND_BAND } from './ensembles.ts';
 import { PEOPLE, PLAYERS } from './people.ts';

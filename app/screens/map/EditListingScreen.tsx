@@ -4,7 +4,7 @@ import { pointOf, type Point } from '@ripieno/contract/places/points';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
-import { useListing, useSaveListing } from '../../model/positions.ts';
+import { useListing, useSaveListing } from '../../model/listings.ts';
 import { useOwnProfile } from '../../model/profiles.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { Form } from '../../widgets/fields/Form.tsx';

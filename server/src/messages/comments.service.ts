@@ -8,7 +8,7 @@ import { publish, Realtime } from '../platform/realtime/realtime.ts';
 import { readersOfComment, requireReader } from './access.ts';
 import * as queries from './comments.queries.ts';
 import { commentNotice } from './message.notice.ts';
-import { indexComment } from './search.ts';
+import { indexComment } from './search-index.queries.ts';
 
 @Injectable()
 export class MessageCommentsService extends CommentsService {

@@ -21,7 +21,7 @@ import { insertPoll } from '../polls/polls.queries.ts';
 import { readersOf, requireOrganizer, requireReader } from './access.ts';
 import { messageNotice } from './message.notice.ts';
 import * as queries from './messages.queries.ts';
-import { indexMessage } from './search.ts';
+import { indexMessage } from './search-index.queries.ts';
 
 @Injectable()
 export class MessagesService {
