@@ -7,6 +7,14 @@ const JANUARY = Date.UTC(2027, 0, 7);
 const tuesday = { ...newEventValues({ project, zone }, [], JANUARY), date: '2027-03-02' };
 const submit = changes => eventFormSchema({ project, zone }).safeParse({ ...tuesday, ...changes });
 
+test('checking the form again and again compiles no code, which the page forbids', () => {
+  const compile = jest.spyOn(globalThis, 'Function');
+  const schema = eventFormSchema({ project, zone });
+  for (const venue of ['A', 'B', 'C']) schema.safeParse({ ...tuesday, venue }, { jitless: true });
+  expect(compile).not.toHaveBeenCalled();
+  compile.mockRestore();
+});
+
 test('one switch repeats a rehearsal to the end of the project, without the unticked dates', () => {
   const changes = { repeats: true, skipDates: ['2027-04-06'] };
   const series = previewSeries({ ...tuesday, ...changes }, project);
