@@ -10,6 +10,7 @@ import { Refusal } from '../platform/refusal.ts';
 import { changeMusic } from '../program/change-music.ts';
 import { PartPublisher } from './part-publisher.ts';
 import * as queries from './parts.queries.ts';
+import { lockPiece } from './publishing.queries.ts';
 
 @Injectable()
 export class PartsService {
@@ -57,7 +58,11 @@ export class PartsService {
   }
 
   remove(me: User, partId: string): Promise<void> {
-    return changeMusic(this.db, me, 'parts', partId, tx => queries.deletePart(tx, partId));
+    return changeMusic(this.db, me, 'parts', partId, async tx => {
+      const { pieceId } = await queries.readPart(tx, partId);
+      await lockPiece(tx, pieceId);
+      await queries.deletePart(tx, partId);
+    });
   }
 
   private async countPages(me: User, fileKey: string): Promise<number> {

@@ -119,6 +119,23 @@ test('a borrowed part follows its source, until the role gets its own', async ()
   expect(await labelsOf(third)).toEqual(['Horn 3']);
 });
 
+test('a part that is deleted while it is being lent leaves no borrowed copy', async () => {
+  const { id, admin, join, program, handOut, roleId } = await bandWithMusic(server);
+  const [third, piece] = [await join({ role: 'Horn 3' }), await program()];
+  const source = await handOut(piece, ['Horn 1']);
+  const target = { ensembleId: id, pieceId: piece.id, byUserId: admin.id };
+
+  const { deletion } = await server.db.transaction(async tx => {
+    await server.app.get(PartPublisher).lend(tx, target, source.id, roleId('Horn 3'));
+    const started = ok(admin.delete(`/parts/${source.id}`));
+    const waiting = 'SELECT FROM pg_locks WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid))';
+    await expect.poll(() => tx.rows(waiting), { timeout: 4000 }).not.toEqual([]);
+    return { deletion: started };
+  });
+  await deletion;
+  expect(await partsOf(third)).toEqual([]);
+});
+
 test('editing a file moves it between roles, and never overwrites another file', async () => {
   const { admin, join, program, handOut, roleId } = await bandWithMusic(server);
   const piece = await program();
