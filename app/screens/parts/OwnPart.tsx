@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { DAY } from '@ripieno/contract/durations';
 import type { Part } from '@ripieno/contract/music/parts';
+import { daysBetween } from '@ripieno/contract/plain-dates';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
@@ -34,7 +34,7 @@ export function OwnPart({ part, zone, projectId }: OwnPartProps): ReactNode {
   const isSaved = useSavedKeys().has(part.fileKey);
   const label = part.label || t('score');
   const { date } = toWallClock(part.uploadedAt, zone);
-  const daysAgo = (Date.parse(todayIn(zone)) - Date.parse(date)) / DAY;
+  const daysAgo = daysBetween(date, todayIn(zone));
   const day = [t('mine.today'), t('mine.yesterday')][daysAgo] ?? dates.date(date);
 
   return (

@@ -1,11 +1,5 @@
-import { withoutSeat } from '@ripieno/contract/seating/auto-fill';
-import {
-  chairLabel,
-  conducts,
-  readChairs,
-  type Chairs,
-  type LineUp,
-} from '@ripieno/contract/seating/chairs';
+import { whoStands } from '@ripieno/contract/seating/auto-fill';
+import { chairLabel, readChairs, type Chairs, type LineUp } from '@ripieno/contract/seating/chairs';
 import { sharesStand } from '@ripieno/contract/seating/edits';
 import { layOut, type Floor } from '@ripieno/contract/seating/geometry';
 import type { Arrangement, ChartPlayer } from '@ripieno/contract/seating/schemas';
@@ -74,15 +68,12 @@ export function useDrawing({ lineUp, arrangement, players, showing }: Drawn): Dr
       };
     });
 
-    const standing = withoutSeat(seats, players);
-    const conductor = standing.find(player => conducts(player, chairs));
+    const { conductor, unseated } = whoStands(seats, players, chairs);
     const orderOf = (player: ChartPlayer): number =>
       chairs.get(player.roleId)?.order ?? chairs.size;
     return {
       chairs,
-      unseated: standing
-        .filter(player => player.involved !== false && !conducts(player, chairs))
-        .sort((a, b) => orderOf(a) - orderOf(b) || a.name.localeCompare(b.name)),
+      unseated: unseated.sort((a, b) => orderOf(a) - orderOf(b) || a.name.localeCompare(b.name)),
       chart: {
         label: t('chart'),
         podiumLabel: joinFacts(t('podium.name'), conductor?.name),

@@ -1,6 +1,6 @@
 import { MEMBER_STATUSES } from '../ensembles/terms.ts';
 import { conducts, type Chairs } from './chairs.ts';
-import type { Player, Seat } from './schemas.ts';
+import type { ChartPlayer, Player, Seat } from './schemas.ts';
 
 const AFTER_ALL_SECTIONS = Number.MAX_SAFE_INTEGER;
 const names = new Intl.Collator('en');
@@ -26,6 +26,19 @@ export function withoutSeat<Someone extends Player>(
 ): Someone[] {
   const seated = new Set(seats.map(seat => seat.membershipId));
   return players.filter(player => !seated.has(player.id));
+}
+
+/** Of those without a seat: who is on the podium, and who plays and so needs one. */
+export function whoStands(
+  seats: readonly Seat[],
+  players: readonly ChartPlayer[],
+  chairs: Chairs,
+): { conductor: ChartPlayer | undefined; unseated: ChartPlayer[] } {
+  const standing = withoutSeat(seats, players);
+  return {
+    conductor: standing.find(player => conducts(player, chairs)),
+    unseated: standing.filter(player => player.involved !== false && !conducts(player, chairs)),
+  };
 }
 
 /** One round pairs each player with the first empty seat that has the same key. */

@@ -1,7 +1,7 @@
 import { Injectable, StreamableFile } from '@nestjs/common';
 import type { User } from '@ripieno/contract/accounts/schemas';
-import { withoutSeat } from '@ripieno/contract/seating/auto-fill';
-import { chairLabel, conducts, readChairs } from '@ripieno/contract/seating/chairs';
+import { whoStands } from '@ripieno/contract/seating/auto-fill';
+import { chairLabel, readChairs } from '@ripieno/contract/seating/chairs';
 import { layOut } from '@ripieno/contract/seating/geometry';
 import type {
   ChartPlayer,
@@ -63,10 +63,7 @@ export class ChartsService {
     const t = translator(language);
     const chairs = readChairs(await readLineUp(this.db, ensembleId));
     const byId = new Map<string | null, ChartPlayer>(players.map(player => [player.id, player]));
-    const standing = withoutSeat(plan.seats, players);
-    const unseated = standing.filter(
-      player => player.involved !== false && !conducts(player, chairs),
-    );
+    const { conductor, unseated } = whoStands(plan.seats, players, chairs);
     const when =
       startsAt &&
       new Date(startsAt).toLocaleString(getDateLocale(language), {
@@ -79,7 +76,7 @@ export class ChartsService {
       title: theme,
       subtitle: [ensemble, when, venue].filter(Boolean).join(' · '),
       floor: layOut(plan),
-      conductor: standing.find(player => conducts(player, chairs))?.name ?? '',
+      conductor: conductor?.name ?? '',
       occupants: plan.seats.map(seat => {
         const player = byId.get(seat.membershipId);
         const chair = player && chairs.get(player.roleId);
