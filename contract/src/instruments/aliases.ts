@@ -35,7 +35,7 @@ export type Meaning = Instrument | Ambiguous | Whole;
 
 /** Names before the bar, abbreviations after it. */
 export const ALIASES: Partial<Record<Meaning, string>> = {
-  piccolo: `piccolo piccoli piccoloflute piccoloflöte piccolofluit flautopiccolo flautapiccolo petiteflûte kleineflöte kleinefluit pikkolo pikkoloflöte flautín flautim ottavino | picc pic ott ftin fltin pteflute ptefl klflote klfl`,
+  piccolo: `piccolo piccoli piccoloflöte piccolofluit flautopiccolo flautapiccolo petiteflûte kleineflöte kleinefluit pikkolo pikkoloflöte flautín flautim ottavino | picc pic ott ftin fltin pteflute ptefl klflote klfl`,
   flute: `flûte flöte fluit flauta flauto flauti querflöte traversflöte dwarsfluit grandeflûte großeflöte flûtetraversière flautatravesera flautatraversa flautatransversal flautotraverso traverso traversiere | fl flt flte fla flaut fta flta`,
   alto_flute: '| afl',
   recorder: `recorder flûteàbec flûtesàbec blockflöte blokfluit flautadulce flautadepico flautodolce flautidolci | rec blfl`,
@@ -66,7 +66,7 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
   trumpet: `trumpet trompette trompete trompet trompeta tromba trombe clarino clarini piccolotrumpet piccolotrompete trompettepiccolo | picctpt clno tpt trp trpt tmpt tpet tp tr tpta tpte trump tromp trompt`,
   flugelhorn: `flügelhorn flügelhörner flugelhoorn flügel flugle flugal flugalhorn bugle bugel fliscorno fiscorno fiscorn fliscorn flicorno flicorni repianobugel | flic flugelh flh flgh flhn flghn flg flug flis flisc flno bug`,
   tenor_horn: `tenorhorn tenorhörner tenorhoorn altohorn althorn althörner althoorn saxhornalto bassflugelhorn genis | tenorh tenh thn tenhorn tenhn`,
-  baritone: `baritonehorn barihorn baritonhorn baritonhoorn saxhornbaryton bombardinobarítono cornobarítono trompabarítono`,
+  baritone: `baritonehorn barihorn baritonhorn baritonhoorn saxhornbaryton bombardinobarítono cornobarítono trompabarítono | btone`,
   trombone: `trombone tromboni trombón trombo posaune sackbut sacqueboute | tbn trne tbne tbone tbon trb trbn trbne trmb pos bone`,
   bass_trombone: '| btbn btrb btb bbone bpos',
   euphonium: `euphonium euphonien euphonion eufonium eufonio bombardino bombardi tenortuba tubatenor saxhornbasse | euph eupho euf euphon bomb bdino bno`,
@@ -76,7 +76,7 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
   'sousa?': 'sousa',
   'trom?': '| tromb trom',
   // Instruments without an id, and short forms with two meanings: "Flute Alt" may be an alternative.
-  'unclear?': `saxhorn wagnertuba tubawagneriana alphorn posthorn trombabassa flicornosopranino steeldrum steelpan tenorpan basspan vocalpercussion clairon
+  'unclear?': `saxhorn wagnertuba tubawagneriana alphorn posthorn trombabassa flicornosopranino steeldrum steelpan tenorpan basspan doubletenor vocalpercussion clairon
     ukulele mandola shawm crumhorn dulzaina flutealt clarinetalt | bkl`,
 
   timpani: 'timpani timpano tympani timpany pauke pauk kettledrum | timp pk',
@@ -84,7 +84,7 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
   percussion: `percussion percusión percussió percussão percussioni percussione percussie perkussion schlagwerk slagwerk auxiliarypercussion auxpercussion
     snaredrum sidedrum bassdrum basedrum marchingbassdrum kickdrum tenordrum fielddrum quaddrum tomdrum brakedrum congadrum bongodrum handdrum logdrum oceandrum taikodrum
     snare cymbal crashcymbal suspendedcymbal triangle tambourine conga bongo cowbell shaker maracas castanets woodblock tamtam tomtom toms quads quadtoms drumline snareline tenorline
-    gong claves guiro cabasa djembe cajon templeblocks sleighbells windchimes vibraslap belltree agogobells hihat handclap marktree battery marchingtenors marchingbass quints washboard surdo agogo repinique guira tambora
+    gong claves guiro cabasa djembe cajon templeblocks sleighbells windchimes vibraslap belltree taxihorn agogobells hihat handclap marktree battery marchingtenors marchingbass quints washboard surdo agogo repinique guira tambora
     caisseclaire grossecaisse grossescaisses cymbale tambour tambourin castagnette accessoires kleinetrommel großetrommel kltrommel grtrommel trommel becken triangel tamburin kastagnette
     kleinetrom grotetrom overslagtrom bekken tamboerijn caja cajaclara caixa redoblante tarola bombo plato plats pratos platillo tambor pandereta castañuelas triángulo
     grancassa cassa rullante tamburo tamburi tamburello triangolo nacchere piatti piatto | perc percu percs auxperc slw cym cymb aux tamb sndr snaredr bassdr bdrum sdrum bd sd gcaisse cclaire gc kltr grtr`,

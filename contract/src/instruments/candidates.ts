@@ -112,7 +112,7 @@ function continues(
   const endsTitle = before?.kind === 'genre' || before?.kind === 'name' || isJoiner(before);
   if (last.name.meaning === 'choir') return inner <= GAP.space;
   if (isWhole(last.name.meaning) || isWhole(next.name.meaning)) {
-    if (isNumbered(last)) return inner <= GAP.hyphen;
+    if (isNumbered(last) || hasDetails(last)) return inner <= GAP.hyphen;
     // "Cello score" is the cellist's part, unless the cello ends a title.
     if (next.name.meaning === 'sheet' && !endsTitle) return inner <= Math.min(outer, GAP.space);
     return first.start > 0 && inner < outer;

@@ -12,6 +12,11 @@ const brief = reading =>
 
 const CASES = {
   wind_band: {
+    'Gala - Piccolo-Flute': 'piccolo, flute',
+    'Gala - Double Tenor': 'unsure',
+    Gala_Full: 'score',
+    galatpt2: 'trumpet 2',
+    'clarinette_sib-score': 'clarinet',
     'Harbour Lights - 2nd Bb Clarinet': 'clarinet 2',
     'Harbour_Lights-E♭_Clarinet': 'eb_clarinet',
     'Suite in Eb Clarinet 1': 'clarinet 1',
@@ -230,6 +235,10 @@ const CASES = {
     'Blues - 5-string Bass Guitar': 'bass_guitar',
   },
   choir: {
+    'Evening Hymn - Men': 'tenor, bass',
+    'Abendlied (Frauen)': 'soprano, alto',
+    'Three Wise Men': 'unsure',
+    'O bone Jesu': 'unsure',
     'Evening Hymn - Alto 2': 'alto 2',
     'Evening Hymn - Baritone': 'baritone_voice',
     'Evening Hymn SATB - Tenor': 'tenor',

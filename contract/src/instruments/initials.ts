@@ -1,8 +1,11 @@
 import type { EnsembleType } from '../ensembles/terms.ts';
 import { lookUpPhrase } from './lexicon.ts';
-import { GAP, type Word } from './words.ts';
+import { GAP, listed, type Word } from './words.ts';
 
 const VOICES: Record<string, string> = { s: 'soprano', a: 'alto', t: 'tenor', b: 'bass' };
+
+const UPPER_VOICES = listed('women ladies femmes frauen damen vrouwen dames mujeres donne');
+const LOWER_VOICES = listed('men hommes manner maenner herren mannen heren hombres uomini');
 
 const SAXOPHONES = { as: 'altosax', ts: 'tenorsax' };
 /** Short forms that one type of ensemble knows, and that are ordinary words or initials elsewhere. */
@@ -16,9 +19,13 @@ const SHORT_FORMS: Partial<Record<EnsembleType, ReadonlyMap<string, string>>> = 
 
 const isDivision = (word: Word | undefined): boolean => /^([12]|ii?)$/.test(word?.text ?? '');
 
+const replaceLastWord = (words: readonly Word[], text: string): Word[] =>
+  words.map((word, index) => (index === words.length - 1 ? { ...word, text } : word));
+
 /** Spells out the initials in a name that has no other word for a player. */
 export function spellOutInitials(words: readonly Word[], type: EnsembleType): readonly Word[] {
-  if (type === 'choir') return spellOutLastVoices(spellOutFirstVoice(words));
+  if (words.at(-1)?.text === 'full') return replaceLastWord(words, 'score');
+  if (type === 'choir') return spellOutLastVoices(abbreviateVoiceGroup(spellOutFirstVoice(words)));
   return words.map((word, index) => {
     const text = SHORT_FORMS[type]?.get(word.text);
     const isNumbered = /^[1-3]$/.test(words[index + 1]?.text ?? '');
@@ -38,6 +45,14 @@ function spellOutFirstVoice(words: readonly Word[]): readonly Word[] {
   // "A1" and "B2" also index a choir's folder.
   const text = /[st]/.test(first.text) && VOICES[first.text];
   return text ? [{ ...first, text }, ...words.slice(1)] : words;
+}
+
+/** "Evening Hymn - Men" becomes "Evening Hymn - TB". After a mere space, the word ends a title. */
+function abbreviateVoiceGroup(words: readonly Word[]): readonly Word[] {
+  const lastWord = words.at(-1);
+  if (!lastWord || lastWord.gap <= GAP.space) return words;
+  if (UPPER_VOICES.includes(lastWord.text)) return replaceLastWord(words, 'sa');
+  return LOWER_VOICES.includes(lastWord.text) ? replaceLastWord(words, 'tb') : words;
 }
 
 /** Choirs end a name with "S1", "A", "TB" or "T1 T2". After "in" or "version", they are no voices. */

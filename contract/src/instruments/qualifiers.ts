@@ -79,9 +79,9 @@ export const SMALL_WORDS = {
   article: 'the le les el lo los las il der die das den het de du des del della that my',
   /** Instruments next to one of these belong to the title. */
   genre: `concerto concerti concertino concierto konzert conc sonata sonate sonatina sonatine suite voluntary tune duet duo trio quartet quartett quatuor quintet quintett quintette sextet octet ensemble feature
-    partita method studies cue cues`,
+    partita method study studies cue cues`,
   /** These only seem to name a part: well-known titles, a line for any player, Strauss's catalogue, leaders. */
   word: `magicflute fluteenchantee flautamagica flautomagico gabrielsoboe tubamirum 76trombones seventysixtrombones
-    yaketysax jinglebells silverbells christmasbells weddingbells hellsbells onevoice everyvoice
+    yaketysax bonejesu boneiesu jinglebells silverbells christmasbells weddingbells hellsbells onevoice everyvoice
     bassline underscore clarion trv chefdepupitre drummajor`,
 } as const;
