@@ -237,6 +237,8 @@ const CASES = {
   choir: {
     'Evening Hymn - Men': 'tenor, bass',
     'Abendlied (Frauen)': 'soprano, alto',
+    'berceuse-hommes': 'tenor, bass',
+    berceuse_tutti: 'voices',
     'Three Wise Men': 'unsure',
     'O bone Jesu': 'unsure',
     'Evening Hymn - Alto 2': 'alto 2',

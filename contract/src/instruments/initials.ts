@@ -4,6 +4,7 @@ import { GAP, listed, type Word } from './words.ts';
 
 const VOICES: Record<string, string> = { s: 'soprano', a: 'alto', t: 'tenor', b: 'bass' };
 
+const ALL_VOICES = listed('tutti todos tous allen coral unison unisson unisono');
 const UPPER_VOICES = listed('women ladies femmes frauen damen vrouwen dames mujeres donne');
 const LOWER_VOICES = listed('men hommes manner maenner herren mannen heren hombres uomini');
 
@@ -47,10 +48,14 @@ function spellOutFirstVoice(words: readonly Word[]): readonly Word[] {
   return text ? [{ ...first, text }, ...words.slice(1)] : words;
 }
 
-/** "Evening Hymn - Men" becomes "Evening Hymn - TB". After a mere space, the word ends a title. */
-function abbreviateVoiceGroup(words: readonly Word[]): readonly Word[] {
+/** "Evening Hymn - Men" becomes "Evening Hymn - TB". In "Three Wise Men", the word is the title's. */
+function replaceVoiceGroup(words: readonly Word[]): readonly Word[] {
   const lastWord = words.at(-1);
-  if (!lastWord || lastWord.gap <= GAP.space) return words;
+  if (!lastWord) return words;
+  if (ALL_VOICES.includes(lastWord.text)) return replaceLastWord(words, 'satb');
+
+  const followsOneWordTitle = words.length === 2 && /[-_]/.test(lastWord.separator);
+  if (lastWord.gap <= GAP.space && !followsOneWordTitle) return words;
   if (UPPER_VOICES.includes(lastWord.text)) return replaceLastWord(words, 'sa');
   return LOWER_VOICES.includes(lastWord.text) ? replaceLastWord(words, 'tb') : words;
 }
