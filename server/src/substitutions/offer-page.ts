@@ -47,8 +47,7 @@ export function renderOfferPage({ offer, token, answer, language, refusal }: Off
     ensembleName: offer.ensembleName,
     heading: t(`substitutions:page.${offer.state}.heading`, values),
     tone: offer.state === 'accepted' ? 'yes' : undefined,
-    content: markup`<p>${text}</p>${factList(formatFacts(offer, language))}
-${confirmButton && markup`<div class="footer">${confirmButton}</div>`}
+    content: markup`<p>${text}</p>${factList(formatFacts(offer, language))}${confirmButton}
 ${linkButton(getAppButtonLabel(offer, t), APP_BASE + screenPath.substitutionOffer(offer.id))}`,
   };
 }

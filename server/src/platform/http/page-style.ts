@@ -34,7 +34,6 @@ p, dd { white-space: pre-line; }
 dl { border-bottom: 1px solid var(--line); }
 dt { padding-top: 8px; border-top: 1px solid var(--line); }
 dd { padding-bottom: 8px; }
-.footer { position: sticky; bottom: 0; margin: -12px 0; padding: 12px 0; background: var(--ground); }
 .buttons { display: grid; grid-auto-flow: column; grid-auto-columns: 1fr; gap: 8px; }
 .button {
   display: grid; place-items: center; width: 100%; min-height: 48px; padding: 4px 8px;
