@@ -1,10 +1,10 @@
 import { Fragment, type ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { styled } from 'styled-components/native';
 import { Grow, Hairline, Inline, RowTitle, Stack } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { ButtonRow } from '../../widgets/ButtonRow.tsx';
+import { BelowLabel } from '../../widgets/fields/FieldFrame.tsx';
 
 interface RepeatedFieldsProps {
   name: string;
@@ -15,11 +15,6 @@ interface RepeatedFieldsProps {
   /** An item's main field, and the two that share the line below it. */
   children(itemName: string): { main: ReactNode; left: ReactNode; right: ReactNode };
 }
-
-// Level with the input beside it, which has a label above.
-const BelowLabel = styled.View`
-  padding-top: 25px;
-`;
 
 /** A list in a form, to which items can be added. */
 export function RepeatedFields({

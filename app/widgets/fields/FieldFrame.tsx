@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react';
+import { styled } from 'styled-components/native';
 import { Detail, Inline, Stack } from '../../theme/primitives.ts';
 import { Icon } from '../Icon.tsx';
+
+/** Puts a button level with the input beside it, which has a label above. */
+export const BelowLabel = styled.View`
+  padding-top: 25px;
+`;
 
 interface FieldFrameProps {
   label?: string;

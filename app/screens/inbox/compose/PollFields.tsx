@@ -9,15 +9,12 @@ import { Button } from '../../../widgets/Button.tsx';
 import { ButtonRow } from '../../../widgets/ButtonRow.tsx';
 import { ChoiceField } from '../../../widgets/fields/ChoiceField.tsx';
 import { DateField } from '../../../widgets/fields/DateField.tsx';
+import { BelowLabel } from '../../../widgets/fields/FieldFrame.tsx';
 import { TextField } from '../../../widgets/fields/TextField.tsx';
 import { TimeField } from '../../../widgets/fields/TimeField.tsx';
 
 const Wider = styled(TextColumn)`
   flex: 1.4;
-`;
-
-const BelowLabels = styled.View`
-  padding-top: 25px;
 `;
 
 export function PollFields({ kind }: { kind: MessageValues['pollKind'] }): ReactNode {
@@ -45,7 +42,7 @@ export function PollFields({ kind }: { kind: MessageValues['pollKind'] }): React
           </TextColumn>
         )}
         {fields.length > 2 && (
-          <BelowLabels>
+          <BelowLabel>
             <Button
               bare
               iconOnly
@@ -53,7 +50,7 @@ export function PollFields({ kind }: { kind: MessageValues['pollKind'] }): React
               label={t('compose.removeOption', { label })}
               onPress={() => remove(index)}
             />
-          </BelowLabels>
+          </BelowLabel>
         )}
       </Inline>
     );
