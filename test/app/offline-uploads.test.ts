@@ -1,5 +1,6 @@
 import { filingSchema } from '@ripieno/contract/filing/schemas';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import * as z from 'zod';
 import { phoneFiles } from '../../phone/services/files.ts';
 import { bandWithPiece } from '../contract/support/music.ts';
@@ -16,13 +17,16 @@ const server = serverForEachTest();
 
 /** Opens `path` as an admin whose pickers return one file. Resolves once `button` is shown. */
 async function openScreen(path: string, button: string) {
-  const { admin, ensemble, piece } = await bandWithPiece(server);
+  const { admin, ensemble, piece, project } = await bandWithPiece(server);
   const files = [{ name: 'Take 1.wav', size: 4, body: new Blob(['RIFF']) }];
   jest.spyOn(phoneFiles, 'pickDocuments').mockResolvedValue(files);
   jest.spyOn(phoneFiles, 'pickMedia').mockResolvedValue(files);
   server.stubRoute('GET /pieces/:id/filing', filingSchema, { files: [] });
   server.stubRoute(RECORDINGS_ROUTE, z.object({}), {});
-  const at = path.replace(':ensembleId', ensemble.id).replace(':pieceId', piece.id);
+  const at = path
+    .replace(':ensembleId', ensemble.id)
+    .replace(':pieceId', piece.id)
+    .replace(':projectId', project.id);
   await mountApp(server, { as: admin, at });
   await screen.findByText(button);
 }
@@ -67,6 +71,21 @@ test('leaving a screen with a waiting upload asks first', async () => {
   await screen.findByText('Waiting');
   await press('Back');
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+describe('in a wide window', () => {
+  const window = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...window, width: 1280, fontScale: 1 } }));
+  afterAll(() => Dimensions.set({ window }));
+
+  test('replacing the pane of a waiting upload asks first', async () => {
+    await openScreen('/projects/:projectId?tab=program', 'Add recordings');
+    await disconnect();
+    await press('Add recordings');
+    await screen.findByText('Waiting');
+    await userEvent.press(screen.getByRole('tab', { name: 'Seating' }));
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
 });
 
 test('a recording that could not be attached is retried without a second upload', async () => {

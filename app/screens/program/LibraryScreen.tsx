@@ -9,6 +9,7 @@ import type { ScreenProps } from '../../navigation/route-table.ts';
 import { useWide } from '../../theme/use-wide.ts';
 import { Button, type Action } from '../../widgets/Button.tsx';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
+import { useGuardedSetParams } from '../../widgets/fields/use-unsaved-guard.ts';
 import { QueryView } from '../../widgets/QueryView.tsx';
 import { Row } from '../../widgets/Row.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
@@ -37,6 +38,7 @@ function Library({
   const wide = useWide();
   const heading = useSwitcherHeading({ title: t('library.title') });
   const query = useLibrary(ensemble.id);
+  const setParams = useGuardedSetParams(navigation.setParams);
   const removal = useRemovePiece();
   const leavingId = removal.isPending ? removal.variables : undefined;
   const pieces = query.data?.pieces.filter(({ id }) => id !== leavingId) ?? [];
@@ -49,7 +51,7 @@ function Library({
   };
 
   const open = (pieceId: string): void =>
-    wide ? navigation.setParams({ piece: pieceId }) : navigation.navigate('Piece', { pieceId });
+    wide ? setParams({ piece: pieceId }) : navigation.navigate('Piece', { pieceId });
 
   const list = (
     <Screen

@@ -11,6 +11,7 @@ import { useProject } from '../../model/projects.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { useWide } from '../../theme/use-wide.ts';
 import { Button } from '../../widgets/Button.tsx';
+import { useGuardedSetParams } from '../../widgets/fields/use-unsaved-guard.ts';
 import { Split } from '../../widgets/Split.tsx';
 import { TabbedScreen } from '../../widgets/TabbedScreen.tsx';
 import { WaitingScreen } from '../../widgets/WaitingScreen.tsx';
@@ -19,6 +20,7 @@ import { useProjectTabs } from './project-tabs.tsx';
 
 export default function ProjectScreen({ route, navigation }: ScreenProps<'Project'>): ReactNode {
   const { t } = useTranslation('schedule');
+  const setParams = useGuardedSetParams(navigation.setParams);
   const project = useProject(route.params.projectId);
   const ensemble = useEnsemble(project.data?.ensembleId);
   if (!project.data || !ensemble.data)
@@ -28,7 +30,7 @@ export default function ProjectScreen({ route, navigation }: ScreenProps<'Projec
       project={project.data}
       ensemble={ensemble.data}
       params={route.params}
-      setParams={navigation.setParams}
+      setParams={setParams}
     />
   );
 }

@@ -1,26 +1,50 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  useNavigation,
+  usePreventRemove,
+  usePreventRemoveContext,
+  useRoute,
+} from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../contexts/device.tsx';
 import { useConfirm } from '../confirm.tsx';
 
-/** Asks before edits are lost to navigation, the browser's Back, or a reload. */
-export function useUnsavedGuard(unsaved: boolean, isSaving?: () => boolean): void {
+function useConfirmDiscard(): (onDiscard: () => void) => void {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const device = useDevice();
   const confirm = useConfirm();
-
-  usePreventRemove(unsaved, ({ data }) => {
-    if (isSaving?.()) return navigation.dispatch(data.action);
+  return onDiscard =>
     void confirm({
       title: t('unsaved.title'),
       text: t('unsaved.text'),
       confirmLabel: t('unsaved.discard'),
       cancelLabel: t('unsaved.keep'),
       danger: true,
-    }).then(discard => discard && navigation.dispatch(data.action));
+    }).then(isConfirmed => isConfirmed && onDiscard());
+}
+
+/** Asks before edits are lost to navigation, the browser's Back, or a reload. */
+export function useUnsavedGuard(unsaved: boolean, isSaving?: () => boolean): void {
+  const navigation = useNavigation();
+  const device = useDevice();
+  const confirmDiscard = useConfirmDiscard();
+
+  usePreventRemove(unsaved, ({ data }) => {
+    if (isSaving?.()) navigation.dispatch(data.action);
+    else confirmDiscard(() => navigation.dispatch(data.action));
   });
 
   useEffect(() => (unsaved ? device.warnBeforeClose?.() : undefined), [device, unsaved]);
+}
+
+/** For params that replace a pane: asks first while a `useUnsavedGuard` of the screen is active. */
+export function useGuardedSetParams<Params>(
+  setParams: (params: Params) => void,
+): (params: Params) => void {
+  const { key } = useRoute();
+  const { preventedRoutes } = usePreventRemoveContext();
+  const confirmDiscard = useConfirmDiscard();
+  return params => {
+    if (preventedRoutes[key]?.preventRemove) confirmDiscard(() => setParams(params));
+    else setParams(params);
+  };
 }
