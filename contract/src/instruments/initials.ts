@@ -26,7 +26,7 @@ const replaceLastWord = (words: readonly Word[], text: string): Word[] =>
 /** Spells out the initials in a name that has no other word for a player. */
 export function spellOutInitials(words: readonly Word[], type: EnsembleType): readonly Word[] {
   if (words.at(-1)?.text === 'full') return replaceLastWord(words, 'score');
-  if (type === 'choir') return spellOutLastVoices(abbreviateVoiceGroup(spellOutFirstVoice(words)));
+  if (type === 'choir') return spellOutLastVoices(replaceVoiceGroup(spellOutFirstVoice(words)));
   return words.map((word, index) => {
     const text = SHORT_FORMS[type]?.get(word.text);
     const isNumbered = /^[1-3]$/.test(words[index + 1]?.text ?? '');
