@@ -49,6 +49,10 @@ export function useDeleteEnsemble(ensembleId: string): Mutation {
   return useMembershipMutation(api => api.delete(`/ensembles/${ensembleId}`));
 }
 
-export function useLeaveEnsemble(ensembleId: string): Mutation {
-  return useMembershipMutation(api => api.post(`/ensembles/${ensembleId}/leave`));
+/** `onLeft` runs before the refetch, which unmounts the ensemble's screens. */
+export function useLeaveEnsemble(ensembleId: string, onLeft: () => void): Mutation {
+  return useMembershipMutation(async api => {
+    await api.post(`/ensembles/${ensembleId}/leave`);
+    onLeft();
+  });
 }

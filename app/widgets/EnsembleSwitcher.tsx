@@ -41,7 +41,7 @@ export const EnsembleSwitcher = memo(function EnsembleSwitcher({
 }: EnsembleSwitcherProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { ensembles, chosen, current, choose } = useEnsembleChoice();
+  const { ensembles, chosen, current, choose, setCurrent } = useEnsembleChoice();
   if (!current)
     return boxed ? null : (
       <Title role="heading" aria-level={1}>
@@ -60,7 +60,7 @@ export const EnsembleSwitcher = memo(function EnsembleSwitcher({
     ...ensembles.map(({ id, name: label }) => ({
       label,
       chosen: id === shown?.id,
-      onPress: () => choose(id),
+      onPress: () => (offersAll ? choose(id) : setCurrent(id)),
     })),
     {
       label: t('switcher.create'),

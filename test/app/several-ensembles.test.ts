@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { foundBand, invite } from '../contract/support/scenes.ts';
 import { mountApp } from './support/mount-app.tsx';
+import { press } from './support/queries.ts';
 import { serverForEachTest } from './support/server-for-each-test.ts';
 
 const server = serverForEachTest();
@@ -27,4 +28,16 @@ test('an event warns of an overlap with another ensemble', async () => {
   await mountApp(server, { as: player, at: `/events/${event.id}` });
   await screen.findByText('Your answer');
   expect(await screen.findByText('Overlaps Sectional with Riverside Winds')).toBeOnTheScreen();
+});
+
+test('leaving one ensemble leads to Home with the other’s events', async () => {
+  const { player } = await createFreelancer();
+  await mountApp(server, { as: player, at: '/settings' });
+  await press('Leave ensemble');
+  await screen.findByText(/^You lose access/);
+  fireEvent.press(screen.getAllByRole('button', { name: 'Leave ensemble' }).at(-1));
+
+  await screen.findByText('You have left Riverside Winds.');
+  expect(await screen.findByText('Sectional')).toBeOnTheScreen();
+  expect(screen.queryByText('Your place')).toBeNull();
 });

@@ -1,10 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { EnsembleSummary } from '@ripieno/contract/ensembles/schemas';
 import { permits } from '@ripieno/contract/ensembles/terms';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import Toast from 'react-native-toast-message';
 import { joinFacts } from '../../formatters/facts.ts';
 import { useLeaveEnsemble } from '../../model/ensembles.ts';
+import { TABS } from '../../navigation/access.ts';
 import { Padded } from '../../theme/primitives.ts';
 import { GroupHeading } from '../../widgets/GroupHeading.tsx';
 import { HoldButton } from '../../widgets/HoldButton.tsx';
@@ -19,9 +21,15 @@ function Settings({ ensemble }: { ensemble: EnsembleSummary }): ReactNode {
   const { t } = useTranslation('ensembles');
   const navigation = useNavigation();
   const heading = useSwitcherHeading({ title: t('settings.title') });
-  const leave = useLeaveEnsemble(ensemble.id);
+  const leave = useLeaveEnsemble(ensemble.id, handleLeft);
   const isAdmin = permits(ensemble.permission, 'admin');
   const edit = (): void => navigation.navigate('EditEnsemble', { ensembleId: ensemble.id });
+
+  // This screen would otherwise go on to show the next ensemble, with the same Leave button.
+  function handleLeft(): void {
+    Toast.show({ type: 'success', text1: t('settings.left', { name: ensemble.name }) });
+    navigation.dispatch(StackActions.popTo(TABS, { screen: 'Home' }));
+  }
 
   return (
     <Screen centered title={t('settings.title')} heading={heading}>
@@ -41,6 +49,7 @@ function Settings({ ensemble }: { ensemble: EnsembleSummary }): ReactNode {
         icon="account-music-outline"
         title={ensemble.roleName ?? t('noRole')}
         detail={t(`permissions.${ensemble.permission}`)}
+        onPress={isAdmin ? () => navigation.navigate('Members') : undefined}
       />
       <Padded $gap={16}>
         <HoldButton

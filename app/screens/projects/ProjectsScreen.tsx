@@ -6,16 +6,16 @@ import type { ScreenProps } from '../../navigation/route-table.ts';
 import { useWide } from '../../theme/use-wide.ts';
 import { Button, type Action } from '../../widgets/Button.tsx';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
-import { EnsembleSwitcher } from '../../widgets/EnsembleSwitcher.tsx';
 import { Menu } from '../../widgets/Menu.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
+import { useSwitcherHeading } from '../ensembles/use-switcher-heading.tsx';
 import { NoEnsemble } from '../home/NoEnsemble.tsx';
 import { ProjectList } from './ProjectList.tsx';
 
 export default function ProjectsScreen({ navigation }: ScreenProps<'Projects'>): ReactNode {
   const { t } = useTranslation(['schedule', 'common']);
-  const wide = useWide();
+  const heading = useSwitcherHeading({ title: t('projects.title'), allowAll: true });
   const { chosen, current, ensembles, query } = useEnsembleChoice();
   const shownEnsembles = chosen ? [chosen] : ensembles;
   const addActions = shownEnsembles
@@ -38,12 +38,11 @@ export default function ProjectsScreen({ navigation }: ScreenProps<'Projects'>):
       action={firstAction && { ...firstAction, label: t('steps.project.action'), icon: 'plus' }}
     />
   );
-  const switches = !wide && ensembles.length > 1;
   return (
     <Screen
       layout="fill"
       title={t('projects.title')}
-      heading={switches ? <EnsembleSwitcher allowAll title={t('projects.title')} /> : undefined}
+      heading={heading}
       subtitle={shownEnsembles.length > 1 ? t('common:switcher.all') : current?.name}
       actions={<AddProjectButton actions={addActions} />}
     >

@@ -20,7 +20,10 @@ function OfferRow({ offer }: { offer: ReceivedOffer }): ReactNode {
   const { t } = useTranslation('substitutions');
   const navigation = useNavigation();
   const openOffer = (): void => navigation.navigate('SubstitutionOffer', { offerId: offer.id });
-  const detail = joinFacts(offer.ensembleName, offer.city);
+  const dates = useDates();
+  const days = offer.events.map(({ startsAt }) =>
+    dates.shortDay(toWallClock(startsAt, offer.timeZone).date),
+  );
   const role = offer.roleName;
   if (offer.state === 'accepted')
     return (
@@ -28,15 +31,17 @@ function OfferRow({ offer }: { offer: ReceivedOffer }): ReactNode {
         wordy
         icon="check-circle-outline"
         title={t('home.accepted', { role })}
-        detail={detail}
+        detail={offer.ensembleName}
         onPress={openOffer}
-      />
+      >
+        <Detail numberOfLines={1}>{joinFacts(...new Set(days))}</Detail>
+      </Row>
     );
 
   return (
     <Row
       title={t('offer.question', { role })}
-      detail={detail}
+      detail={joinFacts(offer.ensembleName, offer.city)}
       onPress={openOffer}
       footer={
         <NarrowStack>

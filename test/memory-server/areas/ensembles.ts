@@ -91,6 +91,11 @@ export const ensembleRoutes = [
 
   route('GET /ensembles/:id', null, call => describeEnsemble(requireMember(call, call.params.id))),
 
+  route('POST /ensembles/:id/leave', null, call => {
+    const rows = memberships(call.world);
+    rows.splice(rows.indexOf(requireMember(call, call.params.id)), 1);
+  }),
+
   route('GET /ensembles/:id/members', null, call => {
     const reader = requireMember(call, call.params.id);
     const members = membersOf(call.world, call.params.id);
