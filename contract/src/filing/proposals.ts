@@ -48,7 +48,7 @@ function refined(named: PartReading, seen: PartReading): PartReading {
 
 /** What to offer for one file, from its name and from the cuts found in its pages. */
 export function proposeParts(
-  named: PartReading,
+  { named, isAlone }: { named: PartReading; isAlone: boolean },
   cuts: readonly Cut[],
   band: Band,
   language: Language,
@@ -73,7 +73,7 @@ export function proposeParts(
 
   const seen = cuts.map(cut => cut.reading).filter(({ kind }) => kind !== 'unsure');
   // A choir sings from one score, which often names no voice.
-  if (band.type === 'choir' && named.kind === 'unsure' && seen.length === 0) {
+  if (band.type === 'choir' && isAlone && named.kind === 'unsure' && seen.length === 0) {
     const roleIds = band.roles.map(role => role.id);
     return [{ firstPage: 1, fate: 'roles', roleIds, label: '', doubt: null }];
   }

@@ -95,7 +95,7 @@ export class BatchReader {
     }
     await this.db.transaction(async tx => {
       await queries.advance(tx, file.id, 'read');
-      await insertParts(tx, file.id, proposeParts(file.named, cuts, turn.band, file.language));
+      await insertParts(tx, file.id, proposeParts(file, cuts, turn.band, file.language));
     });
   }
 
