@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './dev/support/chromium.ts';
+import { chromiumPath } from './dev/support/chromium.ts';
 
 // Chromium honors only the last --disable-features switch, so this list replaces Playwright's.
 const DISABLED_FEATURES = [
@@ -35,8 +35,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     launchOptions: {
-      // The headless shell has no browser UI, so each context costs less.
-      executablePath: findChromium(['chromium-headless-shell']),
+      executablePath: chromiumPath(),
       args: ['--disable-gpu', `--disable-features=${DISABLED_FEATURES.join()}`],
     },
     viewport: { width: 1280, height: 800 },

@@ -2,15 +2,14 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { SetupError } from './setup-error.ts';
 
-const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** The installed browser. Playwright is never asked to download one. */
-export function findChromium(preferredNames: string[] = []): string {
-  const directories = (process.env.PATH ?? '').split(delimiter);
-  const candidatePaths = [...preferredNames, ...BROWSER_NAMES].flatMap(name =>
-    directories.map(directory => join(directory, name)),
-  );
-  const path = process.env.CHROMIUM_PATH || candidatePaths.find(existsSync);
-  if (!path) throw new SetupError('Chromium is not on PATH: install it, or set CHROMIUM_PATH.');
-  return path;
+export function chromiumPath(): string {
+  const folders = (process.env.PATH ?? '').split(delimiter);
+  const found =
+    process.env.CHROMIUM_PATH ||
+    NAMES.flatMap(name => folders.map(folder => join(folder, name))).find(existsSync);
+  if (!found) throw new SetupError('Chromium is not on PATH: install it, or set CHROMIUM_PATH.');
+  return found;
 }

@@ -19,6 +19,16 @@ const waitUntilStored = (page: Page, text: string) =>
 const hasWaitingUpdate = (page: Page) =>
   page.evaluate(async () => !!(await navigator.serviceWorker.getRegistration()).waiting);
 
+/** A changed script URL installs as a new release. Later page loads register that URL too. */
+async function publishRelease(page: Page) {
+  const scriptUrl = '/app/service-worker.js?release=2';
+  await page.context().addInitScript(url => {
+    const { serviceWorker } = navigator;
+    serviceWorker.register = serviceWorker.register.bind(serviceWorker, url, {});
+  }, scriptUrl);
+  await page.evaluate(url => navigator.serviceWorker.register(url), scriptUrl);
+}
+
 /** Headless Chromium never hides a tab by itself. */
 const setTabHidden = (page: Page, isHidden: boolean) =>
   page.evaluate(value => {
@@ -110,10 +120,7 @@ test('an update waits while any tab has an unsaved form, then applies itself', a
   await editorTab.goto(`/app/ensembles/${band.id}/new-project`);
   await editorTab.getByLabel('Theme').fill('Unsaved theme');
 
-  // A changed script URL installs as a new release.
-  await homeTab.evaluate(() =>
-    navigator.serviceWorker.register('/app/service-worker.js?release=2'),
-  );
+  await publishRelease(homeTab);
   await expect.poll(() => hasWaitingUpdate(homeTab)).toBe(true);
   await setTabHidden(editorTab, true);
   await homeTab.reload();
@@ -127,7 +134,7 @@ test('an update waits while any tab has an unsaved form, then applies itself', a
   await editorTab.close();
   let hasReloaded = false;
   homeTab.once('load', () => (hasReloaded = true));
-  // Retried, because the reload above registers the usual URL, which replaces the waiting worker.
+  // Retried, because the closed tab releases its lock asynchronously.
   await expect(async () => {
     await setTabHidden(homeTab, true);
     expect(hasReloaded).toBe(true);
