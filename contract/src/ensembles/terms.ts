@@ -29,7 +29,6 @@ export const USE_KINDS = [
   'seats',
   'messages',
   'positions',
-  'cover',
 ] as const;
 export type UseKind = (typeof USE_KINDS)[number];
 
