@@ -57,6 +57,7 @@ function PieceFinder({
 
   return (
     <Screen
+      centered
       layout="fill"
       title={t('add.title')}
       subtitle={projectId ? project?.theme : t('library.title')}

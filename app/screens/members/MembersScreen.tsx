@@ -71,7 +71,7 @@ function EnsembleMembers({ summary }: { summary: EnsembleSummary }): ReactNode {
       subtitle={joinFacts(
         (wide || !!heading) && summary.name,
         memberCount > 0 && t('members.count', { count: memberCount }),
-        invitedCount > 0 && t('members.invitedCount', { count: invitedCount }),
+        !heading && invitedCount > 0 && t('members.invitedCount', { count: invitedCount }),
       )}
       actions={
         <>

@@ -49,7 +49,11 @@ function LoadedProject(subject: ProjectSubject): ReactNode {
     <TabbedScreen
       title={project.theme}
       back={!wide}
-      subtitle={joinFacts(ensembleLabel, projectFacts(project, dates, t))}
+      subtitle={
+        ensembleLabel
+          ? joinFacts(ensembleLabel, dates.dateRange(project.startDate, project.endDate))
+          : projectFacts(project, dates, t)
+      }
       actions={
         permits(ensemble.permission, 'organizer') && (
           <Button

@@ -76,6 +76,7 @@ export function ImportPreview({
 
   return (
     <Screen
+      centered
       title={t('import.preview')}
       subtitle={ensemble.name}
       actions={

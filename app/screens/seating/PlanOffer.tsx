@@ -11,6 +11,7 @@ import { useCreatePlan, usePlans } from '../../model/seating.ts';
 import { Body, Hairline, Padded, RowTitle } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { ButtonRow } from '../../widgets/ButtonRow.tsx';
+import { NarrowStack } from '../../widgets/columns.ts';
 import { Menu } from '../../widgets/Menu.tsx';
 import { OpenInvitationsRemark } from '../invitations/OpenInvitationsRemark.tsx';
 import { ChartView } from './ChartView.tsx';
@@ -55,7 +56,9 @@ export function PlanOffer({ projectId, ensemble, players, onCreated }: PlanOffer
           showing="blocks"
         />
         <Padded>
-          <LayoutChoice value={offered.layout} onChange={setLayout} />
+          <NarrowStack>
+            <LayoutChoice value={offered.layout} onChange={setLayout} />
+          </NarrowStack>
         </Padded>
       </ScrollView>
       <Hairline />

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDates } from '../../../formatters/use-dates.ts';
 import type { SeriesPreview } from '../../../model/event-form.ts';
+import { Inline } from '../../../theme/primitives.ts';
 import { Button } from '../../../widgets/Button.tsx';
-import { ButtonRow } from '../../../widgets/ButtonRow.tsx';
 import { DateField } from '../../../widgets/fields/DateField.tsx';
 import { FieldFrame } from '../../../widgets/fields/FieldFrame.tsx';
 import { SwitchField } from '../../../widgets/fields/SwitchField.tsx';
@@ -47,7 +47,7 @@ function SeriesDates({ days }: { days: string[] }): ReactNode {
   const { value: skipped = [], error, onChange } = useField<string[]>('skipDates');
   return (
     <FieldFrame label={t('series.dates')} hint={t('series.datesHint')} error={error}>
-      <ButtonRow alwaysJustify role="group" aria-label={t('series.dates')}>
+      <Inline $wrap role="group" aria-label={t('series.dates')}>
         {days.map(day => {
           const kept = !skipped.includes(day);
           return (
@@ -63,7 +63,7 @@ function SeriesDates({ days }: { days: string[] }): ReactNode {
             />
           );
         })}
-      </ButtonRow>
+      </Inline>
     </FieldFrame>
   );
 }
