@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEnsembleLabel } from '../../contexts/ensemble-choice.tsx';
@@ -40,6 +41,8 @@ function LoadedEvent({
   const tabs = useEventTabs(subject);
   const { event, ensemble } = subject;
   const ensembleLabel = useEnsembleLabel(ensemble.id);
+  // The project's header, beside this one, names the ensemble already.
+  const isInProject = useRoute().name === 'Project';
   const day = dates.shortDay(toWallClock(event.startsAt, ensemble.timeZone).date);
   return (
     <TabbedScreen
@@ -47,7 +50,7 @@ function LoadedEvent({
       subtitle={joinFacts(
         day,
         dates.time(event.startsAt, ensemble.timeZone),
-        ensembleLabel,
+        !isInProject && ensembleLabel,
         event.venue,
       )}
       actions={mayChange(subject) && <EventActions event={event} />}
