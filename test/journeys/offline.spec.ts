@@ -29,6 +29,13 @@ async function publishRelease(page: Page) {
   await page.evaluate(url => navigator.serviceWorker.register(url), scriptUrl);
 }
 
+/** An update activates once the old worker stops, and under DevTools an idle one never does. */
+async function stopServiceWorkers(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('ServiceWorker.enable');
+  await session.send('ServiceWorker.stopAllWorkers');
+}
+
 /** Headless Chromium never hides a tab by itself. */
 const setTabHidden = (page: Page, isHidden: boolean) =>
   page.evaluate(value => {
@@ -134,10 +141,11 @@ test('an update waits while any tab has an unsaved form, then applies itself', a
   await editorTab.close();
   let hasReloaded = false;
   homeTab.once('load', () => (hasReloaded = true));
-  // Retried, because the closed tab releases its lock asynchronously.
+  // Retried, because a request from the page restarts the old worker.
   await expect(async () => {
+    await stopServiceWorkers(homeTab);
     await setTabHidden(homeTab, true);
-    expect(hasReloaded).toBe(true);
+    await expect.poll(() => hasReloaded, { timeout: 3000 }).toBe(true);
   }).toPass({ timeout: 60_000 });
 });
 
