@@ -4,22 +4,27 @@ import { build, type BuildOptions, watch } from 'rolldown';
 import serverConfig from '../server/rolldown.config.ts';
 import { SetupError } from './support/setup-error.ts';
 
-// Inside the server's workspace, where the packages that the bundle leaves out are found.
-const FOLDER = 'server/build';
-
-const bundle: BuildOptions = {
-  ...serverConfig,
-  input: { ...(serverConfig.input as Record<string, string>), main: 'dev/server.ts' },
-  // The release plugins reject development sources.
-  plugins: [],
-  output: { ...serverConfig.output, dir: FOLDER },
-};
+function createBuildOptions(outputDirectory: string): BuildOptions {
+  return {
+    ...serverConfig,
+    input: { ...(serverConfig.input as Record<string, string>), main: 'dev/server.ts' },
+    // The release plugins reject development sources.
+    plugins: [],
+    output: { ...serverConfig.output, dir: outputDirectory },
+  };
+}
 
 /**
  * Runs dev/server.ts until this process ends, or until the function that it resolves to is called.
- * Unless `built`, a change to its source restarts it.
+ * Unless `built`, a change to its source restarts it. Each build empties `outputDirectory`, which
+ * must be inside the server's workspace, where the bundle's external packages resolve.
  */
-export function runServer(env: NodeJS.ProcessEnv, built: boolean): Promise<() => Promise<void>> {
+export function runServer(
+  env: NodeJS.ProcessEnv,
+  built: boolean,
+  outputDirectory = 'server/build/dev',
+): Promise<() => Promise<void>> {
+  const bundle = createBuildOptions(outputDirectory);
   let child: ChildProcess | undefined;
   let ended: Promise<unknown> = Promise.resolve();
   process.on('exit', () => child?.kill());
@@ -32,7 +37,10 @@ export function runServer(env: NodeJS.ProcessEnv, built: boolean): Promise<() =>
   return new Promise((ready, failed) => {
     async function restart(): Promise<void> {
       await stopServer();
-      const started = fork(`${FOLDER}/main.js`, { env, execArgv: ['--enable-source-maps'] });
+      const started = fork(`${outputDirectory}/main.js`, {
+        env,
+        execArgv: ['--enable-source-maps'],
+      });
       child = started.once('message', () => ready(stopServer));
       ended = once(started, 'exit').then(() => {
         if (!started.killed) failed(new SetupError('The server could not start.'));

@@ -33,7 +33,7 @@ export async function startSampleSite() {
       SECRET: randomBytes(32).toString('hex'),
       SMTP_URL: inbox.url,
     };
-    const stopServer = await runServer(settings, true);
+    const stopServer = await runServer(settings, true, 'server/build/test');
     return { url, database: database.name, stop: () => stopServer().then(releaseResources) };
   } catch (error) {
     await releaseResources();
