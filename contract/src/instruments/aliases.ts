@@ -24,6 +24,7 @@ export type Ambiguous =
   | 'clave?'
   | 'tb?'
   | 'bs?'
+  | 'kb?'
   | 'sousa?'
   | 'trom?'
   | 'unclear?';
@@ -89,13 +90,14 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
     kleinetrom grotetrom overslagtrom bekken tamboerijn caja cajaclara caixa redoblante tarola bombo plato plats pratos platillo tambor pandereta castañuelas triángulo
     grancassa cassa rullante tamburo tamburi tamburello triangolo nacchere piatti piatto | perc percu percs auxperc slw cym cymb aux tamb sndr snaredr bassdr bdrum sdrum bd sd gcaisse cclaire gc kltr grtr`,
   mallets: `mallet keyboardpercussion stabspiel stabspiele laminas crotales crotali jeudetimbres campanelli campane campanetubolari campanas campanastubulares cloches glocken
-    glockenspiel xylophone xylophon xylofon xylofoon xilófono xilofón vibraphone vibraphon vibrafon vibrafoon vibráfono marimba bells orchestrabells bellkit bellset handbells tubularbells clochestubulaires chimes röhrenglocken buisklokken klokkenspel campanologo belllyre lyra lira | glock glsp xyl xylo vibes vib vibra`,
+    glockenspiel xylophone xylophon xylofon xylofoon xilófono xilofón vibraphone vibraphon vibrafon vibrafoon vibráfono marimba metallophone metallophon bells orchestrabells bellkit bellset handbells tubularbells clochestubulaires chimes röhrenglocken buisklokken klokkenspel campanologo belllyre lyra lira | glock glsp xyl xylo vibes vib vibra`,
   drum_set: `drumset drumscore setdebatería setdebatterie drumkit drum drumstel batería batteria kit drummer | dr drs drms batt`,
   'drums?': 'schlagzeug batterie | schlz schlgz',
 
   piano: `piano pianoscore pianoforte klavier pianist pianiste pianista accompanist | pno pf pft klav`,
   keyboard:
     'keyboard fenderrhodes rhodes synthesizer synthesiser synthétiseur sintetizador sintetizzatore teclado tastiera toetsen keys | kbd keyb synth synthe',
+  'kb?': '| kb',
   'claviers?': 'clavier',
   'clave?': 'clave',
   celesta: 'celesta celeste',
@@ -129,7 +131,7 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
   viola: 'viola viole bratsche altviool altviolen violonalto | vla va vle br',
   viol: 'violadagamba violedegambe gamba gambe bassviol trebleviol tenorviol | vdg',
   cello: `cello celli violoncello violoncelli violoncelle violonchelo violoncelo violincello violoncelloconcertino chelo | vc vcs vcl vlc vcllo vcello vcelle`,
-  double_bass: `doublebass stringbass bassstring uprightbass acousticbass contrebasseacordes basseacordes snaarbas streichbass violone | vlne db dbass dblbass strbass stbass kb`,
+  double_bass: `doublebass stringbass bassstring uprightbass acousticbass contrebasseacordes basseacordes snaarbas streichbass violone | vlne db dbass dblbass strbass stbass`,
   'contrabass?': `contrabass contrabas contrebasse kontrabass kontrabässe kontrabasso kontrabas contrabajo contrabbasso contrabbassi contrabasso contrabassi contrabaix contrabaixo | cb ctb cbass cbasse cbasso ctrebasse`,
 
   conductor: `conductor conducteur conductrice direction chef chefdorchestre chefdechoeur dirigent dirigentin direktion chorleitung chorleiter chorleiterin directie dirección director directora direttore musicaldirector musicdirector bandmaster bandleader pianoconductor | cond`,

@@ -31,6 +31,8 @@ const SENSES: Record<Ambiguous, Senses> = {
   'bass?': BASS,
   // Also the initials of the baritone saxophone.
   'bs?': { ...BASS, big_band: null },
+  // A keyboard in English, a double bass in German.
+  'kb?': { big_band: null, choir: null, custom: null, elsewhere: 'double_bass' },
   // In other bands, more often the composer.
   'sousa?': { fanfare: 'tuba' },
   'contrabass?': { brass_band: 'tuba', fanfare: 'tuba', elsewhere: 'double_bass' },

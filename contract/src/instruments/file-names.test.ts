@@ -225,6 +225,7 @@ const CASES = {
     'Marche - Baryton': 'baritone',
   },
   big_band: {
+    'gala-kb2': 'unsure',
     'Blues - Alto 1': 'alto_sax 1',
     'Blues - Lead Trumpet': 'trumpet 1',
     'Blues - Bari': 'baritone_sax',
