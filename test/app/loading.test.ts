@@ -45,3 +45,10 @@ test("a refused screen shows the server's message", async () => {
   await mountApp(server, { as: await playerWithRehearsal() });
   expect(await screen.findByText('Wait a minute, please.')).toBeOnTheScreen();
 });
+
+test('a link to an event that is gone offers no retry', async () => {
+  const at = '/events/00000000-0000-4000-8000-000000000000';
+  await mountApp(server, { as: await playerWithRehearsal(), at });
+  await screen.findByText('This could not be loaded');
+  expect(screen.queryByText('Try again')).not.toBeOnTheScreen();
+});
