@@ -10,6 +10,7 @@ import { DialogActions } from './DialogActions.tsx';
 import { DiscardPrompt } from './DiscardPrompt.tsx';
 import { Overlay, Sheet } from './Overlay.tsx';
 import { Prose } from './Prose.tsx';
+import { SetSubmitAction } from './submit-action.ts';
 import { ToastsOnTop } from './Toasts.tsx';
 
 export interface DialogProps {
@@ -25,11 +26,6 @@ export interface DialogProps {
 
 /** Lets a form report its unsaved state to the enclosing dialog. */
 export const ReportUnsaved = createContext<((unsaved: boolean) => void) | null>(null);
-
-/** Lets a form put its submit button in the enclosing dialog's footer. */
-export const SetSubmitAction = createContext<((action: ButtonProps | undefined) => void) | null>(
-  null,
-);
 
 // In a browser `box-none` works only from a style sheet.
 const { centred } = StyleSheet.create({

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useContext, useEffect, type ReactNode } from 'react';
+import { useContext, useEffect, useState, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 import { Ground, Grow, Hairline, Padded } from '../theme/primitives.ts';
+import { Button, type ButtonProps } from './Button.tsx';
 import { InDetailPane, Surroundings } from './pane.ts';
 import { RefreshScrollView } from './RefreshScrollView.tsx';
 import { IsScreenCentered, ScreenColumn } from './ScreenColumn.tsx';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader.tsx';
+import { SetSubmitAction } from './submit-action.ts';
 import type { Refresh } from './use-pull-to-refresh.ts';
 
 interface ScreenFrameProps extends ScreenHeaderProps {
@@ -36,6 +38,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const inDetailPane = useContext(InDetailPane);
   const { aboveTabBar } = useContext(Surroundings);
+  const [submitAction, setSubmitAction] = useState<ButtonProps>();
+  const footerContent = submitAction ? <Button {...submitAction} /> : footer;
 
   useEffect(() => {
     if (!inDetailPane) navigation.setOptions({ title: header.title });
@@ -50,14 +54,16 @@ export function Screen({
             <Grow>{children}</Grow>
           ) : (
             <RefreshScrollView onRefresh={onRefresh}>
-              {layout === 'form' ? <Padded $gap={16}>{children}</Padded> : children}
+              <SetSubmitAction value={setSubmitAction}>
+                {layout === 'form' ? <Padded $gap={16}>{children}</Padded> : children}
+              </SetSubmitAction>
             </RefreshScrollView>
           )}
-          {!!footer && (
+          {!!footerContent && (
             <>
               <Hairline />
               <ScreenColumn>
-                <Padded>{footer}</Padded>
+                <Padded>{footerContent}</Padded>
               </ScreenColumn>
             </>
           )}

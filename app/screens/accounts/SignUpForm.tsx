@@ -5,8 +5,8 @@ import * as z from 'zod';
 import { useSignUp, useSignUpPolicy } from '../../model/accounts.ts';
 import { ChoiceField } from '../../widgets/fields/ChoiceField.tsx';
 import { EmailField } from '../../widgets/fields/EmailField.tsx';
+import { FooterSubmitButton } from '../../widgets/fields/FooterSubmitButton.tsx';
 import { Form } from '../../widgets/fields/Form.tsx';
-import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
 import { SwitchField } from '../../widgets/fields/SwitchField.tsx';
 import { TextField } from '../../widgets/fields/TextField.tsx';
 import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
@@ -93,7 +93,7 @@ export function SignUpForm({
       {form.watch('kind') === 'musician' && (
         <SwitchField name="isPublic" label={t('signUp.public')} hint={t('signUp.publicHint')} />
       )}
-      <SubmitButton label={submitLabel} />
+      <FooterSubmitButton label={submitLabel} />
     </Form>
   );
 }

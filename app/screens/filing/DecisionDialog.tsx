@@ -9,7 +9,7 @@ import { Detail, Stack } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { Dialog } from '../../widgets/Dialog.tsx';
 import { ChoiceField } from '../../widgets/fields/ChoiceField.tsx';
-import { DialogSubmitButton } from '../../widgets/fields/DialogSubmitButton.tsx';
+import { FooterSubmitButton } from '../../widgets/fields/FooterSubmitButton.tsx';
 import { Form } from '../../widgets/fields/Form.tsx';
 import { MultiChoiceField } from '../../widgets/fields/MultiChoiceField.tsx';
 import { TextField } from '../../widgets/fields/TextField.tsx';
@@ -92,7 +92,7 @@ export function DecisionDialog({
               onPress={() => form.setValue('label', old, { shouldDirty: true })}
             />
           ))}
-        <DialogSubmitButton label={t('decision.save')} />
+        <FooterSubmitButton label={t('decision.save')} />
       </Form>
     </Dialog>
   );

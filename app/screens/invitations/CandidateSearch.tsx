@@ -9,7 +9,7 @@ import { normalizeSearchText } from '../../model/search-text.ts';
 import { Detail, Stack } from '../../theme/primitives.ts';
 import { Dialog } from '../../widgets/Dialog.tsx';
 import { EmptyState } from '../../widgets/EmptyState.tsx';
-import { DialogSubmitButton } from '../../widgets/fields/DialogSubmitButton.tsx';
+import { FooterSubmitButton } from '../../widgets/fields/FooterSubmitButton.tsx';
 import { Form } from '../../widgets/fields/Form.tsx';
 import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
 import { QueryView } from '../../widgets/QueryView.tsx';
@@ -43,7 +43,7 @@ function CandidateForm({
   return (
     <Form form={form}>
       <PlaceFields sections={ensemble.sections} />
-      <DialogSubmitButton icon="email-fast-outline" label={t('invite.submit')} />
+      <FooterSubmitButton icon="email-fast-outline" label={t('invite.submit')} />
     </Form>
   );
 }

@@ -3,11 +3,9 @@ import { LIMITS } from '@ripieno/contract/limits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useInvite } from '../../model/inviting.ts';
-import { Inline } from '../../theme/primitives.ts';
-import { Button } from '../../widgets/Button.tsx';
 import { EmailField } from '../../widgets/fields/EmailField.tsx';
+import { FooterSubmitButton } from '../../widgets/fields/FooterSubmitButton.tsx';
 import { Form } from '../../widgets/fields/Form.tsx';
-import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
 import { TextField } from '../../widgets/fields/TextField.tsx';
 import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
 import { Notice } from '../../widgets/Notice.tsx';
@@ -33,7 +31,11 @@ export function InviteForm({ ensemble }: { ensemble: Ensemble }): ReactNode {
 
   return (
     <Form form={form}>
-      {invite.data && <Notice tone="yes">{t('invite.sent', { email: invite.data.email })}</Notice>}
+      {invite.data && (
+        <Notice tone="yes" action={{ label: t('invite.done'), onPress: goBack }}>
+          {t('invite.sent', { email: invite.data.email })}
+        </Notice>
+      )}
       <EmailField
         name="email"
         label={t('invite.email')}
@@ -42,10 +44,7 @@ export function InviteForm({ ensemble }: { ensemble: Ensemble }): ReactNode {
       />
       <TextField name="name" label={t('invite.name')} autoCapitalize="words" autoComplete="off" />
       <PlaceFields sections={ensemble.sections} />
-      <Inline>
-        <SubmitButton grow icon="email-fast-outline" label={t('invite.submit')} />
-        {invite.isSuccess && <Button label={t('invite.done')} onPress={goBack} />}
-      </Inline>
+      <FooterSubmitButton icon="email-fast-outline" label={t('invite.submit')} />
     </Form>
   );
 }

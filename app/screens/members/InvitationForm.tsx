@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpdateInvitation } from '../../model/inviting.ts';
 import { editedOnly } from '../../widgets/fields/edited-only.ts';
-import { DialogSubmitButton } from '../../widgets/fields/DialogSubmitButton.tsx';
+import { FooterSubmitButton } from '../../widgets/fields/FooterSubmitButton.tsx';
 import { Form } from '../../widgets/fields/Form.tsx';
 import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
 import { PlaceFields } from './PlaceFields.tsx';
@@ -33,7 +33,7 @@ export function InvitationForm({ invitation, sections, onDone }: InvitationFormP
   return (
     <Form form={form}>
       <PlaceFields sections={sections} />
-      <DialogSubmitButton label={t('save')} />
+      <FooterSubmitButton label={t('save')} />
     </Form>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChangeMember } from '../../model/members.ts';
 import { editedOnly } from '../../widgets/fields/edited-only.ts';
-import { DialogSubmitButton } from '../../widgets/fields/DialogSubmitButton.tsx';
+import { FooterSubmitButton } from '../../widgets/fields/FooterSubmitButton.tsx';
 import { Form } from '../../widgets/fields/Form.tsx';
 import { SwitchField } from '../../widgets/fields/SwitchField.tsx';
 import { TextField } from '../../widgets/fields/TextField.tsx';
@@ -40,7 +40,7 @@ export function MemberForm({ member, sections, onDone }: MemberFormProps): React
         hint={t('members.boardPositionHint')}
         autoComplete="off"
       />
-      <DialogSubmitButton label={t('common:save')} />
+      <FooterSubmitButton label={t('common:save')} />
     </Form>
   );
 }

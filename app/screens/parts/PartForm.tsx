@@ -8,7 +8,7 @@ import { useSavePart } from '../../model/parts.ts';
 import type { Sheet } from '../../model/sheets.ts';
 import { Detail, Inline } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
-import { DialogSubmitButton } from '../../widgets/fields/DialogSubmitButton.tsx';
+import { FooterSubmitButton } from '../../widgets/fields/FooterSubmitButton.tsx';
 import { Form } from '../../widgets/fields/Form.tsx';
 import { MultiChoiceField } from '../../widgets/fields/MultiChoiceField.tsx';
 import { SwitchField } from '../../widgets/fields/SwitchField.tsx';
@@ -94,7 +94,7 @@ export default function PartForm({
         <Notice tone="late">{t('part.replaces', { label: replaced.label || t('score') })}</Notice>
       )}
       <Detail>{t('part.mailHint')}</Detail>
-      <DialogSubmitButton label={t('part.save')} />
+      <FooterSubmitButton label={t('part.save')} />
     </Form>
   );
 }

@@ -6,7 +6,7 @@ import Toast from 'react-native-toast-message';
 import { useSendReport } from '../../model/reports.ts';
 import { Dialog } from '../Dialog.tsx';
 import { ChoiceField } from '../fields/ChoiceField.tsx';
-import { DialogSubmitButton } from '../fields/DialogSubmitButton.tsx';
+import { FooterSubmitButton } from '../fields/FooterSubmitButton.tsx';
 import { Form } from '../fields/Form.tsx';
 import { MultilineField } from '../fields/MultilineField.tsx';
 import { useSchemaForm } from '../fields/use-schema-form.ts';
@@ -41,7 +41,7 @@ function ReportForm({ subjectType, subjectId, onClose }: ReportDialogProps): Rea
       <Remark icon="eye-outline">
         {t(subjectType === 'direct_message' ? 'report.messageDisclosure' : 'report.disclosure')}
       </Remark>
-      <DialogSubmitButton label={t('report.submit')} />
+      <FooterSubmitButton label={t('report.submit')} />
     </Form>
   );
 }

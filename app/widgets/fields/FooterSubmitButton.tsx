@@ -2,13 +2,13 @@ import { useLayoutEffect } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { useRequiredContext } from '../../contexts/required-context.ts';
 import type { Action } from '../Button.tsx';
-import { SetSubmitAction } from '../DialogFrame.tsx';
+import { SetSubmitAction } from '../submit-action.ts';
 import { FormScopeContext } from './Form.tsx';
 
-/** For a long form: puts its submit button in the dialog's footer, which does not scroll. */
-export function DialogSubmitButton({ label, icon }: Pick<Action, 'label' | 'icon'>): null {
+/** For a long form: puts its submit button in the dialog's or screen's footer, which does not scroll. */
+export function FooterSubmitButton({ label, icon }: Pick<Action, 'label' | 'icon'>): null {
   const { busy, submit } = useRequiredContext(FormScopeContext, 'Form');
-  const setSubmitAction = useRequiredContext(SetSubmitAction, 'Dialog');
+  const setSubmitAction = useRequiredContext(SetSubmitAction, 'Dialog or Screen');
   const onPress = useLatestCallback(submit);
 
   useLayoutEffect(() => {
