@@ -129,21 +129,21 @@ export function DialogFrame({
         >
           {!scrollsAsWhole && heading}
           <ReportUnsaved value={setUnsaved}>
-            {fill ? (
-              <Grow>{children}</Grow>
-            ) : (
-              <ScrollView keyboardShouldPersistTaps="handled">
-                {scrollsAsWhole && heading}
-                {!!children && (
-                  <Content $gap={16}>
-                    <SetSubmitAction value={setSubmitAction}>
+            <SetSubmitAction value={setSubmitAction}>
+              {fill ? (
+                <Grow>{children}</Grow>
+              ) : (
+                <ScrollView keyboardShouldPersistTaps="handled">
+                  {scrollsAsWhole && heading}
+                  {!!children && (
+                    <Content $gap={16}>
                       <Prose>{children}</Prose>
-                    </SetSubmitAction>
-                  </Content>
-                )}
-                {scrollsAsWhole && footer}
-              </ScrollView>
-            )}
+                    </Content>
+                  )}
+                  {scrollsAsWhole && footer}
+                </ScrollView>
+              )}
+            </SetSubmitAction>
           </ReportUnsaved>
           {!scrollsAsWhole && footer}
           {isConfirmingClose && <DiscardPrompt onKeep={keepEditing} onDiscard={onClose} />}

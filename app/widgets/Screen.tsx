@@ -50,15 +50,15 @@ export function Screen({
       <Ground style={{ paddingBottom: aboveTabBar ? 0 : insets.bottom }}>
         <AboveKeyboard behavior="padding">
           <ScreenHeader {...header} />
-          {layout === 'fill' ? (
-            <Grow>{children}</Grow>
-          ) : (
-            <RefreshScrollView onRefresh={onRefresh}>
-              <SetSubmitAction value={setSubmitAction}>
+          <SetSubmitAction value={setSubmitAction}>
+            {layout === 'fill' ? (
+              <Grow>{children}</Grow>
+            ) : (
+              <RefreshScrollView onRefresh={onRefresh}>
                 {layout === 'form' ? <Padded $gap={16}>{children}</Padded> : children}
-              </SetSubmitAction>
-            </RefreshScrollView>
-          )}
+              </RefreshScrollView>
+            )}
+          </SetSubmitAction>
           {!!footerContent && (
             <>
               <Hairline />
