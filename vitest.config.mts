@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -10,7 +11,7 @@ export default defineConfig({
     globalSetup: ['test/server/template-database.ts'],
     setupFiles: ['test/server/seed-properties.ts'],
     // Each file has a database and a pool of its own.
-    maxWorkers: 3,
+    maxWorkers: Math.min(3, availableParallelism()),
     // Importing the server takes longer than most files' tests, so a worker does it once.
     isolate: false,
     restoreMocks: true,

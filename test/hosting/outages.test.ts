@@ -1,20 +1,43 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { ok, outcome } from '../server/client.ts';
 import { fileForm, tinyPdf, upload } from '../server/files.ts';
 import { startDatabaseProxy } from './support/database-proxy.ts';
-import { createDeployment } from './support/deployment.ts';
+import { Deployment } from './support/deployment.ts';
 import { createBand, createUser } from './support/fixtures.ts';
 
+const deployment = new Deployment();
+let proxy, server;
+
+beforeAll(async () => {
+  await deployment.create();
+  proxy = await startDatabaseProxy(deployment.settings.DATABASE_URL);
+  server = await deployment.startServer({ DATABASE_URL: proxy.url });
+});
+afterAll(async () => {
+  await deployment.destroy();
+  proxy.close();
+});
+
+let previousLogLength = 0;
+
+/** What the server has logged during the current test. */
+const getLog = () => server.getLog().slice(previousLogLength);
+
+beforeEach(async () => {
+  await deployment.queryRows('DELETE FROM events');
+  await deployment.waitForEmptyQueue();
+  deployment.mailServer.mails.length = 0;
+  previousLogLength = server.getLog().length;
+});
+
 test('mail queued while the mail server is down is sent once when it is back', async () => {
-  const deployment = await createDeployment();
-  const server = await deployment.startServer();
   const user = await createUser(deployment, server);
 
   await deployment.mailServer.stop();
   await ok(user.post('/auth/reset/request', { email: user.email }));
-  await expect.poll(server.getLog).toContain('Mail not sent');
+  await expect.poll(getLog).toContain('Mail not sent');
   await deployment.mailServer.start();
   await deployment.waitForEmptyQueue();
 
@@ -22,8 +45,7 @@ test('mail queued while the mail server is down is sent once when it is back', a
 });
 
 test('a file store that refuses writes fails only the uploads of that time', async () => {
-  const deployment = await createDeployment();
-  const user = await createUser(deployment, await deployment.startServer());
+  const user = await createUser(deployment, server);
   const pdf = await tinyPdf();
   const earlierFile = await upload(user, 'Flute.pdf', pdf);
 
@@ -41,15 +63,8 @@ test('a file store that refuses writes fails only the uploads of that time', asy
 });
 
 describe('when database connections are cut', () => {
-  async function startProxiedServer() {
-    const deployment = await createDeployment();
-    const proxy = await startDatabaseProxy(deployment.settings.DATABASE_URL);
-    const server = await deployment.startServer({ DATABASE_URL: proxy.url });
-    return { deployment, proxy, server, band: await createBand(deployment, server, 6) };
-  }
-
   test('requests and the health check get 503, and acknowledged answers are kept', async () => {
-    const { proxy, band } = await startProxiedServer();
+    const band = await createBand(deployment, server, 6);
     const event = await band.createEvent();
     const postAnswer = answer => band.member.post(`/events/${event.id}/rsvp`, { answer });
     await ok(postAnswer('late'));
@@ -63,13 +78,13 @@ describe('when database connections are cut', () => {
   });
 
   test('sockets are closed so that clients refetch, and live events resume', async () => {
-    const { proxy, server, band } = await startProxiedServer();
+    const band = await createBand(deployment, server, 6);
     const event = await band.createEvent();
     const oldSocket = await band.admin.listen();
 
     proxy.startOutage();
     // The second failure is a refused attempt to reconnect.
-    await expect.poll(() => server.getLog().split('Listener failed').length).toBeGreaterThan(2);
+    await expect.poll(() => getLog().split('Listener failed').length).toBeGreaterThan(2);
     proxy.endOutage();
     await oldSocket.closed;
     const newSocket = await band.admin.listen();
@@ -79,7 +94,7 @@ describe('when database connections are cut', () => {
   });
 
   test('a reminder run that could not record its results still reaches everyone', async () => {
-    const { deployment, proxy, server, band } = await startProxiedServer();
+    const band = await createBand(deployment, server, 6);
     const { mailServer } = deployment;
     const releaseResponses = mailServer.holdResponses();
     await band.createEvent();
@@ -88,7 +103,7 @@ describe('when database connections are cut', () => {
 
     proxy.startOutage();
     releaseResponses();
-    await expect.poll(server.getLog).toContain('Worker pool failed');
+    await expect.poll(getLog).toContain('Worker pool failed');
     proxy.endOutage();
     await deployment.waitForEmptyQueue();
 
@@ -99,8 +114,7 @@ describe('when database connections are cut', () => {
 });
 
 test('every acknowledged write survives PostgreSQL terminating connections under load', async () => {
-  const deployment = await createDeployment();
-  const band = await createBand(deployment, await deployment.startServer());
+  const band = await createBand(deployment, server);
   const acknowledgedIds = [];
   let isWriting = true;
   async function writeEvents() {

@@ -1,9 +1,8 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
-import { onTestFinished } from 'vitest';
 
-/** A TCP proxy in front of PostgreSQL, through which the current test cuts connections. */
+/** A TCP proxy in front of PostgreSQL, through which a test cuts connections. */
 export async function startDatabaseProxy(databaseUrl: string) {
   const target = new URL(databaseUrl);
   const connections = new Set<Socket>();
@@ -16,12 +15,12 @@ export async function startDatabaseProxy(databaseUrl: string) {
     pipeline(connection, upstream, connection, () => connections.delete(connection));
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => void proxy.close());
 
   const url = new URL(databaseUrl);
   url.host = `127.0.0.1:${(proxy.address() as AddressInfo).port}`;
   return {
     url: url.href,
+    close: () => proxy.close(),
     startOutage() {
       isDown = true;
       connections.forEach(connection => connection.destroy());
