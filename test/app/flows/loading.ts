@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { keychainVault } from '../../phone/services/keychain-vault.ts';
-import { foundBand } from '../contract/support/scenes.ts';
-import { mountApp } from './support/mount-app.tsx';
-import { press } from './support/queries.ts';
-import { serverForEachTest } from './support/server-for-each-test.ts';
+import { keychainVault } from '../../../phone/services/keychain-vault.ts';
+import { foundBand } from '../../contract/support/scenes.ts';
+import { mountApp } from '../support/mount-app.tsx';
+import { press } from '../support/queries.ts';
+import { serverForEachTest } from '../support/server-for-each-test.ts';
 
 const server = serverForEachTest();
 

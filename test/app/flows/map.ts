@@ -2,9 +2,9 @@ import Geolocation from '@react-native-community/geolocation';
 import { ownAnnouncementSchema } from '@ripieno/contract/places/announcements';
 import { ownProfileSchema } from '@ripieno/contract/places/profiles';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { signUpConfirmed } from '../contract/support/scenes.ts';
-import { mountApp } from './support/mount-app.tsx';
-import { serverForEachTest } from './support/server-for-each-test.ts';
+import { signUpConfirmed } from '../../contract/support/scenes.ts';
+import { mountApp } from '../support/mount-app.tsx';
+import { serverForEachTest } from '../support/server-for-each-test.ts';
 
 const server = serverForEachTest();
 const LYON = { city: 'Lyon', lat: 45.75, lng: 4.85 };

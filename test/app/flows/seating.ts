@@ -4,9 +4,9 @@ import {
   projectSeatingSchema,
 } from '@ripieno/contract/seating/schemas';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { foundBand } from '../contract/support/scenes.ts';
-import { mountApp } from './support/mount-app.tsx';
-import { serverForEachTest } from './support/server-for-each-test.ts';
+import { foundBand } from '../../contract/support/scenes.ts';
+import { mountApp } from '../support/mount-app.tsx';
+import { serverForEachTest } from '../support/server-for-each-test.ts';
 
 const server = serverForEachTest();
 

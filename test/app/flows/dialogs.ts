@@ -1,8 +1,8 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { foundBand } from '../contract/support/scenes.ts';
-import { mountApp } from './support/mount-app.tsx';
-import { fillIn, press } from './support/queries.ts';
-import { serverForEachTest } from './support/server-for-each-test.ts';
+import { foundBand } from '../../contract/support/scenes.ts';
+import { mountApp } from '../support/mount-app.tsx';
+import { fillIn, press } from '../support/queries.ts';
+import { serverForEachTest } from '../support/server-for-each-test.ts';
 
 const server = serverForEachTest();
 

@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { THEME_STORAGE_KEY } from '../../app/theme/theme-choice.tsx';
-import { keychainVault } from '../../phone/services/keychain-vault.ts';
-import { signUpConfirmed } from '../contract/support/scenes.ts';
-import { startMemoryServer, type MemoryServer } from '../memory-server/server.ts';
-import { mountApp } from './support/mount-app.tsx';
-import { fillIn, press } from './support/queries.ts';
-import { serverForEachTest } from './support/server-for-each-test.ts';
+import { THEME_STORAGE_KEY } from '../../../app/theme/theme-choice.tsx';
+import { keychainVault } from '../../../phone/services/keychain-vault.ts';
+import { signUpConfirmed } from '../../contract/support/scenes.ts';
+import { startMemoryServer, type MemoryServer } from '../../memory-server/server.ts';
+import { mountApp } from '../support/mount-app.tsx';
+import { fillIn, press } from '../support/queries.ts';
+import { serverForEachTest } from '../support/server-for-each-test.ts';
 
 const defaultServer = serverForEachTest();
 let otherServer: MemoryServer;

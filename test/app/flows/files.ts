@@ -7,12 +7,12 @@ import { fileURLToPath } from 'node:url';
 import { NativeModules } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import Share from 'react-native-share';
-import { phoneFiles } from '../../phone/services/files.ts';
-import { signUpConfirmed } from '../contract/support/scenes.ts';
-import { storeFile } from '../memory-server/areas/files.ts';
-import { mountApp } from './support/mount-app.tsx';
-import { press } from './support/queries.ts';
-import { serverForEachTest } from './support/server-for-each-test.ts';
+import { phoneFiles } from '../../../phone/services/files.ts';
+import { signUpConfirmed } from '../../contract/support/scenes.ts';
+import { storeFile } from '../../memory-server/areas/files.ts';
+import { mountApp } from '../support/mount-app.tsx';
+import { press } from '../support/queries.ts';
+import { serverForEachTest } from '../support/server-for-each-test.ts';
 
 const server = serverForEachTest();
 const contentAt = (uri: string) => readFileSync(fileURLToPath(uri), 'utf8');
@@ -82,10 +82,10 @@ test('a download that is cut short is not kept', async () => {
 });
 
 test('the pickers give nothing when cancelled, and ask for JPEG in place of HEIC', async () => {
-  NativeModules.RNDocumentPicker.pick.mockRejectedValue(
+  NativeModules.RNDocumentPicker.pick.mockRejectedValueOnce(
     Object.assign(new Error(), { code: 'OPERATION_CANCELED' }),
   );
-  jest.mocked(launchImageLibrary).mockResolvedValue({ didCancel: true });
+  jest.mocked(launchImageLibrary).mockResolvedValueOnce({ didCancel: true });
   expect([await phoneFiles.pickDocuments(), await phoneFiles.pickMedia()]).toEqual([[], []]);
   expect(jest.mocked(launchImageLibrary).mock.lastCall[0].assetRepresentationMode).toBe(
     'compatible',

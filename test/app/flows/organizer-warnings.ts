@@ -1,8 +1,8 @@
 import { projectSchema } from '@ripieno/contract/schedule/projects';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { foundBand, invite } from '../contract/support/scenes.ts';
-import { mountApp } from './support/mount-app.tsx';
-import { serverForEachTest } from './support/server-for-each-test.ts';
+import { foundBand, invite } from '../../contract/support/scenes.ts';
+import { mountApp } from '../support/mount-app.tsx';
+import { serverForEachTest } from '../support/server-for-each-test.ts';
 
 const server = serverForEachTest();
 

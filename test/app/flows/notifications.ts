@@ -1,15 +1,20 @@
 import notifee, { AuthorizationStatus } from '@notifee/react-native';
 import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { foundBand } from '../contract/support/scenes.ts';
-import { mountApp } from './support/mount-app.tsx';
-import { press } from './support/queries.ts';
-import { serverForEachTest } from './support/server-for-each-test.ts';
+import { foundBand } from '../../contract/support/scenes.ts';
+import { mountApp } from '../support/mount-app.tsx';
+import { press } from '../support/queries.ts';
+import { serverForEachTest } from '../support/server-for-each-test.ts';
 
 const server = serverForEachTest();
 
+const getSettings = jest.mocked(notifee.getNotificationSettings);
+const getDefaultSettings = getSettings.getMockImplementation();
+
+afterEach(() => getSettings.mockImplementation(getDefaultSettings));
+
 async function arrive(authorizationStatus: AuthorizationStatus, build?) {
-  jest.mocked(notifee.getNotificationSettings).mockResolvedValue({ authorizationStatus });
+  getSettings.mockResolvedValue({ authorizationStatus });
   const { player, plan } = await foundBand(server);
   const [event] = await plan({ title: 'Tutti', notes: 'Bring a pencil' });
   await mountApp(server, { as: player, build });

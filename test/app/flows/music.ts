@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { bandWithPiece } from '../contract/support/music.ts';
-import { invite } from '../contract/support/scenes.ts';
-import { storeFile } from '../memory-server/areas/files.ts';
-import { mountApp } from './support/mount-app.tsx';
-import { serverForEachTest } from './support/server-for-each-test.ts';
+import { bandWithPiece } from '../../contract/support/music.ts';
+import { invite } from '../../contract/support/scenes.ts';
+import { storeFile } from '../../memory-server/areas/files.ts';
+import { mountApp } from '../support/mount-app.tsx';
+import { serverForEachTest } from '../support/server-for-each-test.ts';
 
 const server = serverForEachTest();
 

@@ -1,12 +1,12 @@
 import { userSchema } from '@ripieno/contract/accounts/schemas';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { keychainVault } from '../../phone/services/keychain-vault.ts';
-import { Client } from '../contract/support/client.ts';
-import { foundBand } from '../contract/support/scenes.ts';
-import { mountApp } from './support/mount-app.tsx';
-import { chosenAnswers, fillIn, press } from './support/queries.ts';
-import { serverForEachTest } from './support/server-for-each-test.ts';
+import { keychainVault } from '../../../phone/services/keychain-vault.ts';
+import { Client } from '../../contract/support/client.ts';
+import { foundBand } from '../../contract/support/scenes.ts';
+import { mountApp } from '../support/mount-app.tsx';
+import { chosenAnswers, fillIn, press } from '../support/queries.ts';
+import { serverForEachTest } from '../support/server-for-each-test.ts';
 
 const ANSWER = 'POST /events/:id/rsvp';
 const REFRESH = 'POST /auth/refresh';

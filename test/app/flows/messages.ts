@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { messageSchema } from '@ripieno/contract/messages/messages';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { foundBand } from '../contract/support/scenes.ts';
-import { mountApp } from './support/mount-app.tsx';
-import { serverForEachTest } from './support/server-for-each-test.ts';
+import { foundBand } from '../../contract/support/scenes.ts';
+import { mountApp } from '../support/mount-app.tsx';
+import { serverForEachTest } from '../support/server-for-each-test.ts';
 
 const server = serverForEachTest();
 

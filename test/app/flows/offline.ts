@@ -4,13 +4,13 @@ import { eventListSchema, eventSchema } from '@ripieno/contract/schedule/events'
 import { cleanupAsync, screen, waitFor } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { phoneFiles } from '../../phone/services/files.ts';
-import { bandWithPiece } from '../contract/support/music.ts';
-import { files, storeFile } from '../memory-server/areas/files.ts';
-import { mountApp } from './support/mount-app.tsx';
-import { emitNetworkState } from './support/network-state.ts';
-import { chosenAnswers, fillIn, press } from './support/queries.ts';
-import { serverForEachTest } from './support/server-for-each-test.ts';
+import { phoneFiles } from '../../../phone/services/files.ts';
+import { bandWithPiece } from '../../contract/support/music.ts';
+import { files, storeFile } from '../../memory-server/areas/files.ts';
+import { mountApp } from '../support/mount-app.tsx';
+import { emitNetworkState } from '../support/network-state.ts';
+import { chosenAnswers, fillIn, press } from '../support/queries.ts';
+import { serverForEachTest } from '../support/server-for-each-test.ts';
 
 const ANSWER_ROUTE = 'POST /events/:id/rsvp';
 const WAITING_TEXT = 'Waiting to be sent';

@@ -2,25 +2,32 @@ import { filingSchema } from '@ripieno/contract/filing/schemas';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import * as z from 'zod';
-import { phoneFiles } from '../../phone/services/files.ts';
-import { bandWithPiece } from '../contract/support/music.ts';
-import { fireLayoutEvents } from './support/layout.ts';
-import { mountApp } from './support/mount-app.tsx';
-import { emitNetworkState } from './support/network-state.ts';
-import { fillIn, press } from './support/queries.ts';
-import { serverForEachTest } from './support/server-for-each-test.ts';
+import { phoneFiles } from '../../../phone/services/files.ts';
+import { bandWithPiece } from '../../contract/support/music.ts';
+import { fireLayoutEvents } from '../support/layout.ts';
+import { mountApp } from '../support/mount-app.tsx';
+import { emitNetworkState } from '../support/network-state.ts';
+import { fillIn, press } from '../support/queries.ts';
+import { serverForEachTest } from '../support/server-for-each-test.ts';
 
 const UPLOAD_ROUTE = 'POST /uploads';
 const RECORDINGS_ROUTE = 'POST /pieces/:id/recordings';
 const BANNER_TEXT = /^You are offline/;
 const server = serverForEachTest();
 
+let pickerSpies;
+
+beforeEach(() => {
+  const files = [{ name: 'Take 1.wav', size: 4, body: new Blob(['RIFF']) }];
+  pickerSpies = ['pickDocuments', 'pickMedia'].map(method =>
+    jest.spyOn(phoneFiles, method).mockResolvedValue(files),
+  );
+});
+afterEach(() => pickerSpies.forEach(spy => spy.mockRestore()));
+
 /** Opens `path` as an admin whose pickers return one file. Resolves once `button` is shown. */
 async function openScreen(path: string, button: string) {
   const { admin, ensemble, piece, project } = await bandWithPiece(server);
-  const files = [{ name: 'Take 1.wav', size: 4, body: new Blob(['RIFF']) }];
-  jest.spyOn(phoneFiles, 'pickDocuments').mockResolvedValue(files);
-  jest.spyOn(phoneFiles, 'pickMedia').mockResolvedValue(files);
   server.stubRoute('GET /pieces/:id/filing', filingSchema, { files: [] });
   server.stubRoute(RECORDINGS_ROUTE, z.object({}), {});
   const at = path

@@ -1,10 +1,10 @@
 import { eventListSchema, eventSchema } from '@ripieno/contract/schedule/events';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { trigger } from 'react-native-haptic-feedback';
-import { foundBand } from '../contract/support/scenes.ts';
-import { mountApp } from './support/mount-app.tsx';
-import { chosenAnswers, press } from './support/queries.ts';
-import { serverForEachTest } from './support/server-for-each-test.ts';
+import { foundBand } from '../../contract/support/scenes.ts';
+import { mountApp } from '../support/mount-app.tsx';
+import { chosenAnswers, press } from '../support/queries.ts';
+import { serverForEachTest } from '../support/server-for-each-test.ts';
 
 const ANSWER = 'POST /events/:id/rsvp';
 const server = serverForEachTest();
