@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { chromiumPath } from './dev/support/chromium.ts';
+import { chromiumPath, findHeadlessChromium } from './dev/support/chromium.ts';
 
 // Chromium honors only the last --disable-features switch, so this list replaces Playwright's.
 const DISABLED_FEATURES = [
@@ -22,6 +22,17 @@ const DISABLED_FEATURES = [
   'PreconnectToSearch',
 ];
 
+const args = [
+  '--disable-gpu',
+  `--disable-features=${DISABLED_FEATURES.join()}`,
+  // Fewer processes mean fewer messages between them.
+  '--in-process-gpu',
+  '--enable-features=NetworkServiceInProcess2',
+];
+
+// The headless shell can neither show notifications nor install an app.
+const FULL_BROWSER_TESTS = 'offline.spec.ts';
+
 export default defineConfig({
   testDir: 'test/journeys',
   // Each worker runs a server, a database and a browser of its own.
@@ -33,11 +44,19 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
-  use: {
-    launchOptions: {
-      executablePath: chromiumPath(),
-      args: ['--disable-gpu', `--disable-features=${DISABLED_FEATURES.join()}`],
+  projects: [
+    {
+      name: 'headless',
+      testIgnore: FULL_BROWSER_TESTS,
+      use: { launchOptions: { args, executablePath: findHeadlessChromium() } },
     },
+    {
+      name: 'browser',
+      testMatch: FULL_BROWSER_TESTS,
+      use: { launchOptions: { args, executablePath: chromiumPath() } },
+    },
+  ],
+  use: {
     viewport: { width: 1280, height: 800 },
     locale: 'en-GB',
     // Animations take CPU time, and a click waits for them to end.

@@ -3,7 +3,9 @@ import { ok } from '../server/client.ts';
 import { tinyPdf, upload } from '../server/files.ts';
 import { expect, PHONE, test } from './support/fixtures.ts';
 
-test.use({ serviceWorkers: 'allow' });
+const WITH_SERVICE_WORKER = { serviceWorkers: 'allow' };
+
+test.use(WITH_SERVICE_WORKER);
 
 const getButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
@@ -68,7 +70,7 @@ test('a player reads and answers offline across reloads, and the answer is appli
   open,
 }) => {
   const { player, event } = await createBandWithPart(stage);
-  const page = await open(player, '/app/home', PHONE);
+  const page = await open(player, '/app/home', { ...PHONE, ...WITH_SERVICE_WORKER });
   const answerStatuses: number[] = [];
   page.on('response', response => {
     if (response.url().endsWith('/rsvp')) answerStatuses.push(response.status());
@@ -121,7 +123,7 @@ test('an update waits while any tab has an unsaved form, then applies itself', a
   open,
 }) => {
   const band = await stage.band();
-  const homeTab = await open(band.admin);
+  const homeTab = await open(band.admin, '/app/home', WITH_SERVICE_WORKER);
   await waitForServiceWorker(homeTab);
   const editorTab = await homeTab.context().newPage();
   await editorTab.goto(`/app/ensembles/${band.id}/new-project`);

@@ -1,22 +1,22 @@
-import {
-  type BrowserContext,
-  type BrowserContextOptions,
-  expect,
-  type Page,
-  test as base,
-} from '@playwright/test';
+import { type BrowserContextOptions, expect, type Page, test as base } from '@playwright/test';
 import { openSmtpInbox, type SmtpInbox } from '../../../dev/mailbox/smtp-inbox.ts';
 import { startBuiltServer } from '../../../dev/support/built-server.ts';
 import { signInBrowser } from '../../../dev/support/sign-in-browser.ts';
 import { createThrowawayDatabase } from '../../server/throwaway-database.ts';
 import { ConsoleWatch } from './console-watch.ts';
 import { Mailbox } from './mailbox.ts';
+import { PagePool } from './page-pool.ts';
 import { PASSWORD, Stage } from './stage.ts';
 
 export { expect };
 
 /** For `open(person, path, PHONE)` or `test.use(PHONE)`. */
 export const PHONE = { viewport: { width: 360, height: 740 }, isMobile: true, hasTouch: true };
+
+const DESKTOP = {};
+
+/** For a page that a test changes for good, as with an init script. See `open`. */
+export const NEW_CONTEXT = {};
 
 interface Site {
   url: string;
@@ -29,7 +29,10 @@ interface Fixtures {
   mailbox: Mailbox;
   stage: Stage;
   consoleWatch: ConsoleWatch;
-  /** A page in a browser of its own, signed in as `person`, or as nobody. */
+  /**
+   * A page in a browser context of its own, signed in as `person`, or as nobody. With `PHONE` or no
+   * options, it is reset and reused after the test. Any other options get a new context.
+   */
   open(
     person: { email: string } | null,
     path?: string,
@@ -37,7 +40,7 @@ interface Fixtures {
   ): Promise<Page>;
 }
 
-export const test = base.extend<Fixtures, { site: Site }>({
+export const test = base.extend<Fixtures, { site: Site; pagePools: Map<object, PagePool> }>({
   site: [
     async ({}, use) => {
       const database = await createThrowawayDatabase();
@@ -58,6 +61,12 @@ export const test = base.extend<Fixtures, { site: Site }>({
     { scope: 'worker', timeout: 120_000 },
   ],
 
+  pagePools: [
+    ({ browser }, use) =>
+      use(new Map([DESKTOP, PHONE].map(options => [options, new PagePool(browser, options)]))),
+    { scope: 'worker' },
+  ],
+
   baseURL: ({ site }, use) => use(site.url),
   mailbox: ({ site }, use) => use(new Mailbox(site.inbox)),
   stage: ({ site, mailbox }, use) => use(new Stage(site.url, mailbox)),
@@ -73,17 +82,18 @@ export const test = base.extend<Fixtures, { site: Site }>({
     await use(context);
   },
 
-  async open({ browser, consoleWatch }, use) {
-    const contexts: BrowserContext[] = [];
-    await use(async (person, path = '/app/home', options = {}) => {
-      const context = await browser.newContext(options);
-      contexts.push(context);
+  async open({ browser, consoleWatch, pagePools }, use) {
+    const cleanups: (() => Promise<void>)[] = [];
+    await use(async (person, path = '/app/home', options = DESKTOP) => {
+      const pool = pagePools.get(options);
+      const page = await (pool?.acquirePage() ?? (await browser.newContext(options)).newPage());
+      const context = page.context();
+      cleanups.push(() => (pool ? pool.releasePage(page) : context.close()));
       consoleWatch.watch(context);
       if (person) await signInBrowser(context, { email: person.email, password: PASSWORD });
-      const page = await context.newPage();
       await page.goto(path);
       return page;
     });
-    await Promise.all(contexts.map(context => context.close()));
+    await Promise.all(cleanups.map(cleanup => cleanup()));
   },
 });
