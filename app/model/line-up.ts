@@ -1,7 +1,13 @@
 import type { RoleChanges, UseList } from '@ripieno/contract/ensembles/line-up-edits';
 import type { UndividedVoice } from '@ripieno/contract/roster-import/undivided-voices';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQueries,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useApi } from '../contexts/session.tsx';
+import type { Api } from '../services/api.ts';
 import { appendQuery } from '../services/query-string.ts';
 import { type Mutation, useMembershipMutation } from './mutations.ts';
 
@@ -35,11 +41,23 @@ export function useMergeVoices(): Mutation<readonly UndividedVoice[]> {
 }
 
 /** Read anew for each question, and not after the deletion that follows it. */
-export function useUses(level: Level, id: string): UseQueryResult<UseList> {
-  const api = useApi();
-  return useQuery({
+function createUsesQuery(api: Api, level: Level, id: string): UseQueryOptions<UseList> {
+  return {
     queryKey: ['uses', id],
     queryFn: () => api.get<UseList>(`/${level}/${id}/uses`),
     gcTime: 0,
+  };
+}
+
+export function useUses(level: Level, id: string): UseQueryResult<UseList> {
+  return useQuery(createUsesQuery(useApi(), level, id));
+}
+
+/** Those of `roleIds` for which the server has reported no use. */
+export function useUnusedRoleIds(roleIds: readonly string[]): string[] {
+  const api = useApi();
+  return useQueries({
+    queries: roleIds.map(roleId => createUsesQuery(api, 'roles', roleId)),
+    combine: results => roleIds.filter((_, index) => results[index]?.data?.uses.length === 0),
   });
 }

@@ -15,8 +15,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useApi } from '../contexts/session.tsx';
 import type { LocalFile } from '../services/device-files.ts';
-import { useSentInvitations } from './inviting.ts';
-import { useMembers } from './members.ts';
+import { useUnusedRoleIds } from './line-up.ts';
 import type { Mutation } from './mutations.ts';
 
 type Source = PastedListInput | { file: LocalFile };
@@ -62,25 +61,27 @@ type RowEdits = Map<number, Partial<ListedPerson>>;
 
 const NO_VOICES: UndividedVoice[] = [];
 
-/** Excludes a voice if a member, an invitation or a correction has a role that merging would remove. */
+/** Excludes a voice if merging would remove a role that is in use, or that a correction assigns. */
 function useUndividedVoices(
   ensemble: Ensemble,
   people: readonly ListedPerson[],
   { edits, roles }: { edits: RowEdits; roles: RoleChoices },
 ): UndividedVoice[] {
-  const members = useMembers(ensemble.id).data?.members;
-  const invitations = useSentInvitations(ensemble).data?.invitations;
-  return useMemo(() => {
-    if (ensemble.type !== 'choir' || !members || !invitations) return NO_VOICES;
-    const usedRoleIds = new Set(
-      [...members, ...invitations, ...edits.values()].map(({ roleId }) => roleId),
-    );
-    for (const roleId of roles.values()) usedRoleIds.add(roleId);
+  const voices = useMemo(() => {
+    if (ensemble.type !== 'choir') return NO_VOICES;
     return findUndividedVoices(
       people.map(({ roleText }) => roleText),
       ensemble.sections.flatMap(section => section.roles),
-    ).filter(({ removedRoleIds }) => !removedRoleIds.some(roleId => usedRoleIds.has(roleId)));
-  }, [ensemble, people, edits, roles, members, invitations]);
+    );
+  }, [ensemble, people]);
+  const unusedRoleIds = useUnusedRoleIds(voices.flatMap(voice => voice.removedRoleIds));
+
+  return useMemo(() => {
+    const assignedRoleIds = [...roles.values(), ...[...edits.values()].map(edit => edit.roleId)];
+    const isRemovable = (roleId: string): boolean =>
+      unusedRoleIds.includes(roleId) && !assignedRoleIds.includes(roleId);
+    return voices.filter(voice => voice.removedRoleIds.every(isRemovable));
+  }, [voices, unusedRoleIds, edits, roles]);
 }
 
 /** The people in one sheet, with the admin's corrections laid over them. */

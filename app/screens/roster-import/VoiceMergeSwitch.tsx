@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportDraft } from '../../model/roster-import.ts';
-import { Detail, Padded } from '../../theme/primitives.ts';
+import { Padded } from '../../theme/primitives.ts';
 import { Switch } from '../../widgets/Switch.tsx';
 
 export function VoiceMergeSwitch({ draft }: { draft: ImportDraft }): ReactNode {
@@ -9,13 +9,13 @@ export function VoiceMergeSwitch({ draft }: { draft: ImportDraft }): ReactNode {
   if (draft.undividedVoices.length === 0) return null;
   const voices = draft.undividedVoices.map(({ name }) => name).join(', ');
   return (
-    <Padded $gap={0}>
+    <Padded>
       <Switch
         label={t('import.mergeVoices')}
+        hint={t('import.mergeVoicesHint', { voices })}
         value={draft.mergedVoices.length > 0}
         onChange={draft.setMergesVoices}
       />
-      <Detail>{t('import.mergeVoicesHint', { voices })}</Detail>
     </Padded>
   );
 }
