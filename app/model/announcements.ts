@@ -16,14 +16,12 @@ export function stateOf({ active, expiresAt }: OwnAnnouncement, now: number): An
   return active ? 'live' : 'paused';
 }
 
-/** Has no data for an audience account. */
-export function useOwnAnnouncements(): UseQueryResult<OwnAnnouncementList> {
+export function useOwnAnnouncements({ enabled = true } = {}): UseQueryResult<OwnAnnouncementList> {
   const api = useApi();
-  const { kind } = useUser();
   return useQuery({
     queryKey: ['network', 'own-announcements'],
     queryFn: () => api.get<OwnAnnouncementList>('/me/announcements'),
-    enabled: kind === 'musician',
+    enabled,
   });
 }
 

@@ -3,6 +3,7 @@ import { pointOf, roundPoint, type Point } from '@ripieno/contract/places/points
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../contexts/device.tsx';
+import { useUser } from '../../contexts/session.tsx';
 import { useOwnAnnouncements } from '../../model/announcements.ts';
 import { boundsOf, cameraOn, holds, isWorldView } from '../../model/map-geometry.ts';
 import { useDevicePoint } from '../../model/map.ts';
@@ -23,7 +24,7 @@ import { PinMap } from './PinMap.tsx';
 export default function MapTab(): ReactNode {
   const located = useDevicePoint({ askAtOnce: true });
   const profileQuery = useOwnProfile();
-  const announcementsQuery = useOwnAnnouncements();
+  const announcementsQuery = useOwnAnnouncements({ enabled: useUser().kind === 'musician' });
   if (announcementsQuery.isLoading) return <Shimmer />;
 
   const announcementPoint = announcementsQuery.data?.announcements
