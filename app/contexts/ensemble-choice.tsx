@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { EnsembleList, EnsembleSummary } from '@ripieno/contract/ensembles/schemas';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { createContext, type ReactNode } from 'react';
+import { createContext, type ReactNode, useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import {
   resolveSelection,
   type EnsembleSelection,
@@ -53,12 +54,18 @@ export function EnsembleChoiceProvider({ children }: { children: ReactNode }): R
   const ensembles = query.data?.ensembles ?? NONE;
   const { chosen, current } = resolveSelection(remembered.data ?? NO_SELECTION, ensembles);
 
-  function saveSelection(ensembleId: string | null, isFiltered: boolean): void {
+  const saveSelection = useLatestCallback((ensembleId: string | null, isFiltered: boolean) => {
     const filteredAmongIds = isFiltered ? ensembles.map(({ id }) => id) : undefined;
     const selection: EnsembleSelection = { ensembleId, filteredAmongIds };
     client.setQueryData([storageKey], selection);
     AsyncStorage.setItem(storageKey, JSON.stringify(selection)).catch(console.warn);
-  }
+  });
+
+  // A stored filter that has ended would apply again once the user leaves the newer ensemble.
+  const hasEndedFilter = query.isSuccess && !!remembered.data?.filteredAmongIds && !chosen;
+  useEffect(() => {
+    if (hasEndedFilter) saveSelection(remembered.data?.ensembleId ?? null, false);
+  }, [hasEndedFilter, remembered.data, saveSelection]);
 
   const choose = (ensembleId: string | null): void =>
     saveSelection(ensembleId ?? current?.id ?? null, ensembleId !== null);

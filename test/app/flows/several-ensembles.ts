@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { foundBand, invite } from '../../contract/support/scenes.ts';
 import { mountApp } from '../support/mount-app.tsx';
-import { press } from '../support/queries.ts';
 import { serverForEachTest } from '../support/server-for-each-test.ts';
 
 const server = serverForEachTest();
@@ -33,11 +33,28 @@ test('an event warns of an overlap with another ensemble', async () => {
 test('leaving one ensemble leads to Home with the other’s events', async () => {
   const { player } = await createFreelancer();
   await mountApp(server, { as: player, at: '/settings' });
-  await press('Leave ensemble');
+  // `press` takes real time, so on a busy machine it would count as a hold.
+  fireEvent.press(await screen.findByRole('button', { name: 'Leave ensemble' }));
   await screen.findByText(/^You lose access/);
   fireEvent.press(screen.getAllByRole('button', { name: 'Leave ensemble' }).at(-1));
 
   await screen.findByText('You have left Riverside Winds.');
   expect(await screen.findByText('Sectional')).toBeOnTheScreen();
   expect(screen.queryByText('Your place')).toBeNull();
+});
+
+test('a filter that was set before joining another ensemble is forgotten', async () => {
+  const { player, event } = await createFreelancer();
+  const { ensembleId } = event;
+  const storageKey = `ensemble-selection:${player.user.id}`;
+  await AsyncStorage.setItem(
+    storageKey,
+    JSON.stringify({ ensembleId, filteredAmongIds: [ensembleId] }),
+  );
+
+  await mountApp(server, { as: player });
+
+  await waitFor(async () =>
+    expect(JSON.parse(await AsyncStorage.getItem(storageKey))).toEqual({ ensembleId }),
+  );
 });
