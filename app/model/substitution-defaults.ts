@@ -30,7 +30,7 @@ export function countUnavailableEvents(
   return member.unavailableEventIds.filter(eventId => eventIds.includes(eventId)).length;
 }
 
-/** Members who have declined none of `eventIds`; without any, the nearest located musicians. */
+/** Members who are available for all of `eventIds`; without any, the nearest located musicians. */
 export function selectDefaultCandidates(
   { members, musicians }: CandidateList,
   eventIds: readonly string[],

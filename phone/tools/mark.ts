@@ -1,11 +1,7 @@
-// Ripieno's mark: two arcs of players around a conductor, on a square of 100 units.
+import { LOGO_DOT_RADIUS, LOGO_DOTS } from '../../app/theme/logo.ts';
 
-const ARCS = [
-  { radius: 42, players: 7 },
-  { radius: 22, players: 4 },
-];
+/** On a square of 100 units. */
 const CONDUCTOR = { x: 50, y: 68 };
-const DOT_RADIUS = 7.5;
 
 interface MarkLook {
   players: string;
@@ -18,7 +14,7 @@ interface MarkLook {
 }
 
 const dot = (x: number, y: number, fill: string): string =>
-  `<circle cx="${x.toFixed(2)}" cy="${y.toFixed(2)}" r="${DOT_RADIUS}" fill="${fill}"/>`;
+  `<circle cx="${x.toFixed(2)}" cy="${y.toFixed(2)}" r="${LOGO_DOT_RADIUS}" fill="${fill}"/>`;
 
 export function drawMark({
   players,
@@ -27,17 +23,13 @@ export function drawMark({
   ground = 'none',
   corner = 0,
 }: MarkLook): string {
-  const seats = ARCS.flatMap(arc =>
-    Array.from({ length: arc.players }, (_, seat) => {
-      const angle = (Math.PI * seat) / (arc.players - 1);
-      const x = CONDUCTOR.x + arc.radius * Math.cos(angle);
-      return dot(x, CONDUCTOR.y - arc.radius * Math.sin(angle), players);
-    }),
+  const dots = LOGO_DOTS.map(({ x, y, isConductor }) =>
+    dot(CONDUCTOR.x + x, CONDUCTOR.y + y, isConductor ? conductor : players),
   );
   return `<svg xmlns="http://www.w3.org/2000/svg" width="1024" height="1024" viewBox="0 0 100 100">
   <rect width="100" height="100" rx="${corner}" fill="${ground}"/>
   <g transform="translate(50 50) scale(${share}) translate(-50 -50)">
-    ${seats.join('')}${dot(CONDUCTOR.x, CONDUCTOR.y, conductor)}
+    ${dots.join('')}
   </g>
 </svg>`;
 }

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { ok } from '../server/client.ts';
 import { tinyPdf, upload } from '../server/files.ts';
-import { expect, NEW_CONTEXT, PHONE, test } from './support/fixtures.ts';
+import { expect, PHONE, test } from './support/fixtures.ts';
 import { newAddress, PASSWORD } from './support/stage.ts';
 
 const button = (page: Page, name: string | RegExp) =>
@@ -101,7 +101,7 @@ test('a notice shows in the browser and under the bell, and its mail can be stop
   const band = await stage.band();
   const player = await band.join();
   const event = await band.event();
-  const page = await open(player, '/app/home', { ...PHONE, ...NEW_CONTEXT });
+  const page = await open(player, '/app/home', { ...PHONE, reusePage: false });
   // Headless Chromium has nowhere to show a notification.
   await page.addInitScript(() => {
     window.Notification = class {

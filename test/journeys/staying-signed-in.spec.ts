@@ -1,5 +1,5 @@
 import { inDatabase } from '../../dev/support/postgres.ts';
-import { expect, NEW_CONTEXT, PHONE, test } from './support/fixtures.ts';
+import { expect, PHONE, test } from './support/fixtures.ts';
 import { PASSWORD } from './support/stage.ts';
 
 test('a lost connection signs nobody out, and what was missed appears after it', async ({
@@ -7,7 +7,7 @@ test('a lost connection signs nobody out, and what was missed appears after it',
   stage,
 }) => {
   const band = await stage.band();
-  const page = await open(band.admin, '/health', NEW_CONTEXT);
+  const page = await open(band.admin, '/health', { reusePage: false });
   let socket;
   await page.routeWebSocket('**/ws', opened => {
     opened.connectToServer();

@@ -1,4 +1,4 @@
-import { whoStands } from '@ripieno/contract/seating/auto-fill';
+import { partitionUnseatedPlayers } from '@ripieno/contract/seating/auto-fill';
 import { chairLabel, readChairs, type Chairs, type LineUp } from '@ripieno/contract/seating/chairs';
 import { sharesStand } from '@ripieno/contract/seating/edits';
 import { layOut, type Floor } from '@ripieno/contract/seating/geometry';
@@ -68,7 +68,7 @@ export function useDrawing({ lineUp, arrangement, players, showing }: Drawn): Dr
       };
     });
 
-    const { conductor, unseated } = whoStands(seats, players, chairs);
+    const { conductor, unseated } = partitionUnseatedPlayers(seats, players, chairs);
     const orderOf = (player: ChartPlayer): number =>
       chairs.get(player.roleId)?.order ?? chairs.size;
     return {

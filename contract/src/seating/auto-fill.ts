@@ -29,7 +29,7 @@ export function withoutSeat<Someone extends Player>(
 }
 
 /** Of those without a seat: who is on the podium, and who plays and so needs one. */
-export function whoStands(
+export function partitionUnseatedPlayers(
   seats: readonly Seat[],
   players: readonly ChartPlayer[],
   chairs: Chairs,

@@ -1,6 +1,6 @@
 import { Injectable, StreamableFile } from '@nestjs/common';
 import type { User } from '@ripieno/contract/accounts/schemas';
-import { whoStands } from '@ripieno/contract/seating/auto-fill';
+import { partitionUnseatedPlayers } from '@ripieno/contract/seating/auto-fill';
 import { chairLabel, readChairs } from '@ripieno/contract/seating/chairs';
 import { layOut } from '@ripieno/contract/seating/geometry';
 import type {
@@ -63,7 +63,7 @@ export class ChartsService {
     const t = translator(language);
     const chairs = readChairs(await readLineUp(this.db, ensembleId));
     const byId = new Map<string | null, ChartPlayer>(players.map(player => [player.id, player]));
-    const { conductor, unseated } = whoStands(plan.seats, players, chairs);
+    const { conductor, unseated } = partitionUnseatedPlayers(plan.seats, players, chairs);
     const when =
       startsAt &&
       new Date(startsAt).toLocaleString(getDateLocale(language), {

@@ -15,9 +15,6 @@ export const PHONE = { viewport: { width: 360, height: 740 }, isMobile: true, ha
 
 const DESKTOP = {};
 
-/** For a page that a test changes for good, as with an init script. See `open`. */
-export const NEW_CONTEXT = {};
-
 interface Site {
   url: string;
   /** Its name, for `inDatabase`. */
@@ -31,12 +28,13 @@ interface Fixtures {
   consoleWatch: ConsoleWatch;
   /**
    * A page in a browser context of its own, signed in as `person`, or as nobody. With `PHONE` or no
-   * options, it is reset and reused after the test. Any other options get a new context.
+   * options, it is reset and reused after the test. Any other options get a new context, so pass
+   * `reusePage: false` for a change that cannot be reset, such as an init script.
    */
   open(
     person: { email: string } | null,
     path?: string,
-    options?: BrowserContextOptions,
+    options?: BrowserContextOptions & { reusePage?: false },
   ): Promise<Page>;
 }
 
