@@ -1,7 +1,7 @@
-import { expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { ok } from '../server/client.ts';
 import { tinyPdf, upload } from '../server/files.ts';
-import { createDeployment } from './support/deployment.ts';
+import { Deployment } from './support/deployment.ts';
 import {
   connectTo,
   createBand,
@@ -10,14 +10,23 @@ import {
   startPartialUpload,
 } from './support/fixtures.ts';
 
+const deployment = new Deployment();
+/** Each test kills it, and starts the one that the next test uses. */
+let server;
+
+beforeAll(async () => {
+  await deployment.create({ JOB_CONCURRENCY: '3' });
+  server = await deployment.startServer();
+});
+beforeEach(() => deployment.clearEventsAndMail());
+afterAll(() => deployment.destroy());
+
 test('after a kill while sending reminders, only mail in flight repeats, with the same Message-ID', async () => {
-  const deployment = await createDeployment({ JOB_CONCURRENCY: '3' });
   const { mailServer } = deployment;
-  const server = await deployment.startServer();
   const band = await createBand(deployment, server, 8);
   // Two mails are acknowledged, the three workers block on the next three, and three stay queued.
-  mailServer.beforeResponse = async mail => {
-    if (mail.id === 2) mailServer.holdResponses();
+  mailServer.beforeResponse = async () => {
+    if (mailServer.mails.length === 2) mailServer.holdResponses();
   };
   await band.createEvent();
   await deployment.enqueueReminderRun();
@@ -29,7 +38,7 @@ test('after a kill while sending reminders, only mail in flight repeats, with th
 
   await server.stop();
   mailServer.beforeResponse = undefined;
-  await deployment.startServer();
+  server = await deployment.startServer();
   await deployment.waitForEmptyQueue();
 
   for (const user of band.users) {
@@ -40,8 +49,6 @@ test('after a kill while sending reminders, only mail in flight repeats, with th
 });
 
 test('a reminder run that is killed before its commit runs again', async () => {
-  const deployment = await createDeployment();
-  const server = await deployment.startServer();
   const band = await createBand(deployment, server);
   await band.createEvent();
   const pause = await deployment.pauseEventWrites();
@@ -50,22 +57,21 @@ test('a reminder run that is killed before its commit runs again', async () => {
 
   await server.stop();
   await pause.resume();
-  await deployment.startServer();
+  server = await deployment.startServer();
   await deployment.waitForEmptyQueue();
 
   expect(band.users.map(user => deployment.mailServer.getMailsTo(user).length)).toEqual([1, 1]);
 });
 
 test('a kill during an upload keeps the acknowledged file and stores no partial one', async () => {
-  const deployment = await createDeployment();
-  const server = await deployment.startServer();
   const user = await createUser(deployment, server);
   const pdf = await tinyPdf();
   const { fileKey } = await upload(user, 'Part.pdf', pdf);
   const partialUpload = await startPartialUpload(deployment, user);
 
   await server.stop();
-  const reconnectedUser = connectTo(await deployment.startServer(), user);
+  server = await deployment.startServer();
+  const reconnectedUser = connectTo(server, user);
 
   expect(await partialUpload.result).toBe('connection lost');
   expect(await deployment.queryRows('SELECT key FROM files')).toEqual([{ key: fileKey }]);
@@ -73,8 +79,6 @@ test('a kill during an upload keeps the acknowledged file and stores no partial 
 });
 
 test('a kill during series creation keeps the acknowledged series and stores no partial one', async () => {
-  const deployment = await createDeployment();
-  const server = await deployment.startServer();
   const band = await createBand(deployment, server);
   const series = { repeatUntil: getDateIn(70) };
   const acknowledged = await ok(band.postEvents(series));
@@ -86,7 +90,8 @@ test('a kill during series creation keeps the acknowledged series and stores no 
 
   await server.stop();
   await pause.resume();
-  const admin = connectTo(await deployment.startServer(), band.admin);
+  server = await deployment.startServer();
+  const admin = connectTo(server, band.admin);
 
   expect(await interrupted).toBe('connection lost');
   const { events } = await ok(admin.get(`/projects/${band.project.id}/events`));

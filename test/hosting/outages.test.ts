@@ -26,9 +26,7 @@ let previousLogLength = 0;
 const getLog = () => server.getLog().slice(previousLogLength);
 
 beforeEach(async () => {
-  await deployment.queryRows('DELETE FROM events');
-  await deployment.waitForEmptyQueue();
-  deployment.mailServer.mails.length = 0;
+  await deployment.clearEventsAndMail();
   previousLogLength = server.getLog().length;
 });
 

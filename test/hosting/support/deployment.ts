@@ -77,6 +77,13 @@ export class Deployment {
     await expect.poll(listJobs, { timeout: 40_000 }).toEqual([]);
   }
 
+  /** For tests that share a deployment, since a reminder run covers all of its events. */
+  async clearEventsAndMail() {
+    await this.queryRows('DELETE FROM events');
+    await this.waitForEmptyQueue();
+    this.mailServer.mails.length = 0;
+  }
+
   /** Blocks each transaction between its write to `events` and its commit, until `resume`. */
   async pauseEventWrites() {
     await this.queryRows(`
