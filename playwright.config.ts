@@ -32,6 +32,10 @@ const args = [
 
 // The headless shell can neither show notifications nor install an app.
 const FULL_BROWSER_TESTS = 'offline.spec.ts';
+const AUDITS = 'accessibility.spec.ts';
+
+const headless = { launchOptions: { args, executablePath: findHeadlessChromium() } };
+const fullBrowser = { launchOptions: { args, executablePath: chromiumPath() } };
 
 export default defineConfig({
   testDir: 'test/journeys',
@@ -45,16 +49,9 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   projects: [
-    {
-      name: 'headless',
-      testIgnore: FULL_BROWSER_TESTS,
-      use: { launchOptions: { args, executablePath: findHeadlessChromium() } },
-    },
-    {
-      name: 'browser',
-      testMatch: FULL_BROWSER_TESTS,
-      use: { launchOptions: { args, executablePath: chromiumPath() } },
-    },
+    { name: 'journeys-offline', testMatch: FULL_BROWSER_TESTS, use: fullBrowser, workers: 1 },
+    { name: 'journeys', testIgnore: [FULL_BROWSER_TESTS, AUDITS], use: headless },
+    { name: 'audits', testMatch: AUDITS, use: headless },
   ],
   use: {
     viewport: { width: 1280, height: 800 },
