@@ -88,9 +88,9 @@ export class Deployment {
   async pauseEventWrites() {
     await this.queryRows(`
       SELECT pg_advisory_lock(${PAUSE_LOCK_ID});
-      CREATE FUNCTION pause_write() RETURNS trigger LANGUAGE plpgsql AS
+      CREATE OR REPLACE FUNCTION pause_write() RETURNS trigger LANGUAGE plpgsql AS
         'BEGIN PERFORM pg_advisory_xact_lock(${PAUSE_LOCK_ID}); RETURN NULL; END';
-      CREATE TRIGGER pause_write AFTER INSERT OR UPDATE ON events
+      CREATE OR REPLACE TRIGGER pause_write AFTER INSERT OR UPDATE ON events
         FOR EACH ROW EXECUTE FUNCTION pause_write()`);
     const listBlocked = () =>
       this.queryRows(
