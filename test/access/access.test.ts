@@ -41,12 +41,13 @@ it.each(Object.keys(expectations))('%s', async route => {
     return reply.status < 400 ? 'success' : `${reply.status} ${reply.body.code}`;
   }
 
+  const affectsOnlyCaller = method === 'GET' || /^\/(auth|me)\//.test(pattern);
   const shared = await buildWorld(server);
   for (const actor of EVERYONE.filter(name => !allowed.includes(name))) {
     expect(await attempt(shared, actor), actor).toMatch(refusalFor(actor));
   }
   for (const [index, actor] of allowed.entries()) {
-    const world = method === 'GET' || index === 0 ? shared : await buildWorld(server);
+    const world = affectsOnlyCaller || index === 0 ? shared : await buildWorld(server);
     expect(await attempt(world, actor), actor).toBe(gets);
   }
 });

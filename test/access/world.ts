@@ -55,7 +55,7 @@ interface Call {
 interface Expectation {
   /** Everyone else must be refused. */
   allowed: string[];
-  /** Makes what the call needs. It runs in a fresh world for each caller who may change things. */
+  /** Makes what the call needs. It runs in a fresh world for each caller who may change shared data. */
   call?: (world: World, caller: Client) => Call | Promise<Call>;
   /** What those allowed get, where that is not success, such as `400 wrong_code`. */
   gets?: string;

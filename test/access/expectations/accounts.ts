@@ -29,7 +29,7 @@ export default {
   'POST /auth/confirm/resend': { allowed: ['unproven', ...SIGNED_IN] },
   'POST /auth/reset/request': {
     allowed: EVERYONE,
-    call: ({ member }) => ({ body: { email: member.email } }),
+    call: async ({ server }) => ({ body: { email: (await server.person()).email } }),
   },
   'POST /auth/reset': {
     allowed: EVERYONE,
