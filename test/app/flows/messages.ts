@@ -19,7 +19,8 @@ test('a player opens a message from Home, votes and comments', async () => {
   fireEvent.press(await screen.findByText('1 unread'));
   fireEvent.press(await screen.findByText(/^Where/));
   fireEvent.press(await screen.findByLabelText('Park, 0 votes'));
-  expect(await screen.findByLabelText('Park, 1 vote')).toBeChecked();
+  await waitFor(() => expect(server.statuses('POST /polls/:id/vote')).toEqual([200]));
+  await waitFor(() => expect(screen.getByLabelText('Park, 1 vote')).toBeChecked());
 
   const box = await screen.findByLabelText('Write a comment');
   fireEvent.changeText(box, 'If it stays dry');

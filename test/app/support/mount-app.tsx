@@ -10,6 +10,9 @@ import type { MemoryServer } from '../../memory-server/server.ts';
 // With an empty Jest cache, the first query for a lazy screen also waits for Babel to compile it.
 configure({ asyncUtilTimeout: 90_000 });
 
+// React captures a stack for each element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
+
 // The cache's half-hour timers would keep Jest from ending.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
