@@ -32,7 +32,7 @@ export function ServerLink({ keeper }: { keeper: SessionKeeper }): null {
   useEffect(() => {
     if (userId === null) return;
     const refetcher = createLiveRefetcher(client);
-    const offlineSync = startOfflineSync({ api, client, kept: files.kept }, userId);
+    const offlineSync = startOfflineSync({ api, client, persistent: files.persistent }, userId);
     const socket = openLiveSocket({
       serverUrl,
       session: keeper,

@@ -22,11 +22,11 @@ export function useFileInfo(fileKey: string): UseQueryResult<FileInfo> {
 /** A URI for an `Image`. */
 export function usePictureUri(fileKey: string, full = false): UseQueryResult<string> {
   const api = useApi();
-  const { passing } = useDevice().files;
+  const { temporary } = useDevice().files;
   const key = full ? fileKey : `${fileKey}-thumbnail`;
   return useQuery({
     queryKey: [ON_DEVICE, 'picture', key],
-    queryFn: () => fetchInto(passing, key, api, `/files/${fileKey}${full ? '' : '/thumbnail'}`),
+    queryFn: () => fetchInto(temporary, key, api, `/files/${fileKey}${full ? '' : '/thumbnail'}`),
     staleTime: Infinity,
   });
 }
@@ -54,12 +54,14 @@ export interface FileActions {
 export function useFileActions(): FileActions {
   const api = useApi();
   const { t } = useTranslation('files');
-  const { kept, passing, save, print } = useDevice().files;
+  const { persistent, temporary, save, print } = useDevice().files;
 
   async function uriOf(file: Download): Promise<string> {
-    if ('path' in file) return fetchInto(passing, `download-${Date.now()}`, api, file.path);
+    if ('path' in file) return fetchInto(temporary, `download-${Date.now()}`, api, file.path);
     const { fileKey } = file;
-    return (await kept.find(fileKey)) ?? fetchInto(passing, fileKey, api, `/files/${fileKey}`);
+    return (
+      (await persistent.find(fileKey)) ?? fetchInto(temporary, fileKey, api, `/files/${fileKey}`)
+    );
   }
 
   function inWords(cause: unknown): never {

@@ -104,7 +104,7 @@ const SETTLE_MS = 80;
 
 export function usePagePreview(fileId: string, page: number): UseQueryResult<PreviewImage | null> {
   const api = useApi();
-  const { passing } = useDevice().files;
+  const { temporary } = useDevice().files;
   const key = `${fileId}-page-${page}`;
   return useQuery({
     queryKey: [ON_DEVICE, 'picture', key],
@@ -112,7 +112,7 @@ export function usePagePreview(fileId: string, page: number): UseQueryResult<Pre
       // The server draws pages one by one, so those that only scroll past are not asked for.
       await new Promise(resume => setTimeout(resume, SETTLE_MS));
       if (signal.aborted) return null;
-      const uri = await fetchInto(passing, key, api, `/filing-files/${fileId}/pages/${page}`);
+      const uri = await fetchInto(temporary, key, api, `/filing-files/${fileId}/pages/${page}`);
       return new Promise<PreviewImage>((resolve, reject) =>
         Image.getSize(uri, (width, height) => resolve({ uri, width, height }), reject),
       );

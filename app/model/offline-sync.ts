@@ -4,7 +4,11 @@ import { MAX_CHECKED_FILES } from '@ripieno/contract/offline/terms';
 import type { LiveEvent } from '@ripieno/contract/realtime';
 import { isRefusal } from '../services/failures.ts';
 import { getHomeQueryOptions } from './home.ts';
-import { downloadKeptFile, removeKeptFile, type KeptFileServices } from './kept-files.ts';
+import {
+  downloadPersistentFile,
+  removePersistentFile,
+  type PersistentFileServices,
+} from './persistent-files.ts';
 import { applySnapshot } from './offline-snapshot.ts';
 
 /** Gives the visible screen's requests priority. */
@@ -32,7 +36,7 @@ interface OfflineSync {
 
 /** Deletes each revoked file, after downloading the parts that the user now has in its piece. */
 async function replaceRevokedFiles(
-  services: KeptFileServices,
+  services: PersistentFileServices,
   snapshot: OfflineSnapshot,
 ): Promise<void> {
   const parts = snapshot.parts.folders
@@ -43,12 +47,12 @@ async function replaceRevokedFiles(
   async function replaceFile(revokedKey: string): Promise<void> {
     const replacements = parts.filter(({ pieceId }) => pieceId === previousPieceIds?.[revokedKey]);
     try {
-      for (const { fileKey } of replacements) await downloadKeptFile(services, fileKey);
+      for (const { fileKey } of replacements) await downloadPersistentFile(services, fileKey);
     } catch (error) {
       // After a network error the revoked file remains, so the next sync repeats the download.
       if (!isRefusal(error)) throw error;
     }
-    await removeKeptFile(services, revokedKey);
+    await removePersistentFile(services, revokedKey);
   }
 
   await Promise.all(snapshot.revokedFileKeys.map(replaceFile));
@@ -57,15 +61,15 @@ async function replaceRevokedFiles(
 }
 
 /** Home is not part of the snapshot, because a mounted screen almost always fetches it. */
-async function prefetchHome({ api, client }: KeptFileServices): Promise<void> {
+async function prefetchHome({ api, client }: PersistentFileServices): Promise<void> {
   const options = getHomeQueryOptions(api);
   const query = client.getQueryCache().find({ queryKey: options.queryKey });
   if (!query?.isActive()) await client.prefetchQuery(options);
 }
 
-async function syncOfflineData(services: KeptFileServices): Promise<void> {
+async function syncOfflineData(services: PersistentFileServices): Promise<void> {
   const startedAt = Date.now();
-  const storedFileKeys = (await services.kept.list()).map(({ key }) => key);
+  const storedFileKeys = (await services.persistent.list()).map(({ key }) => key);
   const snapshot = await services.api.post<OfflineSnapshot>('/me/offline-snapshot', {
     fileKeys: storedFileKeys.slice(0, MAX_CHECKED_FILES),
   });
@@ -75,7 +79,7 @@ async function syncOfflineData(services: KeptFileServices): Promise<void> {
 }
 
 /** Fetches the offline data of screens that the user has not opened. Syncs never overlap. */
-export function startOfflineSync(services: KeptFileServices, userId: string): OfflineSync {
+export function startOfflineSync(services: PersistentFileServices, userId: string): OfflineSync {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let dueAt = Infinity;
   let lastSync = Promise.resolve();

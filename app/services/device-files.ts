@@ -40,9 +40,9 @@ export interface DeviceFiles {
   /** Reports files dropped on a browser's window or pasted into it, until the result is called. */
   watchDrops?(handlers: DropHandlers): () => void;
   /** For reading offline: files stay until they are removed. */
-  kept: FileCache;
-  /** For pictures and downloads on their way out: the device may drop them. */
-  passing: FileCache;
+  persistent: FileCache;
+  /** For pictures and files to share or print: the device may evict them. */
+  temporary: FileCache;
   /** A download in a browser; the share sheet, which also saves and prints, on a phone. */
   save(uri: string, file: { name: string; mime: string }): Promise<void>;
   /** Prints a PDF, in a browser. */

@@ -19,8 +19,8 @@ export function bindCachesToSession(
   function clearStoredData(): void {
     Promise.all([
       clearOfflineCache(),
-      files.kept.clear(),
-      files.passing.clear(),
+      files.persistent.clear(),
+      files.temporary.clear(),
       notifier.dismissAll(),
     ]).catch(console.warn);
   }

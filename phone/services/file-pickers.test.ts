@@ -25,7 +25,7 @@ describe.each(['pickDocuments', 'pickMedia'])('%s', picker => {
 
   test('leaves no copy once the temporary files are cleared', async () => {
     const [{ body }] = await phoneFiles[picker]();
-    await phoneFiles.passing.clear();
+    await phoneFiles.temporary.clear();
     expect([pickerCopyPath, fileURLToPath(body.uri)].filter(existsSync)).toEqual([]);
   });
 });

@@ -10,8 +10,8 @@ const NAME_LENGTH = 85;
 
 export const phoneFiles: DeviceFiles = {
   ...filePickers,
-  kept: folderCache(`${fs.dirs.DocumentDir}/kept`),
-  passing: {
+  persistent: folderCache(`${fs.dirs.DocumentDir}/kept`),
+  temporary: {
     ...folderCache(`${TEMPORARY_DIRECTORY}/files`),
     clear: () => removePath(TEMPORARY_DIRECTORY),
   },

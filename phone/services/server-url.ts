@@ -40,8 +40,8 @@ export const loadServerUrl = (): Promise<string | null> => AsyncStorage.getItem(
 /** Deletes the previous server's data first, so that none is shown for or sent to `serverUrl`. */
 export async function replaceServerUrl(serverUrl: string, defaultUrl: string): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
-  await phoneFiles.kept.clear();
-  await phoneFiles.passing.clear();
+  await phoneFiles.persistent.clear();
+  await phoneFiles.temporary.clear();
   await AsyncStorage.removeMany(keys.filter(key => !DEVICE_KEYS.includes(key)));
   // `defaultUrl` is not stored, so that an update of the app can change it.
   if (serverUrl !== defaultUrl) await AsyncStorage.setItem(STORAGE_KEY, serverUrl);

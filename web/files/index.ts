@@ -4,8 +4,8 @@ import { choosing } from './choosing.ts';
 
 export const browserFiles: DeviceFiles = {
   ...choosing,
-  kept: browserCache('ripieno-files'),
-  passing: browserCache(),
+  persistent: browserCache('ripieno-files'),
+  temporary: browserCache(),
   save: async (href, { name }) =>
     Object.assign(document.createElement('a'), { href, download: name }).click(),
   print: async uri => (await import('../views/pdf/print.ts')).printPdf(uri),

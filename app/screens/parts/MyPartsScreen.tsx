@@ -4,7 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEnsembleChoice } from '../../contexts/ensemble-choice.tsx';
 import { joinFacts } from '../../formatters/facts.ts';
-import { useKeepFiles } from '../../model/kept-files.ts';
+import { useDownloadPersistentFiles } from '../../model/persistent-files.ts';
 import { useMyParts } from '../../model/parts.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { Button } from '../../widgets/Button.tsx';
@@ -75,7 +75,7 @@ export default function MyPartsScreen({ navigation }: ScreenProps<'Parts'>): Rea
 function SaveAllButton({ folders }: { folders: readonly Folder[] }): ReactNode {
   const { t } = useTranslation('music');
   const saved = useSavedKeys();
-  const keep = useKeepFiles();
+  const download = useDownloadPersistentFiles();
   const keys = folders.flatMap(({ pieces }) =>
     pieces.flatMap(({ parts }) => parts.map(({ fileKey }) => fileKey)),
   );
@@ -87,8 +87,8 @@ function SaveAllButton({ folders }: { folders: readonly Folder[] }): ReactNode {
       icon={done ? 'check' : 'download'}
       label={t(done ? 'mine.allSaved' : 'mine.saveAll')}
       quiet={done}
-      busy={keep.isPending}
-      onPress={() => keep.mutate(missing)}
+      busy={download.isPending}
+      onPress={() => download.mutate(missing)}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFetchAhead } from '../../model/kept-files.ts';
+import { useFetchAhead } from '../../model/persistent-files.ts';
 import { useMyParts } from '../../model/parts.ts';
 import { usePiece } from '../../model/pieces.ts';
 import { neighbourIn, type OpenPart } from '../../model/sheets.ts';

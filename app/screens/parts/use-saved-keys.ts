@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
-import { useKeptFiles } from '../../model/kept-files.ts';
+import { usePersistentFiles } from '../../model/persistent-files.ts';
 
 /** The keys of the files that this device can open offline. */
 export function useSavedKeys(): ReadonlySet<string> {
-  const { data } = useKeptFiles();
+  const { data } = usePersistentFiles();
   return useMemo(() => new Set(data?.map(({ key }) => key)), [data]);
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { useDevice } from '../../contexts/device.tsx';
-import { useForgetFiles, useKeptFile } from '../../model/kept-files.ts';
+import { useRemovePersistentFiles, usePersistentFile } from '../../model/persistent-files.ts';
 import { Grow } from '../../theme/primitives.ts';
 import { Failure } from '../Failure.tsx';
 import { QueryView } from '../QueryView.tsx';
@@ -29,8 +29,8 @@ export function PdfSheet({ reading, onTapMiddle }: PdfSheetProps): ReactNode {
   const device = useDevice();
   const { PdfView } = device.views;
   const { fileKey, page, pages, zoom, fault } = reading;
-  const file = useKeptFile(fileKey);
-  const forget = useForgetFiles();
+  const file = usePersistentFile(fileKey);
+  const removeFiles = useRemovePersistentFiles();
 
   function onTap(across: number): void {
     if (across < TURNING_EDGE) reading.turn(-1);
@@ -41,7 +41,7 @@ export function PdfSheet({ reading, onTapMiddle }: PdfSheetProps): ReactNode {
   function retry(): void {
     if (fault === 'unavailable') return device.reload?.();
     // The fault may lie in this device's copy.
-    forget.mutate([fileKey], { onSettled: () => reading.setFault(undefined) });
+    removeFiles.mutate([fileKey], { onSettled: () => reading.setFault(undefined) });
   }
 
   if (fault) {

@@ -29,7 +29,7 @@ test('a PDF is kept on the phone, read awake, and shared under its own name', as
   const fileKey = await openFile('Flûte 你好 #2.pdf', '%PDF-1.7');
   const { source, onLoadComplete } = await propsOf('Pdf');
   expect(contentAt(source.uri)).toBe('%PDF-1.7');
-  expect(await phoneFiles.kept.list()).toEqual([{ key: fileKey, size: 8 }]);
+  expect(await phoneFiles.persistent.list()).toEqual([{ key: fileKey, size: 8 }]);
   expect(activateKeepAwake).toHaveBeenCalled();
 
   act(() => onLoadComplete(10));
@@ -69,7 +69,7 @@ test('a download that is cut short is not kept', async () => {
     reply.writeHead(200, { 'content-length': 100 }).write('%PDF', () => reply.destroy()),
   );
   await once(cutting.listen(0, '127.0.0.1'), 'listening');
-  const download = phoneFiles.kept.carrierInto('part')({
+  const download = phoneFiles.persistent.carrierInto('part')({
     url: `http://127.0.0.1:${cutting.address().port}`,
     headers: {},
     signal: new AbortController().signal,
@@ -78,7 +78,7 @@ test('a download that is cut short is not kept', async () => {
   await expect(download.finally(() => cutting.close())).rejects.toMatchObject({
     code: 'ECONNRESET',
   });
-  expect(await phoneFiles.kept.find('part')).toBeNull();
+  expect(await phoneFiles.persistent.find('part')).toBeNull();
 });
 
 test('the pickers give nothing when cancelled, and ask for JPEG in place of HEIC', async () => {

@@ -16,7 +16,7 @@ const ANSWER_ROUTE = 'POST /events/:id/rsvp';
 const WAITING_TEXT = 'Waiting to be sent';
 const server = serverForEachTest();
 
-const listStoredFileKeys = async () => (await phoneFiles.kept.list()).map(({ key }) => key);
+const listStoredFileKeys = async () => (await phoneFiles.persistent.list()).map(({ key }) => key);
 const dumpStorage = async () =>
   JSON.stringify(await AsyncStorage.getMany(await AsyncStorage.getAllKeys()));
 const waitUntilStored = (text: string) =>
