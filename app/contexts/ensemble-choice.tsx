@@ -8,6 +8,7 @@ import {
   type EnsembleSelection,
   type ResolvedSelection,
 } from '../model/ensemble-selection.ts';
+import { ensembleKeys } from '../model/query-keys.ts';
 import { useDevice } from './device.tsx';
 import { useRequiredContext } from './required-context.ts';
 import { useAdmittedUserId, useApi } from './session.tsx';
@@ -45,7 +46,7 @@ export function EnsembleChoiceProvider({ children }: { children: ReactNode }): R
     enabled: userId !== null,
   });
   const query = useQuery({
-    queryKey: ['ensembles', 'of', userId],
+    queryKey: ensembleKeys.list(userId),
     queryFn: () => api.get<EnsembleList>('/ensembles'),
     // Waiting for the choice keeps another ensemble from flashing up first.
     enabled: userId !== null && !remembered.isPending,

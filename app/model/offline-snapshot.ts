@@ -2,19 +2,25 @@ import { permits } from '@ripieno/contract/ensembles/terms';
 import type { PieceDetail } from '@ripieno/contract/music/parts';
 import type { OfflineSnapshot } from '@ripieno/contract/offline/snapshot';
 import { hashKey, partialMatchKey, type Query, type QueryClient } from '@tanstack/react-query';
+import { isRefusal } from '../services/failures.ts';
 import { findOfflineQueries, setOfflineData, type CacheEntry } from '../services/offline-cache.ts';
 import { ensembleKeys, musicKeys, scheduleKeys } from './query-keys.ts';
 
 const TOPICS_OUTSIDE_SNAPSHOT: readonly unknown[] = ['home', 'offline'];
 
 interface SnapshotRequest {
+  userId: string;
   /** Epoch milliseconds. */
   startedAt: number;
   storedFileKeys: readonly string[];
 }
 
-function listCacheEntries(snapshot: OfflineSnapshot): CacheEntry[] {
-  const entries: CacheEntry[] = [[musicKeys.myParts, snapshot.parts]];
+function listCacheEntries(snapshot: OfflineSnapshot, userId: string): CacheEntry[] {
+  const summaries = snapshot.ensembles.map(({ sections: _sections, ...summary }) => summary);
+  const entries: CacheEntry[] = [
+    [ensembleKeys.list(userId), { ensembles: summaries }],
+    [musicKeys.myParts, snapshot.parts],
+  ];
   const folderPieces = snapshot.parts.folders.flatMap(({ pieces }) => pieces);
 
   for (const ensemble of snapshot.ensembles) {
@@ -36,11 +42,16 @@ function listCacheEntries(snapshot: OfflineSnapshot): CacheEntry[] {
   return entries;
 }
 
+/** Whether the query's own request is still pending, or failed without a response from the server. */
+function lacksResponse({ state }: Query): boolean {
+  return state.data === undefined && !isRefusal(state.error);
+}
+
 /** Writes `snapshot` to the queries that screens read, and removes those that it no longer has. */
 export function applySnapshot(
   client: QueryClient,
   snapshot: OfflineSnapshot,
-  { startedAt, storedFileKeys }: SnapshotRequest,
+  { userId, startedAt, storedFileKeys }: SnapshotRequest,
 ): void {
   const cache = client.getQueryCache();
   const readableKeys = new Set(storedFileKeys);
@@ -55,10 +66,12 @@ export function applySnapshot(
       readableKeys.has(fileKey),
     );
 
-  const entries = new Map(listCacheEntries(snapshot).map(entry => [hashKey(entry[0]), entry]));
+  const entries = new Map(
+    listCacheEntries(snapshot, userId).map(entry => [hashKey(entry[0]), entry]),
+  );
   for (const [queryHash, entry] of entries) {
     const query = cache.get(queryHash);
-    if (!query || !isUpToDate(query)) setOfflineData(client, entry);
+    if (!query || lacksResponse(query) || !isUpToDate(query)) setOfflineData(client, entry);
   }
   for (const query of findOfflineQueries(client)) {
     if (entries.has(query.queryHash) || TOPICS_OUTSIDE_SNAPSHOT.includes(query.queryKey[0]))

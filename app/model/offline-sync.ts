@@ -67,13 +67,13 @@ async function prefetchHome({ api, client }: PersistentFileServices): Promise<vo
   if (!query?.isActive()) await client.prefetchQuery(options);
 }
 
-async function syncOfflineData(services: PersistentFileServices): Promise<void> {
+async function syncOfflineData(services: PersistentFileServices, userId: string): Promise<void> {
   const startedAt = Date.now();
   const storedFileKeys = (await services.persistent.list()).map(({ key }) => key);
   const snapshot = await services.api.post<OfflineSnapshot>('/me/offline-snapshot', {
     fileKeys: storedFileKeys.slice(0, MAX_CHECKED_FILES),
   });
-  applySnapshot(services.client, snapshot, { startedAt, storedFileKeys });
+  applySnapshot(services.client, snapshot, { userId, startedAt, storedFileKeys });
   await prefetchHome(services);
   await replaceRevokedFiles(services, snapshot);
 }
@@ -94,7 +94,7 @@ export function startOfflineSync(services: PersistentFileServices, userId: strin
 
   async function runSync(): Promise<void> {
     dueAt = Infinity;
-    if (!isStopped) await syncOfflineData(services).catch(() => scheduleSync(RETRY_DELAY));
+    if (!isStopped) await syncOfflineData(services, userId).catch(() => scheduleSync(RETRY_DELAY));
   }
 
   scheduleSync(SYNC_DELAY);

@@ -10,6 +10,7 @@ export const scheduleKeys = {
 };
 
 export const ensembleKeys = {
+  list: (userId: string | null) => ['ensembles', 'of', userId] as const,
   ensemble: (ensembleId?: string) => ['ensembles', ensembleId] as const,
 };
 

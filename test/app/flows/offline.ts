@@ -91,6 +91,14 @@ describe('after a cold start offline', () => {
     expect(await screen.findByText('Finlandia')).toBeOnTheScreen();
   });
 
+  test('My parts lists the folder although GET /ensembles never responded', async () => {
+    server.faults.slow('GET /ensembles');
+    await openSyncedHome();
+    disconnect();
+    await restartApp('/parts');
+    expect(await screen.findByText(/Finlandia/)).toBeOnTheScreen();
+  });
+
   test('a saved part opens', async () => {
     await openSyncedHome();
     await saveAllParts();
