@@ -1,19 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../widgets/EmptyState.tsx';
+import { NotFoundState } from '../widgets/NotFoundState.tsx';
 import { Screen } from '../widgets/Screen.tsx';
-import { useGoBack } from '../widgets/use-go-back.ts';
 
 export default function NotFoundScreen(): ReactNode {
   const { t } = useTranslation();
-  const goBack = useGoBack();
   return (
     <Screen title={t('notFound.title')} back={false}>
-      <EmptyState
+      <NotFoundState
         icon="music-rest-quarter"
         title={t('notFound.heading')}
         text={t('notFound.text')}
-        action={{ label: t('notFound.action'), onPress: goBack }}
+        backButton={{ label: t('notFound.action') }}
       />
     </Screen>
   );

@@ -1,18 +1,25 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { Action } from './Button.tsx';
 import { EmptyState } from './EmptyState.tsx';
+import type { IconName } from './Icon.tsx';
 import { useGoBack } from './use-go-back.ts';
 
-/** For a `not_found` refusal, which a retry would not change. */
-export function NotFoundState({ reason }: { reason: string }): ReactNode {
-  const { t } = useTranslation();
+interface NotFoundStateProps {
+  icon?: IconName;
+  title: string;
+  text: string;
+  /** The button that leaves the screen. */
+  backButton?: Pick<Action, 'label' | 'icon'>;
+}
+
+/** For a record or link that is deleted, expired or inaccessible, which a retry would not change. */
+export function NotFoundState({
+  icon = 'link-off',
+  title,
+  text,
+  backButton,
+}: NotFoundStateProps): ReactNode {
   const goBack = useGoBack();
-  return (
-    <EmptyState
-      icon="link-off"
-      title={t('failure.title')}
-      text={reason}
-      action={{ label: t('back'), icon: 'arrow-left', onPress: goBack }}
-    />
-  );
+  const action = backButton && { ...backButton, onPress: goBack };
+  return <EmptyState icon={icon} title={title} text={text} action={action} />;
 }

@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { isRefusal } from '../services/failures.ts';
 import { Failure } from './Failure.tsx';
 import { NotFoundState } from './NotFoundState.tsx';
@@ -12,9 +13,17 @@ interface QueryViewProps<Data> {
 
 /** A query's data, even if stale; else its failure with a retry; else a shimmer. */
 export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
+  const { t } = useTranslation();
   if (query.data !== undefined) return children(query.data);
-  if (query.error && isRefusal(query.error, 'not_found'))
-    return <NotFoundState reason={query.error.message} />;
+  if (query.error && isRefusal(query.error, 'not_found')) {
+    return (
+      <NotFoundState
+        title={t('failure.title')}
+        text={query.error.message}
+        backButton={{ label: t('back'), icon: 'arrow-left' }}
+      />
+    );
+  }
   if (query.isError || query.isPaused) {
     return <Failure reason={query.error?.message} onRetry={() => void query.refetch()} />;
   }

@@ -2,9 +2,8 @@ import type { FeedPost } from '@ripieno/contract/social/posts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePost } from '../../model/posts.ts';
-import { EmptyState } from '../../widgets/EmptyState.tsx';
+import { NotFoundState } from '../../widgets/NotFoundState.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
-import { useGoBack } from '../../widgets/use-go-back.ts';
 import { WaitingScreen } from '../../widgets/WaitingScreen.tsx';
 
 /** Renders a post's screen, or its loading, error or not-found state. */
@@ -16,17 +15,16 @@ export function PostLoader({
   children(post: FeedPost): ReactNode;
 }): ReactNode {
   const { t } = useTranslation(['social', 'common']);
-  const goBack = useGoBack();
   const query = usePost(postId);
   if (query.data) return children(query.data);
   if (query.data === undefined) return <WaitingScreen title={t('post.title')} queries={[query]} />;
   return (
     <Screen title={t('post.title')}>
-      <EmptyState
+      <NotFoundState
         icon="eye-off-outline"
         title={t('post.missing.title')}
         text={t('post.missing.text')}
-        action={{ label: t('common:back'), onPress: goBack }}
+        backButton={{ label: t('common:back') }}
       />
     </Screen>
   );

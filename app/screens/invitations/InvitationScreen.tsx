@@ -6,7 +6,7 @@ import { useInvitationLink } from '../../model/invitations.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { Body, Stack, Title } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
-import { EmptyState } from '../../widgets/EmptyState.tsx';
+import { NotFoundState } from '../../widgets/NotFoundState.tsx';
 import { Notice } from '../../widgets/Notice.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
@@ -71,7 +71,6 @@ function NextStep({ link, token }: { link: InvitationLink; token: string }): Rea
 export default function InvitationScreen({ route }: ScreenProps<'Invitation'>): ReactNode {
   const { t } = useTranslation('ensembles');
   const { user } = useSession();
-  const leave = useGoBack();
   const { token } = route.params;
   const query = useInvitationLink(token);
 
@@ -86,11 +85,11 @@ export default function InvitationScreen({ route }: ScreenProps<'Invitation'>): 
               <NextStep link={link} token={token} />
             </>
           ) : (
-            <EmptyState
+            <NotFoundState
               icon="email-remove-outline"
               title={t('link.gone')}
               text={t('link.goneText')}
-              action={{ label: t(user ? 'link.toHome' : 'link.toSignIn'), onPress: leave }}
+              backButton={{ label: t(user ? 'link.toHome' : 'link.toSignIn') }}
             />
           )
         }

@@ -8,7 +8,7 @@ import { joinFacts } from '../../formatters/facts.ts';
 import { usePublicPage } from '../../model/public-pages.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { Body, Hairline, Padded } from '../../theme/primitives.ts';
-import { EmptyState } from '../../widgets/EmptyState.tsx';
+import { NotFoundState } from '../../widgets/NotFoundState.tsx';
 import { GroupHeading } from '../../widgets/GroupHeading.tsx';
 import { LinkedText } from '../../widgets/LinkedText.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
@@ -74,7 +74,7 @@ export default function PublicPageScreen({ route }: ScreenProps<'PublicPage'>): 
           page ? (
             <PublicPageContent key={page.id} page={page} />
           ) : (
-            <EmptyState
+            <NotFoundState
               icon="lock-outline"
               title={t('publicPage.missing.title')}
               text={t('publicPage.missing.text')}

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../contexts/session.tsx';
 import { useJoinTarget } from '../../model/requests.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
-import { EmptyState } from '../../widgets/EmptyState.tsx';
+import { NotFoundState } from '../../widgets/NotFoundState.tsx';
 import { QueryView } from '../../widgets/QueryView.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
-import { useGoBack } from '../../widgets/use-go-back.ts';
 import { InlineSignIn } from '../accounts/InlineSignIn.tsx';
 import { AskToJoin } from './AskToJoin.tsx';
 import { JoinHeading } from './JoinHeading.tsx';
@@ -14,7 +13,6 @@ import { JoinHeading } from './JoinHeading.tsx';
 export default function JoinScreen({ route }: ScreenProps<'Join'>): ReactNode {
   const { t } = useTranslation('ensembles');
   const { user } = useSession();
-  const leave = useGoBack();
   const { token } = route.params;
   const query = useJoinTarget(token);
 
@@ -32,11 +30,10 @@ export default function JoinScreen({ route }: ScreenProps<'Join'>): ReactNode {
               )}
             </>
           ) : (
-            <EmptyState
-              icon="link-off"
+            <NotFoundState
               title={t('join.gone')}
               text={t('join.goneText')}
-              action={{ label: t(user ? 'link.toHome' : 'link.toSignIn'), onPress: leave }}
+              backButton={{ label: t(user ? 'link.toHome' : 'link.toSignIn') }}
             />
           )
         }

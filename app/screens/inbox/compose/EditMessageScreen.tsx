@@ -11,8 +11,7 @@ import { SubmitButton } from '../../../widgets/fields/SubmitButton.tsx';
 import { useSchemaForm } from '../../../widgets/fields/use-schema-form.ts';
 import { Screen } from '../../../widgets/Screen.tsx';
 import { useGoBack } from '../../../widgets/use-go-back.ts';
-import { WaitingScreen } from '../../../widgets/WaitingScreen.tsx';
-import { MessageGone } from '../MessageGone.tsx';
+import { MessageLoader } from '../MessageLoader.tsx';
 import { useTargetWords } from '../use-target-words.ts';
 import { ContentFields } from './ContentFields.tsx';
 
@@ -47,13 +46,18 @@ function MessageEditor({ message }: { message: Message }): ReactNode {
 export default function EditMessageScreen({ route }: ScreenProps<'EditMessage'>): ReactNode {
   const { t } = useTranslation('messages');
   const user = useUser();
-  const message = useMessage(route.params.messageId);
-  if (message.data === null) return <MessageGone />;
-  if (!message.data) return <WaitingScreen title={t('edit.title')} queries={[message]} />;
-  if (message.data.authorId === user.id) return <MessageEditor message={message.data} />;
+  const query = useMessage(route.params.messageId);
   return (
-    <Screen title={t('edit.title')}>
-      <EmptyState icon="lock-outline" title={t('edit.authorOnly')} />
-    </Screen>
+    <MessageLoader query={query} loadingTitle={t('edit.title')}>
+      {message =>
+        message.authorId === user.id ? (
+          <MessageEditor message={message} />
+        ) : (
+          <Screen title={t('edit.title')}>
+            <EmptyState icon="lock-outline" title={t('edit.authorOnly')} />
+          </Screen>
+        )
+      }
+    </MessageLoader>
   );
 }
