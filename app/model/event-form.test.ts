@@ -1,4 +1,5 @@
 import { describeIssue } from '@ripieno/contract/problems';
+import '../widgets/fields/use-schema-form.ts';
 import { eventFormSchema, newEventValues, previewSeries, savedEventValues } from './event-form.ts';
 
 const zone = 'Europe/Paris';
@@ -7,10 +8,10 @@ const JANUARY = Date.UTC(2027, 0, 7);
 const tuesday = { ...newEventValues({ project, zone }, [], JANUARY), date: '2027-03-02' };
 const submit = changes => eventFormSchema({ project, zone }).safeParse({ ...tuesday, ...changes });
 
-test('checking the form again and again compiles no code, which the page forbids', () => {
+test('once use-schema-form is loaded, repeated validation does not call eval', () => {
   const compile = jest.spyOn(globalThis, 'Function');
   const schema = eventFormSchema({ project, zone });
-  for (const venue of ['A', 'B', 'C']) schema.safeParse({ ...tuesday, venue }, { jitless: true });
+  for (const venue of ['A', 'B', 'C']) schema.safeParse({ ...tuesday, venue });
   expect(compile).not.toHaveBeenCalled();
   compile.mockRestore();
 });

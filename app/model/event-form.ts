@@ -107,7 +107,6 @@ export function eventFormSchema(setting: EventSetting): z.ZodType<EventInput, Ev
 
     const result = (setting.saved ? editEventInput : createEventsInput).safeParse(
       toInput(values, setting),
-      { jitless: true },
     );
     for (const issue of result.error?.issues ?? []) {
       const name = String(issue.path[0]);

@@ -78,10 +78,7 @@ export function messageFormSchema(ensembleId: string): z.ZodType<MessageInput, M
     const poll = values.hasPoll
       ? { kind: values.pollKind, options: rows.map(row => row.option) }
       : null;
-    const result = messageInput.safeParse(
-      { ...values, ...targetOf(ensembleId, values), poll },
-      { jitless: true },
-    );
+    const result = messageInput.safeParse({ ...values, ...targetOf(ensembleId, values), poll });
     for (const issue of result.error?.issues ?? []) {
       const [name, , index] = issue.path;
       const field = name === 'targetIds' ? [values.targetKind] : rows[Number(index)]?.field;

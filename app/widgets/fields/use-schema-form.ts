@@ -12,9 +12,13 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type * as z from 'zod';
+import * as z from 'zod';
 import { Refusal, SignInChanged, Unreachable } from '../../services/failures.ts';
 import { useUnsavedGuard } from './use-unsaved-guard.ts';
+
+// Otherwise zod compiles object schemas with eval, which the Content Security Policy forbids.
+// Only forms parse objects. In an entry point, this call would add zod to the first-visit bundle.
+z.config({ jitless: true });
 
 interface SchemaFormOptions<Values extends FieldValues, Parsed> {
   schema: z.ZodType<Parsed, Values>;
@@ -45,8 +49,7 @@ function resolveInWords<Values extends FieldValues, Parsed>(
   t: TFunction<'problems'>,
 ): Resolver<Values, unknown, Parsed> {
   return (values, _context, options) => {
-    // Otherwise zod compiles the schema with eval, which the page's security policy forbids.
-    const result = schema.safeParse(values, { jitless: true });
+    const result = schema.safeParse(values);
     if (result.success) return { values: result.data, errors: {} };
     const errors: Record<string, FieldError> = {};
     for (const issue of result.error.issues) {
