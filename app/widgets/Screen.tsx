@@ -16,7 +16,7 @@ interface ScreenFrameProps extends ScreenHeaderProps {
   layout?: 'scroll' | 'form' | 'fill';
   /** Keeps the header, content and footer in one readable column. A form is by default. */
   centered?: boolean;
-  /** Stays at the bottom, above the keyboard. */
+  /** Stays at the bottom, above the keyboard. A form's `FooterSubmitButton` renders below it. */
   footer?: ReactNode;
   onRefresh?: Refresh;
   children?: ReactNode;
@@ -39,7 +39,6 @@ export function Screen({
   const inDetailPane = useContext(InDetailPane);
   const { aboveTabBar } = useContext(Surroundings);
   const [submitAction, setSubmitAction] = useState<ButtonProps>();
-  const footerContent = submitAction ? <Button {...submitAction} /> : footer;
 
   useEffect(() => {
     if (!inDetailPane) navigation.setOptions({ title: header.title });
@@ -59,11 +58,14 @@ export function Screen({
               </RefreshScrollView>
             )}
           </SetSubmitAction>
-          {!!footerContent && (
+          {!!(footer || submitAction) && (
             <>
               <Hairline />
               <ScreenColumn>
-                <Padded>{footerContent}</Padded>
+                <Padded>
+                  {footer}
+                  {submitAction && <Button {...submitAction} />}
+                </Padded>
               </ScreenColumn>
             </>
           )}

@@ -18,7 +18,7 @@ import { Form } from '../../widgets/fields/Form.tsx';
 import { MultilineField } from '../../widgets/fields/MultilineField.tsx';
 import { NumberField } from '../../widgets/fields/NumberField.tsx';
 import { SelectField } from '../../widgets/fields/SelectField.tsx';
-import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
+import { FooterSubmitButton } from '../../widgets/fields/FooterSubmitButton.tsx';
 import { SwitchField } from '../../widgets/fields/SwitchField.tsx';
 import { TextField } from '../../widgets/fields/TextField.tsx';
 import { useInstrumentOptions } from '../../widgets/fields/use-instrument-options.ts';
@@ -76,9 +76,6 @@ export function AnnouncementEditor({ profile, saved }: AnnouncementEditorProps):
       layout="form"
       title={t(saved ? 'announcementEditor.edit' : 'announcements.add')}
       header={<ConfirmBanner />}
-      footer={
-        <SubmitButton form={form} label={t(saved ? 'common:save' : 'announcementEditor.publish')} />
-      }
     >
       <Form form={form}>
         <SelectField name="instrument" label={t('filters.instrument')} options={instruments} />
@@ -108,6 +105,7 @@ export function AnnouncementEditor({ profile, saved }: AnnouncementEditorProps):
           />
         )}
         <Notice icon="eye-outline">{t('announcementEditor.shows', { days })}</Notice>
+        <FooterSubmitButton label={t(saved ? 'common:save' : 'announcementEditor.publish')} />
       </Form>
     </Screen>
   );

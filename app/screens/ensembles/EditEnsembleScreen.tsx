@@ -6,7 +6,7 @@ import { getTimeZoneOptions } from '../../model/time-zones.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { editedOnly } from '../../widgets/fields/edited-only.ts';
 import { Form } from '../../widgets/fields/Form.tsx';
-import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
+import { FooterSubmitButton } from '../../widgets/fields/FooterSubmitButton.tsx';
 import { SwitchField } from '../../widgets/fields/SwitchField.tsx';
 import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
 import { Screen } from '../../widgets/Screen.tsx';
@@ -34,13 +34,7 @@ function DetailsForm({ ensemble }: { ensemble: Ensemble }): ReactNode {
   });
 
   return (
-    <Screen
-      title={t('settings.details')}
-      subtitle={name}
-      layout="form"
-      header={<ConfirmBanner />}
-      footer={<SubmitButton form={form} label={t('common:save')} />}
-    >
+    <Screen title={t('settings.details')} subtitle={name} layout="form" header={<ConfirmBanner />}>
       <Form form={form}>
         <EnsembleFields
           zones={zones}
@@ -52,6 +46,7 @@ function DetailsForm({ ensemble }: { ensemble: Ensemble }): ReactNode {
           label={t('settings.isPublic')}
           hint={t('settings.isPublicHint')}
         />
+        <FooterSubmitButton label={t('common:save')} />
       </Form>
     </Screen>
   );

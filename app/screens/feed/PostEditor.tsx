@@ -9,7 +9,7 @@ import { useSavePost } from '../../model/posts.ts';
 import { ChoiceField } from '../../widgets/fields/ChoiceField.tsx';
 import { Form } from '../../widgets/fields/Form.tsx';
 import { MultilineField } from '../../widgets/fields/MultilineField.tsx';
-import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
+import { FooterSubmitButton } from '../../widgets/fields/FooterSubmitButton.tsx';
 import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
 import { PictureField } from '../../widgets/files/PictureField.tsx';
 import { Notice } from '../../widgets/Notice.tsx';
@@ -45,12 +45,7 @@ export function PostEditor({ post, authorId }: PostEditorProps): ReactNode {
   const visibility = form.watch('authorId') === user.id ? profileVisibility : 'ensemble';
 
   return (
-    <Screen
-      layout="form"
-      title={t(post ? 'post.edit' : 'post.new')}
-      header={<ConfirmBanner />}
-      footer={<SubmitButton form={form} label={t(post ? 'common:save' : 'post.publish')} />}
-    >
+    <Screen layout="form" title={t(post ? 'post.edit' : 'post.new')} header={<ConfirmBanner />}>
       <Form form={form}>
         {!post && ensembles.length > 0 && (
           <ChoiceField
@@ -64,6 +59,7 @@ export function PostEditor({ post, authorId }: PostEditorProps): ReactNode {
         <Notice icon={visibility === 'privateProfile' ? 'lock-outline' : 'earth'}>
           {t(`post.visibility.${visibility}`)}
         </Notice>
+        <FooterSubmitButton label={t(post ? 'common:save' : 'post.publish')} />
       </Form>
     </Screen>
   );

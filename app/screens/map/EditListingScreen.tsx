@@ -9,7 +9,7 @@ import { useOwnProfile } from '../../model/profiles.ts';
 import type { ScreenProps } from '../../navigation/route-table.ts';
 import { Form } from '../../widgets/fields/Form.tsx';
 import { MultilineField } from '../../widgets/fields/MultilineField.tsx';
-import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
+import { FooterSubmitButton } from '../../widgets/fields/FooterSubmitButton.tsx';
 import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
 import { PlaceField } from '../../widgets/map/PlaceField.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
@@ -56,12 +56,7 @@ function ListingEditor({ ensemble, saved, near }: ListingEditorProps): ReactNode
     },
   });
   return (
-    <Screen
-      layout="form"
-      title={t('listing.title')}
-      subtitle={ensemble.name}
-      footer={<SubmitButton form={form} label={t('common:save')} />}
-    >
+    <Screen layout="form" title={t('listing.title')} subtitle={ensemble.name}>
       <PrivateEnsembleNotice ensemble={ensemble} />
       <Form form={form}>
         <MultilineField
@@ -70,6 +65,7 @@ function ListingEditor({ ensemble, saved, near }: ListingEditorProps): ReactNode
           hint={t('listing.descriptionHint')}
         />
         <PlaceField exact near={near} label={t('listing.place')} hint={t('listing.placeHint')} />
+        <FooterSubmitButton label={t('common:save')} />
       </Form>
     </Screen>
   );

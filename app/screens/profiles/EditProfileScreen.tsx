@@ -7,7 +7,7 @@ import { useOwnProfile, useSaveProfile } from '../../model/profiles.ts';
 import { RowTitle } from '../../theme/primitives.ts';
 import { Form } from '../../widgets/fields/Form.tsx';
 import { MultilineField } from '../../widgets/fields/MultilineField.tsx';
-import { SubmitButton } from '../../widgets/fields/SubmitButton.tsx';
+import { FooterSubmitButton } from '../../widgets/fields/FooterSubmitButton.tsx';
 import { SwitchField } from '../../widgets/fields/SwitchField.tsx';
 import { TextField } from '../../widgets/fields/TextField.tsx';
 import { useSchemaForm } from '../../widgets/fields/use-schema-form.ts';
@@ -37,11 +37,7 @@ function ProfileEditor({ saved }: { saved: OwnProfile }): ReactNode {
     onSubmit: input => save.mutateAsync(input).then(goBack),
   });
   return (
-    <Screen
-      layout="form"
-      title={t(isMusician ? 'profileEditor.title' : 'profileEditor.ownCity')}
-      footer={<SubmitButton form={form} label={t('common:save')} />}
-    >
+    <Screen layout="form" title={t(isMusician ? 'profileEditor.title' : 'profileEditor.ownCity')}>
       <Form form={form}>
         {isMusician && (
           <>
@@ -69,6 +65,7 @@ function ProfileEditor({ saved }: { saved: OwnProfile }): ReactNode {
             />
           </>
         )}
+        <FooterSubmitButton label={t('common:save')} />
       </Form>
     </Screen>
   );

@@ -17,7 +17,7 @@ import { ChoiceField } from '../../../widgets/fields/ChoiceField.tsx';
 import { Form } from '../../../widgets/fields/Form.tsx';
 import { MultiChoiceField } from '../../../widgets/fields/MultiChoiceField.tsx';
 import { MultilineField } from '../../../widgets/fields/MultilineField.tsx';
-import { SubmitButton } from '../../../widgets/fields/SubmitButton.tsx';
+import { FooterSubmitButton } from '../../../widgets/fields/FooterSubmitButton.tsx';
 import { TextField } from '../../../widgets/fields/TextField.tsx';
 import { TimeField } from '../../../widgets/fields/TimeField.tsx';
 import { useSchemaForm } from '../../../widgets/fields/use-schema-form.ts';
@@ -71,7 +71,6 @@ export function EventEditor({
       layout="form"
       title={t(saved ? 'eventEditor.edit' : 'eventEditor.add')}
       subtitle={joinFacts(project.theme, dates.dateRange(project.startDate, project.endDate))}
-      footer={<SubmitButton form={form} label={action} />}
     >
       <Form form={form}>
         {saved && <ScopeField event={saved} />}
@@ -114,6 +113,7 @@ export function EventEditor({
           hint={t('eventEditor.notesHint')}
         />
         <PublicEventField isPublic={values.isPublic} project={project} ensemble={ensemble} />
+        <FooterSubmitButton label={action} />
       </Form>
       {children}
     </Screen>

@@ -16,7 +16,7 @@ import { useSendMessage } from '../../../model/messages.ts';
 import { isRefusal } from '../../../services/failures.ts';
 import { useConfirm } from '../../../widgets/confirm.tsx';
 import { Form } from '../../../widgets/fields/Form.tsx';
-import { SubmitButton } from '../../../widgets/fields/SubmitButton.tsx';
+import { FooterSubmitButton } from '../../../widgets/fields/FooterSubmitButton.tsx';
 import { SwitchField } from '../../../widgets/fields/SwitchField.tsx';
 import { useSchemaForm } from '../../../widgets/fields/use-schema-form.ts';
 import { Notice } from '../../../widgets/Notice.tsx';
@@ -92,15 +92,10 @@ export function ComposeForm({ ensemble, restored, keep }: ComposeFormProps): Rea
     setIsResumed(false);
   }
 
-  const footer = (
-    <>
-      {sending.isError && (
-        <Remark icon="alert-circle-outline" tone="danger">
-          {isRefusal(sending.error) ? sending.error.message : t('compose.unconfirmed')}
-        </Remark>
-      )}
-      <SubmitButton form={form} icon="send" label={t('compose.send')} />
-    </>
+  const sendFailure = sending.isError && (
+    <Remark icon="alert-circle-outline" tone="danger">
+      {isRefusal(sending.error) ? sending.error.message : t('compose.unconfirmed')}
+    </Remark>
   );
 
   return (
@@ -114,7 +109,7 @@ export function ComposeForm({ ensemble, restored, keep }: ComposeFormProps): Rea
           <OfflineBanner />
         </>
       }
-      footer={footer}
+      footer={sendFailure}
     >
       {isResumed && (
         <Notice action={{ label: t('compose.discard'), onPress: () => void discard() }}>
@@ -131,6 +126,7 @@ export function ComposeForm({ ensemble, restored, keep }: ComposeFormProps): Rea
           label={t('compose.emailCopy')}
           hint={t('compose.emailCopyHint')}
         />
+        <FooterSubmitButton icon="send" label={t('compose.send')} />
       </Form>
     </Screen>
   );

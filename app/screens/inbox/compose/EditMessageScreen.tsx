@@ -7,7 +7,7 @@ import type { ScreenProps } from '../../../navigation/route-table.ts';
 import { Detail } from '../../../theme/primitives.ts';
 import { EmptyState } from '../../../widgets/EmptyState.tsx';
 import { Form } from '../../../widgets/fields/Form.tsx';
-import { SubmitButton } from '../../../widgets/fields/SubmitButton.tsx';
+import { FooterSubmitButton } from '../../../widgets/fields/FooterSubmitButton.tsx';
 import { useSchemaForm } from '../../../widgets/fields/use-schema-form.ts';
 import { Screen } from '../../../widgets/Screen.tsx';
 import { useGoBack } from '../../../widgets/use-go-back.ts';
@@ -29,15 +29,11 @@ function MessageEditor({ message }: { message: Message }): ReactNode {
     },
   });
   return (
-    <Screen
-      layout="form"
-      title={t('edit.title')}
-      subtitle={target}
-      footer={<SubmitButton form={form} label={t('common:save')} />}
-    >
+    <Screen layout="form" title={t('edit.title')} subtitle={target}>
       <Form form={form}>
         <ContentFields ensembleId={message.ensembleId} />
         <Detail>{t('edit.effect')}</Detail>
+        <FooterSubmitButton label={t('common:save')} />
       </Form>
     </Screen>
   );
