@@ -8,6 +8,7 @@ import { onlineManager } from '@tanstack/react-query';
 import type { Api } from './api.ts';
 import { subscribeToResume } from './connectivity.ts';
 import { Refusal } from './failures.ts';
+import { Subscribable } from './subscribable.ts';
 
 const RETRY_INTERVAL = 15 * SECOND;
 /** A request that takes longer shows its answer as waiting. */
@@ -56,20 +57,16 @@ export async function readStoredAnswers(userId: string | null): Promise<QueuedAn
 }
 
 /** One user's unconfirmed answers, at most one for each event. They persist across restarts. */
-export class AnswerQueue {
+export class AnswerQueue extends Subscribable {
   private entries: readonly QueuedAnswer[] = [];
   private isRunning = false;
   private readonly inFlightEventIds = new Set<string>();
-  private readonly listeners = new Set<() => void>();
 
-  constructor(private readonly options: AnswerQueueOptions) {}
+  constructor(private readonly options: AnswerQueueOptions) {
+    super();
+  }
 
   readonly getEntries = (): readonly QueuedAnswer[] => this.entries;
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
 
   findEntry(eventId: string): QueuedAnswer | undefined {
     return this.entries.find(({ event }) => event.id === eventId);
@@ -188,6 +185,6 @@ export class AnswerQueue {
 
   private setEntries(entries: readonly QueuedAnswer[]): void {
     this.entries = entries;
-    this.listeners.forEach(listener => listener());
+    this.notifyListeners();
   }
 }

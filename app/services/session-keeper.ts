@@ -3,6 +3,7 @@ import type { SessionVault, Tokens } from './device.ts';
 import { isRefusal, Refusal, SignInChanged } from './failures.ts';
 import type { Call, Send } from './http.ts';
 import { recallSignIn, rememberSignIn } from './remembered-sign-in.ts';
+import { Subscribable } from './subscribable.ts';
 import { clearUserStorage } from './user-storage.ts';
 
 export type SessionState =
@@ -20,7 +21,7 @@ export type SessionState =
 const SIGNED_OUT: SessionState = { state: 'signedOut', user: null };
 
 /** Knows who is signed in, holds their tokens and sends calls in their name. */
-export class SessionKeeper {
+export class SessionKeeper extends Subscribable {
   private current: SessionState = { state: 'loading', user: null };
   private tokens: Tokens | null = null;
   private refreshing: Promise<string> | null = null;
@@ -29,19 +30,15 @@ export class SessionKeeper {
   /** Outlasts an expired or suspended sign-in, whose drafts and queued answers remain stored. */
   private lastUserId: string | undefined;
   private loggingOut: Promise<unknown> = Promise.resolve();
-  private readonly listeners = new Set<() => void>();
 
   constructor(
     private readonly http: Send,
     private readonly vault: SessionVault,
-  ) {}
+  ) {
+    super();
+  }
 
   readonly snapshot = (): SessionState => this.current;
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
 
   /** Opens as the remembered user at once, and lets the server correct that when it answers. */
   async restore(): Promise<void> {
@@ -211,6 +208,6 @@ export class SessionKeeper {
     if (JSON.stringify(next) === JSON.stringify(this.current)) return;
     this.current = next;
     this.lastUserId = next.user?.id ?? this.lastUserId;
-    this.listeners.forEach(listener => listener());
+    this.notifyListeners();
   }
 }

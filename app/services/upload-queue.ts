@@ -2,6 +2,7 @@ import type { FileInfo } from '@ripieno/contract/files/schemas';
 import { onlineManager } from '@tanstack/react-query';
 import type { LocalFile } from './device-files.ts';
 import type { Transfer } from './http.ts';
+import { Subscribable } from './subscribable.ts';
 
 const AT_ONCE = 3;
 
@@ -18,20 +19,16 @@ export interface Upload {
 }
 
 /** Sends files a few at a time, and lists them in the order in which they were added. */
-export class UploadQueue {
+export class UploadQueue extends Subscribable {
   private uploads: readonly Upload[] = [];
   private lastId = 0;
   private readonly sending = new Map<number, AbortController>();
-  private readonly listeners = new Set<() => void>();
 
-  constructor(private readonly send: (file: LocalFile, transfer: Transfer) => Promise<FileInfo>) {}
+  constructor(private readonly send: (file: LocalFile, transfer: Transfer) => Promise<FileInfo>) {
+    super();
+  }
 
   readonly snapshot = (): readonly Upload[] => this.uploads;
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
 
   readonly add = (files: readonly LocalFile[]): void => {
     const added = files.map((local): Upload => ({
@@ -90,6 +87,6 @@ export class UploadQueue {
 
   private publish(uploads: readonly Upload[]): void {
     this.uploads = uploads;
-    this.listeners.forEach(listener => listener());
+    this.notifyListeners();
   }
 }
