@@ -9,8 +9,6 @@ import { Stack } from '../../theme/primitives.ts';
 import { CommentList } from '../../widgets/comments/CommentList.tsx';
 import { CommentComposer } from '../../widgets/comments/CommentComposer.tsx';
 import { GroupHeading } from '../../widgets/GroupHeading.tsx';
-import { MoreButton } from '../../widgets/MoreButton.tsx';
-import { QueryView } from '../../widgets/QueryView.tsx';
 import { RefreshScrollView } from '../../widgets/RefreshScrollView.tsx';
 import { Remark } from '../../widgets/Remark.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
@@ -46,17 +44,12 @@ function PostWithComments({ post }: { post: FeedPost }): ReactNode {
       <RefreshScrollView {...scrollProps}>
         <PostView post={post} />
         <GroupHeading>{t('comments:title')}</GroupHeading>
-        <MoreButton pages={comments} label={t('comments:earlier')} />
-        <QueryView query={comments}>
-          {({ pages }) => (
-            <CommentList
-              subjectType="post_comment"
-              comments={pages.flatMap(page => page.comments).reverse()}
-              moderates={post.canManage}
-              {...commentActions}
-            />
-          )}
-        </QueryView>
+        <CommentList
+          subjectType="post_comment"
+          query={comments}
+          moderates={post.canManage}
+          {...commentActions}
+        />
       </RefreshScrollView>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import type { Comment } from '@ripieno/contract/comments';
+import type { Comment, CommentPage } from '@ripieno/contract/comments';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,9 +6,12 @@ import { styled } from 'styled-components/native';
 import { joinFacts } from '../../formatters/facts.ts';
 import { usePersonName } from '../../formatters/use-person-name.ts';
 import { useSentAt } from '../../formatters/use-sent-at.ts';
+import type { Pages } from '../../model/pages.ts';
 import { GUTTER } from '../../theme/measures.ts';
 import { Body, Detail, Grow, Inline, Padded, Strong } from '../../theme/primitives.ts';
 import { LinkedText } from '../LinkedText.tsx';
+import { MoreButton } from '../MoreButton.tsx';
+import { QueryView } from '../QueryView.tsx';
 import { CommentMenu, type CommentActions } from './CommentMenu.tsx';
 
 const Line = styled(Inline)`
@@ -24,8 +27,25 @@ const Byline = styled(Inline)`
   row-gap: 0px;
 `;
 
-/** Comments in the order given, at full width. It does not scroll by itself. */
+/** The loaded comments, oldest first, below a button for earlier ones. It does not scroll by itself. */
 export function CommentList({
+  query,
+  ...actions
+}: CommentActions & { query: Pages<CommentPage> }): ReactNode {
+  const { t } = useTranslation('comments');
+  return (
+    <>
+      <MoreButton pages={query} label={t('earlier')} />
+      <QueryView query={query}>
+        {({ pages }) => (
+          <CommentRows comments={pages.flatMap(page => page.comments).reverse()} {...actions} />
+        )}
+      </QueryView>
+    </>
+  );
+}
+
+function CommentRows({
   comments,
   ...actions
 }: CommentActions & { comments: readonly Comment[] }): ReactNode {

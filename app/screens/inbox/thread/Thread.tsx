@@ -18,8 +18,6 @@ import { AttachmentList } from '../../../widgets/files/AttachmentList.tsx';
 import { GroupHeading } from '../../../widgets/GroupHeading.tsx';
 import { LinkedText } from '../../../widgets/LinkedText.tsx';
 import type { MenuItem } from '../../../widgets/Menu.tsx';
-import { MoreButton } from '../../../widgets/MoreButton.tsx';
-import { QueryView } from '../../../widgets/QueryView.tsx';
 import { RefreshScrollView } from '../../../widgets/RefreshScrollView.tsx';
 import { Remark } from '../../../widgets/Remark.tsx';
 import { Screen } from '../../../widgets/Screen.tsx';
@@ -93,18 +91,13 @@ export function Thread({ message, comments, onRefresh, onDeleted }: ThreadProps)
         {commentCount > 0 && (
           <GroupHeading>{t('comments:count', { count: commentCount })}</GroupHeading>
         )}
-        <MoreButton pages={comments} label={t('comments:earlier')} />
-        <QueryView query={comments}>
-          {({ pages }) => (
-            <CommentList
-              subjectType="message_comment"
-              comments={pages.flatMap(page => page.comments).reverse()}
-              moderates={organizes}
-              moreItems={moreItems}
-              {...commentActions}
-            />
-          )}
-        </QueryView>
+        <CommentList
+          subjectType="message_comment"
+          query={comments}
+          moderates={organizes}
+          moreItems={moreItems}
+          {...commentActions}
+        />
       </RefreshScrollView>
     </Screen>
   );
