@@ -1,6 +1,7 @@
 import { describeIssue } from '@ripieno/contract/problems';
 import '../widgets/fields/use-schema-form.ts';
-import { eventFormSchema, newEventValues, previewSeries, savedEventValues } from './event-form.ts';
+import { newEventValues, savedEventValues } from './event-form-defaults.ts';
+import { eventFormSchema, previewSeries } from './event-form.ts';
 
 const zone = 'Europe/Paris';
 const project = { startDate: '2027-03-01', endDate: '2027-04-30' };

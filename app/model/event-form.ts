@@ -1,21 +1,18 @@
-import { addDays } from '@ripieno/contract/plain-dates';
 import {
   createEventsInput,
   editEventInput,
   type CreateEventsInput,
   type EditEventInput,
   type EventDetail,
-  type EventSummary,
 } from '@ripieno/contract/schedule/events';
 import type { Project } from '@ripieno/contract/schedule/projects';
 import { weeklySeries, type WeeklySeries } from '@ripieno/contract/schedule/series';
 import { EVENT_TYPES, SERIES_SCOPES } from '@ripieno/contract/schedule/terms';
 import { plainDate } from '@ripieno/contract/values';
 import * as z from 'zod';
-import { readAsUtc, toWallClock } from '../formatters/zones.ts';
-import { toInstants, toTypedTimes } from './event-times.ts';
+import { toInstants } from './event-times.ts';
 
-const clockTime = z.iso.time({ precision: -1, error: 'time' });
+export const clockTime = z.iso.time({ precision: -1, error: 'time' });
 export const isDate = (value: string): boolean => plainDate.safeParse(value).success;
 
 // Only what the form adds is checked here. The contract's schemas judge the result.
@@ -114,82 +111,4 @@ export function eventFormSchema(setting: EventSetting): z.ZodType<EventInput, Ev
     }
     return result.data ?? z.NEVER;
   });
-}
-
-/** The latest rehearsal of the longest series, so that a dress rehearsal does not set the pattern. */
-function usualRehearsal(planned: readonly EventSummary[]): EventSummary | undefined {
-  const lengths = new Map<string, number>();
-  let usual: { event: EventSummary; length: number } | undefined;
-  for (const event of planned.filter(({ type }) => type === 'rehearsal')) {
-    const series = event.seriesId ?? event.id;
-    const length = (lengths.get(series) ?? 0) + 1;
-    lengths.set(series, length);
-    if (length >= (usual?.length ?? 0)) usual = { event, length };
-  }
-  return usual?.event;
-}
-
-/** The first day still to come in the project, at the time and place of its usual rehearsal. */
-export function newEventValues(
-  { project, zone }: EventSetting,
-  planned: readonly EventSummary[],
-  now: number,
-): EventValues {
-  const usual = usualRehearsal(planned);
-  const { startTime, endTime } = usual
-    ? toTypedTimes(usual, zone)
-    : { startTime: '19:30', endTime: '21:30' };
-  const clock = toWallClock(now, zone);
-  const soonest = clock.time < startTime ? clock.date : addDays(clock.date, 1);
-  const isRunning = soonest >= project.startDate && soonest <= project.endDate;
-  return {
-    type: 'rehearsal',
-    title: '',
-    date: isRunning ? soonest : project.startDate,
-    startTime,
-    endTime,
-    lastsDays: false,
-    endDate: '',
-    callTime: '',
-    venue: usual?.venue ?? '',
-    notes: '',
-    involves: 'everyone',
-    sectionIds: [],
-    isPublic: false,
-    repeats: false,
-    repeatUntil: project.endDate,
-    skipDates: [],
-    scope: 'this',
-  };
-}
-
-/** Moves a new event to the day and time that a link asks for. It keeps its length. */
-export function startingAt(
-  values: EventValues,
-  { date = '', time = values.startTime }: { date?: string; time?: string },
-): EventValues {
-  if (!isDate(date) || !clockTime.safeParse(time).success) return values;
-  const at = (clock: string): number => readAsUtc({ date, time: clock });
-  const end = toWallClock(at(time) + at(values.endTime) - at(values.startTime), 'UTC');
-  return { ...values, date, startTime: time, endTime: end.time };
-}
-
-export function savedEventValues(event: EventDetail, zone: string): EventValues {
-  const { type, title, venue, notes, sectionIds, isPublic } = event;
-  const times = toTypedTimes(event, zone);
-  return {
-    type,
-    title,
-    venue,
-    notes,
-    sectionIds,
-    isPublic,
-    ...times,
-    lastsDays: times.endDate !== '',
-    involves: sectionIds.length > 0 ? 'sections' : 'everyone',
-    repeats: false,
-    repeatUntil: '',
-    skipDates: [],
-    scope: 'this',
-  };
 }

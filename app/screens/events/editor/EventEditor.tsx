@@ -6,10 +6,10 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinFacts } from '../../../formatters/facts.ts';
 import { useDates } from '../../../formatters/use-dates.ts';
+import { savedEventValues } from '../../../model/event-form-defaults.ts';
 import {
   eventFormSchema,
   previewSeries,
-  savedEventValues,
   type EventInput,
   type EventValues,
 } from '../../../model/event-form.ts';
