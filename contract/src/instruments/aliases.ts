@@ -37,7 +37,7 @@ export type Meaning = Instrument | Ambiguous | Whole;
 /** Names before the bar, abbreviations after it. */
 export const ALIASES: Partial<Record<Meaning, string>> = {
   piccolo: `piccolo piccoli piccoloflöte piccolofluit flautopiccolo flautapiccolo petiteflûte kleineflöte kleinefluit pikkolo pikkoloflöte flautín flautim ottavino | picc pic ott ftin fltin pteflute ptefl klflote klfl`,
-  flute: `flûte flöte fluit flauta flauto flauti querflöte traversflöte dwarsfluit grandeflûte großeflöte flûtetraversière flautatravesera flautatraversa flautatransversal flautotraverso traverso traversiere | fl flt flte fla flaut fta flta`,
+  flute: `flûte flöte fluit flauta flauto flauti querflöte traversflöte dwarsfluit grandeflûte großeflöte flûtetraversière flautatravesera flautatraversa flautatransversal flautotraverso traverso traversiere | fl flt flte fla flaut fta flta querfl`,
   alto_flute: '| afl',
   recorder: `recorder flûteàbec flûtesàbec blockflöte blokfluit flautadulce flautadepico flautodolce flautidolci | rec blfl`,
   oboe: 'oboe oboi hautbois hautboy hobo hoboe oboedamore hautboisdamour | ob htb hb hbs hbois htbs htbois hautb',
@@ -45,8 +45,8 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
   bassoon:
     'bassoon basoon basson fagott fagotte fagot fagotto fagotti | bsn bssn bn fg fag fgt bson bsoon',
   contrabassoon: 'doublebassoon | cbsn cbn cfg kfg cfag',
-  eb_clarinet: 'petiteclarinette requinto requint requinta | ptecl pteclar req rqto',
-  clarinet: `clarinet clarinette clarinete clarinetto clarinetti klarinet klarinett klarinette clarionet | cl clar clari clarin clt clrt clte clnt kl klar`,
+  eb_clarinet: 'petiteclarinette requinto requint requinta quartino | ptecl pteclar req rqto',
+  clarinet: `clarinet clarinette clarinete clarinetto clarinetti klarinet klarinett klarinette clarionet | cl clar clari clarin clt clrt clte cte clnt kl klar klari`,
   basset_horn: 'bassethorn bassetthorn bassethoorn cordebasset cornodibassetto cornidibassetto',
   alto_clarinet: '| acl',
   bass_clarinet: 'clarone baseclarinet | bcl bclar',
@@ -56,7 +56,7 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
   soprano_sax: '| ssax ssx sxs',
   alto_sax: '| asax asaxophone asx sxa saxa saxoa',
   tenor_sax: '| tsax tsaxophone tsx sxt saxt saxot',
-  baritone_sax: '| bsax bsx',
+  baritone_sax: '| bsax bsx sbaritono',
 
   horn: `frenchhorn waldhorn waldhörner waldhoorn fransehoorn cordharmonie trompa trompes cornofrancés cornofrancese mellophone mellophon mellofoon melófono | tpa mello fh fhn frhn frhorn`,
   'horn?': 'horn hörner hoorn corno corni | hn hrn crn',
@@ -86,19 +86,19 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
     snaredrum sidedrum bassdrum basedrum marchingbassdrum kickdrum tenordrum fielddrum quaddrum tomdrum brakedrum congadrum bongodrum handdrum logdrum oceandrum taikodrum
     snare cymbal crashcymbal suspendedcymbal triangle tambourine conga bongo cowbell shaker maracas castanets woodblock tamtam tomtom toms quads quadtoms drumline snareline tenorline
     gong claves guiro cabasa djembe cajon templeblocks sleighbells windchimes vibraslap belltree taxihorn agogobells hihat handclap marktree battery marchingtenors marchingbass quints washboard surdo agogo repinique guira tambora
-    caisseclaire grossecaisse grossescaisses cymbale tambour tambourin castagnette accessoires kleinetrommel großetrommel kltrommel grtrommel trommel becken triangel tamburin kastagnette
+    caisseclaire grossecaisse grossescaisses cymbale tambour tambourin castagnette accessoires accessori kleinetrommel großetrommel kltrommel grtrommel trommel becken triangel tamburin kastagnette
     kleinetrom grotetrom overslagtrom bekken tamboerijn caja cajaclara caixa redoblante tarola bombo plato plats pratos platillo tambor pandereta castañuelas triángulo
-    grancassa cassa rullante tamburo tamburi tamburello triangolo nacchere piatti piatto | perc percu percs auxperc slw cym cymb aux tamb sndr snaredr bassdr bdrum sdrum bd sd gcaisse cclaire gc kltr grtr`,
+    grancassa cassa rullante tamburo tamburi tamburello triangolo nacchere piatti piatto | perc percu percs auxperc slw cym cymb aux tamb sndr snaredr bassdr bdrum sdrum bd sd gcaisse cclaire gc kltr grtr kltrom grtrom`,
   mallets: `mallet keyboardpercussion stabspiel stabspiele laminas crotales crotali jeudetimbres campanelli campane campanetubolari campanas campanastubulares cloches glocken
-    glockenspiel xylophone xylophon xylofon xylofoon xilófono xilofón vibraphone vibraphon vibrafon vibrafoon vibráfono marimba metallophone metallophon bells orchestrabells bellkit bellset handbells tubularbells clochestubulaires chimes röhrenglocken buisklokken klokkenspel campanologo belllyre lyra lira | glock glsp xyl xylo vibes vib vibra`,
+    glockenspiel xylophone xylophon xylofon xylofoon xilófono xilofón vibraphone vibraphon vibrafon vibrafoon vibráfono marimba metallophone metallophon bells orchestrabells bellkit bellset handbells tubularbells clochestubulaires chimes röhrenglocken buisklokken klokkenspel campanologo belllyre lyra lira | glock glockensp glsp xyl xylo vibes vib vibra`,
   drum_set: `drumset drumscore setdebatería setdebatterie drumkit drum drumstel batería batteria kit drummer | dr drs drms batt`,
-  'drums?': 'schlagzeug batterie | schlz schlgz',
+  'drums?': 'schlagzeug batterie | schlagz schlz schlgz',
 
   piano: `piano pianoscore pianoforte klavier pianist pianiste pianista accompanist | pno pf pft klav`,
   keyboard:
-    'keyboard fenderrhodes rhodes synthesizer synthesiser synthétiseur sintetizador sintetizzatore teclado tastiera toetsen keys | kbd keyb synth synthe',
+    'keyboard fenderrhodes rhodes synthesizer synthesiser synthétiseur sintetizador sintetizzatore teclado teclat tastiera toetsen keys | kbd keyb synth synthe',
   'kb?': '| kb',
-  'claviers?': 'clavier',
+  'claviers?': 'clavier tastiere',
   'clave?': 'clave',
   celesta: 'celesta celeste',
   harpsichord:
@@ -128,10 +128,10 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
     'vocal vocalist voice singer chant voix gesang singstimme zang zanger zangeres voz voce canto | voc vox',
 
   violin: `violín violon violine violino violini violinopiccolo violinoconcertino viool violen geige fiddle | vln vlon vlno vl vn vno vni vlns vio viol`,
-  viola: 'viola viole bratsche altviool altviolen violonalto | vla va vle br',
+  viola: 'viola viole violetta bratsche altviool altviolen violonalto | vla va vle br',
   viol: 'violadagamba violedegambe gamba gambe bassviol trebleviol tenorviol | vdg',
   cello: `cello celli violoncello violoncelli violoncelle violonchelo violoncelo violincello violoncelloconcertino chelo | vc vcs vcl vlc vcllo vcello vcelle`,
-  double_bass: `doublebass stringbass bassstring uprightbass acousticbass contrebasseacordes basseacordes snaarbas streichbass violone | vlne db dbass dblbass strbass stbass`,
+  double_bass: `doublebass stringbass bassstring uprightbass acousticbass contrebasseacordes basseacordes snaarbas strijkbas streichbass violone | vlne db dbass dblbass strbass stbass`,
   'contrabass?': `contrabass contrabas contrebasse kontrabass kontrabässe kontrabasso kontrabas contrabajo contrabbasso contrabbassi contrabasso contrabassi contrabaix contrabaixo | cb ctb cbass cbasse cbasso ctrebasse`,
 
   conductor: `conductor conducteur conductrice direction chef chefdorchestre chefdechoeur dirigent dirigentin direktion chorleitung chorleiter chorleiterin directie dirección director directora direttore musicaldirector musicdirector bandmaster bandleader pianoconductor | cond`,
@@ -168,8 +168,8 @@ export const COMPOUNDS: readonly (readonly [base: Meaning, words: string, result
   ['cornet', 'repiano ripieno ripiano rep', 'repiano_cornet'],
   ['flugelhorn', 'soprano soprani', 'flugelhorn'],
   ['flugelhorn', 'alt alto contralto contralti', 'tenor_horn'],
-  ['flugelhorn', 'tenore tenori', 'baritone'],
-  ['flugelhorn', 'baritono baritoni basso', 'euphonium'],
+  ['flugelhorn', 'tenore tenori ten', 'baritone'],
+  ['flugelhorn', 'baritono baritoni barit basso', 'euphonium'],
   ['flugelhorn', 'contrabbasso contrabbassi', 'tuba'],
   ['trombone', `${ALTO} ${TENOR}`, 'trombone'],
   ['trombone', BASS, 'bass_trombone'],
@@ -194,4 +194,4 @@ export const EVERYDAY_PART_WORDS =
 
 /** Names that are also ordinary words in titles, as in "Bells of Peace" or "Canto general". */
 export const EVERYDAY_WORDS = `${EVERYDAY_PART_WORDS} celeste chant canto cantus tiple singer chef campane campanas
-  cloches glocken rhodes plato drummer sousa laud laute horner sopra bomb bug corn`;
+  cloches glocken rhodes plato drummer sousa laud laute horner sopra bomb bug corn violetta`;

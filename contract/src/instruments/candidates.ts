@@ -164,7 +164,7 @@ function weigh(
   }
   const afterArticle =
     (before?.kind === 'article' || before?.text === 'la') &&
-    gapBefore <= GAP.space &&
+    (gapBefore <= GAP.space || (gapBefore === GAP.hyphen && before.gap === GAP.hyphen)) &&
     !namesSheet(tokens[first.start - 2]);
   if (isScoring(tokens, first) || precedesGenre(tokens, last) || (afterArticle && !detailed))
     return WEIGHT.none;

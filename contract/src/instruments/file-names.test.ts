@@ -13,6 +13,10 @@ const brief = reading =>
 const CASES = {
   wind_band: {
     'Gala - Piccolo-Flute': 'piccolo, flute',
+    'Marcia - Piccolo Mib': 'eb_clarinet',
+    'Marcia - Flic. Ten. 2': 'baritone 2',
+    'Clarinet F23 seating': 'clarinet',
+    'Song-of-the-Bells-Horn_in_F': 'horn',
     'Gala - Double Tenor': 'unsure',
     Gala_Full: 'score',
     galatpt2: 'trumpet 2',
@@ -150,6 +154,9 @@ const CASES = {
     'Comment ça va': 'unsure',
   },
   orchestra: {
+    'Gala V2 marked': 'violin 2',
+    'Gala V2-Cello': 'cello',
+    'V1-V2-Cello - Gala': 'violin 1+2, cello',
     'Symphony No. 2 Viola': 'viola',
     'Symphony 4 Violin II': 'violin 2',
     'Overture - Violini I-II': 'violin 1+2',
@@ -208,6 +215,7 @@ const CASES = {
     'overture-score-with-piano': 'score',
   },
   brass_band: {
+    'Gala - Rep & Flugel': 'repiano_cornet, flugelhorn',
     'March - Eb Cornet': 'soprano_cornet',
     'March - Soprano': 'soprano_cornet',
     'March - Solo Bb Cornet': 'solo_cornet',

@@ -4,7 +4,7 @@ import { cleanFileName } from './cleanup.ts';
 import { followsLeadingPart, isDoubtful } from './doubts.ts';
 import { unglue } from './glued-words.ts';
 import { readGroup, UNSURE } from './groups.ts';
-import { spellOutInitials } from './initials.ts';
+import { hasShortFormList, spellOutInitials } from './initials.ts';
 import type { PartReading } from './readings.ts';
 import { hideSharedTitle, hideTitle } from './titles.ts';
 import { expandSharedNouns, toTokens } from './tokens.ts';
@@ -38,8 +38,9 @@ function read(words: readonly Word[], type: EnsembleType): PartReading {
   const namesPlayer = named.some(({ mentions }) =>
     mentions.some(({ name }) => name.meaning !== 'choir' && name.meaning !== 'tb?'),
   );
-  const tokens = namesPlayer ? literalTokens : toTokens(spellOutInitials(words, type));
-  const [best, ...others] = namesPlayer ? named : findCandidates(tokens, type);
+  const isLiteral = namesPlayer && !hasShortFormList(words, type);
+  const tokens = isLiteral ? literalTokens : toTokens(spellOutInitials(words, type));
+  const [best, ...others] = isLiteral ? named : findCandidates(tokens, type);
   if (!best || isDoubtful(best, tokens, type)) return UNSURE;
   const reading = readGroup(best.mentions, type);
   const contested = others.some(

@@ -7,7 +7,7 @@ const GLUED = [
   /^(f)(horn)$/,
   /^(first|second|third|fourth)(.{4,})$/,
   /^(?!.*bone$)(.{4,}|sax|vln)(in|one|two|three|four|prim(?:er)?[oa]|se[cg][ou]nd[oa])$/,
-  /^(.{3,})(mvt|part|partij|stimme|begleitung|begeleiding)$/,
+  /^(.{3,})(mvt|parts?|partij(?:en)?|stimmen?|begleitung|begeleiding)$/,
   /^(.{4,})(in)([a-g]|[be]b|es|do|re|fa|la|sib)$/,
   /^(.{5,}|oboe|horn|tuba)(i|f|c|b|d)$/,
   /^(vl|vn|vln)(i)$/,
@@ -16,7 +16,7 @@ const GLUED = [
 const SHORTEST_GLUED_NAME = 6;
 /** Shorter names that rarely end another word. */
 const DISTINCT_SHORT_NAME =
-  /^(.{3,})(flute|oboe|tuba|viola|piano|tenor|satb|score|tpt|tbn|bsn|vln)$/;
+  /^(.{3,})(flute|oboe|tuba|viola|piano|tenor|satb|score|mello|btone|tpt|tbn|bsn|vln)$/;
 
 /** The pieces of a word such as "besbas", "horninf" or "bolerotrompette". */
 function splitGluedWord(text: string): string[] {

@@ -8,6 +8,9 @@ const ALL_VOICES = listed('tutti todos tous allen coral unison unisson unisono')
 const UPPER_VOICES = listed('women ladies femmes frauen damen vrouwen dames mujeres donne');
 const LOWER_VOICES = listed('men hommes manner maenner herren mannen heren hombres uomini');
 
+/** Unlike "V2 revised", "V2 bowed" is a string part and no version. */
+const BOWING_REMARKS = listed('bowed bowings marked');
+
 const SAXOPHONES = { as: 'altosax', ts: 'tenorsax' };
 /** Short forms that one type of ensemble knows, and that are ordinary words or initials elsewhere. */
 const SHORT_FORMS: Partial<Record<EnsembleType, ReadonlyMap<string, string>>> = {
@@ -23,17 +26,31 @@ const isDivision = (word: Word | undefined): boolean => /^([12]|ii?)$/.test(word
 const replaceLastWord = (words: readonly Word[], text: string): Word[] =>
   words.map((word, index) => (index === words.length - 1 ? { ...word, text } : word));
 
-/** Spells out the initials in a name that has no other word for a player. */
+/** Whether a short form ends before `next`: "V1 - Gala", "V1 bowed", "Rep & Flugel". */
+function endsPhrase(next: Word | undefined): boolean {
+  if (!next || next.gap > GAP.space || /[&+]/.test(next.separator)) return true;
+  return BOWING_REMARKS.includes(next.text);
+}
+
+/** Whether a short form opens a list of players: "Rep & Flugel", "V1-V2-Cello". */
+export function hasShortFormList(words: readonly Word[], type: EnsembleType): boolean {
+  return words.some(({ text }, index) => {
+    const next = words[index + (isDivision(words[index + 1]) ? 2 : 1)];
+    return SHORT_FORMS[type]?.has(text) && (next?.text === text || next?.separator.includes('&'));
+  });
+}
+
+/** Replaces the short forms that `type` knows with the names that they stand for. */
 export function spellOutInitials(words: readonly Word[], type: EnsembleType): readonly Word[] {
   if (words.at(-1)?.text === 'full') return replaceLastWord(words, 'score');
   if (type === 'choir') return spellOutLastVoices(replaceVoiceGroup(spellOutFirstVoice(words)));
   return words.map((word, index) => {
     const text = SHORT_FORMS[type]?.get(word.text);
     const isNumbered = /^[1-3]$/.test(words[index + 1]?.text ?? '');
-    const gapAfter = words[index + (isNumbered ? 2 : 1)]?.gap ?? GAP.dash;
+    const isLast = endsPhrase(words[index + (isNumbered ? 2 : 1)]);
     // A single letter needs its number against it: "V1", but not "Sonata a 2".
     const isDistinct = word.text.length > 1 || (isNumbered && words[index + 1]?.gap === GAP.none);
-    return text && isDistinct && gapAfter > GAP.space && !isBoundToPrevious(word, words[index - 1])
+    return text && isDistinct && isLast && !isBoundToPrevious(word, words[index - 1])
       ? { ...word, text }
       : word;
   });
