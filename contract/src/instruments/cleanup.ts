@@ -34,6 +34,9 @@ const NOISE_PATTERNS = [
 /** Beside a piccolo or flute, "Db" is the key and no double bass. */
 const D_FLAT = /(?<=(?:in|piccolo|flute)[\s_(]+)db(?![a-z])|(?<![a-z])db(?=[\s_]+(?:picc|flute))/i;
 
+/** "Horn-01-02" is a pair of parts. After a year, the same digits are a date. */
+const PADDED_PAIR = /(?<=[a-z][\s_-])0(1(?=[-_]02)|3(?=[-_]04))[-_]0(\d)(?![-_]?\d)/i;
+
 function decodeUrlEscapes(fileName: string): string {
   // Forms send a space as "+".
   const plusIsSpace = !/[\s_]/.test(fileName) && fileName.split('+').length > 2;
@@ -53,6 +56,8 @@ export function cleanFileName(fileName: string): string {
   const repaired = ENCODING_REPAIRS.reduce(
     (text, [pattern, replacement]) => text.replace(pattern, replacement),
     decodeUrlEscapes(fileName),
-  ).replace(D_FLAT, 'Dflat');
+  )
+    .replace(D_FLAT, 'Dflat')
+    .replace(PADDED_PAIR, '$1+$2');
   return NOISE_PATTERNS.reduce((text, pattern) => text.replace(pattern, ''), repaired);
 }

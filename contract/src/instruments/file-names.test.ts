@@ -154,6 +154,9 @@ const CASES = {
     'Comment ça va': 'unsure',
   },
   orchestra: {
+    'gala-horn-f-03-04': 'horn 3+4',
+    'gala-horn-2031-03-04': 'horn',
+    'Gala - Pauken EH': 'timpani',
     'Gala V2 marked': 'violin 2',
     'Gala V2-Cello': 'cello',
     'V1-V2-Cello - Gala': 'violin 1+2, cello',

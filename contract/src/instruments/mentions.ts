@@ -38,6 +38,8 @@ const SIZED_FAMILIES: readonly Meaning[] = ['sax?', 'clarinet', 'trombone'];
 const RARE_KEY = /^(h|si|as|ab|lab|des|fis)$/;
 /** Beside an instrument and a number, "voice" means a part and no singer. */
 const VOICE_AS_PART = /^(voice|voix|voz|voce)$/;
+/** Pairs of notes that also abbreviate the English horn and the double bass. */
+const TIMPANI_TUNING = /^(eh|db)$/;
 const RECORDER_SIZE = /^(soprano|alto|tenor|bass)$/;
 /** Before a name, these are articles and pronouns more often than keys. */
 const NO_KEY_BEFORE = /^(la|do|re|mi|sol|e)$/;
@@ -62,6 +64,7 @@ function isQualifier({ name, details }: Mention, token: Token, next: Token | und
   // "Recorder 1 (Treble, Tenor)" lists the sizes that one player needs.
   if (name.meaning === 'recorder' && RECORDER_SIZE.test(token.text)) return token.gap < GAP.dash;
   if (token.gap === GAP.dash || /[,&+/]/.test(token.separator)) return false;
+  if (name.meaning === 'timpani') return TIMPANI_TUNING.test(token.text);
   if (VOICE_AS_PART.test(token.text)) return details.numbers.length > 0 || next?.kind === 'number';
   return HORNS.includes(name.meaning) && Boolean(details.key) && /^(alto|basso)$/.test(token.text);
 }
