@@ -2,7 +2,7 @@ import type { EnsembleType } from '../ensembles/terms.ts';
 import { partLabel } from '../instruments/part-labels.ts';
 import { createRoleProposer } from '../instruments/proposals.ts';
 import type { PartReading } from '../instruments/readings.ts';
-import { readRole } from '../instruments/roles.ts';
+import { readRole, readRoles } from '../instruments/roles.ts';
 import type { Language } from '../languages.ts';
 import { LIMITS } from '../limits.ts';
 import { mayBeSamePart, type Cut } from './cuts.ts';
@@ -46,6 +46,23 @@ function refined(named: PartReading, seen: PartReading): PartReading {
   return { kind: 'part', parts };
 }
 
+/** Whether `reading` is the bass voice alone, in an ensemble that also has a bass player. */
+function isAmbiguousBass(reading: PartReading, { roles, type }: Band): boolean {
+  const isBassVoice =
+    reading.kind === 'part' &&
+    reading.parts.every(({ instrument, numbers }) => instrument === 'bass' && numbers.length === 0);
+  return (
+    isBassVoice &&
+    readRoles(roles, type).some(
+      ({ instrument }) => instrument === 'bass_guitar' || instrument === 'double_bass',
+    )
+  );
+}
+
+function markDoubtful(part: ProposedPart, doubt: ProposedPart['doubt']): ProposedPart {
+  return { ...part, roleIds: [], label: '', doubt };
+}
+
 /** What to offer for one file, from its name and from the cuts found in its pages. */
 export function proposeParts(
   { named, isAlone }: { named: PartReading; isAlone: boolean },
@@ -71,6 +88,11 @@ export function proposeParts(
     };
   }
 
+  function proposeUnlessAmbiguous(cut: Cut): ProposedPart {
+    const part = propose(cut);
+    return isAmbiguousBass(cut.reading, band) ? markDoubtful(part, 'ambiguous_bass') : part;
+  }
+
   const seen = cuts.map(cut => cut.reading).filter(({ kind }) => kind !== 'unsure');
   // A choir sings from one score, which often names no voice.
   if (band.type === 'choir' && isAlone && named.kind === 'unsure' && seen.length === 0) {
@@ -79,17 +101,17 @@ export function proposeParts(
   }
   // Movements open like parts, so a file with a name of its own is cut only between different names.
   const names = new Set(seen.map(reading => JSON.stringify(reading, withoutKeys)));
-  if (named.kind === 'unsure' || names.size > 1) return cuts.map(propose);
+  if (named.kind === 'unsure' || names.size > 1) return cuts.map(proposeUnlessAmbiguous);
 
   const [onPage = { kind: 'unsure' }] = seen;
-  const byName = propose({ firstPage: 1, reading: refined(named, onPage) });
+  const byName = proposeUnlessAmbiguous({ firstPage: 1, reading: refined(named, onPage) });
   const byPage = propose({ firstPage: 1, reading: onPage });
   const isContradicted =
     named.kind === 'part' &&
     onPage.kind === 'part' &&
     [byName, byPage].every(({ roleIds }) => roleIds.length > 0) &&
     !byPage.roleIds.some(id => byName.roleIds.includes(id));
-  return [isContradicted ? { ...byName, roleIds: [], label: '', doubt: 'contradicted' } : byName];
+  return [isContradicted ? markDoubtful(byName, 'contradicted') : byName];
 }
 
 const withoutKeys = (field: string, value: unknown): unknown =>

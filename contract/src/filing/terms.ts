@@ -4,7 +4,7 @@ export const FILING_LIMITS = { pages: 1000, daysKept: 30 } as const;
 export const FATES = ['roles', 'score', 'left_out'] as const;
 
 /** Why no role was proposed. */
-export const DOUBTS = ['unnamed', 'no_role', 'contradicted'] as const;
+export const DOUBTS = ['unnamed', 'no_role', 'contradicted', 'ambiguous_bass'] as const;
 
 export const READ_FAILURES = [
   'pdf_damaged',

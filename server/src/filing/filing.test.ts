@@ -17,8 +17,8 @@ import { testServer } from '../../../test/server/test-server.ts';
 import { Pdfs } from '../pdf/pdfs.ts';
 
 const server = testServer();
-async function library() {
-  const band = await bandWithMusic(server);
+async function library(fields = {}) {
+  const band = await bandWithMusic(server, fields);
   const { admin } = band;
   const piece = await band.program(TITLE);
   const path = `/pieces/${piece.id}/filing`;
@@ -84,6 +84,14 @@ it('proposes roles from names, then from pages, and asks about the rest', async 
     '1-1 no_role',
     '1-1 unnamed',
   ]);
+});
+
+it('asks about "Bass" in a choir that also has a bass guitar', async () => {
+  const choir = await library({ type: 'choir' });
+  const role = { name: 'Bass guitar', sectionId: choir.sections[0].id };
+  await ok(choir.admin.post(`/ensembles/${choir.id}/roles`, role));
+  const files = await choir.drop({ 'Bass.pdf': onePage(), 'Bass 2.pdf': onePage() });
+  expect(files.flatMap(choir.summary)).toEqual(['1-1 ambiguous_bass', '1-1 Bass 2']);
 });
 
 it('gives players nothing before the confirmation, and then only their own pages', async () => {
