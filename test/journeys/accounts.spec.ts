@@ -83,7 +83,7 @@ test('a new admin is asked for the code on the way to the first invitation', asy
 
   await page.getByRole('link', { name: 'Members' }).click();
   await expect(heading(page, 'You are the only member so far')).toBeVisible();
-  await button(page, 'Invite a player').click();
+  await button(page, 'Invite a member').click();
   await enterCode(page, await mailbox.code(email));
   await field(page, 'Email address').fill(player);
   await button(page, 'Role: No role yet').click();

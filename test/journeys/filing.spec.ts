@@ -37,7 +37,7 @@ test('a librarian uploads a set, corrects it and publishes it', async ({ stage, 
     await pdf('Oboe.pdf', [firstPage('Oboe')], { ownerPassword: 'a', userPassword: 'b' }),
   ]);
   await page.getByText('Oboe.pdf needs a password').waitFor();
-  await expect(button(/Accordion/)).toContainText('No role has this instrument');
+  await expect(button(/Accordion/)).toContainText('No role matches this part');
   await expect(button(/Accordion/).locator('img')).toHaveAttribute('src', /^blob:/);
   await button(/Accordion/).click();
   await giveTo('Bass clarinet');

@@ -43,8 +43,8 @@ test('a musician fills in a profile and offers to play, and their exact place ne
   ).setFiles({ name: 'me.png', mimeType: 'image/png', buffer: await tinyPng() });
   await page.getByLabel('City', { exact: true }).fill('Lyon');
   await button(page, 'Use my location').click();
-  await button(page, 'Add an instrument').click();
-  await choose(page, /^Instrument:/, 'Horn');
+  await button(page, 'Add an instrument or voice').click();
+  await choose(page, /^Instrument\/voice:/, 'Horn');
   await page.getByLabel('Years of practice').fill('12');
   await button(page, 'Add education').click();
   await page.getByLabel('School, course or teacher').fill('Conservatoire');
@@ -55,7 +55,7 @@ test('a musician fills in a profile and offers to play, and their exact place ne
   await expect(page.getByText('Since 2015')).toBeVisible();
   expect((await ok(hornist.get('/me/profile'))).photo).toMatchObject({ name: 'me.png' });
 
-  await button(page, 'Offer to play').first().click();
+  await button(page, 'New announcement').first().click();
   await button(page, 'Publish').click();
   await expect(page.getByText(/^Shown until/)).toBeVisible();
   await page.getByRole('tab', { name: 'Map' }).click();
@@ -97,7 +97,7 @@ test('an admin places the ensemble and opens a position, to which a stranger app
   await expect(admin.getByText('The pin and description are saved.')).toBeVisible();
 
   const page = await open(stranger, '/app/network?tab=map');
-  await choose(page, /^Instrument:/, 'Tuba');
+  await choose(page, /^Instrument\/voice:/, 'Tuba');
   await button(page, 'Harbour Winds · 1 open position').click();
   await button(page, 'Apply for Tuba').click();
   await button(page, 'Send request').click();

@@ -106,7 +106,7 @@ test('a librarian uploads a part, fills a hole with it and replaces it', async (
   await press(page, 'Save part');
   await press(page, 'Horn 3 has no part for Finlandia');
   await press(page, 'Horn 1');
-  await expect(page.getByText(/^Every player with a role has music/)).toBeVisible();
+  await expect(page.getByText(/^Every member with a role has music/)).toBeVisible();
   await mailbox.take(third.email, /has new music/);
 
   await press(page, 'Finlandia');

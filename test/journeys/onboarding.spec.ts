@@ -89,7 +89,7 @@ test('sign-up to 70 invitations, a term of rehearsals and filed parts takes at m
     const rows = players.map(({ name, email, role }) => `${name},${email},${role}`);
     const buffer = Buffer.from(['Name,Email,Instrument', ...rows].join('\n'));
     await page.getByRole('link', { name: 'Home' }).click();
-    await pressButton(page, 'Invite players');
+    await pressButton(page, 'Invite members');
     await pressButton(page, 'Import a list');
     await chooseFile(page, 'Choose a file', { name: 'band.csv', mimeType: 'text/csv', buffer });
     await pressButton(page, 'Send 70 invitations');

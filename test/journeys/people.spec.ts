@@ -101,7 +101,7 @@ test('a newcomer follows the join link through sign-up, and is approved', async 
   await newcomer.reload();
   await newcomer.getByLabel('Six-digit code').fill(await mailbox.code(email));
   await button(newcomer, 'Confirm').click();
-  await button(newcomer, /^What would you like to play/).click();
+  await button(newcomer, /^Which role would you like/).click();
   await choose(newcomer, 'Flute 2');
   await newcomer.getByLabel(/^Note to the admins/).fill('I sat in last week.');
   await button(newcomer, 'Send request').click();

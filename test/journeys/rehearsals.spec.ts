@@ -82,7 +82,7 @@ test('a new band plans a term of rehearsals, and its player answers and subscrib
   });
 
   await test.step('she confirms her address and invites a player', async () => {
-    await button(organizer, 'Invite players').click();
+    await button(organizer, 'Invite members').click();
     await field(organizer, 'Six-digit code').fill(await mailbox.code(organizerAddress));
     await button(organizer, 'Confirm').click();
     await field(organizer, 'Email address').fill(playerAddress);

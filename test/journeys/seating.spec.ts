@@ -6,7 +6,7 @@ import { expect, PHONE, test } from './support/fixtures.ts';
 
 const seat = (page: Page, name: RegExp) =>
   page.getByRole('group', { name: 'Seating chart' }).getByRole('button', { name });
-const tray = (page: Page) => page.getByRole('group', { name: 'Players without a seat' });
+const tray = (page: Page) => page.getByRole('group', { name: 'Members without a seat' });
 const button = (within: Page | Locator, name: string) => within.getByRole('button', { name });
 
 async function mouseDrag(page: Page, from: Locator, to: Locator) {

@@ -61,15 +61,15 @@ test('a horn player’s no leads to a stranger holding the part in 4 and 2 taps'
 
   await adminPage.getByText('Spring gala').click();
   await adminPage.getByRole('tab', { name: 'List' }).click();
-  await pressButton(adminPage, 'Find a player for Horn 3');
+  await pressButton(adminPage, 'Find a substitute for Horn 3');
   await expect(
     adminPage.getByRole('checkbox', { name: /Olive Outsider.*Ski · 23 km/ }),
   ).toBeChecked();
-  await pressButton(adminPage, 'Ask 1 player');
+  await pressButton(adminPage, 'Ask 1 person');
   await expect(adminPage.getByRole('status').getByText('Waiting for 1 answer')).toBeVisible();
 
   await expect(strangerPage.getByText('Riverside Winds · Oslo')).toBeVisible();
-  await pressButton(strangerPage, 'I can play');
+  await pressButton(strangerPage, 'I can come');
   await pressButton(strangerPage, 'March · Horn 3');
 
   await expect(
@@ -101,10 +101,10 @@ test('an admin approves an organizer’s request, and the stranger accepts from 
   await pressButton(adminPage, /Needs an admin’s approval/);
   await pressButton(adminPage, 'Approve');
 
-  const mail = await mailbox.take(stranger.email, /Can you play Horn 3/);
+  const mail = await mailbox.take(stranger.email, /Can you stand in as Horn 3/);
   await page.goto(mail.text.match(/http\S+\/substitute\/\S+/)[0]);
-  await pressButton(page, 'Confirm: I can play');
+  await pressButton(page, 'Confirm: I can come');
 
-  await expect(page.getByRole('heading', { name: 'The chair is yours' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'The place is yours' })).toBeVisible();
   await expect(adminPage.getByText('Olive Outsider is standing in')).toBeVisible();
 });

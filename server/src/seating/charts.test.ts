@@ -62,5 +62,5 @@ test('the print keeps names in every European script, and lists those without a 
 
   const text = await printed(band.horn, band.path);
   for (const name of names) expect(text).toContain(`E♭Cl ${name}`);
-  expect(text).toContain('1 player has no seat: Nina Newcomer');
+  expect(text).toContain('1 member has no seat: Nina Newcomer');
 });

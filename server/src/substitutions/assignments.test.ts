@@ -213,7 +213,7 @@ describe('a substitute who answers no', () => {
     await answer({ answer: 'no', note: 'Ill' });
 
     expect(await takeSubjects(server, band.admin)).toEqual([
-      'Olive Outsider cannot play Horn 3 on Tuesday 2 March · Riverside Winds',
+      'Olive Outsider cannot stand in as Horn 3 on Tuesday 2 March · Riverside Winds',
     ]);
   });
 

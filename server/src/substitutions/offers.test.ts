@@ -49,7 +49,7 @@ describe('asking', () => {
     await ok(band.admin.post(`/substitutions/${id}/offers`, { userIds: [outsider.id] }));
 
     expect(await takeSubjects(server, outsider)).toEqual([
-      'Can you play Horn 3 with Riverside Winds?',
+      'Can you stand in as Horn 3 with Riverside Winds?',
     ]);
   });
 
@@ -184,13 +184,13 @@ describe('answering', () => {
     await ok(answerOpenOffer(outsider, 'accept'));
 
     expect(await takeSubjects(server, outsider)).toEqual([
-      'You are playing Horn 3 with Riverside Winds',
+      'You are standing in as Horn 3 with Riverside Winds',
     ]);
     expect(await takeSubjects(server, other)).toEqual([
-      'Riverside Winds has found a player for Horn 3',
+      'Riverside Winds has found a substitute for Horn 3',
     ]);
     expect(await takeSubjects(server, band.admin)).toEqual([
-      'Olive Outsider will play Horn 3 · Riverside Winds',
+      'Olive Outsider will stand in as Horn 3 · Riverside Winds',
     ]);
   });
 
@@ -260,7 +260,7 @@ describe('the email’s buttons', () => {
     const [, action] = (await ok(server.anonymous.get(yesPath))).match(/action="([^"]+)"/);
 
     expect(await ok(server.anonymous.post(action, new URLSearchParams()))).toContain(
-      'The chair is yours',
+      'The place is yours',
     );
     expect(await band.answerOf(band.event, outsider)).toMatchObject({
       answer: 'yes',

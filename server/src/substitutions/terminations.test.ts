@@ -132,7 +132,7 @@ describe('cancelling the only event', () => {
     await server.runJobs('end_substitutions');
 
     expect(await takeSubjects(server, outsider)).toEqual([
-      'Riverside Winds no longer needs a player for Horn 3',
+      'Riverside Winds no longer needs a substitute for Horn 3',
     ]);
   });
 });
@@ -145,7 +145,7 @@ describe('withdrawing', () => {
 
     expect(await outcome(answerOffer(outsider, offer, 'accept'))).toBe('409 offer_closed');
     expect(await takeSubjects(server, outsider)).toEqual([
-      'Riverside Winds no longer needs a player for Horn 3',
+      'Riverside Winds no longer needs a substitute for Horn 3',
     ]);
   });
 
@@ -178,7 +178,7 @@ describe.each([
 
   it('notifies the organizers', async () => {
     expect(await takeSubjects(server, band.admin)).toEqual([
-      'Olive Outsider will not play Horn 3 after all · Riverside Winds',
+      'Olive Outsider will not stand in as Horn 3 after all · Riverside Winds',
     ]);
   });
 
@@ -208,7 +208,7 @@ it('notifies the organizers when the substitute’s account is deleted', async (
   await ok(outsider.post('/me/delete'));
 
   expect(await takeSubjects(server, band.admin)).toEqual([
-    'Deleted user will not play Horn 3 after all · Riverside Winds',
+    'Deleted user will not stand in as Horn 3 after all · Riverside Winds',
   ]);
 });
 
@@ -218,7 +218,7 @@ it('notifies the organizers when the substitute’s account is banned', async ()
   await server.runJobs('revoke_banned_offers');
 
   expect(await takeSubjects(server, band.admin)).toEqual([
-    'Olive Outsider will not play Horn 3 after all · Riverside Winds',
+    'Olive Outsider will not stand in as Horn 3 after all · Riverside Winds',
   ]);
 });
 
@@ -232,7 +232,7 @@ describe('a substitute who suspends their account', () => {
 
   it('is reported to the organizers', async () => {
     expect(await takeSubjects(server, band.admin)).toEqual([
-      'Olive Outsider will not play Horn 3 after all · Riverside Winds',
+      'Olive Outsider will not stand in as Horn 3 after all · Riverside Winds',
     ]);
   });
 

@@ -12,7 +12,7 @@ test('a new message counts the open invitations that it will not reach', async (
 
   await mountApp(server, { as: admin, at: `/ensembles/${ensemble.id}/new-message` });
 
-  expect(await screen.findByText(/^Not included: 1 invited player/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Not included: 1 invited person/)).toBeOnTheScreen();
 });
 
 test('a public event in a private project offers to make the project public', async () => {

@@ -43,7 +43,7 @@ test('shrinking names who would lose a seat, and does not overwrite what changed
   const { admin, saved } = await openEditor();
   fireEvent.press(screen.getByText('Shape'));
   await press('Remove the back row');
-  await screen.findByText('1 player would lose their seat');
+  await screen.findByText('1 member would lose their seat');
   expect(screen.getByText('Ada Reed')).toBeOnTheScreen();
 
   const plan = await saved();

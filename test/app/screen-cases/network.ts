@@ -15,8 +15,8 @@ async function createAnnouncement({ admin }: Fixture) {
 }
 
 export const networkCases: ScreenCase[] = [
-  { path: '/network?tab=map', expectedText: 'Instrument', setUp: createAnnouncement },
-  { path: '/map', expectedText: 'Instrument', setUp: createAnnouncement },
+  { path: '/network?tab=map', expectedText: 'Instrument/voice', setUp: createAnnouncement },
+  { path: '/map', expectedText: 'Instrument/voice', setUp: createAnnouncement },
   { path: '/network?tab=profile', expectedText: /Horn/, setUp: createAnnouncement },
   { path: '/profile/edit', expectedText: 'Save' },
   {
@@ -36,7 +36,7 @@ export const networkCases: ScreenCase[] = [
       return { as: player, userId: admin.user.id };
     },
   },
-  { path: '/announcements/new', expectedText: 'Instrument' },
+  { path: '/announcements/new', expectedText: 'Instrument/voice' },
   { path: '/announcements/:announcementId/edit', expectedText: 'Horn', setUp: createAnnouncement },
   {
     path: '/ensembles/:ensembleId/positions',

@@ -71,7 +71,7 @@ export const substitutionCases: ScreenCase[] = [
   },
   {
     path: '/substitution-offers/:offerId',
-    expectedText: 'The chair is yours.',
+    expectedText: 'The place is yours.',
     setUp: stubSubstitution,
   },
 ];
