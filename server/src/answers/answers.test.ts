@@ -57,6 +57,15 @@ test('answers close at the start, even those tapped before it', async () => {
   expect(await outcome(answer({ answer: 'no', answeredAt }))).toBe('409 event_started');
 });
 
+test('a queued answer that was already saved succeeds when it is repeated after the start', async () => {
+  const { event, answer } = await hornSectional();
+  server.now = new Date(Date.parse(event.startsAt) - 1);
+  const input = { answer: 'late', answeredAt: server.now.toISOString() };
+  const expected = await ok(answer(input));
+  await server.advance(1);
+  expect(await ok(answer(input))).toEqual(expected);
+});
+
 test('only those involved answer', async () => {
   const { band, answer } = await hornSectional();
   expect(await outcome(answer({ answer: 'yes' }, band.admin))).toBe('403 not_involved');

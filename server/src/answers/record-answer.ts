@@ -15,12 +15,24 @@ export function whyClosed(
   return new Date(startsAt) <= now ? 'event_started' : undefined;
 }
 
+/** The stored answer that a queued request repeats, as it does when its first response was lost. */
+async function findIdenticalRsvp(tx: Sql, given: GivenAnswer): Promise<Rsvp | undefined> {
+  if (!given.answeredAt) return undefined;
+  const stored = await readRsvp(tx, given.eventId, given.userId);
+  const { answer, note = stored.note } = given;
+  return stored.answer === answer && stored.note === note ? stored : undefined;
+}
+
 /** Every channel records its answers here. Gives the answer that stands, which may be a newer one. */
 export async function recordAnswer(tx: Sql, given: GivenAnswer, now: Date): Promise<Rsvp> {
   const { eventId, userId } = given;
   const event = await requireVisibleEvent(tx, userId, eventId);
   const closed = whyClosed(event, now);
-  if (closed) throw new Refusal(closed);
+  if (closed) {
+    const alreadySaved = event.involved && (await findIdenticalRsvp(tx, given));
+    if (alreadySaved) return alreadySaved;
+    throw new Refusal(closed);
+  }
   if (!event.involved) throw new Refusal('not_involved');
 
   const saved = await saveRsvp(tx, given, now);
