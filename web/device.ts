@@ -6,6 +6,7 @@ import { browserDisplay } from './display.ts';
 import { browserFiles } from './files/index.ts';
 import { watchNetwork } from './network.ts';
 import { browserNotifier } from './notifier.ts';
+import { watchStorageKey } from './storage-events.ts';
 import { warnBeforeClose } from './unsaved-work.ts';
 import { Glyph } from './views/Glyph.tsx';
 import { Gradient } from './views/Gradient.tsx';
@@ -56,6 +57,7 @@ export const browserDevice: Device = {
   timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
   locate: () => askPosition(navigator.geolocation),
   watchNetwork,
+  watchStorageKey,
   warnBeforeClose,
   reload: () => location.reload(),
 

@@ -4,6 +4,7 @@ import { getI18n } from 'react-i18next';
 import { monitorConnectivity } from '../services/connectivity.ts';
 import { createHttp } from '../services/http.ts';
 import { createQueryClient } from '../services/query-client.ts';
+import { SIGN_IN_KEY } from '../services/remembered-sign-in.ts';
 import { bindCachesToSession } from '../services/session-caches.ts';
 import { SessionKeeper } from '../services/session-keeper.ts';
 import { AnswerQueueProvider } from './answer-queue.tsx';
@@ -19,7 +20,7 @@ interface Props {
 }
 
 export function DataProviders({ onFailure, children }: Props): ReactNode {
-  const { serverUrl, vault, files, notifier, watchNetwork } = useDevice();
+  const { serverUrl, vault, files, notifier, watchNetwork, watchStorageKey } = useDevice();
   const [client] = useState(() => createQueryClient(onFailure));
   const [http] = useState(() =>
     createHttp({
@@ -33,6 +34,11 @@ export function DataProviders({ onFailure, children }: Props): ReactNode {
   const [keeper] = useState(() => new SessionKeeper(http, vault));
 
   useEffect(() => monitorConnectivity(http, watchNetwork), [http, watchNetwork]);
+
+  useEffect(
+    () => watchStorageKey?.(SIGN_IN_KEY, () => void keeper.syncWithOtherTabs()),
+    [keeper, watchStorageKey],
+  );
 
   useEffect(() => {
     const unbindCaches = bindCachesToSession(keeper, client, { files, notifier });

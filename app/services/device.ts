@@ -124,6 +124,8 @@ export interface Device {
   locate(): Promise<Point | null>;
   /** Reports the network state now and on each change. Returns the function that unsubscribes. */
   watchNetwork(listener: (isConnected: boolean) => void): () => void;
+  /** Reports when another browser tab writes `key`. Returns the function that unsubscribes. */
+  watchStorageKey?(key: string, listener: () => void): () => void;
   /** Precaches the app's own files in a browser, so that it can start offline. */
   cacheAppFiles?(): void;
   hideSplash(): void;

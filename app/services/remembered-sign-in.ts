@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { User } from '@ripieno/contract/accounts/schemas';
 
-const KEY = 'sign-in';
+export const SIGN_IN_KEY = 'sign-in';
 
 /** What the next start must know before the server answers. It holds no secret. */
 interface RememberedSignIn {
@@ -12,7 +12,7 @@ interface RememberedSignIn {
 
 export async function recallSignIn(): Promise<RememberedSignIn> {
   try {
-    return JSON.parse((await AsyncStorage.getItem(KEY)) ?? '{}') as RememberedSignIn;
+    return JSON.parse((await AsyncStorage.getItem(SIGN_IN_KEY)) ?? '{}') as RememberedSignIn;
   } catch {
     return {};
   }
@@ -20,5 +20,5 @@ export async function recallSignIn(): Promise<RememberedSignIn> {
 
 export async function rememberSignIn(signIn: RememberedSignIn): Promise<void> {
   // Storage that is full or switched off must not keep anyone from signing in or out.
-  await AsyncStorage.setItem(KEY, JSON.stringify(signIn)).catch(console.warn);
+  await AsyncStorage.setItem(SIGN_IN_KEY, JSON.stringify(signIn)).catch(console.warn);
 }

@@ -124,6 +124,12 @@ export class SessionKeeper extends Subscribable {
   readonly closeAsDeleted = (): Promise<void> =>
     this.logOut({ state: 'barred', user: null, reason: 'account_deleted' });
 
+  /** Ends this tab's sign-in if another tab has ended it, which offline no response would reveal. */
+  async syncWithOtherTabs(): Promise<void> {
+    const { user } = await recallSignIn();
+    if (this.current.user && this.current.user.id !== user?.id) this.closeInMemory(SIGNED_OUT);
+  }
+
   /** Always signs out here. A server that cannot be told now is told at the next start. */
   private async logOut(next: SessionState): Promise<void> {
     const body = { refreshToken: this.tokens?.refreshToken };
@@ -194,10 +200,14 @@ export class SessionKeeper extends Subscribable {
   }
 
   private async close(next: SessionState, signOutPending = false): Promise<void> {
+    this.closeInMemory(next);
+    await Promise.all([this.vault.clear().catch(console.warn), rememberSignIn({ signOutPending })]);
+  }
+
+  private closeInMemory(next: SessionState): void {
     this.turn += 1;
     this.tokens = null;
     this.publish(next);
-    await Promise.all([this.vault.clear().catch(console.warn), rememberSignIn({ signOutPending })]);
   }
 
   private requireTurn(turn: number): void {

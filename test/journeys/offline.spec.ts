@@ -118,6 +118,22 @@ test('a saved part that is replaced is exchanged for the new file', async ({ sta
   await expect.poll(listStoredFileKeys).toEqual([fileKey]);
 });
 
+test('a sign-out that does not reach the server still signs out the other tabs', async ({
+  stage,
+  open,
+}) => {
+  const band = await stage.band();
+  const accountTab = await open(band.admin, '/app/account', { serviceWorkers: 'block' });
+  await expect(getButton(accountTab, 'Sign out')).toBeVisible();
+  const homeTab = await accountTab.context().newPage();
+  await homeTab.goto('/app/home');
+  await expect(homeTab.getByRole('link', { name: 'Parts' })).toBeVisible();
+
+  await accountTab.route('**/auth/logout', route => route.abort('internetdisconnected'));
+  await getButton(accountTab, 'Sign out').click();
+  await expect(getButton(homeTab, 'Sign in')).toBeVisible();
+});
+
 test('an update waits while any tab has an unsaved form, then applies itself', async ({
   stage,
   open,
