@@ -4,7 +4,7 @@ import { useApi } from '../contexts/session.tsx';
 import type { Api } from '../services/api.ts';
 import { scheduleKeys } from './query-keys.ts';
 
-export function getHomeQueryOptions(api: Api): FetchQueryOptions<Home> {
+function getHomeQueryOptions(api: Api): FetchQueryOptions<Home> {
   return { queryKey: scheduleKeys.home, queryFn: () => api.get<Home>('/home') };
 }
 

@@ -6,7 +6,8 @@ import { isRefusal } from '../services/failures.ts';
 import { findOfflineQueries, setOfflineData, type CacheEntry } from '../services/offline-cache.ts';
 import { ensembleKeys, musicKeys, scheduleKeys } from './query-keys.ts';
 
-const TOPICS_OUTSIDE_SNAPSHOT: readonly unknown[] = ['home', 'offline'];
+/** The topic of the sync's own state, which no snapshot contains. */
+const SYNC_STATE_TOPIC = 'offline';
 
 interface SnapshotRequest {
   userId: string;
@@ -18,6 +19,7 @@ interface SnapshotRequest {
 function listCacheEntries(snapshot: OfflineSnapshot, userId: string): CacheEntry[] {
   const summaries = snapshot.ensembles.map(({ sections: _sections, ...summary }) => summary);
   const entries: CacheEntry[] = [
+    [scheduleKeys.home, snapshot.home],
     [ensembleKeys.list(userId), { ensembles: summaries }],
     [musicKeys.myParts, snapshot.parts],
   ];
@@ -42,9 +44,10 @@ function listCacheEntries(snapshot: OfflineSnapshot, userId: string): CacheEntry
   return entries;
 }
 
-/** Whether the query's own request is still pending, or failed without a response from the server. */
-function lacksResponse({ state }: Query): boolean {
-  return state.data === undefined && !isRefusal(state.error);
+/** Whether a mounted screen fetches the query, and the server has responded to its latest request. */
+function hasOwnResponse(query: Query): boolean {
+  const { fetchStatus, error } = query.state;
+  return query.isActive() && fetchStatus === 'idle' && (error === null || isRefusal(error));
 }
 
 /** Writes `snapshot` to the queries that screens read, and removes those that it no longer has. */
@@ -57,9 +60,7 @@ export function applySnapshot(
   const readableKeys = new Set(storedFileKeys);
   snapshot.revokedFileKeys.forEach(fileKey => readableKeys.delete(fileKey));
 
-  // An observed query refetches itself, and data that arrived after `startedAt` may be newer.
-  const isUpToDate = (query: Query): boolean =>
-    query.getObserversCount() > 0 || query.state.dataUpdatedAt >= startedAt;
+  const isNewer = (query: Query): boolean => query.state.dataUpdatedAt >= startedAt;
   const isPieceWithStoredFile = ({ queryKey, state }: Query): boolean =>
     partialMatchKey(queryKey, musicKeys.pieces) &&
     !!(state.data as PieceDetail | undefined)?.parts.some(({ fileKey }) =>
@@ -71,11 +72,11 @@ export function applySnapshot(
   );
   for (const [queryHash, entry] of entries) {
     const query = cache.get(queryHash);
-    if (!query || lacksResponse(query) || !isUpToDate(query)) setOfflineData(client, entry);
+    if (!query || !(isNewer(query) || hasOwnResponse(query))) setOfflineData(client, entry);
   }
   for (const query of findOfflineQueries(client)) {
-    if (entries.has(query.queryHash) || TOPICS_OUTSIDE_SNAPSHOT.includes(query.queryKey[0]))
-      continue;
-    if (!isUpToDate(query) && !isPieceWithStoredFile(query)) cache.remove(query);
+    if (entries.has(query.queryHash) || query.queryKey[0] === SYNC_STATE_TOPIC) continue;
+    const isInUse = query.getObserversCount() > 0 || isPieceWithStoredFile(query);
+    if (!isInUse && !isNewer(query)) cache.remove(query);
   }
 }

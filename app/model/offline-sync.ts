@@ -3,7 +3,6 @@ import type { OfflineSnapshot } from '@ripieno/contract/offline/snapshot';
 import { MAX_CHECKED_FILES } from '@ripieno/contract/offline/terms';
 import type { LiveEvent } from '@ripieno/contract/realtime';
 import { isRefusal } from '../services/failures.ts';
-import { getHomeQueryOptions } from './home.ts';
 import {
   downloadPersistentFile,
   removePersistentFile,
@@ -60,13 +59,6 @@ async function replaceRevokedFiles(
   services.client.setQueryData(PIECE_IDS_KEY, pieceIds);
 }
 
-/** Home is not part of the snapshot, because a mounted screen almost always fetches it. */
-async function prefetchHome({ api, client }: PersistentFileServices): Promise<void> {
-  const options = getHomeQueryOptions(api);
-  const query = client.getQueryCache().find({ queryKey: options.queryKey });
-  if (!query?.isActive()) await client.prefetchQuery(options);
-}
-
 async function syncOfflineData(services: PersistentFileServices, userId: string): Promise<void> {
   const startedAt = Date.now();
   const storedFileKeys = (await services.persistent.list()).map(({ key }) => key);
@@ -74,7 +66,6 @@ async function syncOfflineData(services: PersistentFileServices, userId: string)
     fileKeys: storedFileKeys.slice(0, MAX_CHECKED_FILES),
   });
   applySnapshot(services.client, snapshot, { userId, startedAt, storedFileKeys });
-  await prefetchHome(services);
   await replaceRevokedFiles(services, snapshot);
 }
 

@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { pieceCredit } from '../../formatters/piece-credit.ts';
 import { useEnsemble } from '../../model/ensembles.ts';
+import { useFolderPiece } from '../../model/parts.ts';
 import { usePiece } from '../../model/pieces.ts';
+import { useIsOnline } from '../../model/use-is-online.ts';
 import { Body, Padded } from '../../theme/primitives.ts';
 import { useConfirm } from '../../widgets/confirm.tsx';
 import { GroupHeading } from '../../widgets/GroupHeading.tsx';
@@ -27,12 +29,15 @@ export function PiecePane({ pieceId, onRemove }: PiecePaneProps): ReactNode {
   const { t } = useTranslation('music');
   const confirm = useConfirm();
   const query = usePiece(pieceId);
-  const piece = query.data;
+  const isOnline = useIsOnline();
+  const folderPiece = useFolderPiece(pieceId);
+  // The offline sync stores an organizer's own parts, but not their view of all parts.
+  const piece = query.data ?? (isOnline ? undefined : folderPiece);
   const ensemble = useEnsemble(piece?.ensembleId);
   if (!piece || !ensemble.data)
     return <WaitingScreen title={t('piece.title')} queries={[query, ensemble]} />;
   const { title, state } = piece;
-  const organizes = permits(ensemble.data.permission, 'organizer');
+  const organizes = query.data !== undefined && permits(ensemble.data.permission, 'organizer');
 
   async function askToRemove(): Promise<void> {
     const agreed = await confirm({

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { styled, useTheme } from 'styled-components/native';
 import { useDevice } from '../../contexts/device.tsx';
 import { useRemovePersistentFiles, usePersistentFile } from '../../model/persistent-files.ts';
+import { useIsOnline } from '../../model/use-is-online.ts';
 import { Grow } from '../../theme/primitives.ts';
 import { Failure } from '../Failure.tsx';
 import { QueryView } from '../QueryView.tsx';
@@ -31,6 +32,7 @@ export function PdfSheet({ reading, onTapMiddle }: PdfSheetProps): ReactNode {
   const { fileKey, page, pages, zoom, fault } = reading;
   const file = usePersistentFile(fileKey);
   const removeFiles = useRemovePersistentFiles();
+  const isOnline = useIsOnline();
 
   function onTap(across: number): void {
     if (across < TURNING_EDGE) reading.turn(-1);
@@ -40,7 +42,8 @@ export function PdfSheet({ reading, onTapMiddle }: PdfSheetProps): ReactNode {
 
   function retry(): void {
     if (fault === 'unavailable') return device.reload?.();
-    // The fault may lie in this device's copy.
+    // The stored copy may be corrupt, but offline it cannot be replaced.
+    if (!isOnline) return reading.setFault(undefined);
     removeFiles.mutate([fileKey], { onSettled: () => reading.setFault(undefined) });
   }
 

@@ -4,6 +4,7 @@ import { fileKey } from '../files/schemas.ts';
 import { myPartsSchema } from '../music/parts.ts';
 import { pieceListSchema } from '../music/pieces.ts';
 import { eventSchema, projectEventListSchema } from '../schedule/events.ts';
+import { homeSchema } from '../schedule/home.ts';
 import { projectSchema } from '../schedule/projects.ts';
 import { id } from '../values.ts';
 import { MAX_CHECKED_FILES } from './terms.ts';
@@ -16,6 +17,7 @@ export type OfflineSnapshotInput = z.infer<typeof offlineSnapshotInput>;
 
 /** What a device stores for offline use. Each value equals the response of its own GET route. */
 export const offlineSnapshotSchema = z.object({
+  home: homeSchema,
   ensembles: z.array(ensembleSchema),
   projects: z.array(projectSchema),
   /** The projects that have not ended. */

@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import type { User } from '@ripieno/contract/accounts/schemas';
 import type { OfflineSnapshot } from '@ripieno/contract/offline/snapshot';
-import { listMyEnsembles, readMyEnsemble } from '../ensembles/ensembles.queries.ts';
-import { listComingEvents, listEvents, listProjectEvents } from '../events/events.queries.ts';
+import { readMyEnsemble } from '../ensembles/ensembles.queries.ts';
+import { listEvents, listProjectEvents } from '../events/events.queries.ts';
+import { HomeService } from '../home/home.service.ts';
 import { FoldersService } from '../parts/folders.service.ts';
 import { Database } from '../platform/database.ts';
 import { Clock, getEarliestCurrentDate } from '../platform/ports.ts';
@@ -18,29 +19,26 @@ export class OfflineService {
     private readonly db: Database,
     private readonly clock: Clock,
     private readonly folders: FoldersService,
+    private readonly home: HomeService,
   ) {}
 
   async readSnapshot(me: User, fileKeys: string[]): Promise<OfflineSnapshot> {
+    const home = await this.home.read(me);
+    const ensembleIds = home.ensembles.map(({ id }) => id);
+    const eventIds = home.events.map(({ id }) => id);
     const [projectData, events, parts, revokedFileKeys] = await Promise.all([
-      this.readProjectData(me.id),
-      this.listEventDetails(me.id),
+      this.readProjectData(me.id, ensembleIds),
+      listEvents(this.db, me.id, eventIds),
       this.folders.mine(me),
       listRevokedFileKeys(this.db, me.id, fileKeys),
     ]);
-    return { ...projectData, events, parts, revokedFileKeys };
+    return { home, ...projectData, events, parts, revokedFileKeys };
   }
 
-  private async listEventDetails(userId: string): Promise<OfflineSnapshot['events']> {
-    const summaries = await listComingEvents(this.db, userId, this.clock.now());
-    const eventIds = summaries.map(({ id }) => id);
-    return listEvents(this.db, userId, eventIds);
-  }
-
-  private async readProjectData(userId: string): Promise<ProjectData> {
-    const summaries = await listMyEnsembles(this.db, userId);
+  private async readProjectData(userId: string, ensembleIds: string[]): Promise<ProjectData> {
     const [ensembles, projectLists] = await Promise.all([
-      Promise.all(summaries.map(({ id }) => readMyEnsemble(this.db, userId, id))),
-      Promise.all(summaries.map(({ id }) => listProjects(this.db, userId, id))),
+      Promise.all(ensembleIds.map(id => readMyEnsemble(this.db, userId, id))),
+      Promise.all(ensembleIds.map(id => listProjects(this.db, userId, id))),
     ]);
     const projects = projectLists.flat();
 

@@ -30,6 +30,7 @@ test('each value of the snapshot equals the response of its own route', async ()
   const projectPath = `/projects/${band.project.id}`;
 
   expect(await readSnapshot(player)).toEqual({
+    home: await getJson('/home'),
     ensembles: [await getJson(`/ensembles/${band.id}`)],
     projects: [await getJson(projectPath)],
     currentProjects: [

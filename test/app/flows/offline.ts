@@ -6,6 +6,7 @@ import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { phoneFiles } from '../../../phone/services/files.ts';
 import { bandWithPiece } from '../../contract/support/music.ts';
+import { membersOf } from '../../memory-server/areas/ensembles.ts';
 import { files, storeFile } from '../../memory-server/areas/files.ts';
 import { mountApp } from '../support/mount-app.tsx';
 import { emitNetworkState } from '../support/network-state.ts';
@@ -37,9 +38,11 @@ async function restartApp(path?: string) {
 }
 
 /** Opens only Home, and waits until the offline snapshot is stored. */
-async function openSyncedHome() {
+async function openSyncedHome(permission = 'member') {
   const band = await bandWithPiece(server);
   const { admin, ensemble, piece, player } = band;
+  const members = membersOf(server.world, ensemble.id);
+  members.find(({ user }) => user.id === player.user.id).permission = permission;
   const [event] = await band.plan({ title: 'Tutti', notes: 'Bring a pencil' });
 
   async function addPart(content: string) {
@@ -53,7 +56,6 @@ async function openSyncedHome() {
   await mountApp(server, { as: player });
   await screen.findByText('Tutti');
   await waitUntilStored('pieceIdByFileKey');
-  await waitUntilStored('unreadNotifications');
   return { ...band, event, fileKey, addPart };
 }
 
@@ -68,6 +70,15 @@ async function saveAllParts() {
   await restartApp('/parts');
   await press('Save all');
   await waitFor(async () => expect(await listStoredFileKeys()).toHaveLength(1));
+}
+
+/** Restarts offline, opens the saved part and returns the props of the native PDF view. */
+async function openPartOffline() {
+  disconnect();
+  await restartApp('/parts');
+  await press(/Finlandia/);
+  await press('Open Piccolo');
+  return (await waitFor(() => screen.UNSAFE_getByType('Pdf'))).props;
 }
 
 function revokeFile(fileKey: string) {
@@ -91,23 +102,55 @@ describe('after a cold start offline', () => {
     expect(await screen.findByText('Finlandia')).toBeOnTheScreen();
   });
 
-  test('My parts lists the folder although GET /ensembles never responded', async () => {
-    server.faults.slow('GET /ensembles');
+  test.each([
+    ['/home', 'GET /home', /Tutti/],
+    ['/parts', 'GET /ensembles', /Finlandia/],
+  ])('%s has its content although %s never responded', async (path, route, expectedText) => {
+    server.faults.slow(route);
     await openSyncedHome();
     disconnect();
-    await restartApp('/parts');
-    expect(await screen.findByText(/Finlandia/)).toBeOnTheScreen();
+    await restartApp(path);
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test("an organizer's piece that was never opened offers their own part", async () => {
+    const { piece } = await openSyncedHome('organizer');
+    disconnect();
+    await restartApp(`/pieces/${piece.id}`);
+    expect(await screen.findByRole('button', { name: 'Open Piccolo' })).toBeOnTheScreen();
   });
 
   test('a saved part opens', async () => {
     await openSyncedHome();
     await saveAllParts();
-    disconnect();
-    await restartApp('/parts');
-    await press(/Finlandia/);
-    await press('Open Piccolo');
-    const { source } = (await waitFor(() => screen.UNSAFE_getByType('Pdf'))).props;
+    const { source } = await openPartOffline();
     expect(readFileSync(fileURLToPath(source.uri), 'utf8')).toBe('%PDF first edition');
+  });
+
+  test('a replaced part opens although GET /parts never responded', async () => {
+    const { fileKey, addPart } = await openSyncedHome();
+    await saveAllParts();
+    await cleanupAsync();
+    const replacementKey = await addPart('%PDF second edition');
+    revokeFile(fileKey);
+    server.faults.slow('GET /parts');
+    await restartApp('/parts');
+    await waitFor(async () => expect(await listStoredFileKeys()).toEqual([replacementKey]));
+    await waitUntilStored(replacementKey);
+
+    const { source } = await openPartOffline();
+    expect(readFileSync(fileURLToPath(source.uri), 'utf8')).toBe('%PDF second edition');
+  });
+
+  test('a retry after a viewer error keeps the saved part', async () => {
+    const { fileKey } = await openSyncedHome();
+    await saveAllParts();
+    const { onError } = await openPartOffline();
+    emitNetworkState(false);
+    onError(new Error('Out of memory'));
+    await press('Try again');
+    await waitFor(() => screen.UNSAFE_getByType('Pdf'));
+    expect(await listStoredFileKeys()).toEqual([fileKey]);
   });
 });
 

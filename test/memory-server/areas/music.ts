@@ -73,11 +73,13 @@ export const musicRoutes = [
     file.mayOpen = userId =>
       membersOf(world, ensemble.id).some(member => member.user.id === userId && sees(member));
     for (const roleId of roleIds) {
+      const label = input.label || (roleName(ensemble, roleId) ?? '');
+      piece.parts = piece.parts.filter(part => part.roleId !== roleId || part.label !== label);
       piece.parts.push({
         id: randomUUID(),
         pieceId: piece.id,
         roleId,
-        label: input.label || (roleName(ensemble, roleId) ?? ''),
+        label,
         // It opens no PDF.
         pages: 1,
         fileKey,

@@ -20,11 +20,13 @@ export const offlineRoutes = [
     const canOpenFile = (fileKey: string) =>
       files(call.world).some(file => file.info.fileKey === fileKey && file.mayOpen(call.user.id));
 
-    const { ensembles, events } = getResponse('/home');
+    const home = getResponse('/home');
+    const { ensembles, events } = home;
     const projects = ensembles.flatMap(
       ({ id }) => getResponse(`/ensembles/${id}/projects`).projects,
     );
     return {
+      home,
       ensembles: ensembles.map(({ id }) => getResponse(`/ensembles/${id}`)),
       projects,
       currentProjects: projects.map(({ id }) => ({
