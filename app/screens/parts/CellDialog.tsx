@@ -103,6 +103,7 @@ export function CellDialog({ cell, ensemble, onClose }: CellDialogProps): ReactN
           {piece =>
             uploading ? (
               <PartForm
+                autoFocus
                 piece={piece}
                 ensemble={ensemble}
                 roleId={role.id}

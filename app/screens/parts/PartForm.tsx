@@ -1,6 +1,6 @@
 import type { Ensemble } from '@ripieno/contract/ensembles/schemas';
 import type { PieceDetail } from '@ripieno/contract/music/parts';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 import { partFormSchema, partsReplacedBy, startingPartValues } from '../../model/part-form.ts';
@@ -24,6 +24,8 @@ interface PartFormProps {
   sheet?: Sheet;
   /** Ticked from the start. */
   roleId?: string;
+  /** Focuses the file field, for a form that replaces the focused control. */
+  autoFocus?: boolean;
   onSaved(): void;
 }
 
@@ -32,6 +34,7 @@ export default function PartForm({
   ensemble,
   sheet,
   roleId,
+  autoFocus,
   onSaved,
 }: PartFormProps): ReactNode {
   const { t } = useTranslation('music');
@@ -47,6 +50,11 @@ export default function PartForm({
       onSaved();
     },
   });
+  const { setFocus } = form;
+  useEffect(() => {
+    if (autoFocus) setFocus('fileKeys');
+  }, [autoFocus, setFocus]);
+
   const values = form.watch();
   const [replaced] = sheet ? [] : partsReplacedBy(values, piece.parts, roles);
 

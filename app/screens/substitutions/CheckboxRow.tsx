@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
+import type { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { TOUCH_TARGET } from '../../theme/measures.ts';
 import { Grow, Strong } from '../../theme/primitives.ts';
@@ -6,6 +7,7 @@ import { Icon } from '../../widgets/Icon.tsx';
 import { Touchable } from '../../widgets/Touchable.tsx';
 
 interface CheckboxRowProps {
+  ref?: Ref<View>;
   title: string;
   checked: boolean;
   onToggle(): void;
@@ -21,9 +23,15 @@ const Frame = styled(Touchable)`
   border-color: ${({ theme }) => theme.line};
 `;
 
-export function CheckboxRow({ title, checked, onToggle, children }: CheckboxRowProps): ReactNode {
+export function CheckboxRow({
+  ref,
+  title,
+  checked,
+  onToggle,
+  children,
+}: CheckboxRowProps): ReactNode {
   return (
-    <Frame role="checkbox" aria-checked={checked} onPress={onToggle}>
+    <Frame ref={ref} role="checkbox" aria-checked={checked} onPress={onToggle}>
       <Icon
         name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
         tone={checked ? 'accent' : 'muted'}

@@ -1,5 +1,5 @@
 import type { EventSummary } from '@ripieno/contract/schedule/events';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { eventName } from '../../formatters/event-name.ts';
@@ -26,9 +26,16 @@ export function EventsField({ events, suggestedIds, timeZone }: EventsFieldProps
     events.map(event => event.id),
   );
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleEvents = events.filter(
-    ({ id }) => isExpanded || suggestedIds.includes(id) || getCheckboxProps(id).checked,
+  const otherEvents = events.filter(
+    ({ id }) => !suggestedIds.includes(id) && !getCheckboxProps(id).checked,
   );
+  const visibleEvents = events.filter(event => isExpanded || !otherEvents.includes(event));
+  const firstOtherRow = useRef<View>(null);
+
+  // Expanding unmounts the button that has the keyboard focus.
+  useEffect(() => {
+    if (isExpanded) firstOtherRow.current?.focus();
+  }, [isExpanded]);
 
   return (
     <FieldFrame label={t('find.events')} error={error}>
@@ -36,6 +43,7 @@ export function EventsField({ events, suggestedIds, timeZone }: EventsFieldProps
         {visibleEvents.map(event => (
           <CheckboxRow
             key={event.id}
+            ref={event === otherEvents[0] ? firstOtherRow : undefined}
             title={eventName(event, translateSchedule)}
             {...getCheckboxProps(event.id)}
           >
