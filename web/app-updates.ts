@@ -1,3 +1,4 @@
+import { SECOND } from '@ripieno/contract/durations';
 import { APP_BASE, screenPath } from '@ripieno/contract/screen-paths';
 import { ACTIVATE_MESSAGE } from './service-worker/messages.ts';
 import { hasUnsavedWork } from './unsaved-work.ts';
@@ -5,6 +6,9 @@ import { hasUnsavedWork } from './unsaved-work.ts';
 // Activating a new service worker deletes the old release's files, so every tab has to reload.
 // Each tab that is in use holds this lock in shared mode, and activation needs it exclusively.
 const IN_USE_LOCK = 'ripieno-tab-in-use';
+
+/** The browser delays activation while the old worker is busy, for minutes at worst. */
+const ACTIVATION_TIMEOUT = 2 * SECOND;
 
 /** Service workers and locks need a secure context. */
 const isSupported = 'serviceWorker' in navigator && 'locks' in navigator;
@@ -46,37 +50,47 @@ export function registerServiceWorker(): void {
     navigator.serviceWorker.register(`${APP_BASE}/service-worker.js`).catch(console.warn);
 }
 
-/** Applies a downloaded release at page load or when all tabs are idle, and never otherwise. */
-export async function watchForUpdates(): Promise<void> {
+/** Resolves to true if a downloaded release took control within ACTIVATION_TIMEOUT. */
+export async function activateUpdateAtLoad(): Promise<boolean> {
+  if (!isSupported || !navigator.serviceWorker.controller) return false;
+  const isActivatedInTime = new Promise<boolean>(resolve => {
+    navigator.serviceWorker.addEventListener('controllerchange', () => resolve(true));
+    setTimeout(() => resolve(false), ACTIVATION_TIMEOUT);
+  });
+  return (await activateWaitingUpdate()) && isActivatedInTime;
+}
+
+/** Activates a downloaded release once all tabs are idle, and reloads this tab only while it is idle. */
+export function watchForUpdates(): void {
   if (!isSupported) return;
   let hasController = navigator.serviceWorker.controller !== null;
-  const replacement = new Promise<void>(resolve => {
-    navigator.serviceWorker.addEventListener('controllerchange', () => {
-      // The first worker to take control has the release that this tab already runs.
-      if (hasController) resolve();
-      hasController = true;
-    });
-  });
-
-  const isUpdatingAtLoad = await activateWaitingUpdate();
+  let isOutdated = false;
   let releaseLock = isTabIdle() ? undefined : acquireInUseLock();
 
+  function handleControllerChange(): void {
+    // The first worker to take control has the release that this tab already runs.
+    isOutdated = hasController;
+    hasController = true;
+    if (isOutdated && isTabIdle()) location.reload();
+  }
+
   async function handleVisibilityChange(): Promise<void> {
-    if (isTabIdle()) {
+    if (!isTabIdle()) {
+      releaseLock ??= acquireInUseLock();
+      await checkForUpdate();
+    } else if (isOutdated) {
+      location.reload();
+    } else {
       const release = releaseLock?.();
       releaseLock = undefined;
       await release;
       await activateWaitingUpdate();
-    } else {
-      releaseLock ??= acquireInUseLock();
-      await checkForUpdate();
     }
   }
+
+  navigator.serviceWorker.addEventListener('controllerchange', handleControllerChange);
   document.addEventListener(
     'visibilitychange',
     () => void handleVisibilityChange().catch(console.warn),
   );
-
-  await replacement;
-  if (isTabIdle() || (isUpdatingAtLoad && !hasUnsavedWork())) location.reload();
 }
