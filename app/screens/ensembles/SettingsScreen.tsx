@@ -10,6 +10,7 @@ import { TABS } from '../../navigation/access.ts';
 import { Padded } from '../../theme/primitives.ts';
 import { GroupHeading } from '../../widgets/GroupHeading.tsx';
 import { HoldButton } from '../../widgets/HoldButton.tsx';
+import { Remark } from '../../widgets/Remark.tsx';
 import { Row } from '../../widgets/Row.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { CurrentEnsemble } from './CurrentEnsemble.tsx';
@@ -23,6 +24,7 @@ function Settings({ ensemble }: { ensemble: EnsembleSummary }): ReactNode {
   const heading = useSwitcherHeading({ title: t('settings.title') });
   const leave = useLeaveEnsemble(ensemble.id, handleLeft);
   const isAdmin = permits(ensemble.permission, 'admin');
+  const { roleName, ownRoleName = roleName, status } = ensemble;
   const edit = (): void => navigation.navigate('EditEnsemble', { ensembleId: ensemble.id });
 
   // This screen would otherwise go on to show the next ensemble, with the same Leave button.
@@ -47,10 +49,17 @@ function Settings({ ensemble }: { ensemble: EnsembleSummary }): ReactNode {
       <GroupHeading>{t('settings.yourPlace')}</GroupHeading>
       <Row
         icon="account-music-outline"
-        title={ensemble.roleName ?? t('noRole')}
-        detail={t(`permissions.${ensemble.permission}`)}
+        title={ownRoleName ?? t('noRole')}
+        detail={joinFacts(
+          status && t(`statuses.${status}`),
+          t(`permissions.${ensemble.permission}`),
+        )}
         onPress={isAdmin ? () => navigation.navigate('Members') : undefined}
-      />
+      >
+        {roleName !== ownRoleName && (
+          <Remark icon="swap-horizontal">{t('settings.substituting', { role: roleName })}</Remark>
+        )}
+      </Row>
       <Padded $gap={16}>
         <HoldButton
           icon="exit-to-app"

@@ -22,8 +22,12 @@ export const ensembleSummarySchema = z.object({
   city: z.string(),
   // The caller's own place in it.
   permission: z.enum(PERMISSIONS),
+  /** During a substitution, the substituted role. */
   roleId: id.nullable(),
   roleName: z.string().nullable(),
+  // Optional, because a device may have stored a response without them.
+  ownRoleName: z.string().nullish(),
+  status: z.enum(MEMBER_STATUSES).optional(),
 });
 export type EnsembleSummary = z.infer<typeof ensembleSummarySchema>;
 

@@ -8,10 +8,12 @@ import { lockUsers } from '../accounts/users.queries.ts';
 import type { Sql } from '../platform/database.ts';
 
 const MY_ENSEMBLES = `
-  SELECT e.id, e.name, e.type, e.time_zone, e.is_public, e.city, m.permission, m.role_id, r.name AS role_name
+  SELECT e.id, e.name, e.type, e.time_zone, e.is_public, e.city, m.permission, m.status,
+         m.role_id, r.name AS role_name, own_role.name AS own_role_name
   FROM active_members m
   JOIN ensembles e ON e.id = m.ensemble_id
   LEFT JOIN roles r ON r.id = m.role_id
+  LEFT JOIN roles own_role ON own_role.id = m.own_role_id
   WHERE m.user_id = $1`;
 
 export function listMyEnsembles(sql: Sql, userId: string): Promise<EnsembleSummary[]> {

@@ -146,6 +146,14 @@ describe('a member who stands in', () => {
     expect((await band.answerOf(otherEvent, member)).roleId).toBe(band.roleId('Horn 4'));
   });
 
+  it('reads their own role and status beside the substituted role', async () => {
+    expect(await ok(member.get(`/ensembles/${band.id}`))).toMatchObject({
+      roleName: 'Horn 3',
+      ownRoleName: 'Horn 4',
+      status: 'substitute',
+    });
+  });
+
   const readAttendance = event => ok(band.admin.get(`/events/${event.id}/attendance`));
 
   it('leaves their own role missing if nobody else holds it', async () => {

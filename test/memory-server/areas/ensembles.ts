@@ -13,7 +13,10 @@ import { Created, route, type Call } from '../route.ts';
 import { table, type World } from '../world.ts';
 import type { Account } from './accounts.ts';
 
-export type EnsembleRow = Omit<Ensemble, 'permission' | 'roleId' | 'roleName'>;
+export type EnsembleRow = Omit<
+  Ensemble,
+  'permission' | 'status' | 'roleId' | 'roleName' | 'ownRoleName'
+>;
 export type Place = Pick<Member, 'roleId' | 'status' | 'permission'>;
 
 export interface Membership extends Omit<Member, 'userId' | 'name' | 'email'> {
@@ -57,8 +60,9 @@ export function announce(world: World, members: Membership[], event: LiveEvent):
   members.forEach(member => world.sockets.send(member.user.id, event));
 }
 
-function describeEnsemble({ ensemble, permission, roleId }: Membership): Ensemble {
-  return { ...ensemble, permission, roleId, roleName: roleName(ensemble, roleId) };
+function describeEnsemble({ ensemble, permission, status, roleId }: Membership): Ensemble {
+  const ownRoleName = roleName(ensemble, roleId);
+  return { ...ensemble, permission, status, roleId, roleName: ownRoleName, ownRoleName };
 }
 
 export const summarizeEnsemble = (member: Membership) =>
