@@ -3,16 +3,24 @@ import { Inline } from '../theme/primitives.ts';
 import { Icon } from './Icon.tsx';
 import { Row, type RowProps } from './Row.tsx';
 
+export interface Expansion {
+  isExpanded: boolean;
+  onToggle(): void;
+}
+
 interface ExpandingRowProps extends Omit<RowProps, 'onPress' | 'footer' | 'selected' | 'expanded'> {
   /** Tells rows with one title apart. */
   id?: string;
   startsOpen?: boolean;
+  /** From a `TileList`, which then holds the state and renders the details instead of `children`. */
+  expansion?: Expansion;
 }
 
 /** A row whose children unfold in place. */
 export function ExpandingRow({
   id,
   startsOpen = false,
+  expansion,
   trailing,
   children,
   ...row
@@ -20,19 +28,22 @@ export function ExpandingRow({
   // A list reuses one row for many items, so the state says which item was toggled.
   const identity = id ?? row.title;
   const [toggled, setToggled] = useState<string>();
-  const open = (toggled === identity) !== startsOpen;
+  const { isExpanded, onToggle } = expansion ?? {
+    isExpanded: (toggled === identity) !== startsOpen,
+    onToggle: () => setToggled(toggled === identity ? undefined : identity),
+  };
   return (
     <Row
       {...row}
-      expanded={open}
-      onPress={() => setToggled(toggled === identity ? undefined : identity)}
+      expanded={isExpanded}
+      onPress={onToggle}
       trailing={
         <Inline>
           {trailing}
-          <Icon name={open ? 'chevron-up' : 'chevron-down'} tone="muted" />
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} tone="muted" />
         </Inline>
       }
-      footer={open && children}
+      footer={isExpanded && !expansion && children}
     />
   );
 }

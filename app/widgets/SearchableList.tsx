@@ -5,10 +5,11 @@ import { useWide } from '../theme/use-wide.ts';
 import { List, type ListProps } from './List.tsx';
 import { Menu, type MenuItem } from './Menu.tsx';
 import { FilterMenu, NoMatch, SearchTools } from './SearchTools.tsx';
-import { TileList } from './TileList.tsx';
+import { TileList, type TileRenderers } from './TileList.tsx';
 import { useSearch } from './use-search.ts';
 
-interface SearchableListProps<Item> extends ListProps<Item> {
+interface SearchableListProps<Item>
+  extends Omit<ListProps<Item>, 'renderItem'>, TileRenderers<Item> {
   /** The properties to search, as dotted paths. */
   searchKeys: readonly string[];
   searchLabel: string;
@@ -41,6 +42,7 @@ export function SearchableList<Item>({
   filters = [],
   sorts = [],
   tileWidth,
+  renderDetails,
   ...list
 }: SearchableListProps<Item>): ReactNode {
   const { t } = useTranslation();
@@ -95,7 +97,13 @@ export function SearchableList<Item>({
         </SearchTools>
       )}
       {isWide && tileWidth ? (
-        <TileList key={viewKey} {...view} divided tileWidth={tileWidth} />
+        <TileList
+          key={viewKey}
+          {...view}
+          divided
+          tileWidth={tileWidth}
+          renderDetails={renderDetails}
+        />
       ) : (
         <List key={viewKey} {...view} />
       )}

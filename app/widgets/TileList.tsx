@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { styled } from 'styled-components/native';
-import { Grow } from '../theme/primitives.ts';
+import { Grow, Padded } from '../theme/primitives.ts';
 import { useFontScale } from '../theme/use-font-scale.ts';
+import type { Expansion } from './ExpandingRow.tsx';
 import { List, type ListProps } from './List.tsx';
 
 const Line = styled.View`
@@ -13,10 +14,65 @@ const Tile = styled(Grow)<{ $divided?: boolean }>`
   border-color: ${({ theme }) => theme.line};
 `;
 
-interface TileListProps<Item> extends Omit<ListProps<Item>, 'groupActionOf'> {
+const DetailsPanel = styled(Padded)`
+  border-bottom-width: 1px;
+  border-color: ${({ theme }) => theme.line};
+  background-color: ${({ theme }) => theme.panel};
+`;
+
+export interface TileRenderers<Item> {
+  renderItem(item: Item, expansion?: Expansion): ReactNode;
+  /** Spans the line below an expanded item. Inside its tile, it would stretch the neighbors. */
+  renderDetails?(item: Item): ReactNode;
+}
+
+interface TileListProps<Item>
+  extends Omit<ListProps<Item>, 'groupActionOf' | 'renderItem'>, TileRenderers<Item> {
   tileWidth: number;
   /** Draws a hairline to the right of each item. */
   divided?: boolean;
+}
+
+interface TileLineProps<Item> extends TileRenderers<Item> {
+  items: readonly Item[];
+  keyOf(item: Item): string;
+  columnCount: number;
+  divided?: boolean;
+}
+
+function TileLine<Item>({
+  items,
+  keyOf,
+  renderItem,
+  renderDetails,
+  columnCount,
+  divided,
+}: TileLineProps<Item>): ReactNode {
+  const [expandedKey, setExpandedKey] = useState<string>();
+  const expandedItem = items.find(item => keyOf(item) === expandedKey);
+
+  function renderTile(item: Item): ReactNode {
+    const isExpanded = item === expandedItem;
+    return renderItem(item, {
+      isExpanded,
+      onToggle: () => setExpandedKey(isExpanded ? undefined : keyOf(item)),
+    });
+  }
+
+  return (
+    <>
+      <Line>
+        {Array.from({ length: columnCount }, (_, column) => (
+          <Tile key={column} $divided={divided && column < items.length}>
+            {items[column] && renderTile(items[column])}
+          </Tile>
+        ))}
+      </Line>
+      {expandedItem && renderDetails && (
+        <DetailsPanel key={expandedKey}>{renderDetails(expandedItem)}</DetailsPanel>
+      )}
+    </>
+  );
 }
 
 /** A `List` with as many items side by side as fit. Each group starts a new line. */
@@ -24,6 +80,7 @@ export function TileList<Item>({
   items,
   keyOf,
   renderItem,
+  renderDetails,
   groupOf,
   tileWidth,
   divided,
@@ -48,13 +105,14 @@ export function TileList<Item>({
           keyOf={([first]) => keyOf(first)}
           groupOf={([first]) => groupOf?.(first)}
           renderItem={line => (
-            <Line>
-              {Array.from({ length: columns }, (_, column) => (
-                <Tile key={column} $divided={divided && column < line.length}>
-                  {line[column] && renderItem(line[column])}
-                </Tile>
-              ))}
-            </Line>
+            <TileLine
+              items={line}
+              keyOf={keyOf}
+              renderItem={renderItem}
+              renderDetails={renderDetails}
+              columnCount={columns}
+              divided={divided}
+            />
           )}
         />
       )}

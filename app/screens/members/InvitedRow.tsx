@@ -7,16 +7,20 @@ import { useRevoke } from '../../model/inviting.ts';
 import { getDisplayName, type RosterInvitation } from '../../model/roster.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { ButtonRow } from '../../widgets/ButtonRow.tsx';
-import { ExpandingRow } from '../../widgets/ExpandingRow.tsx';
+import { ExpandingRow, type Expansion } from '../../widgets/ExpandingRow.tsx';
 import { HoldButton } from '../../widgets/HoldButton.tsx';
 import { Remark } from '../../widgets/Remark.tsx';
 import { Facts } from './Facts.tsx';
 import { useResendAction } from './use-resend-action.ts';
 
-interface InvitedRowProps {
+interface InvitationProps {
   invitation: RosterInvitation;
   ensemble: EnsembleSummary;
   onEdit(invitation: RosterInvitation): void;
+}
+
+interface InvitedRowProps extends InvitationProps {
+  expansion?: Expansion;
 }
 
 const LOOKS = {
@@ -26,26 +30,38 @@ const LOOKS = {
   declined: { icon: 'close', tone: 'muted' },
 } as const;
 
-function InvitationActions({ invitation, ensemble, onEdit }: InvitedRowProps): ReactNode {
+export function InvitationDetails({ invitation, ensemble, onEdit }: InvitationProps): ReactNode {
   const { t } = useTranslation('ensembles');
   const resend = useResendAction(ensemble.id, [invitation]);
   const revoke = useRevoke();
   return (
-    <ButtonRow alwaysJustify>
-      <Button icon="pencil-outline" label={t('members.edit')} onPress={() => onEdit(invitation)} />
-      <Button {...resend} />
-      <HoldButton
-        icon="email-remove-outline"
-        label={t('members.revoke')}
-        warning={t('members.revokeWarning')}
-        busy={revoke.isPending}
-        onConfirm={() => revoke.mutate(invitation.id)}
-      />
-    </ButtonRow>
+    <>
+      <Facts entry={invitation} />
+      <ButtonRow>
+        <Button
+          icon="pencil-outline"
+          label={t('members.edit')}
+          onPress={() => onEdit(invitation)}
+        />
+        <Button {...resend} />
+        <HoldButton
+          icon="email-remove-outline"
+          label={t('members.revoke')}
+          warning={t('members.revokeWarning')}
+          busy={revoke.isPending}
+          onConfirm={() => revoke.mutate(invitation.id)}
+        />
+      </ButtonRow>
+    </>
   );
 }
 
-export function InvitedRow({ invitation, ensemble, onEdit }: InvitedRowProps): ReactNode {
+export function InvitedRow({
+  invitation,
+  ensemble,
+  expansion,
+  onEdit,
+}: InvitedRowProps): ReactNode {
   const { t } = useTranslation('ensembles');
   const date = useDates().date(toWallClock(invitation.expiresAt, ensemble.timeZone).date);
   const { state } = invitation;
@@ -53,14 +69,14 @@ export function InvitedRow({ invitation, ensemble, onEdit }: InvitedRowProps): R
     <ExpandingRow
       fill
       id={invitation.id}
+      expansion={expansion}
       title={getDisplayName(invitation)}
       detail={invitation.roleName ?? t('noRole')}
       summary={
         <Remark {...LOOKS[state]}>{t(`members.invitationStates.${state}`, { date })}</Remark>
       }
     >
-      <Facts entry={invitation} />
-      <InvitationActions invitation={invitation} ensemble={ensemble} onEdit={onEdit} />
+      <InvitationDetails invitation={invitation} ensemble={ensemble} onEdit={onEdit} />
     </ExpandingRow>
   );
 }

@@ -8,25 +8,29 @@ import type { RosterMember } from '../../model/roster.ts';
 import { Detail } from '../../theme/primitives.ts';
 import { Button } from '../../widgets/Button.tsx';
 import { ButtonRow } from '../../widgets/ButtonRow.tsx';
-import { ExpandingRow } from '../../widgets/ExpandingRow.tsx';
+import { ExpandingRow, type Expansion } from '../../widgets/ExpandingRow.tsx';
 import { HoldButton } from '../../widgets/HoldButton.tsx';
 import { Remark } from '../../widgets/Remark.tsx';
 import { MessageButton } from '../conversations/MessageButton.tsx';
 import { ProfileButton } from '../profiles/ProfileButton.tsx';
 import { Facts } from './Facts.tsx';
 
-interface MemberRowProps {
+interface MemberProps {
   member: RosterMember;
   /** Given for admins. */
   onEdit?(member: Member): void;
 }
 
-function MemberActions({ member, onEdit }: MemberRowProps): ReactNode {
+interface MemberRowProps extends MemberProps {
+  expansion?: Expansion;
+}
+
+function MemberActions({ member, onEdit }: MemberProps): ReactNode {
   const { t } = useTranslation('ensembles');
   const isMe = useUser().id === member.userId;
   const remove = useRemoveMember();
   return (
-    <ButtonRow alwaysJustify>
+    <ButtonRow>
       {!isMe && <MessageButton to="member" id={member.userId} name={member.name} />}
       <ProfileButton userId={member.userId} />
       {onEdit && (
@@ -45,7 +49,18 @@ function MemberActions({ member, onEdit }: MemberRowProps): ReactNode {
   );
 }
 
-export function MemberRow({ member, onEdit }: MemberRowProps): ReactNode {
+export function MemberDetails({ member, onEdit }: MemberProps): ReactNode {
+  const { t } = useTranslation('ensembles');
+  return (
+    <>
+      <Facts entry={member} />
+      {!member.roleName && <Detail>{t('members.withoutRoleEffect')}</Detail>}
+      <MemberActions member={member} onEdit={onEdit} />
+    </>
+  );
+}
+
+export function MemberRow({ member, expansion, onEdit }: MemberRowProps): ReactNode {
   const { t } = useTranslation(['ensembles', 'substitutions']);
   const user = useUser();
   const detail = joinFacts(
@@ -60,6 +75,7 @@ export function MemberRow({ member, onEdit }: MemberRowProps): ReactNode {
     <ExpandingRow
       fill
       id={member.id}
+      expansion={expansion}
       title={member.name}
       detail={detail}
       summary={
@@ -71,9 +87,7 @@ export function MemberRow({ member, onEdit }: MemberRowProps): ReactNode {
       }
       trailing={member.userId === user.id && <Detail>{t('members.you')}</Detail>}
     >
-      <Facts entry={member} />
-      {!member.roleName && <Detail>{t('members.withoutRoleEffect')}</Detail>}
-      <MemberActions member={member} onEdit={onEdit} />
+      <MemberDetails member={member} onEdit={onEdit} />
     </ExpandingRow>
   );
 }

@@ -6,9 +6,9 @@ import { buildRoster, byName, getDisplayName, type RosterEntry } from '../../mod
 import { Dialog } from '../../widgets/Dialog.tsx';
 import { SearchableList } from '../../widgets/SearchableList.tsx';
 import { InvitationForm } from './InvitationForm.tsx';
-import { InvitedRow } from './InvitedRow.tsx';
+import { InvitationDetails, InvitedRow } from './InvitedRow.tsx';
 import { MemberForm } from './MemberForm.tsx';
-import { MemberRow } from './MemberRow.tsx';
+import { MemberDetails, MemberRow } from './MemberRow.tsx';
 
 interface RosterProps {
   ensemble: Ensemble;
@@ -57,11 +57,27 @@ export function Roster({ ensemble, members, invitations, ...frame }: RosterProps
             ? t('members.invited')
             : (entry.sectionName ?? t('members.withoutRole'))
         }
-        renderItem={entry =>
+        renderItem={(entry, expansion) =>
           entry.kind === 'member' ? (
-            <MemberRow member={entry} onEdit={onEdit} />
+            <MemberRow member={entry} expansion={expansion} onEdit={onEdit} />
           ) : (
-            <InvitedRow invitation={entry} ensemble={ensemble} onEdit={setEditedInvitation} />
+            <InvitedRow
+              invitation={entry}
+              ensemble={ensemble}
+              expansion={expansion}
+              onEdit={setEditedInvitation}
+            />
+          )
+        }
+        renderDetails={entry =>
+          entry.kind === 'member' ? (
+            <MemberDetails member={entry} onEdit={onEdit} />
+          ) : (
+            <InvitationDetails
+              invitation={entry}
+              ensemble={ensemble}
+              onEdit={setEditedInvitation}
+            />
           )
         }
         searchKeys={['name', 'roleName', 'sectionName', 'email', 'boardPosition']}
