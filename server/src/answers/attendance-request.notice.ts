@@ -27,6 +27,7 @@ async function composeRequest(
     ensembleName: event.ensembleName,
     heading: values.event,
     paragraphs: [t('schedule:request.text', values)],
+    summary: words.formatHoursAndVenue(event),
     facts: [...words.facts(event), ...words.listGivenAnswer(event)],
     buttons: buttons.map(({ answer, path }) => ({
       label: t(`schedule:answers.${answer}`),

@@ -44,6 +44,7 @@ export const cancellationNotice = defineNotice<Cancellation>({
       heading: t('schedule:cancellation.heading', values),
       tone: 'no',
       paragraphs: [t('schedule:cancellation.text', values)],
+      summary: reason,
       facts: [...eventFacts, { label: t('schedule:cancellation.reason'), value: reason }],
       buttons: [{ label: t('schedule:openInApp'), url: links.screen(path) }],
       path,

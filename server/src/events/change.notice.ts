@@ -59,6 +59,10 @@ function listSeriesFacts(changes: EventChange[], t: Translate): Facts {
   }));
 }
 
+function formatSummary(facts: Facts, t: Translate): string {
+  return facts.map(fact => t('schedule:facts.line', fact).replaceAll('\n', ' ')).join('\n');
+}
+
 /** Compares the events as they were with what they are when the notice goes out. */
 export const changeNotice = defineNotice<{ earlier: EventOutline[] }>({
   name: 'events_changed',
@@ -85,12 +89,15 @@ export const changeNotice = defineNotice<{ earlier: EventOutline[] }>({
       day: first.day,
     };
     const path = screenPath.event(first.event.id);
+    const isSeries = changes.length > 1;
+    const facts = isSeries ? listSeriesFacts(changes, t) : listEventFacts(first);
     return {
       subject: t('schedule:change.subject', values),
       ensembleName: values.ensemble,
       heading: t('schedule:change.heading', values),
       paragraphs: [t('schedule:change.text', values)],
-      facts: changes.length === 1 ? listEventFacts(first) : listSeriesFacts(changes, t),
+      summary: formatSummary(isSeries ? facts : first.differences, t),
+      facts,
       buttons: [{ label: t('schedule:openInApp'), url: links.screen(path) }],
       footnote: t('schedule:change.footnote'),
       path,

@@ -103,6 +103,10 @@ export class EventWording {
     ].filter(({ value }) => value);
   }
 
+  formatHoursAndVenue(event: EventOutline): string {
+    return [this.hours(event), toShortLine(event.venue)].filter(Boolean).join(' · ');
+  }
+
   /** For a list of several events. */
   formatListEntry(event: EventOutline): LetterFact {
     return { label: this.name(event), value: this.start(event) };

@@ -32,6 +32,26 @@ async function playerWithEvent() {
   return { band, player, event, ask: () => ok(band.admin.post(`/events/${event.id}/ask`)) };
 }
 
+describe('the body of a notification', () => {
+  it('gives the hours and venue of an attendance request', async () => {
+    const { player, ask } = await playerWithEvent();
+    await ask();
+    expect(await listOf(player)).toMatchObject([{ body: '19:30–21:45 · School hall' }]);
+  });
+
+  it('gives the changed fields of an edited event', async () => {
+    const { band, player, event } = await playerWithEvent();
+    await band.edit(event, { venue: 'Town hall' });
+    expect(await listOf(player)).toMatchObject([{ body: 'Where: Town hall (was: School hall)' }]);
+  });
+
+  it('gives the reason for a cancellation', async () => {
+    const { band, player, event } = await playerWithEvent();
+    await band.cancel(event, { reason: 'Snow' });
+    expect(await listOf(player)).toMatchObject([{ body: 'Snow' }]);
+  });
+});
+
 describe('the list', () => {
   it('gets a notice with the id of its push and socket event, for its owner alone', async () => {
     const { band, player, event, ask } = await playerWithEvent();

@@ -19,15 +19,17 @@ export const newPartsNotice = defineNotice<NewParts>({
     const { title, ensembleName: ensemble } = first;
     const change = replaces ? 'replaced' : 'added';
     const path = screenPath.part(pieceId, first.id);
+    const facts = parts.map(({ label, pages }) => ({
+      label: t('music:parts.yours', { count: parts.length }),
+      value: `${label || t('music:parts.score')} · ${t('music:parts.pages', { count: pages })}`,
+    }));
     return {
       subject: t(`music:parts.${change}.subject`, { title, ensemble }),
       ensembleName: ensemble,
       heading: title,
       paragraphs: [t(`music:parts.${change}.text`, { ensemble })],
-      facts: parts.map(({ label, pages }) => ({
-        label: t('music:parts.yours', { count: parts.length }),
-        value: `${label || t('music:parts.score')} · ${t('music:parts.pages', { count: pages })}`,
-      })),
+      summary: facts.map(({ value }) => value).join('\n'),
+      facts,
       buttons: [{ label: t('music:parts.open'), url: links.screen(path) }],
       path,
     };

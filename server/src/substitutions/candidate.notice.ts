@@ -1,6 +1,7 @@
 import { screenPath } from '@ripieno/contract/screen-paths';
 import type { ReceivedOffer } from '@ripieno/contract/substitutions/schemas';
 import { listBriefings } from '../events/briefings.queries.ts';
+import { EventWording } from '../events/event-wording.ts';
 import { defineNotice, type Letter, type LetterContext } from '../platform/notices/notice.ts';
 import { formatFacts } from './format-facts.ts';
 import { getAppButtonLabel } from './offer-page.ts';
@@ -34,6 +35,7 @@ async function composeLetter(
     recipient.userId && offer.state === 'accepted'
       ? await listBriefings(sql, recipient.userId, eventIds)
       : [];
+  const wording = new EventWording(recipient.language, offer.timeZone);
   const path = screenPath.substitutionOffer(offerId);
   return {
     subject: t(`substitutions:candidate.${textKey}.subject`, values),
@@ -41,6 +43,7 @@ async function composeLetter(
     heading: t(`substitutions:page.${offer.state}.heading`, values),
     tone: TONES[textKey],
     paragraphs: [t(`substitutions:candidate.${textKey}.text`, values)],
+    summary: offer.events.map(event => wording.start(event)).join('\n'),
     facts: formatFacts(offer, recipient.language, visibleEvents),
     buttons: [{ label: getAppButtonLabel(offer, t), url: links.screen(path) }],
     path,

@@ -30,6 +30,8 @@ export interface Letter {
   /** Colors the heading. */
   tone?: Tone;
   paragraphs: string[];
+  /** The body in a push and in the list. Set it where the default, the first paragraph, repeats the subject. */
+  summary?: string;
   facts?: LetterFact[];
   /** A code to type, set large. */
   code?: string;
@@ -70,7 +72,7 @@ export interface LetterContext {
   signer: Signer;
   /** The same on every attempt to deliver this letter to this person. */
   letterId: string;
-  /** `app` is a push or the list in the app, which show the subject and the first paragraph. */
+  /** `app` is a push or the list in the app, which show the subject and the summary. */
   channel: 'mail' | 'app';
 }
 
