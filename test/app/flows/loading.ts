@@ -40,6 +40,18 @@ test('an unreachable server gives an error with a retry, and signs nobody out', 
   expect(await screen.findByText('Tutti')).toBeOnTheScreen();
 });
 
+test('one retry refetches every failed query of a screen', async () => {
+  const restoreRoutes = ['GET /ensembles', 'GET /parts'].map(route =>
+    server.faults.refuse(route, 'too_many_requests', 'Wait a minute, please.'),
+  );
+  await mountApp(server, { as: await playerWithRehearsal(), at: '/parts' });
+  await screen.findByText('Wait a minute, please.');
+
+  restoreRoutes.forEach(restoreRoute => restoreRoute());
+  await press('Try again');
+  expect(await screen.findByText('No music yet')).toBeOnTheScreen();
+});
+
 test("a refused screen shows the server's message", async () => {
   server.faults.refuse('GET /home', 'too_many_requests', 'Wait a minute, please.');
   await mountApp(server, { as: await playerWithRehearsal() });
