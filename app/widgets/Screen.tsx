@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useContext, useEffect, useState, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
-import { Ground, Grow, Hairline, Padded } from '../theme/primitives.ts';
+import { Ground, Grow, Padded } from '../theme/primitives.ts';
 import { Button, type ButtonProps } from './Button.tsx';
 import { InDetailPane, Surroundings } from './pane.ts';
 import { RefreshScrollView } from './RefreshScrollView.tsx';
-import { IsScreenCentered, ScreenColumn } from './ScreenColumn.tsx';
+import { IsScreenCentered } from './ScreenColumn.tsx';
+import { ScreenFooter } from './ScreenFooter.tsx';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader.tsx';
 import { SetSubmitAction } from './submit-action.ts';
 import type { Refresh } from './use-pull-to-refresh.ts';
@@ -59,15 +60,10 @@ export function Screen({
             )}
           </SetSubmitAction>
           {!!(footer || submitAction) && (
-            <>
-              <Hairline />
-              <ScreenColumn>
-                <Padded>
-                  {footer}
-                  {submitAction && <Button {...submitAction} />}
-                </Padded>
-              </ScreenColumn>
-            </>
+            <ScreenFooter>
+              {footer}
+              {submitAction && <Button {...submitAction} />}
+            </ScreenFooter>
           )}
         </AboveKeyboard>
       </Ground>

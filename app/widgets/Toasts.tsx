@@ -31,14 +31,28 @@ interface ToastStage {
   setCovers: Dispatch<SetStateAction<string[]>>;
 }
 
-const ABOVE_TAB_BAR = 88;
-const KEYBOARD_MARGIN = 8;
+interface FooterLayout {
+  height: number;
+  aboveTabBar: boolean;
+}
+
+/** Lets the focused screen report its footer, so that toasts appear above it. */
+export const SetFooterLayout = createContext<((layout?: FooterLayout) => void) | null>(null);
+
+/** With the largest text. */
+const MAX_TAB_BAR_HEIGHT = 80;
+const MARGIN = 8;
 const StageContext = createContext<ToastStage | null>(null);
 
 const Frame = styled(Sheet)`
   align-self: center;
   width: 92%;
   max-width: 480px;
+`;
+
+const Anchor = styled.View`
+  position: absolute;
+  width: 100%;
 `;
 
 const OverCover = styled.View`
@@ -81,15 +95,21 @@ export function Toasts({ children }: { children: ReactNode }): ReactNode {
   const [message, setMessage] = useState<Message>();
   const [covers, setCovers] = useState<string[]>([]);
   const stage = useMemo(() => ({ message, setMessage, covers, setCovers }), [message, covers]);
+  const [footer = { height: 0, aboveTabBar: true }, setFooter] = useState<FooterLayout>();
+  const footerBottom = Math.max(footer.aboveTabBar ? MAX_TAB_BAR_HEIGHT : 0, keyboardHeight);
   return (
     <StageContext value={stage}>
-      {children}
-      <Toast
-        config={LOOKS}
-        position="bottom"
-        bottomOffset={insets.bottom + Math.max(ABOVE_TAB_BAR, keyboardHeight + KEYBOARD_MARGIN)}
-        visibilityTime={5000}
-      />
+      <SetFooterLayout value={setFooter}>{children}</SetFooterLayout>
+      {/* The library reads `bottomOffset` once per toast, but a footer can grow while one is shown. */}
+      <Anchor style={{ bottom: insets.bottom + footerBottom + footer.height }}>
+        <Toast
+          config={LOOKS}
+          position="bottom"
+          bottomOffset={MARGIN}
+          avoidKeyboard={false}
+          visibilityTime={5000}
+        />
+      </Anchor>
     </StageContext>
   );
 }
@@ -108,7 +128,7 @@ export function ToastsOnTop(): ReactNode {
   if (!message || covers.at(-1) !== id) return null;
   // At the top, since the keyboard is often open here.
   return (
-    <OverCover style={{ top: insets.top + 8 }}>
+    <OverCover style={{ top: insets.top + MARGIN }}>
       <Card {...message} />
     </OverCover>
   );
