@@ -54,10 +54,10 @@ function OffersForm({ substitution, ensemble, candidates }: OffersFormProps): Re
       layout="form"
       title={t('search.askMore')}
       subtitle={joinFacts(substitution.roleName, ensemble.name)}
-      footer={<AskButton form={form} count={userIds.length} />}
     >
       <Form form={form}>
         <CandidatesField ensemble={ensemble} candidates={remainingCandidates} eventIds={eventIds} />
+        <AskButton count={userIds.length} />
       </Form>
     </Screen>
   );

@@ -56,12 +56,7 @@ export function FindPlayerForm({
   const [role] = selectRoles(ensemble.sections, [roleId]);
 
   return (
-    <Screen
-      layout="form"
-      title={t('find.title')}
-      subtitle={joinFacts(role?.name, ensemble.name)}
-      footer={<AskButton form={form} count={userIds.length} />}
-    >
+    <Screen layout="form" title={t('find.title')} subtitle={joinFacts(role?.name, ensemble.name)}>
       <Form form={form}>
         <EventsField
           events={events}
@@ -71,6 +66,7 @@ export function FindPlayerForm({
         <CandidatesField ensemble={ensemble} candidates={candidates} eventIds={eventIds} />
         <MultilineField name="note" label={t('find.note')} hint={t('find.noteHint')} />
         <Help title={t('find.helpTitle')}>{t('find.help')}</Help>
+        <AskButton count={userIds.length} />
       </Form>
     </Screen>
   );

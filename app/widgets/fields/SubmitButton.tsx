@@ -1,16 +1,9 @@
-import { useContext, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useRequiredContext } from '../../contexts/required-context.ts';
 import { Button, type ButtonProps } from '../Button.tsx';
 import { FormScopeContext } from './Form.tsx';
-import type { Submission } from './use-schema-form.ts';
 
-interface SubmitButtonProps extends Omit<ButtonProps, 'onPress' | 'busy'> {
-  /** Needed only outside the `Form`, as in a screen's footer. */
-  form?: Submission;
-}
-
-export function SubmitButton({ form, ...button }: SubmitButtonProps): ReactNode {
-  const scope = useContext(FormScopeContext);
-  const submission = form ?? scope;
-  if (!submission) throw new Error('SubmitButton needs a form, or a Form around it.');
-  return <Button filled {...button} busy={submission.busy} onPress={submission.submit} />;
+export function SubmitButton(props: Omit<ButtonProps, 'onPress' | 'busy'>): ReactNode {
+  const { busy, submit } = useRequiredContext(FormScopeContext, 'Form');
+  return <Button filled {...props} busy={busy} onPress={submit} />;
 }
