@@ -61,7 +61,7 @@ test('a horn player’s no leads to a stranger holding the part in 4 and 2 taps'
 
   await adminPage.getByText('Spring gala').click();
   await adminPage.getByRole('tab', { name: 'List' }).click();
-  await pressButton(adminPage, 'Find a substitute for Horn 3');
+  await pressButton(adminPage, 'Find a player for Horn 3');
   await expect(
     adminPage.getByRole('checkbox', { name: /Olive Outsider.*Ski · 23 km/ }),
   ).toBeChecked();

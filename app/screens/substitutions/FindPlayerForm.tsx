@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { joinFacts } from '../../formatters/facts.ts';
+import { getTextContext } from '../../formatters/text-context.ts';
 import { selectRoles } from '../../model/attendance-sections.ts';
 import { selectDefaultCandidates } from '../../model/substitution-defaults.ts';
 import { useCreateSubstitution } from '../../model/substitutions.ts';
@@ -56,7 +57,11 @@ export function FindPlayerForm({
   const [role] = selectRoles(ensemble.sections, [roleId]);
 
   return (
-    <Screen layout="form" title={t('find.title')} subtitle={joinFacts(role?.name, ensemble.name)}>
+    <Screen
+      layout="form"
+      title={t('find.title', { context: getTextContext(ensemble.type) })}
+      subtitle={joinFacts(role?.name, ensemble.name)}
+    >
       <Form form={form}>
         <EventsField
           events={events}

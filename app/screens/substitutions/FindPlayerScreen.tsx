@@ -19,7 +19,7 @@ function PlayerSearch({ event, ensemble, roleId }: EventSubject & { roleId: stri
   const home = useHome();
   const project = useProjectEvents(event.projectId);
   if (!candidates.data || !home.data || !project.data)
-    return <WaitingScreen title={t('find.title')} queries={[candidates, home, project]} />;
+    return <WaitingScreen title={t('title')} queries={[candidates, home, project]} />;
 
   const upcomingEvents = home.data.events.filter(
     upcoming => upcoming.ensembleId === ensemble.id && takesAnswers(upcoming, now),
@@ -45,7 +45,7 @@ export default function FindPlayerScreen({ route }: ScreenProps<'FindPlayer'>): 
   const event = useEvent(route.params.eventId);
   const ensemble = useEnsemble(event.data?.ensembleId);
   if (!event.data || !ensemble.data)
-    return <WaitingScreen title={t('find.title')} queries={[event, ensemble]} />;
+    return <WaitingScreen title={t('title')} queries={[event, ensemble]} />;
   return (
     <OrganizersOnly ensemble={ensemble.data}>
       <PlayerSearch event={event.data} ensemble={ensemble.data} roleId={route.params.roleId} />

@@ -94,7 +94,7 @@ export default function SubstitutionScreen({
   const query = useSubstitution(substitutionId);
   const substitution = query.data;
   const isAdmin = permits(useEnsemble(substitution?.ensembleId).data?.permission, 'admin');
-  if (!substitution) return <WaitingScreen title={t('find.title')} queries={[query]} />;
+  if (!substitution) return <WaitingScreen title={t('title')} queries={[query]} />;
 
   const isOpen = substitution.state === 'open';
   return (

@@ -7,6 +7,11 @@ import { serverForEachTest } from '../support/server-for-each-test.ts';
 
 const server = serverForEachTest();
 
+// The offline sync would otherwise supply the data that these screens are waiting for.
+beforeEach(() => {
+  server.faults.slow('POST /me/offline-snapshot');
+});
+
 async function playerWithRehearsal() {
   const { player, plan } = await foundBand(server);
   await plan({ title: 'Tutti' });
@@ -33,8 +38,9 @@ test('an unreachable server gives an error with a retry, and signs nobody out', 
     refreshToken: player.refreshToken,
   });
 
-  // Holding the socket's return leaves the button as the only thing that can refetch.
+  // With the socket's reconnect and the health probe pending, only the button can refetch.
   server.faults.slow('POST /auth/refresh');
+  server.faults.slow('GET /health');
   reconnect();
   await press('Try again');
   expect(await screen.findByText('Tutti')).toBeOnTheScreen();

@@ -47,7 +47,11 @@ export function MissingRoles({ event, ensemble, attendance }: MissingRolesProps)
           key={role.id}
           wordy
           title={role.name}
-          trailing={isUpcoming && <FindPlayerButton eventId={event.id} role={role} />}
+          trailing={
+            isUpcoming && (
+              <FindPlayerButton eventId={event.id} role={role} ensembleType={ensemble.type} />
+            )
+          }
         >
           <AbsenceRemark
             reason="declinedBy"
