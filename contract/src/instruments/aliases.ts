@@ -128,7 +128,7 @@ export const ALIASES: Partial<Record<Meaning, string>> = {
     'vocal vocalist voice singer chant voix gesang singstimme zang zanger zangeres voz voce canto | voc vox',
 
   violin: `violín violon violine violino violini violinopiccolo violinoconcertino viool violen geige fiddle | vln vlon vlno vl vn vno vni vlns vio viol`,
-  viola: 'viola viole violetta bratsche altviool altviolen violonalto | vla va vle br',
+  viola: 'viola viole bratsche altviool altviolen violonalto | vla va vle br',
   viol: 'violadagamba violedegambe gamba gambe bassviol trebleviol tenorviol | vdg',
   cello: `cello celli violoncello violoncelli violoncelle violonchelo violoncelo violincello violoncelloconcertino chelo | vc vcs vcl vlc vcllo vcello vcelle`,
   double_bass: `doublebass stringbass bassstring uprightbass acousticbass contrebasseacordes basseacordes snaarbas strijkbas streichbass violone | vlne db dbass dblbass strbass stbass`,
@@ -194,4 +194,4 @@ export const EVERYDAY_PART_WORDS =
 
 /** Names that are also ordinary words in titles, as in "Bells of Peace" or "Canto general". */
 export const EVERYDAY_WORDS = `${EVERYDAY_PART_WORDS} celeste chant canto cantus tiple singer chef campane campanas
-  cloches glocken rhodes plato drummer sousa laud laute horner sopra bomb bug corn violetta`;
+  cloches glocken rhodes plato drummer sousa laud laute horner sopra bomb bug corn`;

@@ -57,8 +57,6 @@ const SENSES: Record<Ambiguous, Senses> = {
 
 /** Names whose key says which instrument is meant. */
 const BY_KEY: Partial<Record<Instrument | Ambiguous, Partial<Record<Key, Instrument>>>> = {
-  // Italian bands shorten "clarinetto piccolo in Mi♭" to "piccolo Mi♭".
-  piccolo: { Eb: 'eb_clarinet' },
   flute: { G: 'alto_flute' },
   clarinet: { Eb: 'eb_clarinet' },
   cornet: { Eb: 'soprano_cornet' },

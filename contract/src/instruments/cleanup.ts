@@ -23,8 +23,8 @@ const NOISE_PATTERNS = [
   /[\s_(]\d{1,2}([-.])\d{1,2}\1\d{2,4}/g,
   // "12 Jan 2031"
   /[\s_(-]\d\d[\s_-]?(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[\s_-]?\d{2,4}/i,
-  // Academic terms: "F23", "Sp24"
-  /[\s_-](F|Fa|Sp?|W)2\d(?!\d)/,
+  // Academic terms: "F23". After a horn, the same text is a key and two parts.
+  /(?<!(?:ho+rns?|cors?|corni|trompas?|[\s_](?:in|en)))[\s_-]fa?2\d(?!\d)/i,
   // Scanner serials: "HP0001"
   /^[A-Z]{2}[-_]?\d{4,}/,
   // "5-string Bass", "Tuba 8vb"

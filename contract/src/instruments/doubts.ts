@@ -76,6 +76,11 @@ function hasLetteredVoice({ name, end }: Mention, tokens: readonly Token[]): boo
   return SIZES.includes(name.meaning) && previous === name && /^[ab]$/.test(last?.text ?? '');
 }
 
+/** "Piccolo Mi♭" is an Italian band's E♭ clarinet, and elsewhere a flute. */
+function isEFlatPiccolo({ name, details }: Mention): boolean {
+  return name.text === 'piccolo' && details.key === 'Eb';
+}
+
 /** "Horn 1 for Alto Sax": one instrument's part, written out for another. */
 function hasSubstitution(tokens: readonly Token[]): boolean {
   const players = findMentions(tokens, true).filter(
@@ -128,6 +133,7 @@ export function isDoubtful(
     (type === 'choir' && mentions.some(mention => hasLetteredVoice(mention, tokens))) ||
     mentions.some(mention => hasInitial(mention, tokens) || followsConsort(mention, tokens)) ||
     mentions.some((mention, index) => isUnknownCompound(mention, mentions[index + 1])) ||
+    mentions.some(isEFlatPiccolo) ||
     hasSubstitution(tokens)
   );
 }

@@ -13,7 +13,9 @@ const brief = reading =>
 const CASES = {
   wind_band: {
     'Gala - Piccolo-Flute': 'piccolo, flute',
-    'Marcia - Piccolo Mib': 'eb_clarinet',
+    'Marcia - Piccolo Mib': 'unsure',
+    'Marcia - Ottavino Mib': 'piccolo',
+    'Gala Horn in F24': 'horn 2+4',
     'Marcia - Flic. Ten. 2': 'baritone 2',
     'Clarinet F23 seating': 'clarinet',
     'Song-of-the-Bells-Horn_in_F': 'horn',
