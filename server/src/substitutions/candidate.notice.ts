@@ -36,6 +36,7 @@ async function composeLetter(
       ? await listBriefings(sql, recipient.userId, eventIds)
       : [];
   const wording = new EventWording(recipient.language, offer.timeZone);
+  const startTimes = offer.events.map(event => wording.start(event));
   const path = screenPath.substitutionOffer(offerId);
   return {
     subject: t(`substitutions:candidate.${textKey}.subject`, values),
@@ -43,7 +44,7 @@ async function composeLetter(
     heading: t(`substitutions:page.${offer.state}.heading`, values),
     tone: TONES[textKey],
     paragraphs: [t(`substitutions:candidate.${textKey}.text`, values)],
-    summary: offer.events.map(event => wording.start(event)).join('\n'),
+    summary: textKey === 'filled' || textKey === 'closed' ? undefined : startTimes.join('\n'),
     facts: formatFacts(offer, recipient.language, visibleEvents),
     buttons: [{ label: getAppButtonLabel(offer, t), url: links.screen(path) }],
     path,

@@ -47,7 +47,7 @@ export class Letters {
       id: unwritten.letterId,
       category: notice.category,
       title: letter.subject,
-      body: truncateText(letter.summary ?? letter.paragraphs[0] ?? '', BODY_LENGTH),
+      body: truncateText(letter.summary || (letter.paragraphs[0] ?? ''), BODY_LENGTH),
       path: letter.path,
     };
   }
