@@ -53,11 +53,12 @@ export function registerServiceWorker(): void {
 /** Resolves to true if a downloaded release took control within ACTIVATION_TIMEOUT. */
 export async function activateUpdateAtLoad(): Promise<boolean> {
   if (!isSupported || !navigator.serviceWorker.controller) return false;
-  const isActivatedInTime = new Promise<boolean>(resolve => {
+  const timeout = new Promise<boolean>(resolve => setTimeout(resolve, ACTIVATION_TIMEOUT, false));
+  const controllerChange = new Promise<boolean>(resolve => {
     navigator.serviceWorker.addEventListener('controllerchange', () => resolve(true));
-    setTimeout(() => resolve(false), ACTIVATION_TIMEOUT);
   });
-  return (await activateWaitingUpdate()) && isActivatedInTime;
+  const activation = activateWaitingUpdate().then(isRequested => isRequested && controllerChange);
+  return Promise.race([activation, timeout]);
 }
 
 /** Activates a downloaded release once all tabs are idle, and reloads this tab only while it is idle. */

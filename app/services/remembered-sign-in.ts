@@ -8,6 +8,8 @@ interface RememberedSignIn {
   user?: User;
   /** The user signed out, but the server has not heard, so a browser still holds its cookie. */
   signOutPending?: boolean;
+  /** The server refused the account. Other tabs get the reason from their own next request. */
+  isBarred?: boolean;
 }
 
 export async function recallSignIn(): Promise<RememberedSignIn> {

@@ -120,3 +120,14 @@ test('a call is not repeated in the name of someone who signed in from another t
   expect(callsTo('/home')).toHaveLength(1);
   expect(keeper.snapshot().user).toEqual(tubist);
 });
+
+test('a suspension in another tab does not sign this tab out before its own refusal', async () => {
+  const routes = { '/auth/refresh': () => refuse('account_suspended') };
+  const { keeper } = await signedInBrowser(routes);
+  const otherTab = await signedInBrowser(routes);
+  await expect(otherTab.keeper.refresh()).rejects.toThrow();
+
+  await keeper.syncWithOtherTabs();
+  await expect(keeper.refresh()).rejects.toThrow();
+  expect(keeper.snapshot()).toMatchObject({ state: 'barred', reason: 'account_suspended' });
+});

@@ -126,7 +126,8 @@ export class SessionKeeper extends Subscribable {
 
   /** Ends this tab's sign-in if another tab has ended it, which offline no response would reveal. */
   async syncWithOtherTabs(): Promise<void> {
-    const { user } = await recallSignIn();
+    const { user, isBarred } = await recallSignIn();
+    if (isBarred) return;
     if (this.current.user && this.current.user.id !== user?.id) this.closeInMemory(SIGNED_OUT);
   }
 
@@ -201,7 +202,11 @@ export class SessionKeeper extends Subscribable {
 
   private async close(next: SessionState, signOutPending = false): Promise<void> {
     this.closeInMemory(next);
-    await Promise.all([this.vault.clear().catch(console.warn), rememberSignIn({ signOutPending })]);
+    const isBarred = next.state === 'barred' && !signOutPending;
+    await Promise.all([
+      this.vault.clear().catch(console.warn),
+      rememberSignIn({ signOutPending, isBarred }),
+    ]);
   }
 
   private closeInMemory(next: SessionState): void {

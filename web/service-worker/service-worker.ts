@@ -25,7 +25,8 @@ async function refreshPageHeaders(): Promise<void> {
 
 // Added before Workbox's listener, which stops the event's propagation by responding.
 self.addEventListener('fetch', event => {
-  if (event.request.mode === 'navigate')
+  // A pending request would delay the activation of a waiting release.
+  if (event.request.mode === 'navigate' && !self.registration.waiting)
     event.waitUntil(refreshPageHeaders().catch(() => undefined));
 });
 
