@@ -1,7 +1,13 @@
 import { permits } from '@ripieno/contract/ensembles/terms';
 import type { PieceDetail } from '@ripieno/contract/music/parts';
 import type { OfflineSnapshot } from '@ripieno/contract/offline/snapshot';
-import { hashKey, partialMatchKey, type Query, type QueryClient } from '@tanstack/react-query';
+import {
+  hashKey,
+  partialMatchKey,
+  type Query,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { isRefusal } from '../services/failures.ts';
 import { findOfflineQueries, setOfflineData, type CacheEntry } from '../services/offline-cache.ts';
 import { ensembleKeys, musicKeys, scheduleKeys } from './query-keys.ts';
@@ -44,6 +50,14 @@ function listCacheEntries(snapshot: OfflineSnapshot, userId: string): CacheEntry
   return entries;
 }
 
+/** Libraries and past programs are not synced. Once opened they remain, since they lead to stored parts. */
+function listRetainedKeys({ ensembles, projects }: OfflineSnapshot): QueryKey[] {
+  return [
+    ...ensembles.map(({ id }) => musicKeys.library(id)),
+    ...projects.map(({ id }) => musicKeys.program(id)),
+  ];
+}
+
 /** Whether a mounted screen fetches the query, and the server has responded to its latest request. */
 function hasOwnResponse(query: Query): boolean {
   const { fetchStatus, error } = query.state;
@@ -74,8 +88,9 @@ export function applySnapshot(
     const query = cache.get(queryHash);
     if (!query || !(isNewer(query) || hasOwnResponse(query))) setOfflineData(client, entry);
   }
+  const validHashes = new Set([...entries.keys(), ...listRetainedKeys(snapshot).map(hashKey)]);
   for (const query of findOfflineQueries(client)) {
-    if (entries.has(query.queryHash) || query.queryKey[0] === SYNC_STATE_TOPIC) continue;
+    if (validHashes.has(query.queryHash) || query.queryKey[0] === SYNC_STATE_TOPIC) continue;
     const isInUse = query.getObserversCount() > 0 || isPieceWithStoredFile(query);
     if (!isInUse && !isNewer(query)) cache.remove(query);
   }

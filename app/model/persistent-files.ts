@@ -6,6 +6,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { useDevice } from '../contexts/device.tsx';
 import { useApi } from '../contexts/session.tsx';
 import type { Api } from '../services/api.ts';
@@ -80,10 +81,17 @@ export function usePersistentFiles(): UseQueryResult<CachedFile[]> {
 
 /** Downloads the files sequentially, in the order of `fileKeys`. */
 export function useDownloadPersistentFiles(): Mutation<readonly string[]> {
+  const { t } = useTranslation('files');
   const services = usePersistentFileServices();
   return useMutation({
     async mutationFn(fileKeys) {
       for (const fileKey of fileKeys) await downloadPersistentFile(services, fileKey);
+
+      // A browser without free storage holds a download only in memory. Removing it allows a retry.
+      const storedKeys = new Set((await services.persistent.list()).map(({ key }) => key));
+      const unstoredKeys = fileKeys.filter(fileKey => !storedKeys.has(fileKey));
+      for (const fileKey of unstoredKeys) await removePersistentFile(services, fileKey);
+      if (unstoredKeys.length > 0) throw new Error(t('notStored'));
     },
   });
 }

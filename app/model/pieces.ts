@@ -8,7 +8,7 @@ import { musicKeys } from './query-keys.ts';
 export function useLibrary(ensembleId: string): UseQueryResult<PieceList> {
   const api = useApi();
   return useQuery({
-    queryKey: ['music', 'library', ensembleId],
+    queryKey: musicKeys.library(ensembleId),
     queryFn: () => api.get<PieceList>(`/ensembles/${ensembleId}/pieces`),
   });
 }

@@ -17,6 +17,7 @@ export const ensembleKeys = {
 export const musicKeys = {
   myParts: ['music', 'mine'] as const,
   program: (projectId?: string) => ['music', 'program', projectId] as const,
+  library: (ensembleId: string) => ['music', 'library', ensembleId] as const,
   pieces: ['music', 'piece'] as const,
   piece: (pieceId?: string) => ['music', 'piece', pieceId] as const,
 };

@@ -32,6 +32,7 @@ export const OFFLINE_KEY_PREFIXES: readonly QueryKey[] = [
   ['events', 'one'],
   ['music', 'piece'],
   ['events', 'of'],
+  ['music', 'library'],
 ];
 
 export type CacheEntry = readonly [queryKey: QueryKey, data: unknown];

@@ -120,6 +120,20 @@ describe('after a cold start offline', () => {
     expect(await screen.findByRole('button', { name: 'Open Piccolo' })).toBeOnTheScreen();
   });
 
+  test('a library that was opened before the last sync lists its pieces', async () => {
+    const { plan } = await openSyncedHome();
+    await restartApp('/library');
+    await waitUntilStored('library');
+    await cleanupAsync();
+    await plan({ title: 'Extra', notes: 'Only in the next snapshot' });
+    await restartApp();
+    await waitUntilStored('Only in the next snapshot');
+
+    disconnect();
+    await restartApp('/library');
+    expect(await screen.findByText('Finlandia')).toBeOnTheScreen();
+  });
+
   test('a saved part opens', async () => {
     await openSyncedHome();
     await saveAllParts();
@@ -226,6 +240,18 @@ test('the replacement of a saved part is downloaded without being opened', async
   revokeFile(fileKey);
   await restartApp();
   await waitFor(async () => expect(await listStoredFileKeys()).toEqual([replacementKey]));
+});
+
+test('Save all reports a download that the device did not store', async () => {
+  await openSyncedHome();
+  const listFiles = jest.spyOn(phoneFiles.persistent, 'list').mockResolvedValue([]);
+  try {
+    await restartApp('/parts');
+    await press('Save all');
+    expect(await screen.findByText(/^Not everything could be saved/)).toBeOnTheScreen();
+  } finally {
+    listFiles.mockRestore();
+  }
 });
 
 test('the offline banner follows the network state that the phone reports', async () => {
