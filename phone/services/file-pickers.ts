@@ -9,7 +9,7 @@ import {
 import BlobUtil from 'react-native-blob-util';
 import { launchImageLibrary } from 'react-native-image-picker';
 import type { DeviceFiles, LocalFile } from '../../app/services/device-files.ts';
-import { TEMPORARY_DIRECTORY } from './file-cache.ts';
+import { removePath, TEMPORARY_DIRECTORY } from './file-cache.ts';
 
 const DOCUMENTS = {
   pdf: [types.pdf],
@@ -45,6 +45,15 @@ async function copied({ uri, name, size }: DocumentPickerResponse): Promise<Loca
   });
   if (copy.status === 'error') throw new Error(copy.copyError);
   return local(await moveToTemporaryDirectory(copy.localUri), name ?? 'file', size);
+}
+
+/** On Android, the image picker leaves copies in the cache directory besides the one it returns. */
+export async function removeImagePickerCopies(): Promise<void> {
+  const { CacheDir } = BlobUtil.fs.dirs;
+  for (const fileName of await BlobUtil.fs.ls(CacheDir)) {
+    if (fileName.startsWith('rn_image_picker_lib_temp_'))
+      await removePath(`${CacheDir}/${fileName}`);
+  }
 }
 
 export const filePickers: Pick<DeviceFiles, 'pickDocuments' | 'pickMedia'> = {

@@ -2,7 +2,7 @@ import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 import type { DeviceFiles } from '../../app/services/device-files.ts';
 import { folderCache, removePath, TEMPORARY_DIRECTORY } from './file-cache.ts';
-import { filePickers } from './file-pickers.ts';
+import { filePickers, removeImagePickerCopies } from './file-pickers.ts';
 
 const { fs } = BlobUtil;
 /** File systems take 255 bytes, and a letter may need three. */
@@ -13,7 +13,10 @@ export const phoneFiles: DeviceFiles = {
   persistent: folderCache(`${fs.dirs.DocumentDir}/kept`),
   temporary: {
     ...folderCache(`${TEMPORARY_DIRECTORY}/files`),
-    clear: () => removePath(TEMPORARY_DIRECTORY),
+    async clear() {
+      await removePath(TEMPORARY_DIRECTORY);
+      await removeImagePickerCopies();
+    },
   },
 
   async save(uri, { name, mime }) {

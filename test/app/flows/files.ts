@@ -1,10 +1,11 @@
 import { activateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { fileURLToPath } from 'node:url';
 import { NativeModules } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
 import { launchImageLibrary } from 'react-native-image-picker';
 import Share from 'react-native-share';
 import { phoneFiles } from '../../../phone/services/files.ts';
@@ -79,6 +80,15 @@ test('a download that is cut short is not kept', async () => {
     code: 'ECONNRESET',
   });
   expect(await phoneFiles.persistent.find('part')).toBeNull();
+});
+
+test("clearing the temporary files deletes the image picker's copies", async () => {
+  const { CacheDir } = BlobUtil.fs.dirs;
+  const copyPath = `${CacheDir}/rn_image_picker_lib_temp_1.jpg`;
+  await BlobUtil.fs.mkdir(CacheDir);
+  writeFileSync(copyPath, 'photo');
+  await phoneFiles.temporary.clear();
+  expect(existsSync(copyPath)).toBe(false);
 });
 
 test('the pickers give nothing when cancelled, and ask for JPEG in place of HEIC', async () => {

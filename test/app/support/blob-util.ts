@@ -1,5 +1,5 @@
 // react-native-blob-util's file system and downloads, on a temporary folder.
-import { createWriteStream, existsSync, rmSync } from 'node:fs';
+import { createWriteStream, existsSync, readdirSync, rmSync } from 'node:fs';
 import * as files from 'node:fs/promises';
 import { get } from 'node:http';
 import { tmpdir } from 'node:os';
@@ -33,6 +33,7 @@ export const blobUtil = {
     exists: async path => existsSync(path),
     mkdir: path => files.mkdir(path, { recursive: true }),
     unlink: path => files.rm(path, { recursive: true }),
+    ls: async path => (existsSync(path) ? readdirSync(path) : []),
     mv: files.rename,
     cp: files.copyFile,
     async lstat(folder) {
