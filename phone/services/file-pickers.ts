@@ -14,6 +14,7 @@ import { removePath, TEMPORARY_DIRECTORY } from './file-cache.ts';
 const DOCUMENTS = {
   pdf: [types.pdf],
   audio: [types.audio],
+  recording: [types.audio, types.video],
   table: [types.csv, types.plainText, types.xls, types.xlsx].flat(),
 };
 

@@ -31,7 +31,7 @@ export default function AttendanceGridScreen({ route }: ScreenProps<'AttendanceG
       actions={hasEvents && <SaveButton iconOnly file={file} />}
     >
       {hasEvents ? (
-        <GridTable grid={grid.data} />
+        <GridTable grid={grid.data} onRefresh={grid.refetch} />
       ) : (
         <EmptyState icon="table" title={t('grid.empty.title')} text={t('grid.empty.text')} />
       )}

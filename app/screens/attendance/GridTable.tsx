@@ -17,6 +17,7 @@ import { List } from '../../widgets/List.tsx';
 import { Menu } from '../../widgets/Menu.tsx';
 import { Touchable } from '../../widgets/Touchable.tsx';
 import { useColumnPaging } from '../../widgets/use-column-paging.ts';
+import type { Refresh } from '../../widgets/use-pull-to-refresh.ts';
 import { CellIcon, CellLegend } from './CellIcon.tsx';
 import { useRatesFormatter } from './use-rates-formatter.ts';
 
@@ -59,8 +60,13 @@ const HeaderCell = styled(Touchable)<{ $width: number }>`
   align-items: center;
 `;
 
+interface GridTableProps {
+  grid: AttendanceGrid;
+  onRefresh: Refresh;
+}
+
 /** Members by events. */
-export function GridTable({ grid }: { grid: AttendanceGrid }): ReactNode {
+export function GridTable({ grid, onRefresh }: GridTableProps): ReactNode {
   const { t } = useTranslation('attendance');
   const now = useNow();
   const projectRates = useRatesFormatter()(grid);
@@ -108,6 +114,7 @@ export function GridTable({ grid }: { grid: AttendanceGrid }): ReactNode {
       <List
         key={sortOrder}
         isFocusable
+        onRefresh={onRefresh}
         items={[...grid.members].sort(COMPARATORS[sortOrder])}
         keyOf={member => member.userId}
         groupOf={

@@ -12,10 +12,17 @@ import { QueryView } from '../../widgets/QueryView.tsx';
 import { Screen } from '../../widgets/Screen.tsx';
 import { useInstrumentsFormatter } from '../../formatters/use-instruments-formatter.ts';
 import { SearchTools } from '../../widgets/SearchTools.tsx';
+import type { Refresh } from '../../widgets/use-pull-to-refresh.ts';
 import { AuthorRow, type ListedAuthor } from './AuthorRow.tsx';
 import { FollowButton } from './FollowButton.tsx';
 
-function AuthorList({ authors, empty }: { authors: ListedAuthor[]; empty: ReactNode }): ReactNode {
+interface AuthorListProps {
+  authors: ListedAuthor[];
+  empty: ReactNode;
+  onRefresh?: Refresh;
+}
+
+function AuthorList({ authors, empty, onRefresh }: AuthorListProps): ReactNode {
   return (
     <List
       items={authors}
@@ -26,6 +33,7 @@ function AuthorList({ authors, empty }: { authors: ListedAuthor[]; empty: ReactN
         </AuthorRow>
       )}
       empty={empty}
+      onRefresh={onRefresh}
     />
   );
 }
@@ -92,7 +100,13 @@ export default function FollowingScreen(): ReactNode {
         <SearchResultList searchText={searchText} />
       ) : (
         <QueryView query={followsQuery}>
-          {followList => <AuthorList authors={listAuthors(followList)} empty={empty} />}
+          {followList => (
+            <AuthorList
+              authors={listAuthors(followList)}
+              empty={empty}
+              onRefresh={followsQuery.refetch}
+            />
+          )}
         </QueryView>
       )}
     </Screen>

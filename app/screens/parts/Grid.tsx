@@ -13,6 +13,7 @@ import { List } from '../../widgets/List.tsx';
 import { Remark } from '../../widgets/Remark.tsx';
 import { Touchable } from '../../widgets/Touchable.tsx';
 import { useColumnPaging } from '../../widgets/use-column-paging.ts';
+import type { Refresh } from '../../widgets/use-pull-to-refresh.ts';
 
 export interface Cell {
   role: PartGrid['roles'][number];
@@ -24,6 +25,7 @@ interface GridProps {
   summary: ReactNode;
   showsRole(index: number): boolean;
   onCell(cell: Cell): void;
+  onRefresh: Refresh;
 }
 
 const ROLE_WIDTH = 132;
@@ -65,7 +67,7 @@ const Legend = styled(Inline)`
 `;
 
 /** Roles by pieces. */
-export function Grid({ grid, summary, showsRole, onCell }: GridProps): ReactNode {
+export function Grid({ grid, summary, showsRole, onCell, onRefresh }: GridProps): ReactNode {
   const { t } = useTranslation('music');
   const navigation = useNavigation();
   const fontScale = useFontScale();
@@ -137,6 +139,7 @@ export function Grid({ grid, summary, showsRole, onCell }: GridProps): ReactNode
             items={rows.filter(({ index }) => showsRole(index))}
             keyOf={({ role }) => role.id}
             renderItem={line}
+            onRefresh={onRefresh}
             header={!isSummaryFixed && summary}
             footer={
               <Legend $wrap $gap={16}>

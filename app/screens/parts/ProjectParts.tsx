@@ -66,6 +66,7 @@ export default function ProjectParts(subject: ProjectSubject): ReactNode {
               summary={summary}
               showsRole={index => !onlyHoles || !!holes[index]}
               onCell={setCell}
+              onRefresh={query.refetch}
             />
             {cell && (
               <CellDialog

@@ -76,7 +76,7 @@ function RecordingUploads({ piece }: { piece: PieceDetail }): ReactNode {
           icon="music-note-plus"
           label={t('recordings.add')}
           busy={addRecordings.isPending}
-          onPress={() => pick.documents({ only: 'audio', multiple: true })}
+          onPress={() => pick.documents({ only: 'recording', multiple: true })}
         />
       </ButtonRow>
     </>
