@@ -101,7 +101,10 @@ export function Toasts({ children }: { children: ReactNode }): ReactNode {
     <StageContext value={stage}>
       <SetFooterLayout value={setFooter}>{children}</SetFooterLayout>
       {/* The library reads `bottomOffset` once per toast, but a footer can grow while one is shown. */}
-      <Anchor style={{ bottom: insets.bottom + footerBottom + footer.height }}>
+      <Anchor
+        testID="toast-anchor"
+        style={{ bottom: insets.bottom + footerBottom + footer.height }}
+      >
         <Toast
           config={LOOKS}
           position="bottom"
