@@ -32,7 +32,7 @@ const args = [
 
 // The headless shell can neither show notifications nor install an app.
 const FULL_BROWSER_TESTS = 'offline.spec.ts';
-const AUDITS = 'accessibility.spec.ts';
+const AUDITS = ['accessibility.spec.ts', 'clipping.spec.ts'];
 
 const headless = { launchOptions: { args, executablePath: findHeadlessChromium() } };
 const fullBrowser = { launchOptions: { args, executablePath: chromiumPath() } };
@@ -50,7 +50,7 @@ export default defineConfig({
   reporter: 'list',
   projects: [
     { name: 'journeys-offline', testMatch: FULL_BROWSER_TESTS, use: fullBrowser, workers: 1 },
-    { name: 'journeys', testIgnore: [FULL_BROWSER_TESTS, AUDITS], use: headless },
+    { name: 'journeys', testIgnore: [FULL_BROWSER_TESTS, ...AUDITS], use: headless },
     { name: 'audits', testMatch: AUDITS, use: headless },
   ],
   use: {

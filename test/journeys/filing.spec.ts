@@ -1,15 +1,32 @@
 import { randomUUID } from 'node:crypto';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { ok } from '../server/client.ts';
 import { engrave, firstPage, laterPage, TITLE } from '../server/engraving.ts';
+import { dropDirectory } from './support/drop-directory.ts';
 import { expect, test } from './support/fixtures.ts';
 
-const pdf = async (name: string, ...content: Parameters<typeof engrave>) => ({
-  name,
-  mimeType: 'application/pdf',
-  buffer: await engrave(...content),
-});
+/** Writes a piece's PDFs, and returns their directory. */
+async function writePartFiles() {
+  const directory = test.info().outputPath('parts');
+  const writePdf = async (name: string, ...content: Parameters<typeof engrave>) =>
+    writeFile(`${directory}/${name}`, await engrave(...content));
+  await mkdir(directory);
+  await writePdf('Tuba.pdf', [firstPage('Tuba')]);
+  await writePdf('Winds.pdf', [
+    firstPage('Flute 1'),
+    firstPage('Horn 1'),
+    laterPage(2),
+    laterPage(3),
+  ]);
+  await writePdf('Accordion.pdf', [firstPage('Accordion')]);
+  await writePdf('Oboe.pdf', [firstPage('Oboe')], { ownerPassword: 'a', userPassword: 'b' });
+  return directory;
+}
 
-test('a librarian uploads a set, corrects it and publishes it', async ({ stage, open }) => {
+test('a librarian drops a directory of parts, corrects it and publishes it', async ({
+  stage,
+  open,
+}) => {
   test.slow();
   const band = await stage.band();
   const player = await band.join({ role: 'Horn 2' });
@@ -26,16 +43,8 @@ test('a librarian uploads a set, corrects it and publishes it', async ({ stage, 
   }
 
   await button('Upload parts').click();
-  const chooser = page.waitForEvent('filechooser');
-  await button('Choose PDFs').click();
-  await (
-    await chooser
-  ).setFiles([
-    await pdf('Tuba.pdf', [firstPage('Tuba')]),
-    await pdf('Winds.pdf', [firstPage('Flute 1'), firstPage('Horn 1'), laterPage(2), laterPage(3)]),
-    await pdf('Accordion.pdf', [firstPage('Accordion')]),
-    await pdf('Oboe.pdf', [firstPage('Oboe')], { ownerPassword: 'a', userPassword: 'b' }),
-  ]);
+  await button('Choose PDFs').waitFor();
+  await dropDirectory(page, await writePartFiles());
   await page.getByText('Oboe.pdf needs a password').waitFor();
   await expect(button(/Accordion/)).toContainText('No role matches this part');
   await expect(button(/Accordion/).locator('img')).toHaveAttribute('src', /^blob:/);

@@ -48,12 +48,12 @@ export function findClippedTexts(page: Page): Promise<string[]> {
       const words = [...text.matchAll(/\p{L}+/gu)].map(match =>
         createRange(node, match.index, match.index + match[0].length),
       );
-      // An email address has no spaces, so a long one must wrap within a word.
-      const isEmailAddress = /^\S+@\S+$/.test(text);
+      // An email address or URL has no spaces, so a long one must wrap within a word.
+      const isAddress = /^\S+(@|:\/\/)\S+$/.test(text);
       if (isTruncated(element)) problems.add(`truncated: ${text}`);
       else if (words.some(word => overflowsContainer(word, element)))
         problems.add(`overflows: ${text}`);
-      else if (!isEmailAddress && words.some(word => word.getClientRects().length > 1))
+      else if (!isAddress && words.some(word => word.getClientRects().length > 1))
         problems.add(`wraps within a word: ${text}`);
     }
     return [...problems];
