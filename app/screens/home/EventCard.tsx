@@ -21,26 +21,50 @@ interface EventCardProps {
   onOpen(eventId: string): void;
 }
 
-export const EventCard = memo(function EventCard(props: EventCardProps): ReactNode {
-  const { zone, ensembleName, overlapWarning, selected, onOpen } = props;
-  const applyUnsentAnswer = useUnsentAnswerOverlay(props.event.id);
-  const event = applyUnsentAnswer(props.event);
-  const { t } = useTranslation('schedule');
-  const dates = useDates();
+function AnswerControls({
+  event: savedEvent,
+  zone,
+}: Pick<EventCardProps, 'event' | 'zone'>): ReactNode {
+  const applyUnsentAnswer = useUnsentAnswerOverlay(savedEvent.id);
+  const event = applyUnsentAnswer(savedEvent);
   // The list reuses one card for many events, so the state says which one was just answered.
   const [answeredId, setAnsweredId] = useState<string>();
   // Deferred, because making room for the note's button should not delay the answer.
   const offersNoteFor = useDeferredValue(
     event.answer === 'late' || event.answer === 'no' || event.answerNote ? answeredId : undefined,
   );
-  const scheduled = event.state === 'scheduled';
-
-  const buttons = props.takesAnswers && event.answer !== null && (
+  return (
     <>
       <AnswerButtons event={event} zone={zone} onAnswer={() => setAnsweredId(event.id)} />
       {offersNoteFor === event.id && <NoteButton event={event} />}
     </>
   );
+}
+
+function AnswerRemarks({
+  event,
+  takesAnswers,
+}: Pick<EventCardProps, 'event' | 'takesAnswers'>): ReactNode {
+  const applyUnsentAnswer = useUnsentAnswerOverlay(event.id);
+  const { answer, answerNote } = applyUnsentAnswer(event);
+  return (
+    <>
+      {!takesAnswers && answer && <GivenAnswer answer={answer} />}
+      {!!answerNote && (
+        <Remark icon="note-text-outline" lines={2}>
+          {answerNote}
+        </Remark>
+      )}
+    </>
+  );
+}
+
+/** Only its two answer components subscribe to the queue, so a tap does not render the whole row. */
+export const EventCard = memo(function EventCard(props: EventCardProps): ReactNode {
+  const { event, zone, ensembleName, overlapWarning, takesAnswers, selected, onOpen } = props;
+  const { t } = useTranslation('schedule');
+  const dates = useDates();
+  const scheduled = event.state === 'scheduled';
 
   return (
     <EventRow
@@ -48,7 +72,7 @@ export const EventCard = memo(function EventCard(props: EventCardProps): ReactNo
       zone={zone}
       selected={selected}
       onPress={() => onOpen(event.id)}
-      footer={buttons}
+      footer={takesAnswers && event.answer !== null && <AnswerControls event={event} zone={zone} />}
     >
       {!!ensembleName && (
         <Body $tone="muted" numberOfLines={1}>
@@ -66,12 +90,7 @@ export const EventCard = memo(function EventCard(props: EventCardProps): ReactNo
       {scheduled && event.answer === null && (
         <Remark icon="account-group-outline">{t('home.otherSections')}</Remark>
       )}
-      {scheduled && !buttons && event.answer && <GivenAnswer answer={event.answer} />}
-      {scheduled && !!event.answerNote && (
-        <Remark icon="note-text-outline" lines={2}>
-          {event.answerNote}
-        </Remark>
-      )}
+      {scheduled && <AnswerRemarks event={event} takesAnswers={takesAnswers} />}
     </EventRow>
   );
 });
