@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { screenPath } from '@ripieno/contract/screen-paths';
-import { defineNotice } from '../platform/notices/notice.ts';
+import { defineNotice, type Letter } from '../platform/notices/notice.ts';
 import type { Translate } from '../platform/texts.ts';
 import { listBriefings, type Briefing } from './briefings.queries.ts';
 import { EventWording, outline, type EventOutline, type Facts } from './event-wording.ts';
@@ -67,7 +67,7 @@ function formatSummary(facts: Facts, t: Translate): string {
 export const changeNotice = defineNotice<{ earlier: EventOutline[] }>({
   name: 'events_changed',
   category: 'attendance',
-  async compose({ earlier }, { sql, t, recipient, links }) {
+  async compose({ earlier }, { sql, t, recipient, links, channel }) {
     if (!recipient.userId) return null;
     const earlierById = new Map(earlier.map(event => [event.id, event]));
     const changes = (await listBriefings(sql, recipient.userId, [...earlierById.keys()]))
@@ -90,17 +90,22 @@ export const changeNotice = defineNotice<{ earlier: EventOutline[] }>({
     };
     const path = screenPath.event(first.event.id);
     const isSeries = changes.length > 1;
-    const facts = isSeries ? listSeriesFacts(changes, t) : listEventFacts(first);
-    return {
+    const changedFacts = isSeries ? listSeriesFacts(changes, t) : first.differences;
+    const letter: Letter = {
       subject: t('schedule:change.subject', values),
       ensembleName: values.ensemble,
       heading: t('schedule:change.heading', values),
+      paragraphs: [],
+      path,
+    };
+    // The notification list composes ten of these for each request, and shows none of the mail's body.
+    if (channel === 'app') return { ...letter, summary: formatSummary(changedFacts, t) };
+    return {
+      ...letter,
       paragraphs: [t('schedule:change.text', values)],
-      summary: formatSummary(isSeries ? facts : first.differences, t),
-      facts,
+      facts: isSeries ? changedFacts : listEventFacts(first),
       buttons: [{ label: t('schedule:openInApp'), url: links.screen(path) }],
       footnote: t('schedule:change.footnote'),
-      path,
     };
   },
 });
