@@ -26,10 +26,10 @@ export function EventsField({ events, suggestedIds, timeZone }: EventsFieldProps
     events.map(event => event.id),
   );
   const [isExpanded, setIsExpanded] = useState(false);
-  const otherEvents = events.filter(
-    ({ id }) => !suggestedIds.includes(id) && !getCheckboxProps(id).checked,
-  );
-  const visibleEvents = events.filter(event => isExpanded || !otherEvents.includes(event));
+  const isAlwaysVisible = ({ id }: EventSummary): boolean =>
+    suggestedIds.includes(id) || getCheckboxProps(id).checked;
+  const visibleEvents = isExpanded ? events : events.filter(isAlwaysVisible);
+  const firstOtherEvent = events.find(event => !isAlwaysVisible(event));
   const firstOtherRow = useRef<View>(null);
 
   // Expanding unmounts the button that has the keyboard focus.
@@ -43,7 +43,7 @@ export function EventsField({ events, suggestedIds, timeZone }: EventsFieldProps
         {visibleEvents.map(event => (
           <CheckboxRow
             key={event.id}
-            ref={event === otherEvents[0] ? firstOtherRow : undefined}
+            ref={event === firstOtherEvent ? firstOtherRow : undefined}
             title={eventName(event, translateSchedule)}
             {...getCheckboxProps(event.id)}
           >
