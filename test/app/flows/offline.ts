@@ -85,6 +85,16 @@ function revokeFile(fileKey: string) {
   files(server.world).find(({ info }) => info.fileKey === fileKey).mayOpen = () => false;
 }
 
+/** Saves a part, closes the app and replaces the part on the server. Returns the new file key. */
+async function replaceSavedPart() {
+  const { fileKey, addPart } = await openSyncedHome();
+  await saveAllParts();
+  await cleanupAsync();
+  const replacementKey = await addPart('%PDF second edition');
+  revokeFile(fileKey);
+  return replacementKey;
+}
+
 describe('after a cold start offline', () => {
   test('Home shows the schedule and the offline banner', async () => {
     await openSyncedHome();
@@ -142,11 +152,7 @@ describe('after a cold start offline', () => {
   });
 
   test('a replaced part opens although GET /parts never responded', async () => {
-    const { fileKey, addPart } = await openSyncedHome();
-    await saveAllParts();
-    await cleanupAsync();
-    const replacementKey = await addPart('%PDF second edition');
-    revokeFile(fileKey);
+    const replacementKey = await replaceSavedPart();
     server.faults.slow('GET /parts');
     await restartApp('/parts');
     await waitFor(async () => expect(await listStoredFileKeys()).toEqual([replacementKey]));
@@ -233,11 +239,7 @@ test('a part that is no longer permitted is deleted at the next sync', async () 
 });
 
 test('the replacement of a saved part is downloaded without being opened', async () => {
-  const { fileKey, addPart } = await openSyncedHome();
-  await saveAllParts();
-  await cleanupAsync();
-  const replacementKey = await addPart('%PDF second edition');
-  revokeFile(fileKey);
+  const replacementKey = await replaceSavedPart();
   await restartApp();
   await waitFor(async () => expect(await listStoredFileKeys()).toEqual([replacementKey]));
 });
