@@ -33,7 +33,7 @@ export interface DropHandlers {
 export interface DeviceFiles {
   /** Both pickers give an empty list when the user cancels. */
   pickDocuments(options?: {
-    only?: 'pdf' | 'audio' | 'recording' | 'table';
+    only?: 'pdf' | 'recording' | 'table';
     multiple?: boolean;
   }): Promise<LocalFile[]>;
   pickMedia(options?: { videos?: boolean; multiple?: boolean }): Promise<LocalFile[]>;

@@ -13,7 +13,6 @@ import { removePath, TEMPORARY_DIRECTORY } from './file-cache.ts';
 
 const DOCUMENTS = {
   pdf: [types.pdf],
-  audio: [types.audio],
   recording: [types.audio, types.video],
   table: [types.csv, types.plainText, types.xls, types.xlsx].flat(),
 };

@@ -2,7 +2,6 @@ import type { DeviceFiles, DropHandlers, LocalFile } from '../../app/services/de
 
 const DOCUMENTS = {
   pdf: '.pdf,application/pdf',
-  audio: 'audio/*,.mp3,.m4a,.wav',
   recording: 'audio/*,video/*,.mp3,.m4a,.wav',
   table: '.csv,.tsv,.txt,.xlsx',
 };

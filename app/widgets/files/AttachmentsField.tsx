@@ -60,8 +60,7 @@ export function AttachmentsField(props: AttachmentsFieldProps): ReactNode {
   const batch = useFieldUploads(name, { ensembleId, kinds }, keys => onChange([...value, ...keys]));
   const pick = usePickers(add);
   const videos = kinds.includes('video');
-  const only =
-    kinds.length === 1 ? kinds.find(kind => kind === 'pdf' || kind === 'audio') : undefined;
+  const only = kinds.length === 1 && kinds[0] === 'pdf' ? 'pdf' : undefined;
   const limit = FILE_LIMITS.bytes / MEGABYTE;
   const hint = props.hint ?? t(canDrop ? 'field.dropHint' : 'field.hint', { limit });
 
