@@ -33,7 +33,9 @@ export async function startSampleSite() {
       SECRET: randomBytes(32).toString('hex'),
       SMTP_URL: inbox.url,
     };
-    const stopServer = await runServer(settings, true, 'server/build/test');
+    // One for each worker, since a build empties the directory that another server is loading from.
+    const outputDirectory = `server/build/test-${process.env.TEST_PARALLEL_INDEX}`;
+    const stopServer = await runServer(settings, true, outputDirectory);
     return { url, database: database.name, stop: () => stopServer().then(releaseResources) };
   } catch (error) {
     await releaseResources();
