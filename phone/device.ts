@@ -15,6 +15,7 @@ import { Gradient } from './views/Gradient.tsx';
 import { MediaView } from './views/MediaView.tsx';
 import { Modal } from './views/Modal.tsx';
 import { DateInput, TimeInput } from './views/MomentInput.tsx';
+import { StackNavigator, TabNavigator } from './views/navigators.tsx';
 import { PhoneMap } from './views/PhoneMap.tsx';
 import { PdfView } from './views/PdfView.tsx';
 
@@ -48,6 +49,8 @@ export function phoneDevice(serverUrl: string): Device {
       MediaView,
       Modal,
       PdfView,
+      StackNavigator,
+      TabNavigator,
     },
   };
 }

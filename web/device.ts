@@ -13,6 +13,7 @@ import { Gradient } from './views/Gradient.tsx';
 import { MediaView } from './views/MediaView.tsx';
 import { Modal } from './views/Modal.tsx';
 import { DateInput, TimeInput } from './views/MomentInput.tsx';
+import { StackNavigator, TabNavigator } from './views/navigators.tsx';
 import { PdfView } from './views/pdf/PdfView.tsx';
 import { ScreenContainer } from './views/ScreenContainer.tsx';
 
@@ -49,6 +50,8 @@ export const browserDevice: Device = {
     Modal,
     PdfView,
     ScreenContainer,
+    StackNavigator,
+    TabNavigator,
   },
   fontScale:
     parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_BROWSER_FONT_SIZE,

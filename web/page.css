@@ -40,6 +40,25 @@ html div:has(> :is(input, textarea):focus-within) {
   outline-offset: -2px;
 }
 
+/* A navigator's routes overlap, with the focused one in front. */
+.scenes {
+  position: relative;
+  z-index: 0;
+  flex: 1;
+  overflow: hidden;
+}
+
+.scene {
+  position: absolute;
+  inset: 0;
+  display: flex;
+  flex-direction: column;
+}
+
+.scene[aria-hidden='true'] {
+  z-index: -1;
+}
+
 /* Takes the focus on navigation, but is not a control, so it shows no focus ring. */
 html .screen {
   display: flex;

@@ -35,9 +35,14 @@ export function usePlaceLink({ name, useBadge = useNoBadge }: Place, current: bo
     if (event?.ctrlKey || event?.metaKey || event?.shiftKey) return;
     event?.preventDefault();
     const isAboveTabs = navigation.getState()?.routes.at(-1)?.name !== TABS;
+    if (isAboveTabs) returnToTabs();
+    else navigation.navigate(name);
+  }
+
+  function returnToTabs(): void {
     const hasUnsavedEdits = Object.values(preventedRoutes).some(route => route.preventRemove);
     // A pop rewinds the browser's history and a push extends it, but only a pop asks about edits.
-    const shouldPush = Platform.OS === 'web' && isAboveTabs && !current && !hasUnsavedEdits;
+    const shouldPush = Platform.OS === 'web' && !current && !hasUnsavedEdits;
     const createAction = shouldPush ? StackActions.push : StackActions.popTo;
     navigation.dispatch(createAction(TABS, { screen: name }));
   }

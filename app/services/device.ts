@@ -6,6 +6,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import type { Palette } from '../theme/palettes.ts';
 import type { DeviceFiles, Display, FileViews } from './device-files.ts';
 import type { MapViewProps } from './map-view.ts';
+import type { Navigators } from './navigators.ts';
 import type { PushGateway } from './push-gateway.ts';
 
 export interface Tokens {
@@ -49,6 +50,10 @@ export interface GlyphProps {
   name: keyof typeof glyphMap;
   size: number;
   color: string;
+  accessible?: boolean;
+  role?: 'img';
+  'aria-label'?: string;
+  'aria-hidden'?: boolean;
 }
 
 export interface ModalProps {
@@ -67,7 +72,7 @@ export interface ScreenContainerProps {
   children: ReactNode;
 }
 
-export interface NativeViews extends FileViews {
+export interface NativeViews extends FileViews, Navigators {
   /** A Material Design icon. A phone has the whole font, a browser only the icons in use. */
   Glyph: ComponentType<GlyphProps>;
   DateInput: ComponentType<MomentInputProps>;

@@ -1,5 +1,5 @@
 import { expect, PHONE, test } from './support/fixtures.ts';
-import { PASSWORD } from './support/stage.ts';
+import { inDays, PASSWORD } from './support/stage.ts';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const place = (page, name) => page.getByRole('navigation').getByRole('link', { name });
@@ -58,6 +58,36 @@ test('leaving a project by the sidebar keeps the way back', async ({ stage, open
   await page.goBack();
   await expect(page).toHaveURL('/app/projects');
   await expect(page).toHaveTitle('Projects · Ripieno');
+});
+
+test.describe('Home keeps its scroll position', () => {
+  async function openScrolledHome(stage, open) {
+    const band = await stage.band();
+    await band.event({ repeatUntil: inDays(35) });
+    await band.event({ startsAt: `${inDays(36)}T18:30:00Z`, venue: 'Town hall' });
+    const page = await open(band.admin, '/app/home', PHONE);
+    const lastEvent = page.getByRole('button', { name: /Town hall/ });
+    await page.getByText('Band room').first().hover();
+    await page.mouse.wheel(0, 5000);
+    await expect(lastEvent).toBeInViewport();
+    return { page, lastEvent };
+  }
+
+  test('while another tab is open', async ({ stage, open }) => {
+    const { page, lastEvent } = await openScrolledHome(stage, open);
+    await place(page, 'Projects').tap();
+    await expect(lastEvent).toBeHidden();
+    await place(page, 'Home').tap();
+    await expect(lastEvent).toBeInViewport();
+  });
+
+  test('while an event covers it', async ({ stage, open }) => {
+    const { page, lastEvent } = await openScrolledHome(stage, open);
+    await lastEvent.tap();
+    await expect(lastEvent).toBeHidden();
+    await page.goBack();
+    await expect(lastEvent).toBeInViewport();
+  });
 });
 
 test('the keyboard cannot reach a tab that was left', async ({ stage, open }) => {
