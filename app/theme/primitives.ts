@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { css, styled } from 'styled-components/native';
 import {
   FONT,
@@ -17,6 +18,9 @@ interface TextLook {
   $strong?: boolean;
 }
 
+// react-native-web positions text by default, which gives each one a paint layer to hit-test.
+const STATIC_POSITION = Platform.select({ web: 'position: static;' });
+
 const lettering = (
   size: number,
   line: number,
@@ -27,6 +31,7 @@ const lettering = (
   font-size: ${toFontLength(size)};
   line-height: ${toFontLength(line)};
   flex-shrink: 1;
+  ${STATIC_POSITION}
   color: ${({ theme, $tone = tone }) => theme[$tone]};
   ${({ $center }) => $center && 'text-align: center;'}
   ${({ $struck }) => $struck && 'text-decoration-line: line-through;'}

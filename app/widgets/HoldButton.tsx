@@ -27,6 +27,7 @@ const Frame = styled(Stack)<{ $justified: boolean }>`
 
 const Progress = styled(Animated.View)`
   position: absolute;
+  z-index: -1;
   top: 0px;
   bottom: 0px;
   left: 0px;

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useDevice } from '../contexts/device.tsx';
 import type { GlyphProps } from '../services/device.ts';
@@ -20,13 +19,14 @@ export function Icon({ name, tone = 'ink', size = 24, label }: IconProps): React
   const { Glyph } = useDevice().views;
   const theme = useTheme();
   return (
-    <View
+    <Glyph
+      name={name}
+      size={size}
+      color={theme[tone]}
       accessible={!!label}
       role={label ? 'img' : undefined}
       aria-label={label}
       aria-hidden={!label}
-    >
-      <Glyph name={name} size={size} color={theme[tone]} />
-    </View>
+    />
   );
 }

@@ -24,6 +24,9 @@ export interface ListProps<Item> {
   pages?: UseInfiniteQueryResult;
 }
 
+/** In px. FlashList's default on phones; its default in a browser renders twice as many hidden rows. */
+const DRAW_DISTANCE = 250;
+
 /** Draws only the rows in view. It scrolls itself, so its screen has `layout="fill"`. */
 export function List<Item>({
   items,
@@ -54,6 +57,7 @@ export function List<Item>({
   return (
     <FlashList
       data={entries}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={entry => keyOf(entry.item)}
       renderItem={({ item: { item, heading } }) => (
         <ScreenColumn>
