@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../locales/use-language.ts';
 import { dateWords, type DateWords } from './dates.ts';
 
 export function useDates(): DateWords {
-  return dateWords(useTranslation().i18n.language);
+  return dateWords(useLanguage());
 }

@@ -95,7 +95,8 @@ export class AnswerQueue extends Subscribable {
       status: onlineManager.isOnline() ? 'sending' : 'waiting',
     };
     this.saveEntry(entry);
-    void this.sendEntry(entry);
+    // In a later task, so that starting the request does not delay the frame that shows the answer.
+    setTimeout(() => void this.sendEntry(entry), 0);
   }
 
   removeEntry(entry: QueuedAnswer): void {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useContext, useEffect, useState, type ReactNode } from 'react';
+import { startTransition, useContext, useEffect, useState, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 import { Ground, Grow, Padded } from '../theme/primitives.ts';
@@ -42,7 +42,8 @@ export function Screen({
   const [submitAction, setSubmitAction] = useState<ButtonProps>();
 
   useEffect(() => {
-    if (!inDetailPane) navigation.setOptions({ title: header.title });
+    // A transition, because new options render the navigator again and would delay the first frame.
+    if (!inDetailPane) startTransition(() => navigation.setOptions({ title: header.title }));
   }, [navigation, inDetailPane, header.title]);
 
   return (
