@@ -60,6 +60,14 @@ test('several offline answers to one event are sent as one, with the earlier not
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
+test('of two taps before the request starts, only the second is sent', async () => {
+  const post = jest.fn(acceptAnswer);
+  const queue = await startQueue(post);
+  queue.addAnswer({ event, answer: 'yes' });
+  await addAnswer(queue, { answer: 'no' });
+  expect(listBodies(post).map(({ answer }) => answer)).toEqual(['no']);
+});
+
 test('a tap during a request is sent after its response', async () => {
   let resolveRequest;
   const post = jest.fn(acceptAnswer);

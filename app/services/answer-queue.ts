@@ -96,7 +96,7 @@ export class AnswerQueue extends Subscribable {
     };
     this.saveEntry(entry);
     // In a later task, so that starting the request does not delay the frame that shows the answer.
-    setTimeout(() => void this.sendEntry(entry), 0);
+    setTimeout(() => this.sendLatestEntry(input.event.id), 0);
   }
 
   removeEntry(entry: QueuedAnswer): void {
@@ -107,6 +107,11 @@ export class AnswerQueue extends Subscribable {
   private readonly sendUnsentEntries = (): void => {
     for (const entry of this.entries.filter(isUnsent)) void this.sendEntry(entry);
   };
+
+  private sendLatestEntry(eventId: string): void {
+    const entry = this.findEntry(eventId);
+    if (entry && isUnsent(entry)) void this.sendEntry(entry);
+  }
 
   /** Sends one request at a time for each event, so that the last tap arrives last. */
   private async sendEntry(entry: QueuedAnswer): Promise<void> {
