@@ -29,6 +29,9 @@ export function usePlaceLink({ name, useBadge = useNoBadge }: Place, current: bo
   const { preventedRoutes } = usePreventRemoveContext();
   const badge = useBadge();
   const label = t(`places.${name}`);
+  const hasUnsavedEdits = Object.values(preventedRoutes).some(route => route.preventRemove);
+  // Without `merge`, the tab's params are cleared, which can unmount the pane that holds the edits.
+  const navigateOptions = { merge: hasUnsavedEdits };
 
   function openPlace(event?: Click): void {
     // With these keys, the browser opens the link in a new tab.
@@ -36,15 +39,14 @@ export function usePlaceLink({ name, useBadge = useNoBadge }: Place, current: bo
     event?.preventDefault();
     const isAboveTabs = navigation.getState()?.routes.at(-1)?.name !== TABS;
     if (isAboveTabs) returnToTabs();
-    else navigation.navigate(name);
+    else navigation.navigate(name, undefined, navigateOptions);
   }
 
   function returnToTabs(): void {
-    const hasUnsavedEdits = Object.values(preventedRoutes).some(route => route.preventRemove);
     // A pop rewinds the browser's history and a push extends it, but only a pop asks about edits.
     const shouldPush = Platform.OS === 'web' && !current && !hasUnsavedEdits;
     const createAction = shouldPush ? StackActions.push : StackActions.popTo;
-    navigation.dispatch(createAction(TABS, { screen: name }));
+    navigation.dispatch(createAction(TABS, { screen: name, ...navigateOptions }));
   }
 
   return {

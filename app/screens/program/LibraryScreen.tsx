@@ -17,6 +17,7 @@ import { SearchableList } from '../../widgets/SearchableList.tsx';
 import { Split } from '../../widgets/Split.tsx';
 import { SubmissionState } from '../catalog/SubmissionState.tsx';
 import { CurrentEnsemble } from '../ensembles/CurrentEnsemble.tsx';
+import { useGuardedEnsemble } from '../ensembles/use-guarded-ensemble.ts';
 import { useSwitcherHeading } from '../ensembles/use-switcher-heading.tsx';
 import { PiecePane } from './PiecePane.tsx';
 
@@ -24,16 +25,17 @@ export default function LibraryScreen(props: ScreenProps<'Library'>): ReactNode 
   const { t } = useTranslation('music');
   return (
     <CurrentEnsemble title={t('library.title')}>
-      {ensemble => <Library {...props} ensemble={ensemble} />}
+      {ensemble => <Library {...props} currentEnsemble={ensemble} />}
     </CurrentEnsemble>
   );
 }
 
 function Library({
-  ensemble,
+  currentEnsemble,
   route,
   navigation,
-}: ScreenProps<'Library'> & { ensemble: EnsembleSummary }): ReactNode {
+}: ScreenProps<'Library'> & { currentEnsemble: EnsembleSummary }): ReactNode {
+  const ensemble = useGuardedEnsemble(currentEnsemble);
   const { t } = useTranslation('music');
   const wide = useWide();
   const heading = useSwitcherHeading({ title: t('library.title') });

@@ -9,17 +9,17 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../contexts/device.tsx';
 import { useConfirm } from '../confirm.tsx';
 
-function useConfirmDiscard(): (onDiscard: () => void) => void {
+export function useConfirmDiscard(): (onDiscard: () => void, onKeep?: () => void) => void {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  return onDiscard =>
+  return (onDiscard, onKeep) =>
     void confirm({
       title: t('unsaved.title'),
       text: t('unsaved.text'),
       confirmLabel: t('unsaved.discard'),
       cancelLabel: t('unsaved.keep'),
       danger: true,
-    }).then(isConfirmed => isConfirmed && onDiscard());
+    }).then(isConfirmed => (isConfirmed ? onDiscard() : onKeep?.()));
 }
 
 /** Asks before edits are lost to navigation, the browser's Back, or a reload. */
@@ -36,15 +36,21 @@ export function useUnsavedGuard(unsaved: boolean, isSaving?: () => boolean): voi
   useEffect(() => (unsaved ? device.warnBeforeClose?.() : undefined), [device, unsaved]);
 }
 
-/** For params that replace a pane: asks first while a `useUnsavedGuard` of the screen is active. */
+/** True while a `useUnsavedGuard` of the screen is active. */
+export function useHasUnsavedEdits(): boolean {
+  const { key } = useRoute();
+  const { preventedRoutes } = usePreventRemoveContext();
+  return preventedRoutes[key]?.preventRemove ?? false;
+}
+
+/** For params that replace a pane: asks first while the screen has unsaved edits. */
 export function useGuardedSetParams<Params>(
   setParams: (params: Params) => void,
 ): (params: Params) => void {
-  const { key } = useRoute();
-  const { preventedRoutes } = usePreventRemoveContext();
+  const hasUnsavedEdits = useHasUnsavedEdits();
   const confirmDiscard = useConfirmDiscard();
   return params => {
-    if (preventedRoutes[key]?.preventRemove) confirmDiscard(() => setParams(params));
+    if (hasUnsavedEdits) confirmDiscard(() => setParams(params));
     else setParams(params);
   };
 }

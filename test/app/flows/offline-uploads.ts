@@ -1,4 +1,6 @@
+import { ensembleSchema } from '@ripieno/contract/ensembles/schemas';
 import { filingSchema } from '@ripieno/contract/filing/schemas';
+import { pieceSchema } from '@ripieno/contract/music/pieces';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import * as z from 'zod';
@@ -92,6 +94,56 @@ describe('in a wide window', () => {
     await screen.findByText('Waiting');
     await userEvent.press(screen.getByRole('tab', { name: 'Seating' }));
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  describe("a waiting upload on the Library's second piece", () => {
+    beforeEach(async () => {
+      const { admin, ensemble } = await bandWithPiece(server);
+      const piece = await admin.api.create(pieceSchema, `/ensembles/${ensemble.id}/submissions`, {
+        title: 'Zampa',
+        composer: 'Hérold',
+      });
+      await admin.api.create(ensembleSchema, '/ensembles', {
+        name: 'Zephyr Choir',
+        type: 'choir',
+        timeZone: 'Europe/Paris',
+      });
+      await mountApp(server, { as: admin, at: '/home' });
+      await userEvent.press(await screen.findByRole('link', { name: 'Library' }));
+      await waitFor(() => {
+        fireLayoutEvents();
+        screen.getByText(piece.title);
+      });
+      await userEvent.press(screen.getByText(piece.title));
+      await screen.findByRole('heading', { name: piece.title });
+      await disconnect();
+      await press('Add recordings');
+      await screen.findByText('Waiting');
+    });
+
+    async function switchEnsemble() {
+      await userEvent.press(screen.getByRole('button', { name: /^Switch ensemble/ }));
+      await userEvent.press(await screen.findByRole('menuitem', { name: 'Zephyr Choir' }));
+    }
+
+    test('remains after a visit to another tab', async () => {
+      await userEvent.press(screen.getByRole('link', { name: 'Home' }));
+      await userEvent.press(screen.getByRole('link', { name: 'Library' }));
+      expect(screen.getByText('Waiting')).toBeOnTheScreen();
+    });
+
+    test('remains if the user keeps it on a switch of ensemble', async () => {
+      await switchEnsemble();
+      await press('Keep editing');
+      await waitFor(() => expect(screen.queryByText('Zephyr Choir')).toBeNull());
+      expect(screen.getByText('Waiting')).toBeOnTheScreen();
+    });
+
+    test('is removed if the user discards it on a switch of ensemble', async () => {
+      await switchEnsemble();
+      await press('Discard');
+      await waitFor(() => expect(screen.queryByText('Waiting')).toBeNull());
+    });
   });
 });
 
