@@ -6,7 +6,7 @@ import { useWasEverTrue } from './use-was-ever-true.ts';
 
 /** Has its own `ConfirmProvider`, since iOS presents a second modal only from inside the first. */
 export function Dialog({ children, ...props }: DialogProps): ReactNode {
-  // Most dialogs are never opened. One that was stays mounted, for its closing animation.
+  // Most dialogs are never opened. One that was stays mounted, so that its modal can dismiss itself.
   const wasOpened = useWasEverTrue(props.open);
   if (!wasOpened) return null;
 
