@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 import { Ground, Grow } from '../theme/primitives.ts';
 import { useWide } from '../theme/use-wide.ts';
+import { useFrozenWhileUnsaved } from './fields/use-unsaved-guard.ts';
 import { InDetailPane } from './pane.ts';
 
 interface SplitProps {
@@ -28,15 +29,20 @@ const Placeholder = styled(Grow)`
   justify-content: center;
 `;
 
+const DetailPane = styled(Grow)<{ $hidden: boolean }>`
+  ${({ $hidden }) => $hidden && 'display: none;'}
+`;
+
 export function Split({ list, detail, placeholder }: SplitProps): ReactNode {
   const wide = useWide();
+  const isDetailMounted = useFrozenWhileUnsaved(wide) || wide;
   return (
     <Panes>
       <ListPane $beside={wide}>{list}</ListPane>
-      {wide && (
-        <Grow>
+      {isDetailMounted && (
+        <DetailPane $hidden={!wide}>
           <InDetailPane value>{detail || <Placeholder>{placeholder}</Placeholder>}</InDetailPane>
-        </Grow>
+        </DetailPane>
       )}
     </Panes>
   );

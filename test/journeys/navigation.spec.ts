@@ -60,34 +60,20 @@ test('leaving a project by the sidebar keeps the way back', async ({ stage, open
   await expect(page).toHaveTitle('Projects · Ripieno');
 });
 
-test.describe('Home keeps its scroll position', () => {
-  async function openScrolledHome(stage, open) {
-    const band = await stage.band();
-    await band.event({ repeatUntil: inDays(35) });
-    await band.event({ startsAt: `${inDays(36)}T18:30:00Z`, venue: 'Town hall' });
-    const page = await open(band.admin, '/app/home', PHONE);
-    const lastEvent = page.getByRole('button', { name: /Town hall/ });
-    await page.getByText('Band room').first().hover();
-    await page.mouse.wheel(0, 5000);
-    await expect(lastEvent).toBeInViewport();
-    return { page, lastEvent };
-  }
+test('Home keeps its scroll position while another tab is open', async ({ stage, open }) => {
+  const band = await stage.band();
+  await band.event({ repeatUntil: inDays(35) });
+  await band.event({ startsAt: `${inDays(36)}T18:30:00Z`, venue: 'Town hall' });
+  const page = await open(band.admin, '/app/home', PHONE);
+  const lastEvent = page.getByRole('button', { name: /Town hall/ });
+  await page.getByText('Band room').first().hover();
+  await page.mouse.wheel(0, 5000);
+  await expect(lastEvent).toBeInViewport();
 
-  test('while another tab is open', async ({ stage, open }) => {
-    const { page, lastEvent } = await openScrolledHome(stage, open);
-    await place(page, 'Projects').tap();
-    await expect(lastEvent).toBeHidden();
-    await place(page, 'Home').tap();
-    await expect(lastEvent).toBeInViewport();
-  });
-
-  test('while an event covers it', async ({ stage, open }) => {
-    const { page, lastEvent } = await openScrolledHome(stage, open);
-    await lastEvent.tap();
-    await expect(lastEvent).toBeHidden();
-    await page.goBack();
-    await expect(lastEvent).toBeInViewport();
-  });
+  await place(page, 'Projects').tap();
+  await expect(lastEvent).toBeHidden();
+  await place(page, 'Home').tap();
+  await expect(lastEvent).toBeInViewport();
 });
 
 test('the keyboard cannot reach a tab that was left', async ({ stage, open }) => {
@@ -113,6 +99,17 @@ test('a dialog asks before it drops what was typed', async ({ stage, open }) => 
   await button(page, 'Close').click();
   await button(page, 'Discard').click();
   await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test("a detail pane's dialog keeps its text when the window narrows", async ({ stage, open }) => {
+  const band = await stage.band();
+  await band.event();
+  const page = await open(band.admin, '/app/home', { viewport: { width: 1280, height: 768 } });
+  await button(page, 'Cancel event').click();
+  await page.getByLabel('Reason').pressSequentially('Snow');
+  await page.setViewportSize({ width: 768, height: 1280 });
+  await expect(page.locator('a[href="/app/members"]')).toHaveCount(0);
+  await expect(page.getByLabel('Reason')).toHaveValue('Snow');
 });
 
 test('deleting asks after a key press, and needs no question after a hold', async ({

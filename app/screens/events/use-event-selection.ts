@@ -5,7 +5,9 @@ import type { ScreenProps } from '../../navigation/route-table.ts';
 import { useWide } from '../../theme/use-wide.ts';
 
 interface EventSelection {
-  /** The event shown beside the list. None in a narrow window. */
+  /** The event of the detail pane. */
+  detailId: string | undefined;
+  /** The highlighted row. None in a narrow window. */
   selectedId: string | undefined;
   open(eventId: string): void;
 }
@@ -27,5 +29,5 @@ export function useEventSelection(
     events.find(event => event.id === wantedId) ??
     events.find(event => event.state === 'scheduled' && Date.parse(event.endsAt) > now) ??
     events[events.length - 1];
-  return { selectedId: wide ? selected?.id : undefined, open };
+  return { detailId: selected?.id, selectedId: wide ? selected?.id : undefined, open };
 }

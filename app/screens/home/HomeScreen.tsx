@@ -21,7 +21,7 @@ export default function HomeScreen({ route, navigation }: ScreenProps<'Home'>): 
     query.data?.events.filter(
       event => isShown(event.ensembleId) && Date.parse(event.endsAt) > now,
     ) ?? [];
-  const { selectedId, open } = useEventSelection(events, route.params?.event, now);
+  const { detailId, selectedId, open } = useEventSelection(events, route.params?.event, now);
   const showView = useCallback((view: string) => navigation.setParams({ view }), [navigation]);
 
   const list = (
@@ -48,7 +48,7 @@ export default function HomeScreen({ route, navigation }: ScreenProps<'Home'>): 
     <Split
       list={list}
       detail={
-        selectedId && <EventPane eventId={selectedId} view={route.params?.view} onView={showView} />
+        detailId && <EventPane eventId={detailId} view={route.params?.view} onView={showView} />
       }
     />
   );

@@ -7,12 +7,12 @@ import type { ProjectSubject } from './project-subject.ts';
 
 export function SelectedEvent({ project, params, setParams }: ProjectSubject): ReactNode {
   const events = useProjectEvents(project.id).data?.events ?? [];
-  const { selectedId } = useEventSelection(events, params.event, useNow());
-  if (!selectedId) return null;
+  const { detailId } = useEventSelection(events, params.event, useNow());
+  if (!detailId) return null;
   // Organizers come here for the answers. Members have no such tab, and get the details.
   return (
     <EventPane
-      eventId={selectedId}
+      eventId={detailId}
       view={params.view ?? 'list'}
       onView={view => setParams({ view })}
     />

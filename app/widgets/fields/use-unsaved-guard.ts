@@ -4,7 +4,7 @@ import {
   usePreventRemoveContext,
   useRoute,
 } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../contexts/device.tsx';
 import { useConfirm } from '../confirm.tsx';
@@ -41,6 +41,14 @@ export function useHasUnsavedEdits(): boolean {
   const { key } = useRoute();
   const { preventedRoutes } = usePreventRemoveContext();
   return preventedRoutes[key]?.preventRemove ?? false;
+}
+
+/** For a layout choice whose change unmounts components, as on a tablet's rotation. */
+export function useFrozenWhileUnsaved(value: boolean): boolean {
+  const hasUnsavedEdits = useHasUnsavedEdits();
+  const [frozenValue, setFrozenValue] = useState(value);
+  if (!hasUnsavedEdits && value !== frozenValue) setFrozenValue(value);
+  return frozenValue;
 }
 
 /** For params that replace a pane: asks first while the screen has unsaved edits. */

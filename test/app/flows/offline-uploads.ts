@@ -1,7 +1,7 @@
 import { ensembleSchema } from '@ripieno/contract/ensembles/schemas';
 import { filingSchema } from '@ripieno/contract/filing/schemas';
 import { pieceSchema } from '@ripieno/contract/music/pieces';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import * as z from 'zod';
 import { phoneFiles } from '../../../phone/services/files.ts';
@@ -129,6 +129,12 @@ describe('in a wide window', () => {
     test('remains after a visit to another tab', async () => {
       await userEvent.press(screen.getByRole('link', { name: 'Home' }));
       await userEvent.press(screen.getByRole('link', { name: 'Library' }));
+      expect(screen.getByText('Waiting')).toBeOnTheScreen();
+    });
+
+    test('remains after the window narrows and widens again', () => {
+      for (const width of [768, 1280])
+        act(() => Dimensions.set({ window: { ...window, width, fontScale: 1 } }));
       expect(screen.getByText('Waiting')).toBeOnTheScreen();
     });
 
