@@ -125,6 +125,16 @@ describe('grid', () => {
     expect(findMember(grid, ann)).toMatchObject({ presenceRate: 0, yesRate: 50 });
   });
 
+  test('has members without cells for a project without events', async () => {
+    const { band, ann } = await createStartedSectional();
+    const { theme, startDate, endDate } = band.project;
+    const project = await ok(
+      band.admin.post(`/ensembles/${band.id}/projects`, { theme, startDate, endDate }),
+    );
+    const grid = await ok(band.admin.get(`/projects/${project.id}/attendance`));
+    expect(findMember(grid, ann).cells).toEqual([]);
+  });
+
   test('omits cancelled events', async () => {
     const { band, event, nextEvent, getGrid } = await createStartedSectional();
     await band.cancel(nextEvent);

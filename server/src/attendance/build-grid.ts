@@ -1,7 +1,7 @@
 import type { AttendanceGrid, GridCell, Rates } from '@ripieno/contract/attendance/grid';
 import type { Presence } from '@ripieno/contract/attendance/terms';
 import type { Answer } from '@ripieno/contract/schedule/terms';
-import type { EventRow, GridCells, MemberRow } from './grid.queries.ts';
+import type { CellMatrix, EventRow, GridCells, MemberRow } from './grid.queries.ts';
 
 /** One member at one event; null where the event does not concern the member. */
 type AttendanceRecord = { answer: Answer | null; presence: Presence | null } | null;
@@ -32,19 +32,36 @@ function computeRates(...recordLists: AttendanceRecord[][]): Rates {
   };
 }
 
+/** The result has the indexes of `events`, and within each event those of `members`. */
+function alignCells<Value>(
+  { memberIndexByUserId, valuesByEventId }: CellMatrix<Value>,
+  events: EventRow[],
+  members: MemberRow[],
+): (Value | null)[][] {
+  const sourceIndexes = members.map(({ userId }) => memberIndexByUserId?.[userId] ?? -1);
+  return events.map(({ id }) => {
+    const values = valuesByEventId?.[id];
+    return sourceIndexes.map(index => values?.[index] ?? null);
+  });
+}
+
 export function buildGrid(
   members: MemberRow[],
   events: EventRow[],
   cells: GridCells,
 ): AttendanceGrid {
+  const involvements = alignCells(cells.involvements, events, members);
+  const answers = alignCells(cells.answers, events, members);
+  const presences = alignCells(cells.presences, events, members);
+
   function getRecord(
     eventIndex: number,
     memberIndex: number,
     hadJoined: boolean,
   ): AttendanceRecord {
-    const isInvolved = cells.involvements[eventIndex]?.[memberIndex];
-    const answer = cells.answers[eventIndex]?.[memberIndex] ?? null;
-    const presence = cells.presences[eventIndex]?.[memberIndex] ?? null;
+    const isInvolved = involvements[eventIndex]?.[memberIndex];
+    const answer = answers[eventIndex]?.[memberIndex] ?? null;
+    const presence = presences[eventIndex]?.[memberIndex] ?? null;
     const wasMember = answer !== null || hadJoined;
     // A mark outlasts a later change of role.
     return presence !== null || (isInvolved && wasMember) ? { answer, presence } : null;

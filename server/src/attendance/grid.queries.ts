@@ -9,13 +9,17 @@ export interface MemberRow extends Omit<GridMember, keyof Rates | 'cells'> {
 
 export type EventRow = Omit<GridEvent, keyof Rates>;
 
-/** Indexed by event and then by member. */
-type Cells<Value> = (Value | null)[][];
+/** Has its own keys, so that it can be read concurrently with the lists of members and events. */
+export interface CellMatrix<Value> {
+  memberIndexByUserId: Record<string, number> | null;
+  /** Null for a project without events. */
+  valuesByEventId: Record<string, (Value | null)[] | null> | null;
+}
 
 export interface GridCells {
-  involvements: Cells<true>;
-  answers: Cells<Answer>;
-  presences: Cells<Presence>;
+  involvements: CellMatrix<true>;
+  answers: CellMatrix<Answer>;
+  presences: CellMatrix<Presence>;
 }
 
 export function listGridMembers(sql: Sql, projectId: string): Promise<MemberRow[]> {
@@ -41,28 +45,31 @@ export function listGridEvents(sql: Sql, projectId: string): Promise<EventRow[]>
   );
 }
 
-/** The indexes of the result are those of `eventIds` and `userIds`. */
-export async function readGridCells(
+function readCells<Value>(
   sql: Sql,
-  eventIds: string[],
-  userIds: string[],
-): Promise<GridCells> {
+  projectId: string,
+  table: string,
+  valueExpression: string,
+): Promise<CellMatrix<Value>> {
   // The full join reads an event's rows in one scan. `OFFSET 0` drops a view's unused joins.
-  const selectCells = <Value>(table: string, value: string): Promise<Cells<Value>> =>
-    sql.column(
-      `SELECT (
-         SELECT coalesce(to_json(array_agg(value ORDER BY member.ordinal)), '[]')
-         FROM unnest($2::uuid[]) WITH ORDINALITY AS member (user_id, ordinal)
-         FULL JOIN (SELECT user_id, ${value} AS value FROM ${table} WHERE event_id = event.id OFFSET 0) cell
-           USING (user_id)
-         WHERE num_nulls(member.ordinal) = 0)
-       FROM unnest($1::uuid[]) WITH ORDINALITY AS event (id, ordinal) ORDER BY event.ordinal`,
-      [eventIds, userIds],
-    );
+  return sql.one(
+    `WITH member AS (SELECT user_id, row_number() OVER () - 1 AS index FROM visible_projects WHERE id = $1)
+     SELECT (SELECT json_object_agg(user_id, index) FROM member) AS member_index_by_user_id,
+            json_object_agg(e.id, (
+              SELECT array_agg(value ORDER BY member.index) FROM member
+              FULL JOIN (SELECT user_id, ${valueExpression} AS value FROM ${table} WHERE event_id = e.id OFFSET 0) cell
+                USING (user_id)
+              WHERE num_nulls(member.index) = 0)) AS values_by_event_id
+     FROM events e WHERE e.project_id = $1`,
+    [projectId],
+  );
+}
+
+export async function readGridCells(sql: Sql, projectId: string): Promise<GridCells> {
   const [involvements, answers, presences] = await Promise.all([
-    selectCells<true>('involvements', 'true'),
-    selectCells<Answer>('rsvps', 'answer'),
-    selectCells<Presence>('roll_call_marks', 'presence'),
+    readCells<true>(sql, projectId, 'involvements', 'true'),
+    readCells<Answer>(sql, projectId, 'rsvps', 'answer'),
+    readCells<Presence>(sql, projectId, 'roll_call_marks', 'presence'),
   ]);
   return { involvements, answers, presences };
 }

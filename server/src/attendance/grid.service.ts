@@ -15,15 +15,13 @@ export class GridService {
   constructor(private readonly db: Database) {}
 
   async readGrid(me: User, projectId: string): Promise<AttendanceGrid> {
-    // Concurrent, to save a round trip. A refusal discards the results.
-    const [, members, events] = await Promise.all([
-      requireStanding(this.db, me.id, 'projects', projectId, 'organizer'),
+    await requireStanding(this.db, me.id, 'projects', projectId, 'organizer');
+    const [cells, members, events] = await Promise.all([
+      readGridCells(this.db, projectId),
       listGridMembers(this.db, projectId),
       listGridEvents(this.db, projectId),
     ]);
-    const eventIds = events.map(({ id }) => id);
-    const userIds = members.map(({ userId }) => userId);
-    return buildGrid(members, events, await readGridCells(this.db, eventIds, userIds));
+    return buildGrid(members, events, cells);
   }
 
   async exportGrid(me: User, projectId: string): Promise<StreamableFile> {
