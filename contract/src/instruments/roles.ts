@@ -14,12 +14,25 @@ function findInitials(words: readonly Word[], type: EnsembleType): Mention[] {
   return mentions.filter(({ start }) => type === 'choir' || start === 0);
 }
 
-/** Every instrument in a role's name: "Flute 2 / Piccolo" has two. */
-function partsOfRole(name: string, type: EnsembleType): PartName[] {
+/** Uncached, for text of any length, such as a cell of a member list. */
+export function parseRoleName(name: string, type: EnsembleType): PartName[] {
   const words = unglue(toWords(name));
   const named = findMentions(toTokens(words), false);
   const mentions = named.length > 0 ? named : findInitials(words, type);
   return mentions.flatMap(mention => partOf(mention, type) ?? []);
+}
+
+// Most ensembles share their role names, and each seating or filing request reads all of them.
+const MAX_CACHE_SIZE = 2000;
+const partsCache = new Map<string, readonly PartName[]>();
+
+/** Every instrument in a role's name: "Flute 2 / Piccolo" has two. */
+function partsOfRole(name: string, type: EnsembleType): readonly PartName[] {
+  const key = `${type}:${name}`;
+  const parts = partsCache.get(key) ?? parseRoleName(name, type);
+  if (partsCache.size >= MAX_CACHE_SIZE) partsCache.clear();
+  partsCache.set(key, parts);
+  return parts;
 }
 
 /** The instrument and numbers in a role's name; the first, if it has several. */
@@ -49,7 +62,7 @@ export function createRoleMatcher<Role extends { name: string }>(
   return text => {
     const found =
       bySpelling.get(runTogether(toWords(text))) ??
-      partsOfRole(text, type).flatMap(part => playersOf(part, lineUp));
+      parseRoleName(text, type).flatMap(part => playersOf(part, lineUp));
     return new Set(found).size === 1 ? found[0] : undefined;
   };
 }

@@ -2,7 +2,7 @@ import { SECTION_NAMES } from '../ensembles/line-ups-names.ts';
 import type { Role } from '../ensembles/schemas.ts';
 import type { EnsembleType } from '../ensembles/terms.ts';
 import { readHeading } from '../instruments/headings.ts';
-import { createRoleMatcher, readRole } from '../instruments/roles.ts';
+import { createRoleMatcher, parseRoleName } from '../instruments/roles.ts';
 import { plain } from './words.ts';
 
 /** What a cell's text means in one ensemble. */
@@ -30,7 +30,7 @@ export function createLineUpReader(
   );
   return {
     roleOf: remembering(createRoleMatcher(roles, type)),
-    mentionsInstrument: remembering(text => !!readRole(text, type)),
+    mentionsInstrument: remembering(text => parseRoleName(text, type).length > 0),
     namesGroup: remembering(
       text => groups.has(plain(text)) || !!readHeading(text.toUpperCase(), type),
     ),
