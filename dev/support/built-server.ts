@@ -39,7 +39,7 @@ export async function startBuiltServer(
     env: {
       ...process.env,
       // As in the `serve` script.
-      NODE_OPTIONS: '--max-old-space-size=1024',
+      NODE_OPTIONS: '--max-old-space-size=1024 --max-semi-space-size=8',
       HOST: '127.0.0.1',
       PORT: String(port),
       PUBLIC_URL: url,
