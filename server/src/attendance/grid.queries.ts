@@ -13,7 +13,7 @@ export type EventRow = Omit<GridEvent, keyof Rates>;
 export interface CellMatrix<Value> {
   memberIndexByUserId: Record<string, number> | null;
   /** Null for a project without events. */
-  valuesByEventId: Record<string, (Value | null)[] | null> | null;
+  valuesByEventId: Record<string, (Value | null)[]> | null;
 }
 
 export interface GridCells {
@@ -55,11 +55,11 @@ function readCells<Value>(
   return sql.one(
     `WITH member AS (SELECT user_id, row_number() OVER () - 1 AS index FROM visible_projects WHERE id = $1)
      SELECT (SELECT json_object_agg(user_id, index) FROM member) AS member_index_by_user_id,
-            json_object_agg(e.id, (
-              SELECT array_agg(value ORDER BY member.index) FROM member
+            json_object_agg(e.id, ARRAY(
+              SELECT value FROM member
               FULL JOIN (SELECT user_id, ${valueExpression} AS value FROM ${table} WHERE event_id = e.id OFFSET 0) cell
                 USING (user_id)
-              WHERE num_nulls(member.index) = 0)) AS values_by_event_id
+              WHERE num_nulls(member.index) = 0 ORDER BY member.index)) AS values_by_event_id
      FROM events e WHERE e.project_id = $1`,
     [projectId],
   );
