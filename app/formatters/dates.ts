@@ -1,5 +1,5 @@
 import { DAY } from '@ripieno/contract/durations';
-import { remember } from './remember.ts';
+import { remember } from '@ripieno/contract/remember';
 import { differsFromDevice, readAsUtc, toWallClock, zoneName } from './zones.ts';
 
 const STYLES = {

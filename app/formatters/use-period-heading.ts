@@ -1,7 +1,7 @@
+import { remember } from '@ripieno/contract/remember';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { periodOf } from './periods.ts';
-import { remember } from './remember.ts';
 import { useDates } from './use-dates.ts';
 import { todayIn, toWallClock } from './zones.ts';
 

@@ -1,5 +1,5 @@
 import { DAY, MINUTE } from '@ripieno/contract/durations';
-import { remember } from './remember.ts';
+import { remember } from '@ripieno/contract/remember';
 
 // All of the client's zone arithmetic. It asks Intl for digits only, the part that engines agree on.
 

@@ -1,6 +1,6 @@
 import type { NavigationState } from '@react-navigation/native';
+import { remember } from '@ripieno/contract/remember';
 import { useQueryClient } from '@tanstack/react-query';
-import { remember } from '../formatters/remember.ts';
 import { getCachedUnreadNotifications, useMarkNotificationsRead } from '../model/notifications.ts';
 import { focusedTarget, pathOf, targetOf, type Target } from './links.ts';
 

@@ -1,4 +1,5 @@
 import type { EnsembleType } from '../ensembles/terms.ts';
+import { remember } from '../remember.ts';
 import { unglue } from './glued-words.ts';
 import { spellOutInitials } from './initials.ts';
 import { partOf } from './mentioned-parts.ts';
@@ -28,11 +29,8 @@ const partsCache = new Map<string, readonly PartName[]>();
 
 /** Every instrument in a role's name: "Flute 2 / Piccolo" has two. */
 function partsOfRole(name: string, type: EnsembleType): readonly PartName[] {
-  const key = `${type}:${name}`;
-  const parts = partsCache.get(key) ?? parseRoleName(name, type);
   if (partsCache.size >= MAX_CACHE_SIZE) partsCache.clear();
-  partsCache.set(key, parts);
-  return parts;
+  return remember(partsCache, `${type}:${name}`, () => parseRoleName(name, type));
 }
 
 /** The instrument and numbers in a role's name; the first, if it has several. */

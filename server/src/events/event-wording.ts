@@ -1,5 +1,6 @@
 import type { Language } from '@ripieno/contract/languages';
 import { LIMITS } from '@ripieno/contract/limits';
+import { remember } from '@ripieno/contract/remember';
 import type { EventSummary } from '@ripieno/contract/schedule/events';
 import type { AnswerState } from '@ripieno/contract/schedule/terms';
 import type { LetterFact } from '../platform/notices/notice.ts';
@@ -128,9 +129,10 @@ export class EventWording {
     const { language, timeZone } = this;
     const key = `${language} ${timeZone} ${style}`;
     const locale = getDateLocale(language);
-    const formatter =
-      formatters.get(key) ?? new Intl.DateTimeFormat(locale, { ...STYLES[style], timeZone });
-    formatters.set(key, formatter);
-    return formatter;
+    return remember(
+      formatters,
+      key,
+      () => new Intl.DateTimeFormat(locale, { ...STYLES[style], timeZone }),
+    );
   }
 }

@@ -1,6 +1,7 @@
 import { userInfo } from 'node:os';
 import type { OnApplicationShutdown } from '@nestjs/common';
 import { SECOND } from '@ripieno/contract/durations';
+import { remember } from '@ripieno/contract/remember';
 import pg from 'pg';
 import { logError } from './logging.ts';
 import { Refusal } from './refusal.ts';
@@ -29,9 +30,7 @@ interface Statement {
 const statements = new Map<string, Statement>();
 
 function statementFor(text: string): Statement {
-  const statement = statements.get(text) ?? { name: `s${statements.size}` };
-  statements.set(text, statement);
-  return statement;
+  return remember(statements, text, () => ({ name: `s${statements.size}` }));
 }
 
 const camelCase = (column: string): string =>

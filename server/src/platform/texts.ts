@@ -1,5 +1,6 @@
 import { pickLanguage, type Language } from '@ripieno/contract/languages';
 import type { RefusalCode } from '@ripieno/contract/refusals';
+import { remember } from '@ripieno/contract/remember';
 import type { IncomingHttpHeaders } from 'node:http';
 import { createInstance } from 'i18next';
 import { resources } from '../locales/index.ts';
@@ -44,10 +45,7 @@ i18n.services.formatter?.add('plaindate', (date: string, language) =>
 const labelCache = new Map<string, string>();
 
 function getLabel(language: Language, key: TextKey): string {
-  const cacheKey = `${language} ${key}`;
-  const label = labelCache.get(cacheKey) ?? i18n.t(key, { lng: language });
-  labelCache.set(cacheKey, label);
-  return label;
+  return remember(labelCache, `${language} ${key}`, () => i18n.t(key, { lng: language }));
 }
 
 export function translator(language: Language): Translate {
